@@ -1,0 +1,4 @@
+module.exports = {
+  projects: ['core', 'backend', 'frontend', 'dev'].map(name => `<rootDir>/${name}`),
+  testTimeout: 60_000,
+};
