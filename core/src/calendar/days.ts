@@ -1,0 +1,43 @@
+import { DateTime } from 'luxon';
+import type { Day } from '../model/fields';
+
+const twoDigits = (value: number) => String(value).padStart(2, '0');
+
+export const dayFrom = (year: number, month: number, dayOfMonth: number): Day =>
+  `${year}-${twoDigits(month)}-${twoDigits(dayOfMonth)}`;
+
+/** The device's calendar day at an instant. */
+export function dayAt(instant: number | Date): Day {
+  const local = new Date(instant);
+  return dayFrom(local.getFullYear(), local.getMonth() + 1, local.getDate());
+}
+
+/** The device's time of day at an instant, on a 24-hour clock: 21:05. */
+export function timeAt(instant: number | Date): string {
+  const local = new Date(instant);
+  return `${twoDigits(local.getHours())}:${twoDigits(local.getMinutes())}`;
+}
+
+export const yearOf = (dayOrPeriod: string) => Number(dayOrPeriod.slice(0, 4));
+export const monthOf = (dayOrPeriod: string) => Number(dayOrPeriod.slice(5, 7));
+export const dayOfMonthOf = (day: Day) => Number(day.slice(8, 10));
+
+/** The instant at which the device's clock shows `hour` on a day. */
+export const localTimeOn = (day: Day, hour: number) =>
+  new Date(yearOf(day), monthOf(day) - 1, dayOfMonthOf(day), hour);
+
+/** A fixed zone and locale keep luxon to plain arithmetic, away from clock changes and `Intl`. */
+export const asDateTime = (dayOrPeriod: string) =>
+  DateTime.fromISO(dayOrPeriod, { zone: 'utc', locale: 'en-US' });
+
+export function addDays(day: Day, days: number): Day {
+  const moved = asDateTime(day).plus({ days });
+  return dayFrom(moved.year, moved.month, moved.day);
+}
+
+/** Negative when `to` is the earlier day. */
+export const daysBetween = (from: Day, to: Day) =>
+  asDateTime(to).diff(asDateTime(from), 'days').days;
+
+/** Monday is 1 and Sunday is 7. */
+export const weekdayOf = (day: Day): number => asDateTime(day).weekday;

@@ -1,0 +1,1 @@
+export const FREE_DAILY_QUESTIONS = 3;

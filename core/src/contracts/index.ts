@@ -1,0 +1,7 @@
+export * from './account';
+export * from './assistant';
+export * from './household';
+export * from './problems';
+export * from './rates';
+export * from './route';
+export * from './sync';

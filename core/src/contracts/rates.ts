@@ -1,0 +1,1 @@
+export const RATE_REFRESH_SECONDS = 60;

@@ -1,0 +1,3 @@
+export * from './parseAmount';
+export * from './sum';
+export * from './write';
