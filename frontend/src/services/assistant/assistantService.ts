@@ -1,0 +1,9 @@
+import type { ServiceContext } from '../context';
+import type { PortfolioServices } from '../portfolio';
+
+export function createAssistantService(
+  _context: ServiceContext,
+  _portfolio: PortfolioServices['portfolio']
+) {
+  return {};
+}

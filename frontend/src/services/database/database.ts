@@ -1,0 +1,58 @@
+import type { User } from '@evcek/core';
+import type { Clock } from '../clock';
+import { createRecordWriter, type RecordWriter, type Table } from './recordWriter';
+import { inTransaction, type Sql, type SqlDriver } from './sqlDriver';
+
+export type Undo = () => Promise<void>;
+type ChangeListener = (changed: ReadonlySet<Table>) => void;
+type WriteSession = ReturnType<typeof createRecordWriter>;
+
+/**
+ * An account's migrated file. All work passes through one queue, so a read never sees half a
+ * write. Work must use the handle it is given: calling `read` or `write` inside would wait forever.
+ */
+export function createDatabase(driver: SqlDriver, clock: Clock, user: () => User) {
+  const listeners = new Set<ChangeListener>();
+  let lastInLine: Promise<unknown> = Promise.resolve();
+
+  function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+    const turn = lastInLine.then(work);
+    lastInLine = turn.catch(() => undefined);
+    return turn;
+  }
+
+  const transact = <Result>(work: (session: WriteSession) => Promise<Result>) =>
+    inTurn(async () => {
+      const session = createRecordWriter(driver, user(), clock.now());
+      const result = await inTransaction(driver, () => work(session));
+      for (const listener of listeners) listener(session.changed);
+      return result;
+    });
+
+  return {
+    read: <Result>(work: (sql: Sql) => Promise<Result>) => inTurn(() => work(driver)),
+
+    write: <Result>(work: (writer: RecordWriter) => Promise<Result>) =>
+      transact(({ writer }) => work(writer)),
+
+    /** Writes, and returns the way to take back every `put` and `remove` that it made. */
+    writeUndoable: (work: (writer: RecordWriter) => Promise<unknown>): Promise<Undo> =>
+      transact(async ({ writer, replaced }) => {
+        await work(writer);
+        return () => transact(({ putBack }) => putBack(replaced));
+      }),
+
+    /** Calls back after each commit that changed one of the tables. Returns the way to stop. */
+    watch(tables: readonly Table[], onChange: () => void): () => void {
+      const listener: ChangeListener = changed => {
+        if (tables.some(table => changed.has(table))) onChange();
+      };
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+
+    close: () => inTurn(() => driver.close()),
+  };
+}
+
+export type Database = ReturnType<typeof createDatabase>;

@@ -1,0 +1,26 @@
+import { Problem } from '../problem';
+import { records } from './migrations/001-records';
+import { ledger } from './migrations/002-ledger';
+import { unsent } from './migrations/003-unsent';
+import { chat } from './migrations/004-chat';
+import { inTransaction, type SqlDriver } from './sqlDriver';
+
+/** A released migration never changes. `user_version` counts those that a file has had. */
+const MIGRATIONS = [records, ledger, unsent, chat];
+
+/** Every commit reaches the disk. The browser has no WAL and keeps its rollback journal. */
+const SETTINGS = 'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA cache_size = -16000';
+
+/** Brings a file up to date in one transaction, so a kill half-way leaves it as it was. */
+export async function migrate(driver: SqlDriver): Promise<void> {
+  await driver.exec(SETTINGS);
+  const [row] = await driver.query<{ user_version: number }>('PRAGMA user_version');
+  const version = row?.user_version ?? 0;
+  if (version > MIGRATIONS.length) throw new Problem('newerDatabase');
+  if (version === MIGRATIONS.length) return;
+
+  await inTransaction(driver, async () => {
+    for (const migration of MIGRATIONS.slice(version)) await driver.exec(migration);
+    await driver.exec(`PRAGMA user_version = ${MIGRATIONS.length}`);
+  });
+}

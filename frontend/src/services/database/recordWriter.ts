@@ -1,0 +1,157 @@
+import {
+  isDefaultCategoryId,
+  type Kind,
+  type KindData,
+  type KindInput,
+  KINDS,
+  type Scope,
+  type User,
+} from '@evcek/core';
+import { Problem } from '../problem';
+import { clockOffset } from './facts';
+import { heldCopies, type RawRecord, upsertRaw } from './records';
+import type { Sql } from './sqlDriver';
+
+/** What a change is announced under: a synced kind, or a table that stays on the phone. */
+export type Table = Kind | 'facts' | 'queue' | 'unsent' | 'chat';
+
+export interface RecordKey {
+  id: string;
+  scope: Scope;
+}
+export type Draft<K extends Kind> = KindInput[K] & RecordKey;
+
+/** A row's next content. With no `data` the row is deleted. */
+type Edit<K extends Kind> = RecordKey & { data: KindData[K] | null };
+
+interface PutOptions {
+  /** The lowest stamp that the row can take, so that any edit made on another phone wins. */
+  yielding?: boolean;
+}
+
+const BATCH_SIZE = 1000;
+
+function* batchesOf<Item>(items: readonly Item[]) {
+  for (let start = 0; start < items.length; start += BATCH_SIZE) {
+    yield items.slice(start, start + BATCH_SIZE);
+  }
+}
+
+export const otherScope = (scope: Scope): Scope =>
+  scope === 'personal' ? 'household' : 'personal';
+
+/** The one way to write inside a transaction: it checks, stamps and queues each row. */
+export function createRecordWriter(sql: Sql, user: User, now: number) {
+  const changed = new Set<Table>();
+  const replaced: (Edit<Kind> & { kind: Kind })[] = [];
+
+  /** Stores rows exactly as given. Sync and restore use it; features use `put` and `remove`. */
+  async function saveRaw(records: readonly RawRecord[]) {
+    for (const batch of batchesOf(records)) await upsertRaw(sql, batch);
+    for (const { kind, queued } of records) {
+      changed.add(kind);
+      if (queued) changed.add('queue');
+    }
+  }
+
+  /** Returns what the edits replaced. */
+  async function apply<K extends Kind>(kind: K, edits: Edit<K>[], { yielding }: PutOptions = {}) {
+    const held = await heldCopies(
+      sql,
+      kind,
+      edits.map(edit => edit.id)
+    );
+    const clock = yielding ? 0 : now + (await clockOffset.read(sql));
+    const records: RawRecord<K>[] = [];
+
+    for (const { id, scope, data } of edits) {
+      const own = held(id, scope);
+      if (!data && !own?.data) continue;
+      const other = held(id, otherScope(scope));
+      const left = data && other?.data && KINDS[kind].sharing === 'moved' ? other : undefined;
+      if (scope === 'household' && !own && !user.householdId) throw new Problem('noHousehold');
+      if (left?.scope === 'household' && left.createdBy !== user.id)
+        throw new Problem('notCreator');
+
+      const stamp = Math.max(clock, (own?.stamp ?? 0) + 1, (left?.stamp ?? 0) + 1);
+      const confirmedStamp = own?.confirmedStamp ?? null;
+      const createdBy = own?.createdBy ?? user.id;
+      if (left) records.push({ ...left, stamp, queued: true, data: null });
+      records.push({ kind, id, scope, stamp, confirmedStamp, queued: true, createdBy, data });
+    }
+    await saveRaw(records);
+    return records.map(({ id, scope }) => ({
+      kind,
+      id,
+      scope,
+      data: held(id, scope)?.data ?? null,
+    }));
+  }
+
+  /** A user's own category is copied to the space of any row that uses it. */
+  async function copyCategories<K extends Kind>(kind: K, edits: Edit<K>[]) {
+    const used = new Map<string, RecordKey>();
+    for (const { scope, data } of edits) {
+      const id = data && KINDS[kind].parents?.(data).category;
+      if (id && !isDefaultCategoryId(id)) used.set(scope + id, { id, scope });
+    }
+    if (used.size === 0) return;
+    const keys = [...used.values()];
+    const held = await heldCopies(
+      sql,
+      'category',
+      keys.map(key => key.id)
+    );
+    const copies = keys
+      .filter(({ id, scope }) => !held(id, scope)?.data)
+      .map(({ id, scope }) => ({ id, scope, data: held(id, otherScope(scope))?.data ?? null }));
+    if (copies.length > 0) await apply('category', copies, { yielding: true });
+  }
+
+  /** Adds or replaces rows. Giving a row another scope moves it, where its kind is moved. */
+  async function putMany<K extends Kind>(
+    kind: K,
+    drafts: readonly Draft<K>[],
+    options?: PutOptions
+  ) {
+    for (const batch of batchesOf(drafts)) {
+      const edits = batch.map(draft => ({
+        id: draft.id,
+        scope: draft.scope,
+        data: KINDS[kind].schema.parse(draft),
+      }));
+      await copyCategories(kind, edits);
+      replaced.push(...(await apply(kind, edits, options)));
+    }
+  }
+
+  async function removeMany(kind: Kind, keys: readonly RecordKey[]) {
+    for (const batch of batchesOf(keys)) {
+      const edits = batch.map(({ id, scope }) => ({ id, scope, data: null }));
+      replaced.push(...(await apply(kind, edits)));
+    }
+  }
+
+  const writer = {
+    query: <Row>(...request: Parameters<Sql['query']>) => sql.query<Row>(...request),
+    put: <K extends Kind>(kind: K, draft: Draft<K>, options?: PutOptions) =>
+      putMany(kind, [draft], options),
+    putMany,
+    remove: (kind: Kind, key: RecordKey) => removeMany(kind, [key]),
+    removeMany,
+    saveRaw,
+    /** Announces tables that were changed by plain SQL. */
+    touch(...tables: Table[]) {
+      for (const table of tables) changed.add(table);
+    },
+  };
+
+  /** Undo is a later write that puts back what an earlier transaction replaced. */
+  async function putBack(earlier: typeof replaced) {
+    for (const { kind, ...edit } of [...earlier].reverse()) await apply(kind, [edit]);
+  }
+
+  return { writer, changed, replaced, putBack };
+}
+
+export type RecordWriter = ReturnType<typeof createRecordWriter>['writer'];

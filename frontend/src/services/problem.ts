@@ -1,0 +1,24 @@
+import type { ProblemCode } from '@evcek/core';
+
+type LocalProblemCode =
+  | 'offline'
+  | 'badAnswer'
+  | 'newerDatabase'
+  | 'openElsewhere'
+  | 'notCreator'
+  | 'recordGone'
+  | 'templateLimit'
+  | 'purchasesUnavailable';
+
+/** A failure with a cause that the app can put in words: a refusal by the server, or its own. */
+export class Problem extends Error {
+  constructor(
+    readonly code: ProblemCode | LocalProblemCode,
+    options?: ErrorOptions
+  ) {
+    super(code, options);
+  }
+}
+
+export const isProblem = (error: unknown, ...codes: Problem['code'][]): error is Problem =>
+  error instanceof Problem && codes.includes(error.code);
