@@ -1,5 +1,6 @@
 import type { ServiceContext } from '../context';
 
 export function createSyncServices(_context: ServiceContext) {
-  return { sync: { start: () => () => undefined } };
+  const done = () => Promise.resolve();
+  return { sync: { start: () => () => undefined, now: done, adoptFile: done } };
 }

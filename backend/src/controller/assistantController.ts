@@ -1,0 +1,4 @@
+import type { AssistantService } from '../service/assistantService';
+import type { Serve } from './serve';
+
+export function assistantController(_serve: Serve, _assistant: AssistantService) {}

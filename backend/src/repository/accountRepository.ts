@@ -1,0 +1,49 @@
+import type { Insertable, Updateable } from 'kysely';
+import type { Db, Tables } from './tables';
+
+export function createAccountRepository(db: Db) {
+  const accounts = db
+    .selectFrom('users')
+    .leftJoin('memberships', 'memberships.userId', 'users.id')
+    .leftJoin('households', 'households.id', 'memberships.householdId')
+    .leftJoin('users as owner', 'owner.id', 'households.ownerId')
+    .selectAll('users')
+    .select(['memberships.householdId', 'memberships.id as membershipId'])
+    .select('owner.premiumUntil as ownerPremiumUntil');
+
+  return {
+    byId: (id: string) => accounts.where('users.id', '=', id).executeTakeFirst(),
+
+    byEmail: (email: string) => accounts.where('users.email', '=', email).executeTakeFirst(),
+
+    bySession: (tokenHash: string) =>
+      accounts
+        .innerJoin('sessions', 'sessions.userId', 'users.id')
+        .where('sessions.tokenHash', '=', tokenHash)
+        .executeTakeFirst(),
+
+    /** Adds the account and its space, unless the address has one. Returns the account's id. */
+    async ensure(account: Insertable<Tables['users']>): Promise<string> {
+      const { id } = await db
+        .insertInto('users')
+        .values(account)
+        .onConflict(conflict => conflict.column('email').doUpdateSet({ email: account.email }))
+        .returning('id')
+        .executeTakeFirstOrThrow();
+      await db
+        .insertInto('spaces')
+        .values({ id })
+        .onConflict(conflict => conflict.doNothing())
+        .execute();
+      return id;
+    },
+
+    async update(id: string, changes: Updateable<Tables['users']>) {
+      await db.updateTable('users').set(changes).where('id', '=', id).execute();
+    },
+  };
+}
+
+export type Account = NonNullable<
+  Awaited<ReturnType<ReturnType<typeof createAccountRepository>['byId']>>
+>;

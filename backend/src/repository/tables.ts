@@ -1,0 +1,49 @@
+import type { Kind } from '@evcek/core';
+import type { Generated, Kysely } from 'kysely';
+
+export interface Tables {
+  users: {
+    id: string;
+    email: string;
+    displayName: Generated<string>;
+    premiumUntil: Date | null;
+    createdAt: Date;
+  };
+  signInCodes: { email: string; codeHash: string; tries: number; expiresAt: Date };
+  identityTokens: { tokenHash: string; email: string; expiresAt: Date };
+  sessions: { tokenHash: string; userId: string; createdAt: Date };
+  counters: { key: string; used: number; expiresAt: Date };
+  households: {
+    id: string;
+    ownerId: string;
+    inviteCode: string | null;
+    inviteExpiresAt: Date | null;
+  };
+  memberships: {
+    /** New at each join. */
+    id: string;
+    userId: string;
+    householdId: string;
+    joinedAt: Date;
+    seniority: Generated<number>;
+  };
+  /** A user's or a household's rows, under that user's or household's id. */
+  spaces: { id: string; lastSeq: Generated<number> };
+  records: {
+    space: string;
+    kind: Kind;
+    id: string;
+    /** The row's place in its space's order of changes. */
+    seq: number;
+    stamp: number;
+    createdBy: string | null;
+    /** `null` in a tombstone. */
+    data: unknown;
+    /** A tombstone that no later write can replace. */
+    final: boolean;
+  };
+  /** One row, replaced after each restore from a backup. */
+  epoch: { id: string; startedAt: Date };
+}
+
+export type Db = Kysely<Tables>;

@@ -1,0 +1,8 @@
+import { createHash, randomBytes, randomInt } from 'node:crypto';
+
+export const hashOf = (secret: string) => createHash('sha256').update(secret).digest('base64url');
+
+export const randomToken = () => randomBytes(32).toString('base64url');
+
+export const randomCode = (alphabet: string, length: number) =>
+  Array.from({ length }, () => alphabet.charAt(randomInt(alphabet.length))).join('');

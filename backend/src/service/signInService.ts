@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import { type Locale, SIGN_IN_CODE_LENGTH } from '@evcek/core';
+import type { Caller, ServerContext } from './context';
+import { throttle } from './rateLimits';
+import { Refusal } from './refusal';
+import { hashOf, randomCode, randomToken } from './secrets';
+import { SIGN_IN_MAIL } from './signInMail';
+import { addMinutes, isRunning } from './time';
+import { readUserRecord, userRecordOf } from './userRecord';
+
+const CODE_MINUTES = 10;
+const CODE_TRIES = 5;
+const IDENTITY_MINUTES = 5;
+
+const hashOfCode = (email: string, code: string) => hashOf(`${email} ${code}`);
+
+/** The server is its own identity provider: a mailed code buys a token, which buys a session. */
+export function createSignInService(context: ServerContext) {
+  const { store, mailer, now } = context;
+  const { credentials } = store;
+
+  return {
+    async mailCode({ email, locale }: { email: string; locale: Locale }, ip: string) {
+      await throttle(context, 'askCode', { person: email, ip });
+      await credentials.dropExpired(now());
+      await store.counters.dropExpired(now());
+
+      const code = randomCode('0123456789', SIGN_IN_CODE_LENGTH);
+      const expiresAt = addMinutes(now(), CODE_MINUTES);
+      await credentials.replaceCode({ email, codeHash: hashOfCode(email, code), expiresAt });
+      try {
+        await mailer.send({ to: email, ...SIGN_IN_MAIL[locale](code, CODE_MINUTES) });
+      } catch (cause) {
+        throw new Refusal('mailUnavailable', { cause });
+      }
+    },
+
+    async verifyCode({ email, code }: { email: string; code: string }, ip: string) {
+      await throttle(context, 'tryCode', { person: email, ip });
+      const mailed = await credentials.countTry(email);
+      if (!mailed || !isRunning(mailed.expiresAt, now())) throw new Refusal('codeExpired');
+      if (mailed.tries > CODE_TRIES) throw new Refusal('tooManyTries');
+      const spent = await credentials.spendCode(email, hashOfCode(email, code));
+      if (!spent) throw new Refusal('wrongCode');
+
+      const identityToken = randomToken();
+      const expiresAt = addMinutes(now(), IDENTITY_MINUTES);
+      await credentials.addIdentityToken({ tokenHash: hashOf(identityToken), email, expiresAt });
+      return { identityToken };
+    },
+
+    /** An address's first session also makes its account. */
+    openSession: (identityToken: string) =>
+      store.transaction(async repositories => {
+        const createdAt = now();
+        const identity = await repositories.credentials.spendIdentityToken(hashOf(identityToken));
+        if (!identity || !isRunning(identity.expiresAt, createdAt)) {
+          throw new Refusal('unauthorised');
+        }
+        const { email } = identity;
+        const userId = await repositories.accounts.ensure({ id: randomUUID(), email, createdAt });
+        const token = randomToken();
+        await repositories.credentials.addSession({ tokenHash: hashOf(token), userId, createdAt });
+        return { token, user: await readUserRecord(repositories, userId, createdAt) };
+      }),
+
+    async identify(token: string): Promise<Caller> {
+      const sessionHash = hashOf(token);
+      const account = await store.accounts.bySession(sessionHash);
+      if (!account) throw new Refusal('unauthorised');
+      const { membershipId } = account;
+      return { user: userRecordOf(account, now()), membershipId, sessionHash };
+    },
+
+    closeSession: ({ sessionHash }: Caller) => credentials.dropSession(sessionHash),
+
+    closeOtherSessions: ({ user, sessionHash }: Caller) =>
+      credentials.dropOtherSessions(user.id, sessionHash),
+  };
+}
+
+export type SignInService = ReturnType<typeof createSignInService>;

@@ -1,0 +1,67 @@
+import { buildApp } from '@evcek/backend/src/app';
+import { createAdviser } from '@evcek/backend/src/gateway/adviser';
+import type { ServerContext } from '@evcek/backend/src/service/context';
+import { readUserRecord } from '@evcek/backend/src/service/userRecord';
+import { LAST_DAY } from '@evcek/core';
+import { devRoutes } from './devRoutes';
+import { addFaults } from './faults';
+import { openLocalStore } from './localStore';
+import { createOutbox } from './outbox';
+import { createSamplePrices } from './samplePrices';
+
+/** Any gateway, the clock (`now`) and the store can be replaced. */
+export interface LocalServerOptions extends Partial<ServerContext> {
+  port?: number;
+  host?: string;
+  /** With none, the database lives in memory. */
+  dataDir?: string;
+  /** Prints no mail and no faults. */
+  quiet?: boolean;
+}
+
+const FOR_GOOD = new Date(LAST_DAY);
+
+/** The real routes on PGlite, with local stand-ins for mail, purchases and prices. */
+export async function startLocalServer(options: LocalServerOptions = {}) {
+  const { port = 0, host = '127.0.0.1', dataDir, quiet, ...replaced } = options;
+  const store = replaced.store ?? (await openLocalStore(dataDir));
+  const outbox = createOutbox({ dataDir, quiet });
+  const context: ServerContext = {
+    store,
+    now: () => new Date(),
+    mailer: outbox,
+    purchaseVerifier: {
+      paidUntil: receipt => Promise.resolve(receipt.startsWith('local:') ? FOR_GOOD : null),
+    },
+    priceFeeds: createSamplePrices(dataDir),
+    adviser: createAdviser(),
+    ...replaced,
+  };
+
+  const { app, serve } = await buildApp(context, { logLevel: quiet ? 'silent' : 'error' });
+  const faults = addFaults(app);
+  serve(devRoutes.faults, ({ body }) => {
+    faults.set(body);
+    return Promise.resolve();
+  });
+  serve(devRoutes.premium, async ({ caller, body }) => {
+    await store.accounts.update(caller.user.id, { premiumUntil: body.active ? FOR_GOOD : null });
+    return readUserRecord(store, caller.user.id, context.now());
+  });
+
+  async function close() {
+    const closing = app.close();
+    app.server.closeAllConnections();
+    await closing;
+    await store.close();
+  }
+
+  try {
+    return { url: await app.listen({ port, host }), outbox, faults, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}
+
+export type LocalServer = Awaited<ReturnType<typeof startLocalServer>>;
