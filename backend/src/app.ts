@@ -10,17 +10,21 @@ import {
 import { version } from '../package.json';
 import { accountController } from './controller/accountController';
 import { assistantController } from './controller/assistantController';
+import { householdController } from './controller/householdController';
 import { answerProblem } from './controller/problems';
 import { ratesController } from './controller/ratesController';
 import { createServe } from './controller/serve';
 import { signInController } from './controller/signInController';
 import { statusController } from './controller/statusController';
+import { syncController } from './controller/syncController';
 import { createAccountService } from './service/accountService';
 import { createAssistantService } from './service/assistantService';
 import type { ServerContext } from './service/context';
+import { createHouseholdService } from './service/householdService';
 import { createRatesService } from './service/ratesService';
 import { Refusal } from './service/refusal';
 import { createSignInService } from './service/signInService';
+import { createSyncService } from './service/sync/syncService';
 
 const MAX_BODY_BYTES = 2 * 1024 * 1024;
 
@@ -77,6 +81,8 @@ export async function buildApp(context: ServerContext, { logLevel, trustedProxie
   statusController(serve, context.store.ping);
   signInController(serve, signIn);
   accountController(serve, createAccountService(context));
+  householdController(serve, createHouseholdService(context));
+  syncController(serve, createSyncService(context));
   ratesController(serve, createRatesService(context));
   assistantController(serve, createAssistantService(context));
   return { app, serve };

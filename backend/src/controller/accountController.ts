@@ -7,6 +7,7 @@ export function accountController(serve: Serve, accounts: AccountService) {
   serve(accountRoutes.updateMe, ({ caller, body }) =>
     accounts.rename(caller.user.id, body.displayName)
   );
+  serve(accountRoutes.deleteMe, ({ caller }) => accounts.erase(caller.user.id));
   serve(accountRoutes.purchase, ({ caller, body }) =>
     accounts.recordPurchase(caller.user.id, body.receipt)
   );

@@ -9,7 +9,7 @@ export function createAccountRepository(db: Db) {
     .leftJoin('users as owner', 'owner.id', 'households.ownerId')
     .selectAll('users')
     .select(['memberships.householdId', 'memberships.id as membershipId'])
-    .select('owner.premiumUntil as ownerPremiumUntil');
+    .select(['households.ownerId', 'owner.premiumUntil as ownerPremiumUntil']);
 
   return {
     byId: (id: string) => accounts.where('users.id', '=', id).executeTakeFirst(),
@@ -22,7 +22,7 @@ export function createAccountRepository(db: Db) {
         .where('sessions.tokenHash', '=', tokenHash)
         .executeTakeFirst(),
 
-    /** Adds the account and its space, unless the address has one. Returns the account's id. */
+    /** Adds the account, unless the address has one. Returns the account's id. */
     async ensure(account: Insertable<Tables['users']>): Promise<string> {
       const { id } = await db
         .insertInto('users')
@@ -30,16 +30,15 @@ export function createAccountRepository(db: Db) {
         .onConflict(conflict => conflict.column('email').doUpdateSet({ email: account.email }))
         .returning('id')
         .executeTakeFirstOrThrow();
-      await db
-        .insertInto('spaces')
-        .values({ id })
-        .onConflict(conflict => conflict.doNothing())
-        .execute();
       return id;
     },
 
     async update(id: string, changes: Updateable<Tables['users']>) {
       await db.updateTable('users').set(changes).where('id', '=', id).execute();
+    },
+
+    async drop(id: string) {
+      await db.deleteFrom('users').where('id', '=', id).execute();
     },
   };
 }

@@ -55,6 +55,17 @@ export function createCredentialRepository(db: Db) {
         .execute();
     },
 
+    async dropMailedTo(email: string) {
+      await db.deleteFrom('signInCodes').where('email', '=', email).execute();
+      await db.deleteFrom('identityTokens').where('email', '=', email).execute();
+    },
+
+    async dropAll() {
+      for (const table of ['signInCodes', 'identityTokens', 'sessions'] as const) {
+        await db.deleteFrom(table).execute();
+      }
+    },
+
     async dropExpired(before: Date) {
       await db.deleteFrom('signInCodes').where('expiresAt', '<', before).execute();
       await db.deleteFrom('identityTokens').where('expiresAt', '<', before).execute();

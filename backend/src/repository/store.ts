@@ -1,9 +1,11 @@
-import { CamelCasePlugin, type Dialect, Kysely, Migrator, sql } from 'kysely';
+import { CamelCasePlugin, type Dialect, type IsolationLevel, Kysely, Migrator, sql } from 'kysely';
 import { createAccountRepository } from './accountRepository';
 import { createCounterRepository } from './counterRepository';
 import { createCredentialRepository } from './credentialRepository';
+import { createHouseholdRepository } from './householdRepository';
 import { accounts } from './migrations/001-accounts';
 import { spaces } from './migrations/002-spaces';
+import { createSpaceRepository } from './spaceRepository';
 import type { Db, Tables } from './tables';
 
 /** A released migration never changes. */
@@ -13,6 +15,8 @@ const repositoriesOn = (db: Db) => ({
   accounts: createAccountRepository(db),
   counters: createCounterRepository(db),
   credentials: createCredentialRepository(db),
+  households: createHouseholdRepository(db),
+  spaces: createSpaceRepository(db),
 });
 export type Repositories = ReturnType<typeof repositoriesOn>;
 
@@ -27,11 +31,20 @@ export async function openStore(dialect: Dialect) {
     throw new Error('The database could not be opened and migrated.', { cause: error });
   }
 
+  const isolated =
+    (level: IsolationLevel) =>
+    <Result>(work: (repositories: Repositories) => Promise<Result>) =>
+      db
+        .transaction()
+        .setIsolationLevel(level)
+        .execute(transaction => work(repositoriesOn(transaction)));
+
   return {
     ...repositoriesOn(db),
     /** The work must use the repositories that it is given, never the store's own. */
-    transaction: <Result>(work: (repositories: Repositories) => Promise<Result>) =>
-      db.transaction().execute(transaction => work(repositoriesOn(transaction))),
+    transaction: isolated('read committed'),
+    /** A transaction whose reads all see one moment. */
+    snapshot: isolated('repeatable read'),
     ping: () => sql`SELECT 1`.execute(db),
     close: () => db.destroy(),
   };

@@ -36,11 +36,10 @@ export interface Tables {
     /** The row's place in its space's order of changes. */
     seq: number;
     stamp: number;
+    /** `null` marks a final tombstone, which a deleted account left. */
     createdBy: string | null;
     /** `null` in a tombstone. */
     data: unknown;
-    /** A tombstone that no later write can replace. */
-    final: boolean;
   };
   /** One row, replaced after each restore from a backup. */
   epoch: { id: string; startedAt: Date };

@@ -1,5 +1,8 @@
 import type { ServerContext } from './context';
+import { eraseRowsOf } from './householdRows';
+import { NO_INVITE } from './invites';
 import { Refusal } from './refusal';
+import { withSpacesLocked } from './spaceLocks';
 import { isRunning } from './time';
 import { readUserRecord } from './userRecord';
 
@@ -16,6 +19,24 @@ export function createAccountService({ store, purchaseVerifier, now }: ServerCon
       await store.accounts.update(userId, { premiumUntil });
       return readUserRecord(store, userId, now());
     },
+
+    /** The user's own rows in the household go too. What the household owns together stays. */
+    erase: (userId: string) =>
+      withSpacesLocked(store, userId, async (repositories, account) => {
+        const { accounts, credentials, households, spaces } = repositories;
+        const { householdId, ownerId } = account;
+        if (householdId) {
+          await eraseRowsOf(spaces, { householdId, userId }, now());
+          const heir = (await households.members(householdId)).find(({ id }) => id !== userId);
+          if (!heir) await spaces.drop(householdId);
+          else if (ownerId === userId) {
+            await households.update(householdId, { ownerId: heir.id, ...NO_INVITE });
+          }
+        }
+        await spaces.drop(userId);
+        await credentials.dropMailedTo(account.email);
+        await accounts.drop(userId);
+      }),
   };
 }
 

@@ -5,22 +5,18 @@ import type { PriceFeeds } from '../gateway/priceFeeds';
 import type { PurchaseVerifier } from '../gateway/purchaseVerifier';
 import type { Store } from '../repository/store';
 
-export interface Gateways {
+/** All that the server's services are built from. */
+export interface ServerContext {
+  store: Store;
+  now: () => Date;
   mailer: Mailer;
   purchaseVerifier: PurchaseVerifier;
   priceFeeds: PriceFeeds;
   adviser: Adviser;
 }
 
-/** All that the server's services are built from. */
-export interface ServerContext extends Gateways {
-  store: Store;
-  now: () => Date;
-}
-
 /** Who is asking, as their session shows. */
 export interface Caller {
   user: User;
-  membershipId: string | null;
   sessionHash: string;
 }

@@ -59,6 +59,7 @@ export function createSignInService(context: ServerContext) {
         }
         const { email } = identity;
         const userId = await repositories.accounts.ensure({ id: randomUUID(), email, createdAt });
+        await repositories.spaces.ensure(userId);
         const token = randomToken();
         await repositories.credentials.addSession({ tokenHash: hashOf(token), userId, createdAt });
         return { token, user: await readUserRecord(repositories, userId, createdAt) };
@@ -68,8 +69,7 @@ export function createSignInService(context: ServerContext) {
       const sessionHash = hashOf(token);
       const account = await store.accounts.bySession(sessionHash);
       if (!account) throw new Refusal('unauthorised');
-      const { membershipId } = account;
-      return { user: userRecordOf(account, now()), membershipId, sessionHash };
+      return { user: userRecordOf(account, now()), sessionHash };
     },
 
     closeSession: ({ sessionHash }: Caller) => credentials.dropSession(sessionHash),

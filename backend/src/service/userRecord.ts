@@ -14,8 +14,12 @@ export const userRecordOf = (account: Account, now: Date): User => ({
   createdAt: account.createdAt.toISOString(),
 });
 
-export async function readUserRecord({ accounts }: Repositories, id: string, now: Date) {
+/** An account can be erased between the check of its session and this read. */
+export async function readAccount({ accounts }: Repositories, id: string) {
   const account = await accounts.byId(id);
   if (!account) throw new Refusal('unauthorised');
-  return userRecordOf(account, now);
+  return account;
 }
+
+export const readUserRecord = async (repositories: Repositories, id: string, now: Date) =>
+  userRecordOf(await readAccount(repositories, id), now);

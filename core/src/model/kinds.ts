@@ -63,3 +63,6 @@ export const KINDS: { [K in Kind]: KindRules<KindData[K]> } = {
   snapshot: { schema: SCHEMAS.snapshot, sharing: 'never', derivedId: ({ date }) => date },
   transaction: { schema: SCHEMAS.transaction, sharing: 'moved', parents: inCategory },
 };
+
+export const kindsShared = (sharing: KindRules<unknown>['sharing']) =>
+  KIND_NAMES.filter(kind => KINDS[kind].sharing === sharing);

@@ -19,7 +19,6 @@ export const spaces: Migration = {
       .addColumn('stamp', 'bigint', column => column.notNull())
       .addColumn('createdBy', 'text')
       .addColumn('data', 'json')
-      .addColumn('final', 'boolean', column => column.notNull())
       .addPrimaryKeyConstraint('recordsByKey', ['space', 'kind', 'id'])
       .addUniqueConstraint('recordsInOrder', ['space', 'seq'])
       .execute();

@@ -13,7 +13,7 @@ import { heldCopies, type RawRecord, upsertRaw } from './records';
 import type { Sql } from './sqlDriver';
 
 /** What a change is announced under: a synced kind, or a table that stays on the phone. */
-export type Table = Kind | 'facts' | 'queue' | 'unsent' | 'chat';
+export type Table = Kind | 'facts' | 'household' | 'queue' | 'unsent' | 'chat';
 
 export interface RecordKey {
   id: string;
@@ -140,6 +140,7 @@ export function createRecordWriter(sql: Sql, user: User, now: number) {
     remove: (kind: Kind, key: RecordKey) => removeMany(kind, [key]),
     removeMany,
     saveRaw,
+    copyCategories,
     /** Announces tables that were changed by plain SQL. */
     touch(...tables: Table[]) {
       for (const table of tables) changed.add(table);

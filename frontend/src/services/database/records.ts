@@ -1,4 +1,4 @@
-import { foldText, type Kind, type KindData, type Scope } from '@evcek/core';
+import { foldText, type Kind, KIND_NAMES, type KindData, type Scope } from '@evcek/core';
 import type { Sql, SqlValue } from './sqlDriver';
 
 /** A live row as features see it. `scope` names its space: the user's own or the household's. */
@@ -82,6 +82,22 @@ export async function heldCopies<K extends Kind>(sql: Sql, kind: K, ids: readonl
   const byKey = new Map(rows.map(row => [`${row.scope} ${row.id}`, row]));
   return (id: string, scope: Scope) => byKey.get(`${scope} ${id}`);
 }
+
+/** The same for rows of several kinds. */
+export async function heldCopiesOf(sql: Sql, rows: readonly Pick<RawRecord, 'kind' | 'id'>[]) {
+  const byKind = new Map<Kind, Awaited<ReturnType<typeof heldCopies>>>();
+  for (const [kind, ofKind] of groupedByKind(rows)) {
+    const ids = ofKind.map(row => row.id);
+    byKind.set(kind, await heldCopies(sql, kind, ids));
+  }
+  return ({ kind, id }: (typeof rows)[number], scope: Scope) => byKind.get(kind)?.(id, scope);
+}
+
+/** Only the kinds that are present, parents first. */
+export const groupedByKind = <Row extends { kind: Kind }>(rows: readonly Row[]) =>
+  KIND_NAMES.map(kind => [kind, rows.filter(row => row.kind === kind)] as const).filter(
+    ([, ofKind]) => ofKind.length > 0
+  );
 
 /** One statement for the whole batch, since each call crosses to native code or to a worker. */
 export async function upsertRaw(sql: Sql, records: readonly RawRecord[]): Promise<void> {

@@ -1,6 +1,13 @@
-import type { ServiceContext } from '../context';
+import { createHouseholdService } from '../household/householdService';
+import type { SyncContext } from './syncContext';
+import { createSyncService } from './syncService';
+import { createUnsentService } from './unsentService';
 
-export function createSyncServices(_context: ServiceContext) {
-  const done = () => Promise.resolve();
-  return { sync: { start: () => () => undefined, now: done, adoptFile: done } };
+export function createSyncServices(context: SyncContext) {
+  const sync = createSyncService(context);
+  return {
+    sync,
+    household: createHouseholdService(context, sync),
+    unsent: createUnsentService(context),
+  };
 }

@@ -1,0 +1,46 @@
+import type { Insertable, Updateable } from 'kysely';
+import type { Db, Tables } from './tables';
+
+export function createHouseholdRepository(db: Db) {
+  const households = db.selectFrom('households').selectAll();
+
+  return {
+    all: () => households.execute(),
+
+    byId: (id: string) => households.where('id', '=', id).executeTakeFirstOrThrow(),
+
+    byInvite: (code: string) => households.where('inviteCode', '=', code).executeTakeFirst(),
+
+    /** Longest-standing first. */
+    members: (householdId: string) =>
+      db
+        .selectFrom('memberships')
+        .innerJoin('users', 'users.id', 'memberships.userId')
+        .select(['users.id', 'email', 'displayName', 'joinedAt'])
+        .where('householdId', '=', householdId)
+        .orderBy('seniority')
+        .execute(),
+
+    async add(household: Tables['households']) {
+      await db.insertInto('households').values(household).execute();
+    },
+
+    async update(id: string, changes: Updateable<Tables['households']>) {
+      await db.updateTable('households').set(changes).where('id', '=', id).execute();
+    },
+
+    async addMember(membership: Insertable<Tables['memberships']>) {
+      await db.insertInto('memberships').values(membership).execute();
+    },
+
+    /** Says whether the user was a member. */
+    async dropMember(membership: { householdId: string; userId: string }): Promise<boolean> {
+      const dropped = await db
+        .deleteFrom('memberships')
+        .where(eb => eb.and(membership))
+        .returning('id')
+        .execute();
+      return dropped.length > 0;
+    },
+  };
+}

@@ -1,0 +1,55 @@
+import { KIND_NAMES, KINDS, type SyncPage, type User } from '@evcek/core';
+import { heldCopiesOf, type RawRecord, selectRaw } from '../database/records';
+import type { RecordWriter } from '../database/recordWriter';
+import { anyQueued } from './queue';
+import { heldHousehold, writeIfChanged } from './syncFacts';
+import { listAsUnsent } from './unsent';
+
+/** Not so for a row that is only being offered again after a restore. */
+const isEdited = (row: RawRecord) => row.queued && row.stamp !== row.confirmedStamp;
+
+const isLeftBy = (moved: RawRecord, origin: RawRecord | undefined): origin is RawRecord =>
+  KINDS[moved.kind].sharing === 'moved' &&
+  origin?.data === null &&
+  isEdited(origin) &&
+  origin.stamp <= moved.stamp;
+
+/**
+ * Takes the household's rows off the phone. Of the user's writes that never reached it, a row on
+ * its way in from the personal space stays personal, and the rest are listed as not sent.
+ */
+export async function dropHousehold(writer: RecordWriter, userId: string) {
+  const queued = await selectRaw(writer, "queued AND scope = 'household' AND data IS NOT NULL");
+  const stranded = queued
+    .filter(row => KINDS[row.kind].sharing !== 'published')
+    .filter(row => isEdited(row) || row.createdBy === userId);
+
+  const held = await heldCopiesOf(writer, stranded);
+  const staying: RawRecord[] = [];
+  const unsent: RawRecord[] = [];
+  for (const row of stranded) {
+    const origin = held(row, 'personal');
+    if (isLeftBy(row, origin)) staying.push({ ...origin, stamp: row.stamp, data: row.data });
+    else unsent.push(row);
+  }
+  for (const row of staying) await writer.copyCategories(row.kind, [row]);
+  await writer.saveRaw(staying);
+  await listAsUnsent(writer, unsent, 'noHousehold');
+
+  await writer.query("DELETE FROM records WHERE scope = 'household'");
+  await heldHousehold.write(writer, null);
+  writer.touch(...KIND_NAMES, 'queue', 'household');
+}
+
+/** Brings the file in line with the household that a page names. `user` is from before the page. */
+export async function followHousehold(writer: RecordWriter, page: SyncPage, user: User) {
+  const held = await heldHousehold.read(writer);
+  const waiting = held && (held.onHold || page.reset) ? { ...held, onHold: true } : null;
+  const next = page.household ? { ...page.household, onHold: false } : waiting;
+
+  // Rows written before the first pull were meant for the household in the user record.
+  const heldId = held?.id ?? user.householdId;
+  const gone = heldId ? heldId !== next?.id : await anyQueued(writer, "scope = 'household'");
+  if (gone) await dropHousehold(writer, user.id);
+  if (await writeIfChanged(writer, heldHousehold, next)) writer.touch('household');
+}

@@ -1,0 +1,63 @@
+import { KIND_NAMES } from '@evcek/core';
+import { type RawRecord, selectRaw } from '../database/records';
+import type { RecordWriter } from '../database/recordWriter';
+import type { Sql } from '../database/sqlDriver';
+import { heldHousehold } from './syncFacts';
+
+/** The household that shared rows can be sent to, and SQL for the queued rows that can go. */
+async function sendable(sql: Sql) {
+  const household = await heldHousehold.read(sql);
+  return household && !household.onHold
+    ? { householdId: household.id, condition: 'queued' }
+    : { householdId: '', condition: "queued AND scope = 'personal'" };
+}
+
+export async function countWaiting(sql: Sql): Promise<number> {
+  const { condition } = await sendable(sql);
+  const [row] = await sql.query<{ count: number }>(
+    `SELECT count(*) AS count FROM records WHERE ${condition}`
+  );
+  return row?.count ?? 0;
+}
+
+export async function anyQueued(sql: Sql, condition = 'TRUE'): Promise<boolean> {
+  const rows = await sql.query(`SELECT 1 FROM records WHERE queued AND ${condition} LIMIT 1`);
+  return rows.length > 0;
+}
+
+/**
+ * The oldest `size` queued rows, parents first. Each brings its copy in the other space, so that
+ * the two halves of a move travel together, and a batch can be twice that size.
+ */
+export async function nextBatch(sql: Sql, size: number) {
+  const { householdId, condition } = await sendable(sql);
+  const rows: RawRecord[] = [];
+  for (const kind of KIND_NAMES) {
+    if (rows.length >= size) break;
+    const oldest = `SELECT id FROM records WHERE kind = ? AND ${condition} ORDER BY seq LIMIT ?`;
+    // The plus keeps SQLite from walking the whole queue only to save a sort.
+    const withTwins = `kind = ? AND id IN (${oldest}) AND ${condition} ORDER BY +seq`;
+    rows.push(...(await selectRaw(sql, withTwins, [kind, kind, size - rows.length])));
+  }
+  return { rows, householdId };
+}
+
+/** A row that was edited while it was in flight has a later stamp, and so stays queued. */
+export async function confirm(writer: RecordWriter, sent: readonly RawRecord[]) {
+  if (sent.length === 0) return;
+  await writer.query(
+    `UPDATE records SET confirmedStamp = sent.stamp, queued = records.stamp <> sent.stamp
+     FROM (
+       SELECT held.seq, value ->> 3 AS stamp FROM json_each(?) CROSS JOIN records AS held
+       ON (held.kind, held.id, held.scope) = (value ->> 0, value ->> 1, value ->> 2)
+     ) AS sent WHERE records.seq = sent.seq`,
+    [JSON.stringify(sent.map(({ kind, id, scope, stamp }) => [kind, id, scope, stamp]))]
+  );
+  writer.touch('queue');
+}
+
+/** Offers every row and tombstone again, with its stamp unchanged. */
+export async function requeueAll(writer: RecordWriter) {
+  await writer.query('UPDATE records SET queued = TRUE');
+  writer.touch('queue');
+}

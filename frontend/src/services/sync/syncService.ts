@@ -1,0 +1,87 @@
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+import { fileOwner } from '../database/facts';
+import { Problem } from '../problem';
+import { dropHousehold } from './membership';
+import { pull } from './pull';
+import { push } from './push';
+import { countWaiting, requeueAll } from './queue';
+import { schedule } from './schedule';
+import type { Round, SyncContext } from './syncContext';
+import { pullCursor } from './syncFacts';
+
+interface SyncStatus {
+  /** Why the last round failed: the server gave no usable answer, or the phone could not save. */
+  trouble: 'offline' | 'storage' | null;
+  /** From 0 to 1 during the first sync and other long ones. */
+  progress: number | null;
+}
+
+export function createSyncService(context: SyncContext) {
+  const { database, user } = context;
+  const status = createStore<SyncStatus>(() => ({ trouble: null, progress: null }));
+  let stopper = new AbortController();
+  let lastInLine: Promise<unknown> = Promise.resolve();
+  let notYetBegun: Promise<void> | null = null;
+
+  function report(next: SyncStatus) {
+    if (!shallow(status.getState(), next)) status.setState(next);
+  }
+
+  /** Pulling first means that a push knows of a restore, a removal and a wrong clock. */
+  async function runRound(signal: AbortSignal) {
+    const round: Round = {
+      ...context,
+      signal,
+      onProgress: progress =>
+        report({ trouble: progress > 0 ? null : status.getState().trouble, progress }),
+    };
+    try {
+      do await pull(round);
+      while (await push(round));
+      report({ trouble: null, progress: null });
+    } catch (error) {
+      report({ trouble: error instanceof Problem ? 'offline' : 'storage', progress: null });
+      throw error;
+    }
+  }
+
+  /** One full round that begins after this call. Rounds never overlap. */
+  function now(): Promise<void> {
+    const { signal } = stopper;
+    notYetBegun ??= lastInLine.then(() => {
+      notYetBegun = null;
+      return runRound(signal);
+    });
+    lastInLine = notYetBegun.catch(() => undefined);
+    return notYetBegun;
+  }
+
+  return {
+    status,
+    now,
+    waiting: () => database.read(countWaiting),
+
+    start() {
+      const unschedule = schedule(context, now);
+      return () => {
+        unschedule();
+        stopper.abort();
+        stopper = new AbortController();
+      };
+    },
+
+    /** Makes the rows of an earlier account under this address the present account's own. */
+    adoptFile: () =>
+      database.write(async writer => {
+        const { id } = user.getState();
+        await requeueAll(writer);
+        await dropHousehold(writer, (await fileOwner.read(writer)) ?? id);
+        await writer.query('UPDATE records SET createdBy = ?, confirmedStamp = NULL', [id]);
+        await pullCursor.write(writer, null);
+        await fileOwner.write(writer, id);
+      }),
+  };
+}
+
+export type SyncService = ReturnType<typeof createSyncService>;
