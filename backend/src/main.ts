@@ -25,10 +25,17 @@ async function main() {
     trustedProxies: settings.TRUSTED_PROXIES,
   });
 
-  // Requests under way are answered before the database is let go.
+  // A request under way at shutdown is answered, and its connection is then not kept alive.
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    if (!app.server.listening) reply.header('connection', 'close');
+    done();
+  });
   app.addHook('onClose', context.store.close);
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, () => void app.close().catch(exitWith));
+    process.on(signal, () => {
+      app.log.info('Shutting down');
+      app.close().catch(exitWith);
+    });
   }
   await app.listen({ host: settings.HOST, port: settings.PORT });
 }

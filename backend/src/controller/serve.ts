@@ -10,7 +10,7 @@ type Checked<R extends Route> = {
 
 type Handler<R extends Route> = (
   request: Checked<R>
-) => R extends { answer: infer Answer } ? Promise<z.output<Answer>> : Promise<void>;
+) => R extends { answer: infer Answer } ? Promise<z.output<Answer>> : Promise<unknown>;
 
 export type Serve = <R extends Route>(route: R, handler: Handler<R>) => void;
 
@@ -41,7 +41,7 @@ export function createServe(app: FastifyInstance, identify: (token: string) => P
       },
       onRequest: open ? [] : [requireSession],
       async handler(request, reply) {
-        const result: unknown = await handler(request as unknown as Checked<typeof route>);
+        const result = await handler(request as unknown as Checked<typeof route>);
         return reply.code(answer ? 200 : 204).send(result);
       },
     });

@@ -46,11 +46,13 @@ export async function nextBatch(sql: Sql, size: number) {
 export async function confirm(writer: RecordWriter, sent: readonly RawRecord[]) {
   if (sent.length === 0) return;
   await writer.query(
-    `UPDATE records SET confirmedStamp = sent.stamp, queued = records.stamp <> sent.stamp
-     FROM (
-       SELECT held.seq, value ->> 3 AS stamp FROM json_each(?) CROSS JOIN records AS held
-       ON (held.kind, held.id, held.scope) = (value ->> 0, value ->> 1, value ->> 2)
-     ) AS sent WHERE records.seq = sent.seq`,
+    `WITH sent AS MATERIALIZED (
+       SELECT value ->> 3 AS stamp, (
+         SELECT seq FROM records WHERE kind = value ->> 0 AND id = value ->> 1 AND scope = value ->> 2
+       ) AS seq FROM json_each(?)
+     )
+     UPDATE records SET confirmedStamp = sent.stamp, queued = records.stamp <> sent.stamp
+     FROM sent WHERE records.seq = sent.seq`,
     [JSON.stringify(sent.map(({ kind, id, scope, stamp }) => [kind, id, scope, stamp]))]
   );
   writer.touch('queue');

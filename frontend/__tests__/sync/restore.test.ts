@@ -1,0 +1,56 @@
+import { expense, partnersOnAServer, put, syncInTurn } from './support/partners';
+
+const partners = partnersOnAServer();
+
+describe('after the server goes back to a backup', () => {
+  async function restoredWithoutTwoRows() {
+    const { server, people, owner, member } = await partners();
+    const restore = await server.backUp();
+    await put(member, 'transaction', expense(), expense({ id: 'own', scope: 'personal' }));
+    await member.sync.now();
+    await restore();
+    owner.restart((await server.signIn(people.owner.email)).session);
+    const person = await server.signIn(people.member.email);
+    member.restart(person.session);
+    await member.sync.now();
+    return { owner, member, person };
+  }
+
+  it('sends personal rows again, and holds shared ones until the member rejoins', async () => {
+    const { owner, member, person } = await restoredWithoutTwoRows();
+    expect(await person.rows()).toMatchObject([{ id: 'own' }]);
+    expect(await member.household.current()).toMatchObject({ onHold: true });
+    expect(member.paid()).toMatchObject({ count: 2 });
+
+    await owner.household.renewInvite();
+    await member.household.join((await owner.household.current())?.inviteCode ?? '');
+    await owner.sync.now();
+    expect(await owner.rows()).toMatchObject([{ id: 'market', createdBy: person.id }]);
+  });
+
+  it('lists the shared rows of a member who gives up waiting', async () => {
+    const { member } = await restoredWithoutTwoRows();
+    await member.household.giveUpHold();
+    await member.sync.now();
+    expect(await member.household.current()).toBeNull();
+    expect(await member.unsent.list()).toMatchObject([{ id: 'market' }]);
+  });
+});
+
+describe('a new account under the same address', () => {
+  it("takes over the file's personal rows, and none of the partner's", async () => {
+    const { server, people, owner, member } = await partners();
+    await put(owner, 'transaction', expense({ id: 'partners' }));
+    await put(member, 'transaction', expense(), expense({ id: 'own', scope: 'personal' }));
+    await syncInTurn(owner, member);
+    await people.member.call('DELETE /me');
+
+    const person = await server.signIn(people.member.email);
+    member.restart(person.session);
+    await member.sync.adoptFile();
+    await member.sync.now();
+    expect(await person.rows()).toMatchObject([{ id: 'own', space: person.id }]);
+    expect(await member.rows()).toMatchObject([{ id: 'own', createdBy: person.id }]);
+    expect(await member.unsent.list()).toMatchObject([{ id: 'market' }]);
+  });
+});
