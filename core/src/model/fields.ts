@@ -34,6 +34,9 @@ export type Scope = z.infer<typeof scopeSchema>;
 export const scopeFilterSchema = z.enum(['all', ...scopeSchema.options]);
 export type ScopeFilter = z.infer<typeof scopeFilterSchema>;
 
+export const isInScope = (row: { scope: Scope }, filter: ScopeFilter) =>
+  filter === 'all' || row.scope === filter;
+
 export const localeSchema = z.enum(['tr', 'en']);
 export type Locale = z.infer<typeof localeSchema>;
 

@@ -1,4 +1,5 @@
 import type { User } from '@evcek/core';
+import type { i18n } from 'i18next';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Api } from './api/api';
 import type { Clock } from './clock';
@@ -14,6 +15,7 @@ export interface ServiceContext {
   user: StoreApi<User>;
   clock: Clock;
   newId: () => string;
+  i18n: i18n;
   device: Device;
   ports: Ports;
 }

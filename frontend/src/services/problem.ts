@@ -7,6 +7,8 @@ type LocalProblemCode =
   | 'openElsewhere'
   | 'notCreator'
   | 'recordGone'
+  | 'categoryExists'
+  | 'categoryInUse'
   | 'templateLimit'
   | 'purchasesUnavailable';
 

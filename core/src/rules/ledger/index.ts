@@ -1,1 +1,4 @@
-export {};
+export * from './instalments';
+export * from './recurring';
+export * from './status';
+export * from './totals';

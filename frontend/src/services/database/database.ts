@@ -1,5 +1,6 @@
 import type { User } from '@evcek/core';
 import type { Clock } from '../clock';
+import { createTurns } from '../turns';
 import { createRecordWriter, type RecordWriter, type Table } from './recordWriter';
 import { inTransaction, type Sql, type SqlDriver } from './sqlDriver';
 
@@ -13,13 +14,7 @@ type WriteSession = ReturnType<typeof createRecordWriter>;
  */
 export function createDatabase(driver: SqlDriver, clock: Clock, user: () => User) {
   const listeners = new Set<ChangeListener>();
-  let lastInLine: Promise<unknown> = Promise.resolve();
-
-  function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    const turn = lastInLine.then(work);
-    lastInLine = turn.catch(() => undefined);
-    return turn;
-  }
+  const inTurn = createTurns();
 
   const transact = <Result>(work: (session: WriteSession) => Promise<Result>) =>
     inTurn(async () => {
@@ -28,6 +23,11 @@ export function createDatabase(driver: SqlDriver, clock: Clock, user: () => User
       for (const listener of listeners) listener(session.changed);
       return result;
     });
+
+  function subscribe(listener: ChangeListener) {
+    listeners.add(listener);
+    return () => void listeners.delete(listener);
+  }
 
   return {
     read: <Result>(work: (sql: Sql) => Promise<Result>) => inTurn(() => work(driver)),
@@ -43,13 +43,12 @@ export function createDatabase(driver: SqlDriver, clock: Clock, user: () => User
       }),
 
     /** Calls back after each commit that changed one of the tables. Returns the way to stop. */
-    watch(tables: readonly Table[], onChange: () => void): () => void {
-      const listener: ChangeListener = changed => {
+    watch: (tables: readonly Table[], onChange: () => void) =>
+      subscribe(changed => {
         if (tables.some(table => changed.has(table))) onChange();
-      };
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+      }),
+
+    subscribe,
 
     close: () => inTurn(() => driver.close()),
   };

@@ -12,6 +12,12 @@ export interface SqlDriver extends Sql {
   close(): Promise<void>;
 }
 
+export interface SqlFiles {
+  open(name: string): Promise<SqlDriver>;
+  /** The file must be closed first. */
+  erase(name: string): Promise<void>;
+}
+
 export async function inTransaction<Result>(driver: SqlDriver, work: () => Promise<Result>) {
   await driver.exec('BEGIN IMMEDIATE');
   try {

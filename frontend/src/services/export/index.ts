@@ -1,5 +1,6 @@
 import type { ServiceContext } from '../context';
+import type { LedgerServices } from '../ledger';
 
-export function createExportServices(_context: ServiceContext) {
+export function createExportServices(_context: ServiceContext, _books: LedgerServices) {
   return {};
 }

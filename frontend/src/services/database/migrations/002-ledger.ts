@@ -35,6 +35,8 @@ CREATE TABLE monthTotals (
   PRIMARY KEY (period, type, status, categoryId, scope)
 ) WITHOUT ROWID;
 
+CREATE INDEX monthTotals_planned ON monthTotals (type, period, amountMinor, count) WHERE status = 'planned';
+
 CREATE TRIGGER transaction_added AFTER INSERT ON records WHEN NEW.kind = 'transaction'
 BEGIN ${ENTER_LEDGER} END;
 

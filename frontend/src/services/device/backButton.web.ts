@@ -1,0 +1,2 @@
+/** A page cannot hold the browser's Back. */
+export const holdBackButton = () => () => undefined;

@@ -1,0 +1,49 @@
+import { type Flow, foldText } from '@evcek/core';
+import type { ServiceContext } from '../context';
+import type { CategoryService } from './categoryService';
+import { allOf, filterCondition, type LedgerFilter, searchCondition, where } from './ledgerFilter';
+import {
+  type LedgerRow,
+  type PageRequest,
+  selectCategorySums,
+  selectPage,
+  selectTotals,
+} from './ledgerQueries';
+
+const SUGGESTIONS = 3;
+
+export interface LedgerSearch extends LedgerFilter {
+  /** Words of a note or a category, or an amount. */
+  text?: string;
+}
+
+/** Reads the ledger: totals from SQL, and rows a page at a time. */
+export function createLedgerService({ database }: ServiceContext, categories: CategoryService) {
+  const matching = async ({ text }: LedgerSearch) =>
+    text ? searchCondition(text, await categories.list()) : undefined;
+
+  return {
+    async totals(filter: LedgerSearch) {
+      const search = await matching(filter);
+      return database.read(sql => selectTotals(sql, filter, search));
+    },
+
+    async page(filter: LedgerSearch, request?: PageRequest) {
+      const condition = allOf(filterCondition(filter, 'date'), await matching(filter));
+      return database.read(sql => selectPage(sql, condition, request));
+    },
+
+    categorySums: (filter: LedgerFilter) => database.read(sql => selectCategorySums(sql, filter)),
+
+    /** The latest rows with different notes in which a word starts with what has been typed. */
+    async suggestNotes(typed: string, type: Flow): Promise<LedgerRow[]> {
+      const condition = where("type = ? AND instr(' ' || folded, ?)", type, ` ${foldText(typed)}`);
+      const { rows } = await database.read(sql => selectPage(sql, condition));
+      return rows
+        .filter((row, index) => rows.findIndex(({ note }) => note === row.note) === index)
+        .slice(0, SUGGESTIONS);
+    },
+  };
+}
+
+export type LedgerService = ReturnType<typeof createLedgerService>;

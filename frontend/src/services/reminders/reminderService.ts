@@ -1,0 +1,76 @@
+import { comparePlain, compareTurkish, dayOfMonthOf, LAST_DAY, type Reminder } from '@evcek/core';
+import type { ServiceContext } from '../context';
+import { findLive, selectLive, type Stored } from '../database/records';
+import type { RecordKey } from '../database/recordWriter';
+import { Problem } from '../problem';
+import { type Occurrence, unpaidOccurrences } from './occurrences';
+
+export interface ListedReminder extends Stored<'reminder'> {
+  /** `null` once a reminder that does not repeat has been paid. */
+  next: Occurrence | null;
+}
+
+export interface Payment {
+  amountMinor: number;
+  categoryId: string;
+}
+
+export function createReminderService({ database, clock }: ServiceContext) {
+  return {
+    /** Soonest first, with the paid ones last. */
+    list: () =>
+      database.read(async sql => {
+        const listed: ListedReminder[] = [];
+        for (const reminder of await selectLive(sql, 'reminder')) {
+          const [next = null] = await unpaidOccurrences(sql, reminder);
+          listed.push({ ...reminder, next });
+        }
+        const due = ({ next }: ListedReminder) => next?.date ?? LAST_DAY;
+        return listed.sort(
+          (a, b) => comparePlain(due(a), due(b)) || compareTurkish(a.title, b.title)
+        );
+      }),
+
+    save: (draft: Omit<Reminder, 'anchorDay'> & RecordKey) =>
+      database.write(async writer => {
+        const before = await findLive(writer, 'reminder', draft.id);
+        const [shown] = before ? await unpaidOccurrences(writer, before) : [];
+        // Editing a reminder for the 31st while it shows 28 February must not move it to the 28th.
+        const anchorDay =
+          shown?.date === draft.dueDate ? shown.reminder.anchorDay : dayOfMonthOf(draft.dueDate);
+        const template = draft.linkedTemplateId
+          ? await findLive(writer, 'template', draft.linkedTemplateId)
+          : null;
+        await writer.put('reminder', {
+          ...draft,
+          anchorDay,
+          scope: template?.scope ?? draft.scope,
+        });
+      }),
+
+    remove: (key: RecordKey) => database.writeUndoable(writer => writer.remove('reminder', key)),
+
+    /** Enters the expense as paid today, and moves the reminder to its next unpaid date. */
+    markPaid: (occurrence: Pick<Occurrence, 'reminder' | 'paymentId'>, payment: Payment) =>
+      database.writeUndoable(async writer => {
+        const reminder = await findLive(writer, 'reminder', occurrence.reminder.id);
+        if (!reminder) throw new Problem('recordGone');
+        const row = await findLive(writer, 'transaction', occurrence.paymentId);
+        if (row?.status === 'realised') return;
+        await writer.put('transaction', {
+          id: occurrence.paymentId,
+          scope: reminder.scope,
+          note: reminder.title,
+          templateId: reminder.linkedTemplateId,
+          ...row,
+          ...payment,
+          type: 'expense',
+          date: clock.today(),
+          status: 'realised',
+        });
+        const [next] = await unpaidOccurrences(writer, reminder);
+        const anchorDay = reminder.anchorDay ?? dayOfMonthOf(reminder.dueDate);
+        if (next) await writer.put('reminder', { ...reminder, anchorDay, dueDate: next.date });
+      }),
+  };
+}

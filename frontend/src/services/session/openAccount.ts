@@ -1,0 +1,35 @@
+import type { User } from '@evcek/core';
+import { createStore } from 'zustand/vanilla';
+import type { ServiceContext } from '../context';
+import { createServices } from '../createServices';
+import { createDatabase } from '../database/database';
+import { fileOwner } from '../database/facts';
+import { migrate } from '../database/migrate';
+import type { SqlDriver } from '../database/sqlDriver';
+
+export type AccountNeeds = Omit<ServiceContext, 'database' | 'user'>;
+
+/** Migrates an account's file and builds its services over it. Nothing runs until `start`. */
+export async function openAccount(driver: SqlDriver, record: User, needs: AccountNeeds) {
+  let owner: string | null;
+  try {
+    await migrate(driver);
+    owner = await fileOwner.read(driver);
+    if (owner === null) await fileOwner.write(driver, record.id);
+  } catch (error) {
+    await driver.close();
+    throw error;
+  }
+  const user = createStore(() => record);
+  const database = createDatabase(driver, needs.clock, user.getState);
+  const services = createServices({ ...needs, database, user });
+
+  return {
+    services,
+    database,
+    /** The file was left by an earlier account with the same address, since deleted. */
+    inherited: owner !== null && owner !== record.id,
+  };
+}
+
+export type OpenAccount = Awaited<ReturnType<typeof openAccount>>;
