@@ -1,0 +1,3 @@
+import type { Speech } from '@evcek/frontend/src/services/device/speech.types';
+
+export const noSpeech: Speech = {};
