@@ -1,0 +1,35 @@
+import { execSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import { chromium } from '@playwright/test';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+const onPath = () =>
+  (process.env.PATH ?? '')
+    .split(delimiter)
+    .flatMap(folder => NAMES.map(name => join(folder, name)))
+    .find(path => existsSync(path));
+
+/** The browser named by `CHROMIUM_PATH` or found on PATH, or else Playwright's own. */
+export const launchOptions = () => ({ executablePath: process.env.CHROMIUM_PATH ?? onPath() });
+
+export function ensureChromium() {
+  if (launchOptions().executablePath ?? existsSync(chromium.executablePath())) return;
+  // Debian's own package brings the system libraries that a downloaded browser would lack.
+  const useApt =
+    process.getuid?.() === 0 &&
+    existsSync('/etc/debian_version') &&
+    !existsSync('/etc/lsb-release');
+  execSync(
+    useApt
+      ? 'apt-get update -qq && apt-get install -y -qq chromium'
+      : 'npx playwright install chromium',
+    { stdio: 'inherit' }
+  );
+}
+
+export function launchChromium() {
+  ensureChromium();
+  return chromium.launch(launchOptions());
+}

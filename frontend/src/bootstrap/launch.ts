@@ -1,0 +1,55 @@
+import { createPorts } from '@evcek/ports';
+import { Manrope_500Medium } from '@expo-google-fonts/manrope/500Medium';
+import { Manrope_700Bold } from '@expo-google-fonts/manrope/700Bold';
+import { Manrope_800ExtraBold } from '@expo-google-fonts/manrope/800ExtraBold';
+import Ionicons from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
+import { loadAsync } from 'expo-font';
+import { createI18n } from '../i18n';
+import { createClock } from '../services/clock';
+import { createAppServices } from '../services/createAppServices';
+import { expoFiles } from '../services/database/expoDriver';
+import { biometrics } from '../services/device/biometrics';
+import { documents } from '../services/device/documents';
+import { hashing } from '../services/device/hashing';
+import { watchPresence } from '../services/device/presence';
+import { secrets } from '../services/device/secrets';
+import { speech } from '../services/device/speech';
+import { storage } from '../services/device/storage';
+import { coverInSwitcher } from '../services/device/switcherCover';
+import { loadPreferences, usePreferences } from '../stores/preferences';
+import { useView } from '../stores/view';
+import { apiAddress } from './apiAddress';
+
+/** Wires the app to the phone, and starts opening the signed-in account. */
+export async function launch() {
+  const fonts = loadAsync({ Manrope_500Medium, Manrope_700Bold, Manrope_800ExtraBold, Ionicons });
+  await loadPreferences();
+  const { locale, privacyDefault } = usePreferences.getState();
+  useView.setState({ masked: privacyDefault });
+
+  const i18n = createI18n(locale);
+  usePreferences.subscribe(preferences => {
+    if (preferences.locale !== i18n.language) void i18n.changeLanguage(preferences.locale);
+  });
+
+  const app = createAppServices({
+    apiUrl: apiAddress(),
+    files: expoFiles,
+    clock: createClock(),
+    device: { storage, documents, speech, presence: watchPresence() },
+    ports: createPorts({ storage, channelName: i18n.t('reminders.title') }),
+    i18n,
+    hashing,
+    secrets,
+    biometrics,
+  });
+  app.credentials.subscribe(({ current }, before) => {
+    const hasLock = Boolean(current?.lock);
+    if (hasLock !== Boolean(before.current?.lock)) coverInSwitcher(hasLock).catch(console.warn);
+  });
+  void app.session.open();
+
+  // Without its fonts the app is plainer, but it works.
+  await fonts.catch(console.warn);
+  return { app, i18n };
+}

@@ -1,0 +1,37 @@
+import { StyleSheet } from 'react-native';
+import type { Action } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
+import { Row } from '../ui/Layout';
+import { Tap } from '../ui/Tap';
+import { Text } from '../ui/Text';
+
+interface StepperProps {
+  title: string;
+  previous: Action;
+  next: Action;
+  onTitlePress?: () => void;
+}
+
+/** A month or a year between two arrows. */
+export function Stepper({ title, previous, next, onTitlePress }: StepperProps) {
+  const words = (
+    <Text look="heading" align="center" aria-live="polite" style={styles.title}>
+      {title}
+    </Text>
+  );
+  return (
+    <Row style={styles.row}>
+      <IconButton {...previous} kind="bare" icon="chevron-back" />
+      {onTitlePress ? (
+        <Tap label={title} onPress={onTitlePress}>
+          {words}
+        </Tap>
+      ) : (
+        words
+      )}
+      <IconButton {...next} kind="bare" icon="chevron-forward" />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ row: { justifyContent: 'center' }, title: { minWidth: 140 } });

@@ -1,0 +1,74 @@
+import type { Flow } from '@evcek/core';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { type FieldProps, useField } from '../../hooks/form/useField';
+import { type ShownCategory, useCategoryChoices } from '../../hooks/ledger/useCategories';
+import { useNavigate } from '../../hooks/useNavigate';
+import { useSheet } from '../../hooks/useSheet';
+import { Sheet } from '../Sheet/Sheet';
+import { IconGrid, IconTile } from '../ui/IconGrid';
+import { Notice } from '../ui/Notice';
+import { Section } from '../ui/Section';
+import { ErrorText } from '../ui/TextBox';
+
+type CategoryFieldProps<Values extends FieldValues, Saved> = FieldProps<
+  Values,
+  string | null,
+  Saved
+> & {
+  type: Flow;
+  /** Tapping the chosen one again clears it. */
+  optional?: boolean;
+};
+
+/** The most used categories at one tap, and the rest behind "Tümü". */
+export function CategoryField<Values extends FieldValues, Saved>({
+  type,
+  optional,
+  ...props
+}: CategoryFieldProps<Values, Saved>) {
+  const { t } = useTranslation();
+  const navigate = useNavigate();
+  const sheet = useSheet();
+  const { value, onChange, error } = useField<Values, string | null, Saved>(props);
+  const { favourites, all } = useCategoryChoices(type, value);
+
+  const tile = ({ id, name, icon }: ShownCategory) => (
+    <IconTile
+      key={id}
+      label={name}
+      icon={icon}
+      selected={id === value}
+      onPress={() => {
+        sheet.close();
+        onChange(optional && id === value ? null : id);
+      }}
+    />
+  );
+
+  return (
+    <Section title={t('ledger.category')}>
+      <ErrorText text={error} />
+      <IconGrid label={t('ledger.category')}>
+        {favourites.map(tile)}
+        <IconTile label={t('common.all')} icon="ellipsis-horizontal" onPress={sheet.open} />
+      </IconGrid>
+      {value === 'debt' && <Notice text={t('categories.cardHint')} />}
+      {sheet.isOpen && (
+        <Sheet title={t('ledger.category')} onClose={sheet.close}>
+          <IconGrid label={t('categories.title')}>
+            {all.map(tile)}
+            <IconTile
+              label={t('categories.add')}
+              icon="add"
+              onPress={() => {
+                sheet.close();
+                navigate('CategoryForm', { type });
+              }}
+            />
+          </IconGrid>
+        </Sheet>
+      )}
+    </Section>
+  );
+}

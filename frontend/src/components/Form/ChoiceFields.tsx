@@ -1,0 +1,106 @@
+import { type Scope, scopeSchema } from '@evcek/core';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { type FieldProps, useField } from '../../hooks/form/useField';
+import { useAccount } from '../../hooks/session/useAccount';
+import { setPreferences } from '../../stores/preferences';
+import { RowsCard } from '../ui/Card';
+import { Chip } from '../ui/Chip';
+import { Row } from '../ui/Layout';
+import { Section } from '../ui/Section';
+import { type ChoiceProps, Segments } from '../ui/Segments';
+import { SwitchRow } from '../ui/SwitchRow';
+import { Detail } from '../ui/Text';
+
+type ChoiceFieldProps<Values extends FieldValues, Value, Saved> = FieldProps<
+  Values,
+  NoInfer<Value>,
+  Saved
+> &
+  Pick<ChoiceProps<Value>, 'label' | 'options'> & { onChanged?: (value: Value) => void };
+
+export function SegmentField<Values extends FieldValues, const Value, Saved>({
+  label,
+  options,
+  onChanged,
+  ...props
+}: ChoiceFieldProps<Values, Value, Saved>) {
+  const { value, onChange } = useField<Values, Value, Saved>(props);
+  function choose(chosen: Value) {
+    if (chosen === value) return;
+    onChange(chosen);
+    onChanged?.(chosen);
+  }
+  return <Segments label={label} options={options} value={value} onChange={choose} />;
+}
+
+/** For more options than segments have room for. */
+export function ChipField<Values extends FieldValues, const Value, Saved>({
+  label,
+  options,
+  onChanged,
+  ...props
+}: ChoiceFieldProps<Values, Value, Saved>) {
+  const { value, onChange } = useField<Values, Value, Saved>(props);
+  return (
+    <Section title={label}>
+      <Row wrap role="radiogroup" aria-label={label}>
+        {options.map(option => (
+          <Chip
+            key={option.label}
+            label={option.label}
+            icon={option.icon}
+            selected={option.value === value}
+            onPress={() => {
+              onChange(option.value);
+              if (option.value !== value) onChanged?.(option.value);
+            }}
+          />
+        ))}
+      </Row>
+    </Section>
+  );
+}
+
+type SwitchFieldProps<Values extends FieldValues, Saved> = FieldProps<Values, boolean, Saved> & {
+  title: string;
+  detail?: string;
+};
+
+export function SwitchField<Values extends FieldValues, Saved>({
+  title,
+  detail,
+  ...props
+}: SwitchFieldProps<Values, Saved>) {
+  const { value, onChange } = useField<Values, boolean, Saved>(props);
+  return (
+    <RowsCard>
+      <SwitchRow title={title} detail={detail} on={value} onChange={onChange} />
+    </RowsCard>
+  );
+}
+
+type ScopeFieldProps<Values extends FieldValues, Saved> = FieldProps<Values, Scope, Saved> & {
+  /** The row being edited. Only whoever made a shared row may take it out of the household. */
+  record?: { scope: Scope; createdBy: string | null };
+};
+
+/** Kişisel or Ortak. It shows once there is a household. */
+export function ScopeField<Values extends FieldValues, Saved>({
+  record,
+  ...props
+}: ScopeFieldProps<Values, Saved>) {
+  const { t } = useTranslation();
+  const account = useAccount();
+  if (!account.householdId) return null;
+  if (record?.scope === 'household' && record.createdBy !== account.id)
+    return <Detail>{t('scope.fixed')}</Detail>;
+  return (
+    <SegmentField<Values, Scope, Saved>
+      {...props}
+      label={t('scope.label')}
+      options={scopeSchema.options.map(value => ({ value, label: t(`scope.${value}`) }))}
+      onChanged={record ? undefined : formScope => setPreferences({ formScope })}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import { type ReactNode, useRef, useState } from 'react';
+import { View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { themedStyles } from '../../styles/theme';
+import { Icon } from '../ui/Icon';
+
+const REVEAL_WIDTH = 120;
+
+interface SwipeAwayProps {
+  onSwiped: () => void;
+  /** A mouse that ends its drag on the row also clicks it, so the row is told to ignore that. */
+  children: (dragging: boolean) => ReactNode;
+}
+
+/** Swiping left past most of the red strip calls `onSwiped`. */
+export function SwipeAway({ onSwiped, children }: SwipeAwayProps) {
+  const styles = useStyles();
+  const swipeable = useRef<SwipeableMethods>(null);
+  const [dragging, setDragging] = useState(false);
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      rightThreshold={REVEAL_WIDTH * 0.75}
+      overshootRight={false}
+      renderRightActions={() => (
+        <View style={styles.strip}>
+          <Icon name="trash" colour="surface" />
+        </View>
+      )}
+      onSwipeableOpenStartDrag={() => setDragging(true)}
+      onSwipeableClose={() => setDragging(false)}
+      onSwipeableWillOpen={() => {
+        onSwiped();
+        swipeable.current?.close();
+      }}
+    >
+      <View style={styles.face}>{children(dragging)}</View>
+    </Swipeable>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  face: { backgroundColor: palette.surface },
+  strip: {
+    width: REVEAL_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: palette.expense,
+  },
+}));

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { useMarkPaid } from '../../hooks/reminders/useReminders';
+import { useDates } from '../../hooks/useDates';
+import { useNavigate } from '../../hooks/useNavigate';
+import { joinDetails } from '../../i18n/joinDetails';
+import type { DuePayment } from '../../services/ledger/outlookService';
+import type { Occurrence } from '../../services/reminders/occurrences';
+import { Amount } from '../Amount/Amount';
+import { PaymentRow } from './PaymentRow';
+import { TransactionRow } from './TransactionRow';
+
+export function ReminderRow({ occurrence }: { occurrence: Occurrence }) {
+  const { t } = useTranslation();
+  const navigate = useNavigate();
+  const dates = useDates();
+  const markPaid = useMarkPaid();
+  const { reminder, date, amountMinor } = occurrence;
+  return (
+    <PaymentRow
+      type="expense"
+      date={date}
+      icon="notifications"
+      title={reminder.title}
+      detail={joinDetails(dates.due(date), reminder.scope === 'household' && t('scope.household'))}
+      amount={amountMinor !== null && <Amount minor={amountMinor} />}
+      onTick={() => markPaid(occurrence)}
+      onPress={() => navigate('ReminderForm', { id: reminder.id })}
+    />
+  );
+}
+
+export const DueRow = ({ payment }: { payment: DuePayment }) =>
+  payment.row ? (
+    <TransactionRow due row={payment.row} />
+  ) : (
+    <ReminderRow occurrence={payment.occurrence} />
+  );

@@ -1,0 +1,54 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type ScrollViewProps, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useGoBack, useIsTab } from '../../hooks/useNavigate';
+import { themedStyles } from '../../styles/theme';
+import { space } from '../../styles/tokens';
+import { IconButton } from '../ui/IconButton';
+import { PageScroll } from './PageScroll';
+import { TopBand, type TopBandProps } from './TopBand';
+
+export interface ScreenProps extends PropsWithChildren<TopBandProps> {
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** Set where the child is a list that scrolls by itself. */
+  ownScroll?: boolean;
+  refreshControl?: ScrollViewProps['refreshControl'];
+}
+
+/** The frame of every route: the band, a way back, the page and its footer. */
+export function Screen({ footer, ownScroll, refreshControl, children, ...band }: ScreenProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const goBack = useGoBack();
+  const isTab = useIsTab();
+  const { bottom } = useSafeAreaInsets();
+  const inset = isTab ? 0 : bottom;
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={!isTab}
+      keyboardVerticalOffset={-inset}
+      style={styles.page}
+    >
+      <TopBand
+        leading={
+          !isTab && <IconButton icon="chevron-back" label={t('common.back')} onPress={goBack} />
+        }
+        {...band}
+      />
+      <View style={[styles.page, { paddingBottom: inset }]}>
+        {ownScroll ? children : <PageScroll refreshControl={refreshControl}>{children}</PageScroll>}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  page: { flex: 1, backgroundColor: palette.page },
+  footer: { gap: space.s, paddingHorizontal: space.l, paddingTop: space.s, paddingBottom: space.l },
+}));

@@ -1,0 +1,68 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { hideToast, type ToastContent } from '../../stores/toast';
+import { themedStyles } from '../../styles/theme';
+import { radius, size, space } from '../../styles/tokens';
+import { Tap } from '../ui/Tap';
+import { Text } from '../ui/Text';
+
+function ToastBody({ text, actions = [] }: ToastContent) {
+  const styles = useStyles();
+  return (
+    <View role="status" style={styles.toast}>
+      <Text colour="page" style={styles.text}>
+        {text}
+      </Text>
+      {actions.map(({ label, onPress }) => (
+        <Tap
+          key={label}
+          label={label}
+          onPress={() => {
+            hideToast();
+            onPress();
+          }}
+        >
+          <Text look="strong" colour="page" style={styles.action}>
+            {label}
+          </Text>
+        </Tap>
+      ))}
+    </View>
+  );
+}
+
+const config = {
+  plain: ({ isVisible, props }: ToastConfigParams<ToastContent>) =>
+    isVisible && <ToastBody {...props} />,
+};
+
+export function ToastHost() {
+  const aboveTabBar = useSafeAreaInsets().bottom + size.tabBar + space.xl;
+  return (
+    <Toast
+      config={config}
+      type="plain"
+      position="bottom"
+      bottomOffset={aboveTabBar}
+      keyboardOffset={aboveTabBar}
+    />
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  toast: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: space.l,
+    marginHorizontal: space.l,
+    paddingHorizontal: space.l,
+    borderRadius: radius.control,
+    backgroundColor: palette.text,
+  },
+  text: { flexGrow: 1, flexShrink: 1, paddingVertical: space.m },
+  action: { textDecorationLine: 'underline' },
+}));

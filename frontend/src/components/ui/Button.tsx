@@ -1,0 +1,84 @@
+import { Button as KittenButton } from '@ui-kitten/components';
+import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+import { themedStyles, usePalette } from '../../styles/theme';
+import { radius, size, space } from '../../styles/tokens';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+export interface Action {
+  label: string;
+  onPress: () => void;
+  icon?: IconName;
+}
+
+const INK = { gold: 'onGold', outline: 'accent', plain: 'accent', danger: 'expense' } as const;
+
+export interface ButtonProps extends Action {
+  /** A screen has one `gold` button: its main action. */
+  kind?: keyof typeof INK;
+  busy?: boolean;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+function Face({ label, icon, kind = 'gold', busy }: ButtonProps) {
+  const styles = useStyles();
+  const palette = usePalette();
+  const colour = INK[kind];
+  return (
+    <Row gap="xs" style={styles.shrink}>
+      {busy ? (
+        <ActivityIndicator aria-hidden color={palette[colour]} />
+      ) : (
+        icon && <Icon name={icon} colour={colour} size={20} />
+      )}
+      <Text
+        look={kind === 'gold' ? 'heading' : 'strong'}
+        colour={colour}
+        align="center"
+        style={styles.shrink}
+      >
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+export function Button(props: ButtonProps) {
+  const { label, onPress, kind = 'gold', busy, disabled, style } = props;
+  const styles = useStyles();
+  return (
+    <KittenButton
+      accessibilityRole="button"
+      aria-label={label}
+      aria-busy={busy}
+      activeOpacity={0.6}
+      disabled={disabled}
+      onPress={busy ? undefined : () => onPress()}
+      style={[styles.button, styles[kind], disabled && styles.disabled, style]}
+    >
+      <Face {...props} />
+    </KittenButton>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  button: {
+    minHeight: size.touch,
+    paddingHorizontal: space.m,
+    paddingVertical: space.s,
+    borderRadius: radius.control,
+    borderColor: 'transparent',
+  },
+  gold: { minHeight: size.control, backgroundColor: palette.gold },
+  outline: {
+    backgroundColor: palette.surface,
+    borderColor: palette.border,
+    borderRadius: radius.sheet,
+  },
+  plain: { backgroundColor: 'transparent' },
+  danger: { backgroundColor: palette.expenseTint },
+  disabled: { opacity: 0.5 },
+  shrink: { flexShrink: 1 },
+}));

@@ -1,0 +1,31 @@
+import * as eva from '@eva-design/eva';
+import { ApplicationProvider } from '@ui-kitten/components';
+import type { PropsWithChildren } from 'react';
+import { palettes } from '../../styles/palette';
+import { useScheme } from '../../styles/theme';
+
+/** UI Kitten compiles every component's styles at start-up, so it is given only those in use. */
+const IN_USE = ['Button', 'Spinner', 'Text', 'Toggle'];
+const mapping = {
+  ...eva.mapping,
+  components: Object.fromEntries(
+    Object.entries(eva.mapping.components).filter(([name]) => IN_USE.includes(name))
+  ),
+};
+
+const themeFor = (scheme: 'light' | 'dark') => ({
+  ...eva[scheme],
+  'color-primary-400': palettes[scheme].accent,
+  'color-primary-500': palettes[scheme].accent,
+  'color-primary-600': palettes[scheme].accent,
+  'color-basic-600': palettes[scheme].border,
+});
+const themes = { light: themeFor('light'), dark: themeFor('dark') };
+
+export function KittenProvider({ children }: PropsWithChildren) {
+  return (
+    <ApplicationProvider mapping={mapping} theme={themes[useScheme()]}>
+      {children}
+    </ApplicationProvider>
+  );
+}

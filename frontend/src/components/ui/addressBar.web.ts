@@ -1,0 +1,2 @@
+/** Routes have addresses, so that the browser's Back and reload work. */
+export const hasAddressBar = true;

@@ -1,0 +1,28 @@
+import { idSchema, parseAmount, type Reading, writeTypedAmount } from '@evcek/core';
+import { z } from 'zod';
+
+/**
+ * A text field that a parser from core reads. A problem becomes the message `<words>.<problem>`,
+ * which is a key of the catalogues.
+ */
+export const typedField = <Value>(parse: (text: string) => Reading<Value, string>, words: string) =>
+  z.string().transform((text, context) => {
+    const { value, problem } = parse(text);
+    if (value !== undefined) return value;
+    context.addIssue(`${words}.${problem ?? ''}`);
+    return z.NEVER;
+  });
+
+/** The same parser, with an empty field read as `null`. */
+export const orEmpty =
+  <Value>(parse: (text: string) => Reading<Value, string>) =>
+  (text: string): Reading<Value | null, string> =>
+    text.trim() === '' ? { value: null } : parse(text);
+
+export const typedAmount = typedField(parseAmount, 'validation.amount');
+export const optionalTypedAmount = typedField(orEmpty(parseAmount), 'validation.amount');
+
+/** What an amount field starts with. */
+export const amountText = (minor?: number | null) => (minor ? writeTypedAmount(minor) : '');
+
+export const chosenCategory = idSchema.nullable().pipe(z.string('category'));

@@ -1,0 +1,4 @@
+export const useMemberName =
+  () =>
+  (_userId: string | null): string =>
+    '';

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { useServices } from '../../context/services';
+import type { Occurrence } from '../../services/reminders/occurrences';
+import { amountText, chosenCategory, typedAmount } from '../form/typedFields';
+import { useFormScreen } from '../form/useFormScreen';
+import { useSettledToast } from '../ledger/useRowActions';
+import { useLive } from '../useLive';
+
+/** The occurrence that `paymentId` pays, or else the reminder's next. */
+export const useOccurrence = (reminderId?: string, paymentId?: string) =>
+  useLive(['occurrence', reminderId, paymentId], [], async ({ reminders }) => {
+    const next = (await reminders.list()).find(({ id }) => id === reminderId)?.next;
+    return next ? { ...next, paymentId: paymentId ?? next.paymentId } : null;
+  });
+
+export function usePaymentForm(occurrence: Occurrence) {
+  const { reminders } = useServices();
+  const announceSettled = useSettledToast();
+  return useFormScreen({
+    schema: z.object({ amountMinor: typedAmount, categoryId: chosenCategory }),
+    initial: {
+      amountMinor: amountText(occurrence.amountMinor),
+      categoryId: occurrence.categoryId ?? 'bills',
+    },
+    async save(payment) {
+      announceSettled(
+        { ...payment, id: occurrence.paymentId, type: 'expense' },
+        await reminders.markPaid(occurrence, payment)
+      );
+    },
+  });
+}

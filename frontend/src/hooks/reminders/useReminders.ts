@@ -1,0 +1,49 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useStore } from 'zustand';
+import { Linking } from 'react-native';
+import { useAppServices, useServices } from '../../context/services';
+import type { Occurrence } from '../../services/reminders/occurrences';
+import { PAYMENT_TABLES } from '../ledger/useOutlook';
+import { useSettledToast } from '../ledger/useRowActions';
+import { useAction } from '../useAction';
+import { useLive } from '../useLive';
+import { useNavigate } from '../useNavigate';
+
+export const useReminders = () =>
+  useLive(['reminders'], PAYMENT_TABLES, ({ reminders }) => reminders.list());
+
+/** Marks an occurrence paid in one tap, or asks for what the expense still lacks. */
+export function useMarkPaid() {
+  const { reminders } = useServices();
+  const navigate = useNavigate();
+  const { run } = useAction();
+  const announceSettled = useSettledToast();
+
+  return (occurrence: Occurrence) =>
+    run(async () => {
+      const { reminder, paymentId, amountMinor, categoryId } = occurrence;
+      if (amountMinor && categoryId) {
+        const undo = await reminders.markPaid(occurrence, { amountMinor, categoryId });
+        announceSettled({ id: paymentId, type: 'expense', amountMinor }, undo);
+      } else {
+        navigate('ReminderPayment', { id: reminder.id, paymentId });
+      }
+    });
+}
+
+/** Read again on each return to the app, since it is changed in the phone's settings. */
+export function useNoticePermission() {
+  const { notices } = useServices();
+  const { run } = useAction();
+  const inFront = useStore(useAppServices().presence, presence => presence.inFront);
+  const { data, retry } = useLive(
+    ['noticePermission', inFront, useIsFocused()],
+    [],
+    notices.permission
+  );
+  return {
+    permission: data,
+    ask: () => run(() => notices.askPermission().then(retry)),
+    openSettings: () => run(async () => Linking.openSettings()),
+  };
+}

@@ -1,0 +1,54 @@
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useServices } from '../context/services';
+import type { Services } from '../services/createServices';
+import type { Table } from '../services/database/recordWriter';
+
+export interface Live<Data> {
+  /** `undefined` until the first answer, and after a failure: an old figure would mislead. */
+  data: Data | undefined;
+  error: Error | null;
+  retry: () => void;
+}
+
+/**
+ * Reads through the services, and again whenever one of the tables changes.
+ * `key` is a name followed by every value that the read depends on.
+ */
+export function useLive<Data>(
+  key: readonly unknown[],
+  tables: readonly Table[],
+  read: (services: Services) => Promise<Data>
+): Live<Data> {
+  const services = useServices();
+  const { data, error, refetch } = useQuery({
+    queryKey: key,
+    queryFn: () => read(services),
+    meta: { tables },
+    placeholderData: keepPreviousData,
+  });
+  return { data: error ? undefined : data, error, retry: () => void refetch() };
+}
+
+/** The same for a list that is read a page at a time. Each page says where the next one starts. */
+export function useLivePages<Page extends { next?: unknown }>(
+  key: readonly unknown[],
+  tables: readonly Table[],
+  read: (services: Services, after: Page['next']) => Promise<Page>
+): Live<Page[]> & { hasMore: boolean; loadMore: () => void } {
+  const services = useServices();
+  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    queryKey: key,
+    queryFn: ({ pageParam }) => read(services, pageParam),
+    initialPageParam: undefined as Page['next'],
+    getNextPageParam: page => page.next,
+    meta: { tables },
+    placeholderData: keepPreviousData,
+  });
+  return {
+    data: error ? undefined : data?.pages,
+    error,
+    retry: () => void refetch(),
+    hasMore: hasNextPage,
+    loadMore: () => void fetchNextPage({ cancelRefetch: false }),
+  };
+}

@@ -1,0 +1,2 @@
+/** Each route's address in the web build. */
+export type Paths<Params> = Record<keyof Params, string>;

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { BarePage } from '../../components/Screen/BarePage';
+import { Button } from '../../components/ui/Button';
+import { useSession } from '../../hooks/session/useSession';
+import { useAction } from '../../hooks/useAction';
+import { confirm } from '../../stores/question';
+
+export function InheritedFileScreen() {
+  const { t } = useTranslation();
+  const { settleInheritance } = useSession();
+  const { run, busy } = useAction();
+
+  async function erase() {
+    const question = { title: t('session.eraseTitle'), text: t('common.noWayBack') };
+    if (await confirm({ ...question, label: t('common.delete'), danger: true }))
+      await settleInheritance(false);
+  }
+
+  return (
+    <BarePage title={t('session.inheritedTitle')} text={t('session.inheritedText')}>
+      <Button
+        label={t('session.keep')}
+        busy={busy}
+        onPress={() => run(() => settleInheritance(true))}
+      />
+      <Button kind="plain" label={t('session.startEmpty')} onPress={() => run(erase)} />
+    </BarePage>
+  );
+}

@@ -1,0 +1,2 @@
+/** React Native applies the phone's text size by itself. */
+export const textScale = 1;
