@@ -70,5 +70,10 @@ export default defineConfig(
       ],
     },
   },
+  // Playwright reads a fixture's needs from its first parameter, even when it has none.
+  {
+    files: ['test/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   importRules
 );
