@@ -26,7 +26,8 @@ async function draw() {
   const mark = readFileSync(join(ASSETS, 'mark.svg'), 'utf8');
   const browser = await launchChromium();
   for (const { file, side, css } of ICONS) {
-    const page = await browser.newPage({ viewport: { width: side, height: side } });
+    const page = await browser.newPage();
+    await page.setViewportSize({ width: side, height: side });
     await page.setContent(`<style>body { margin: 0; overflow: hidden } ${css}</style>${mark}`);
     await page.screenshot({ path: join(ASSETS, file), omitBackground: true });
   }

@@ -29,7 +29,11 @@ export function ensureChromium() {
   );
 }
 
+/** A phone-sized browser with a temporary profile on disk, where an incognito one would use memory. */
 export function launchChromium() {
   ensureChromium();
-  return chromium.launch(launchOptions());
+  return chromium.launchPersistentContext('', {
+    ...launchOptions(),
+    viewport: { width: 390, height: 844 },
+  });
 }
