@@ -1,0 +1,41 @@
+import { monthsToGoal } from '@evcek/core';
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Row } from '../../components/ui/Layout';
+import { Pill } from '../../components/ui/Pill';
+import { ProgressBar } from '../../components/ui/ProgressBar';
+import { Detail } from '../../components/ui/Text';
+import { useDates } from '../../hooks/useDates';
+import type { TrackedGoal } from '../../services/planning/goalService';
+import { usePalette } from '../../styles/theme';
+
+/** A goal's bar, any figures given as children, and how long the rest should take. */
+export function GoalPace({ goal, children }: PropsWithChildren<{ goal: TrackedGoal }>) {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const palette = usePalette();
+  const count = monthsToGoal(goal, dates.today);
+  const reached = goal.remainingMinor === 0;
+
+  return (
+    <>
+      <ProgressBar
+        label={t('goals.saved')}
+        part={goal.savedMinor}
+        whole={goal.targetMinor}
+        fill={reached ? palette.income : palette.accent}
+      />
+      {children}
+      <Row spread>
+        {reached ? (
+          <Pill tone="income" label={t('goals.reached')} />
+        ) : (
+          <Detail>{count === null ? t('goals.noPace') : t('goals.monthsLeft', { count })}</Detail>
+        )}
+        {goal.deadline !== null && (
+          <Detail>{t('goals.dueOn', { date: dates.short(goal.deadline) })}</Detail>
+        )}
+      </Row>
+    </>
+  );
+}
