@@ -1,10 +1,9 @@
 import type { Household } from '@evcek/core';
 import type { Account } from '../repository/accountRepository';
 import type { Repositories } from '../repository/store';
-import { NO_INVITE } from './invites';
-import { isRunning } from './time';
+import { inviteWorks, NO_INVITE } from './invites';
 
-/** The household as one member sees it. An invite works only while its owner has premium. */
+/** The household as one member sees it. */
 export async function readHouseholdRecord(
   { households }: Repositories,
   id: string,
@@ -13,7 +12,7 @@ export async function readHouseholdRecord(
 ): Promise<Household> {
   const household = await households.byId(id);
   const members = await households.members(id);
-  const invites = household.ownerId === viewer.id && isRunning(viewer.premiumUntil, now);
+  const invites = household.ownerId === viewer.id && inviteWorks(household, viewer, now);
   const { inviteCode, inviteExpiresAt } = invites ? household : NO_INVITE;
   return {
     id,

@@ -4,7 +4,7 @@ import type { Repositories } from '../repository/store';
 import type { ServerContext } from './context';
 import { readHouseholdRecord } from './householdRecord';
 import { handRowsTo, type Membership, unpublishRowsOf } from './householdRows';
-import { newInvite, NO_INVITE } from './invites';
+import { inviteWorks, newInvite, NO_INVITE } from './invites';
 import { throttle } from './rateLimits';
 import { Refusal } from './refusal';
 import { withSpacesLocked } from './spaceLocks';
@@ -49,9 +49,7 @@ export function createHouseholdService(context: ServerContext) {
     const household = await repositories.households.byInvite(code);
     const owner = household && (await repositories.accounts.byId(household.ownerId));
     if (!owner) throw new Refusal('inviteUnknown');
-    if (!isRunning(household.inviteExpiresAt, now()) || !pays(owner)) {
-      throw new Refusal('inviteExpired');
-    }
+    if (!inviteWorks(household, owner, now())) throw new Refusal('inviteExpired');
     return household.id;
   }
 

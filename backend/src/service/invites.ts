@@ -1,6 +1,6 @@
 import { INVITE_CODE_LENGTH, INVITE_HOURS } from '@evcek/core';
 import { randomCode } from './secrets';
-import { addMinutes } from './time';
+import { addMinutes, isRunning } from './time';
 
 /** Without 0, 1, I, L and O, which are misread when a code is copied by eye. */
 const ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
@@ -11,3 +11,10 @@ export const newInvite = (now: Date) => ({
 });
 
 export const NO_INVITE = { inviteCode: null, inviteExpiresAt: null };
+
+/** An invite also ends with its owner's premium. */
+export const inviteWorks = (
+  household: { inviteExpiresAt: Date | null },
+  owner: { premiumUntil: Date | null },
+  now: Date
+) => isRunning(household.inviteExpiresAt, now) && isRunning(owner.premiumUntil, now);

@@ -24,11 +24,15 @@ const add: Edit = async (writer, world) => {
   await writer.put('transaction', { ...EXPENSE, ...key, amountMinor, categoryId });
 };
 
-const change: Edit = async (writer, world) => {
-  const row = await anyLive(writer, world, 'transaction');
-  if (!row) return;
-  await writer.put('transaction', { ...row, status: 'realised', amountMinor: world.unique() });
-};
+const changeWhere =
+  (condition: string): Edit =>
+  async (writer, world) => {
+    const row = await anyLive(writer, world, 'transaction', condition);
+    if (!row) return;
+    await writer.put('transaction', { ...row, status: 'realised', amountMinor: world.unique() });
+  };
+const change = changeWhere('TRUE');
+export const changeQueued = changeWhere('queued');
 
 const remove: Edit = async (writer, world) => {
   const row = await anyLive(writer, world, 'transaction');
@@ -85,7 +89,7 @@ const moveGoal: Edit = async (writer, world, userId) => {
 const COMMON = [add, change, change, move, remove];
 const EDITS = [...COMMON, ...COMMON, applyTemplate, addCategory, tendHolding, contribute, moveGoal];
 
-async function useTheApp(world: World, phone: Handset) {
+async function useTheApp(world: World, phone: Handset, edit: Edit) {
   const { dice } = world;
   const { undo } = phone;
   phone.undo = undefined;
@@ -95,15 +99,14 @@ async function useTheApp(world: World, phone: Handset) {
   if (unsent.length > 0 && dice.oneIn(3)) {
     return dice.oneIn(2) ? phone.unsent.discard(unsent) : phone.unsent.keepAsPersonal(unsent);
   }
-  const edit = dice.pick(EDITS);
   phone.undo = await phone.database.writeUndoable(writer =>
     edit(writer, world, phone.user.getState().id)
   );
 }
 
-export const editOn = (world: World, phone: Handset) =>
+export const editOn = (world: World, phone: Handset, edit = world.dice.pick(EDITS)) =>
   world.history.record(phone, phone.era, () =>
-    useTheApp(world, phone).catch(error => {
+    useTheApp(world, phone, edit).catch(error => {
       if (!isProblem(error, 'noHousehold', 'notCreator')) throw error;
     })
   );

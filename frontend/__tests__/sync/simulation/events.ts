@@ -1,6 +1,6 @@
 /** What happens around the people: syncs that go well or badly, and changes on the server. */
 import type { PushResult, SyncRow } from '@evcek/core';
-import { editOn } from './edits';
+import { changeQueued, editOn } from './edits';
 import { versionOf } from './history';
 import type { Handset, Role, World } from './world';
 
@@ -31,6 +31,7 @@ export async function syncOn(world: World, phone: Handset, { rough = false } = {
     const answer = await send();
     noteLeaks(world, phone.role, JSON.parse(answer.data));
     if (struck(8)) await step(world);
+    if (struck(4)) await editOn(world, phone, changeQueued);
     if (struck(8)) throw MISHAP;
     phone.mishaps.beforeStatement = kill;
     return answer;

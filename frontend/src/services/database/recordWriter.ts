@@ -43,7 +43,7 @@ export const otherScope = (scope: Scope): Scope =>
 /** The one way to write inside a transaction: it checks, stamps and queues each row. */
 export function createRecordWriter(sql: Sql, user: User, now: number) {
   const changed = new Set<Table>();
-  const replaced: (Edit<Kind> & { kind: Kind })[] = [];
+  const replaced: { kind: Kind; edits: Edit<Kind>[] }[] = [];
 
   /** Stores rows exactly as given. Sync and restore use it; features use `put` and `remove`. */
   async function saveRaw(records: readonly RawRecord[]) {
@@ -80,12 +80,7 @@ export function createRecordWriter(sql: Sql, user: User, now: number) {
       records.push({ kind, id, scope, stamp, confirmedStamp, queued: true, createdBy, data });
     }
     await saveRaw(records);
-    return records.map(({ id, scope }) => ({
-      kind,
-      id,
-      scope,
-      data: held(id, scope)?.data ?? null,
-    }));
+    return records.map(({ id, scope }) => ({ id, scope, data: held(id, scope)?.data ?? null }));
   }
 
   /** A user's own category is copied to the space of any row that uses it. */
@@ -121,14 +116,14 @@ export function createRecordWriter(sql: Sql, user: User, now: number) {
         data: KINDS[kind].schema.parse(draft),
       }));
       await copyCategories(kind, edits);
-      replaced.push(...(await apply(kind, edits, options)));
+      replaced.push({ kind, edits: await apply(kind, edits, options) });
     }
   }
 
   async function removeMany(kind: Kind, keys: readonly RecordKey[]) {
     for (const batch of batchesOf(keys)) {
       const edits = batch.map(({ id, scope }) => ({ id, scope, data: null }));
-      replaced.push(...(await apply(kind, edits)));
+      replaced.push({ kind, edits: await apply(kind, edits) });
     }
   }
 
@@ -149,7 +144,12 @@ export function createRecordWriter(sql: Sql, user: User, now: number) {
 
   /** Undo is a later write that puts back what an earlier transaction replaced. */
   async function putBack(earlier: typeof replaced) {
-    for (const { kind, ...edit } of [...earlier].reverse()) await apply(kind, [edit]);
+    for (const { kind, edits } of [...earlier].reverse()) {
+      // Live rows go first, so that a move is taken back as a move, with one stamp.
+      const [live, absent] = [edits.filter(edit => edit.data), edits.filter(edit => !edit.data)];
+      await apply(kind, live);
+      await apply(kind, absent);
+    }
   }
 
   return { writer, changed, replaced, putBack };

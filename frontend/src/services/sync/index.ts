@@ -1,5 +1,6 @@
 import { createHouseholdService } from '../household/householdService';
 import type { SyncContext } from './syncContext';
+import { createSharedBooksService } from '../household/sharedBooksService';
 import { createSyncService } from './syncService';
 import { createUnsentService } from './unsentService';
 
@@ -8,6 +9,7 @@ export function createSyncServices(context: SyncContext) {
   return {
     sync,
     household: createHouseholdService(context, sync),
+    sharedBooks: createSharedBooksService(context),
     unsent: createUnsentService(context),
   };
 }

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { fileOwner } from '../database/facts';
 import { Problem } from '../problem';
+import { createTurns } from '../turns';
 import { dropHousehold } from './membership';
 import { pull } from './pull';
 import { push } from './push';
@@ -20,8 +21,8 @@ interface SyncStatus {
 export function createSyncService(context: SyncContext) {
   const { database, user } = context;
   const status = createStore<SyncStatus>(() => ({ trouble: null, progress: null }));
+  const inTurn = createTurns();
   let stopper = new AbortController();
-  let lastInLine: Promise<unknown> = Promise.resolve();
   let notYetBegun: Promise<void> | null = null;
 
   function report(next: SyncStatus) {
@@ -49,11 +50,10 @@ export function createSyncService(context: SyncContext) {
   /** One full round that begins after this call. Rounds never overlap. */
   function now(): Promise<void> {
     const { signal } = stopper;
-    notYetBegun ??= lastInLine.then(() => {
+    notYetBegun ??= inTurn(() => {
       notYetBegun = null;
       return runRound(signal);
     });
-    lastInLine = notYetBegun.catch(() => undefined);
     return notYetBegun;
   }
 
