@@ -1,4 +1,9 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useServices } from '../context/services';
 import type { Services } from '../services/createServices';
 import type { Table } from '../services/database/recordWriter';
@@ -8,6 +13,12 @@ export interface Live<Data> {
   data: Data | undefined;
   error: Error | null;
   retry: () => void;
+}
+
+/** One cause tends to fail several reads, so trying again repeats every read that failed. */
+function useRetry() {
+  const client = useQueryClient();
+  return () => void client.refetchQueries({ predicate: query => query.state.status === 'error' });
 }
 
 /**
@@ -20,13 +31,13 @@ export function useLive<Data>(
   read: (services: Services) => Promise<Data>
 ): Live<Data> {
   const services = useServices();
-  const { data, error, refetch } = useQuery({
+  const { data, error } = useQuery({
     queryKey: key,
     queryFn: () => read(services),
     meta: { tables },
     placeholderData: keepPreviousData,
   });
-  return { data: error ? undefined : data, error, retry: () => void refetch() };
+  return { data: error ? undefined : data, error, retry: useRetry() };
 }
 
 /** The same for a list that is read a page at a time. Each page says where the next one starts. */
@@ -36,7 +47,7 @@ export function useLivePages<Page extends { next?: unknown }>(
   read: (services: Services, after: Page['next']) => Promise<Page>
 ): Live<Page[]> & { hasMore: boolean; loadMore: () => void } {
   const services = useServices();
-  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+  const { data, error, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: key,
     queryFn: ({ pageParam }) => read(services, pageParam),
     initialPageParam: undefined as Page['next'],
@@ -47,7 +58,7 @@ export function useLivePages<Page extends { next?: unknown }>(
   return {
     data: error ? undefined : data?.pages,
     error,
-    retry: () => void refetch(),
+    retry: useRetry(),
     hasMore: hasNextPage,
     loadMore: () => void fetchNextPage({ cancelRefetch: false }),
   };

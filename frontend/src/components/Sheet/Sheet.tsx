@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -21,7 +21,11 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   // A modal draws above everything, so it would cover the lock.
-  if (useLocked()) return null;
+  const locked = useLocked();
+  useEffect(() => {
+    if (locked) onClose();
+  }, [locked, onClose]);
+  if (locked) return null;
 
   return (
     <Modal

@@ -1,0 +1,138 @@
+import { allRows, entry, phoneOn, TODAY } from './support';
+
+describe('search', () => {
+  async function finds(text: string, filter = {}) {
+    const phone = await phoneOn();
+    await phone.transactions.add([
+      entry({ note: 'İSKİ faturası', categoryId: 'dues', date: '2019-03-05' }),
+      entry({ note: 'IŞIK Market', status: 'planned' }),
+      entry({ note: 'Eczane', categoryId: 'health', amountMinor: 91_240 }),
+      entry({ note: "%50 indirim_'" }),
+    ]);
+    const { rows } = await phone.ledger.page({ text, ...filter });
+    expect((await phone.ledger.totals({ text, ...filter })).count).toBe(rows.length);
+    return rows.map(row => row.note);
+  }
+
+  test('fault, text: folds Turkish letters, across all months', async () => {
+    expect(await finds('iski')).toEqual(['İSKİ faturası']);
+    expect(await finds('ışık')).toEqual(['IŞIK Market']);
+  });
+
+  test.each(['SAGLIK', '912,40', '912', '₺912.4', 'eczane sağlık'])(
+    '%s finds the pharmacy',
+    async text => {
+      expect(await finds(text)).toEqual(['Eczane']);
+    }
+  );
+
+  test.each(['%', '_', "'"])('%s is only text', async text => {
+    expect(await finds(text)).toEqual(["%50 indirim_'"]);
+  });
+
+  test('combines with the filters', async () => {
+    expect(await finds('market', { status: 'planned' })).toEqual(['IŞIK Market']);
+    expect(await finds('market', { type: 'income' })).toEqual([]);
+  });
+});
+
+test('pages hold each row once, even within one day', async () => {
+  const phone = await phoneOn();
+  await phone.transactions.add(
+    Array.from({ length: 120 }, (_, index) => entry({ amountMinor: 120 - index }))
+  );
+  const amounts: number[] = [];
+  let after;
+  do {
+    const page = await phone.ledger.page({}, { after });
+    amounts.push(...page.rows.map(row => row.amountMinor));
+    after = page.next;
+  } while (after);
+  expect(amounts).toEqual(Array.from({ length: 120 }, (_, index) => index + 1));
+});
+
+test('"this and later ones" carries only what changed, and one undo brings them all back', async () => {
+  const phone = await phoneOn();
+  await phone.transactions.addInInstalments(entry({ amountMinor: 1003 }), 4);
+  const [first] = await allRows(phone);
+  await phone.transactions.update(first, { ...first, note: 'Fırın' }, 'later');
+  const [, , third] = await allRows(phone);
+  await phone.transactions.update(
+    third,
+    { ...third, amountMinor: 300, date: '2027-03-31' },
+    'later'
+  );
+  const edited = await allRows(phone);
+  expect(edited.map(row => `${row.date} ${row.amountMinor} ${row.status} ${row.note}`)).toEqual([
+    '2027-01-15 253 realised Fırın',
+    '2027-02-15 250 planned Fırın',
+    '2027-03-31 300 planned Fırın',
+    '2027-04-30 300 planned Fırın',
+  ]);
+
+  const undo = await phone.transactions.remove(edited[1], 'later');
+  expect(await allRows(phone)).toEqual([edited[0]]);
+  await undo();
+  expect(await allRows(phone)).toEqual(edited);
+});
+
+test('a batch with one bad row saves nothing', async () => {
+  const phone = await phoneOn();
+  const rows = [...Array.from({ length: 1500 }, () => entry()), entry({ amountMinor: 0 })];
+  await expect(phone.transactions.add(rows)).rejects.toThrow();
+  expect((await phone.ledger.totals({})).count).toBe(0);
+});
+
+test('notes are suggested by the start of a word, latest first and once each', async () => {
+  const phone = await phoneOn();
+  await phone.transactions.add(
+    ['Şok market', 'Pazar', 'Şofben', 'Şok market', 'Kaşok'].map(note => entry({ note }))
+  );
+  expect((await phone.ledger.suggestNotes('so', 'expense')).map(row => row.note)).toEqual([
+    'Şok market',
+    'Şofben',
+  ]);
+});
+
+describe('categories', () => {
+  const HEATING = {
+    id: 'heating',
+    name: 'Isınma',
+    type: 'expense',
+    icon: 'flame',
+    archived: false,
+  } as const;
+
+  test('a default name follows the language until it is changed', async () => {
+    const phone = await phoneOn();
+    const named = async (id: string) => (await phone.categories.list()).find(one => one.id === id)!;
+    await phone.categories.save({ ...(await named('rent')), icon: 'key' });
+    await phone.categories.save({ ...(await named('food')), name: 'Lokanta' });
+    await phone.hardware.i18n.changeLanguage('en');
+    expect([await named('rent'), await named('food')]).toMatchObject([
+      { name: 'Rent', icon: 'key' },
+      { name: 'Lokanta' },
+    ]);
+  });
+
+  test('a name is not taken twice, and one in use is not deleted', async () => {
+    const phone = await phoneOn();
+    await expect(phone.categories.save({ ...HEATING, name: 'SAĞLIK' })).rejects.toThrow(
+      'categoryExists'
+    );
+    await phone.categories.save(HEATING);
+    expect(await phone.categories.canDelete(HEATING.id)).toBe(true);
+    await phone.transactions.add([entry({ categoryId: HEATING.id })]);
+    await expect(phone.categories.remove(HEATING.id)).rejects.toThrow('categoryInUse');
+  });
+
+  test('one used in both spaces is listed once', async () => {
+    const phone = await phoneOn(TODAY, { user: { householdId: 'household' } });
+    await phone.categories.save(HEATING);
+    await phone.transactions.add([entry({ categoryId: HEATING.id, scope: 'household' })]);
+    await phone.categories.save({ ...HEATING, name: 'Yakacak' });
+    expect((await phone.categories.list()).filter(one => one.id === HEATING.id)).toMatchObject([
+      { name: 'Yakacak' },
+    ]);
+  });
+});

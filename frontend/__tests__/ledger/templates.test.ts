@@ -1,0 +1,54 @@
+import { allRows, entry, phoneOn, RENT, TODAY } from './support';
+
+test('fault, date: a day-31 template applied twice gives one clamped row a month', async () => {
+  const phone = await phoneOn();
+  await phone.templates.save(RENT);
+  for (const period of ['2027-02', '2027-04', '2028-02']) {
+    expect([
+      await phone.templates.addToMonth(period),
+      await phone.templates.addToMonth(period, [RENT.id]),
+    ]).toEqual([1, 0]);
+  }
+  expect((await allRows(phone)).map(row => `${row.date} ${row.status}`)).toEqual([
+    '2027-02-28 planned',
+    '2027-04-30 planned',
+    '2028-02-29 planned',
+  ]);
+});
+
+test('a row remembers its month, and editing the template leaves it alone', async () => {
+  const phone = await phoneOn();
+  await phone.templates.save(RENT);
+  await phone.templates.addToMonth('2027-02');
+  await phone.transactions.settle((await allRows(phone))[0].id, { date: TODAY });
+  await phone.templates.save({ ...RENT, amountMinor: 1 });
+  expect([
+    await phone.templates.addToMonth('2027-02'),
+    await phone.templates.addToMonth('2027-01'),
+  ]).toEqual([0, 1]);
+  expect((await allRows(phone)).map(row => row.amountMinor)).toEqual([RENT.amountMinor, 1]);
+});
+
+test('a transaction made into a template is not expected again in its month', async () => {
+  const phone = await phoneOn();
+  await phone.transactions.add([entry({ amountMinor: RENT.amountMinor })]);
+  await phone.templates.save(RENT, (await allRows(phone))[0]);
+  expect(await phone.templates.addToMonth('2027-01')).toBe(0);
+  expect((await phone.outlook.estimate('2027-01', 'all'))?.totalMinor).toBe(-RENT.amountMinor);
+});
+
+test('the free limit counts active templates, and the end of premium deletes none', async () => {
+  const phone = await phoneOn();
+  const save = (id: string, active = true) => phone.templates.save({ ...RENT, id, active });
+  for (const id of 'abcde') await save(id);
+  await expect(save('f')).rejects.toThrow('templateLimit');
+  await save('a', false);
+  await save('f');
+  await expect(save('a')).rejects.toThrow('templateLimit');
+
+  phone.user.setState({ isPremium: true });
+  await save('a');
+  phone.user.setState({ isPremium: false });
+  await save('b');
+  expect(await phone.templates.addToMonth('2027-01')).toBe(6);
+});
