@@ -1,4 +1,7 @@
+import { rateRoutes } from '@evcek/core';
 import type { RatesService } from '../service/ratesService';
 import type { Serve } from './serve';
 
-export function ratesController(_serve: Serve, _rates: RatesService) {}
+export function ratesController(serve: Serve, rates: RatesService) {
+  serve(rateRoutes.read, ({ query }) => rates.read(query.symbols));
+}

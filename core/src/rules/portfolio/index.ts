@@ -1,1 +1,5 @@
-export {};
+export * from './history';
+export * from './netWorth';
+export * from './parse';
+export * from './position';
+export * from './property';

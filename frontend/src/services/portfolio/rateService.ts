@@ -1,0 +1,110 @@
+import {
+  MAX_RATE_SYMBOLS,
+  type Rate,
+  RATE_REFRESH_SECONDS,
+  rateRoutes,
+  rateSchema,
+  symbolsNeeded,
+} from '@evcek/core';
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+import type { ServiceContext } from '../context';
+import { defineFact } from '../database/facts';
+import { selectLive } from '../database/records';
+import type { Sql } from '../database/sqlDriver';
+import { createTurns } from '../turns';
+
+/** Gold and crypto are quoted in it, so asking for it at once saves a second call. */
+const DOLLAR = 'USD';
+
+const tableSchema = z.record(z.string(), rateSchema);
+
+/** In the account's own file, since its symbols tell what the user holds. */
+export const rateCache = defineFact(
+  'rates',
+  z.object({
+    latest: tableSchema,
+    /** Each symbol's price before its latest one. */
+    previous: tableSchema,
+    refreshedAt: z.number(),
+    /** The symbols asked for since then, whether or not they had a price. */
+    asked: z.array(z.string()),
+  }),
+  { latest: {}, previous: {}, refreshedAt: 0, asked: [] }
+);
+type RateCache = Awaited<ReturnType<typeof rateCache.read>>;
+
+/** A symbol that the answer leaves out keeps its last price. */
+function withAnswer(cache: RateCache, answer: readonly Rate[]) {
+  const latest = { ...cache.latest };
+  const previous = { ...cache.previous };
+  for (const rate of answer) {
+    const held = latest[rate.symbol];
+    if (held && !shallow(held, rate)) previous[rate.symbol] = held;
+    latest[rate.symbol] = rate;
+  }
+  return { latest, previous };
+}
+
+export function createRateService({ database, api, clock }: ServiceContext) {
+  const status = createStore(() => ({ refreshing: false, failed: false }));
+  const inTurn = createTurns();
+
+  /** Each symbol is asked for at most once a minute, so a new holding need not wait for its price. */
+  async function readDue(sql: Sql) {
+    const held = await rateCache.read(sql);
+    const isRecent = Math.abs(clock.now() - held.refreshedAt) < RATE_REFRESH_SECONDS * 1000;
+    const cache = isRecent ? held : { ...held, asked: [] };
+    const positions = (await selectLive(sql, 'holding')).filter(
+      one => one.assetClass !== 'property'
+    );
+    const needed = new Set(symbolsNeeded(positions, cache.latest));
+    if (needed.size > 0) needed.add(DOLLAR);
+    for (const symbol of cache.asked) needed.delete(symbol);
+    return { cache, symbols: [...needed].slice(0, MAX_RATE_SYMBOLS) };
+  }
+
+  async function fetchDue(signal?: AbortSignal): Promise<boolean> {
+    const { cache, symbols } = await database.read(readDue);
+    if (symbols.length === 0) return false;
+    status.setState({ refreshing: true });
+    const answer = await api.call(rateRoutes.read, { query: { symbols: symbols.join() }, signal });
+    await database.write(async writer => {
+      const asked = [...cache.asked, ...symbols];
+      await rateCache.write(writer, {
+        ...withAnswer(cache, answer),
+        asked,
+        refreshedAt: clock.now(),
+      });
+      writer.touch('facts');
+    });
+    await fetchDue(signal);
+    return true;
+  }
+
+  async function fetchAndReport(signal?: AbortSignal) {
+    try {
+      const asked = await fetchDue(signal);
+      status.setState({ refreshing: false, failed: false });
+      return asked;
+    } catch (error) {
+      status.setState({ refreshing: false, failed: true });
+      throw error;
+    }
+  }
+
+  let notYetBegun: Promise<boolean> | null = null;
+
+  return {
+    status,
+    /** Says whether anything was due. Calls that wait behind a slow one share a turn. */
+    refresh: (signal?: AbortSignal) =>
+      (notYetBegun ??= inTurn(() => {
+        notYetBegun = null;
+        return fetchAndReport(signal);
+      })),
+  };
+}
+
+export type RateService = ReturnType<typeof createRateService>;
