@@ -1,3 +1,31 @@
 import type { Documents } from '@evcek/frontend/src/services/device/documents.types';
 
-export const createMemoryDocuments = (): Documents => ({});
+/** Keeps what the app shares. A report stays HTML, without its fonts and mark. */
+export function createMemoryDocuments() {
+  const shared: { name: string; pieces: string[] }[] = [];
+  const share = (name: string, pieces: string[]) =>
+    Promise.resolve(void shared.push({ name, pieces }));
+
+  const documents: Documents = {
+    printAssets: () => Promise.resolve({ medium: 'data:,', bold: 'data:,', mark: 'data:,' }),
+    sharePdf: (name, html) => share(`${name}.pdf`, [html]),
+    createFile(name, format) {
+      const pieces: string[] = [];
+      return {
+        append: text => void pieces.push(text),
+        share: () => share(`${name}.${format}`, pieces),
+      };
+    },
+    pickFile: () => Promise.resolve(null),
+    eraseCopies: () => void shared.splice(0),
+  };
+
+  return {
+    ...documents,
+    lastShared() {
+      const last = shared.at(-1);
+      if (!last) throw new Error('Nothing has been shared.');
+      return { name: last.name, text: last.pieces.join('') };
+    },
+  };
+}

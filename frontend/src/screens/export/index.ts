@@ -1,1 +1,4 @@
-export const exportScreens = {};
+import { DataExportScreen } from './DataExportScreen';
+import { ReportsScreen } from './ReportsScreen';
+
+export const exportScreens = { Reports: ReportsScreen, DataExport: DataExportScreen };

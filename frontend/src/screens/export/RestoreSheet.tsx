@@ -1,0 +1,88 @@
+import { dayAt, type Kind, KIND_NAMES, sumOf, timeAt, writeDecimal } from '@evcek/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Sheet } from '../../components/Sheet/Sheet';
+import { Button } from '../../components/ui/Button';
+import { Card, RowsCard } from '../../components/ui/Card';
+import { Row } from '../../components/ui/Layout';
+import { ListRow } from '../../components/ui/ListRow';
+import { Notice } from '../../components/ui/Notice';
+import { SwitchRow } from '../../components/ui/SwitchRow';
+import { Text, type TextProps } from '../../components/ui/Text';
+import type { OpenBackup } from '../../hooks/export/useDataExport';
+import { useAccount } from '../../hooks/session/useAccount';
+import { useDates } from '../../hooks/useDates';
+import type { Backup } from '../../services/export/backup/backupFormat';
+import type { Standing } from '../../services/export/backup/standings';
+
+interface RestoreSheetProps extends OpenBackup {
+  onRestore: (backup: Backup, withDeleted: boolean) => void;
+  onClose: () => void;
+}
+
+const Count = ({ label, count, ...text }: TextProps & { label: string; count: number }) =>
+  count > 0 && (
+    <Row spread accessible>
+      <Text {...text}>{label}</Text>
+      <Text {...text}>{writeDecimal(String(count))}</Text>
+    </Row>
+  );
+
+/** What restoring a file would do, before anything is written. */
+export function RestoreSheet({ backup, preview, onRestore, onClose }: RestoreSheetProps) {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const { email } = useAccount();
+  const [withDeleted, setWithDeleted] = useState(false);
+
+  const countOf = (standing: Standing) => sumOf(KIND_NAMES, kind => preview[standing][kind] ?? 0);
+  const coming = (kind: Kind) =>
+    (preview.missing[kind] ?? 0) + (withDeleted ? (preview.deleted[kind] ?? 0) : 0);
+  const total = sumOf(KIND_NAMES, coming);
+
+  return (
+    <Sheet title={t('backup.restoreTitle')} onClose={onClose}>
+      <RowsCard>
+        <ListRow
+          icon="archive"
+          title={`${dates.long(dayAt(backup.createdAt))} ${timeAt(backup.createdAt)}`}
+          detail={backup.account}
+        />
+      </RowsCard>
+      {backup.account !== email && <Notice tone="warning" text={t('backup.otherAccount')} />}
+      <Card>
+        {total === 0 && <Text look="strong">{t('backup.nothingNew')}</Text>}
+        <Count look="strong" label={t('backup.toAdd')} count={total} />
+        {[...KIND_NAMES]
+          .sort((a, b) => coming(b) - coming(a))
+          .map(kind => (
+            <Count key={kind} label={t(`backup.kinds.${kind}`)} count={coming(kind)} />
+          ))}
+        {(['present', 'shared'] as const).map(standing => (
+          <Count
+            key={standing}
+            look="detail"
+            colour="muted"
+            label={t(`backup.skipped.${standing}`)}
+            count={countOf(standing)}
+          />
+        ))}
+      </Card>
+      {countOf('deleted') > 0 && (
+        <RowsCard>
+          <SwitchRow
+            title={t('backup.withDeleted')}
+            detail={t('backup.deleted', { count: countOf('deleted') })}
+            on={withDeleted}
+            onChange={setWithDeleted}
+          />
+        </RowsCard>
+      )}
+      <Button
+        label={t('backup.restore')}
+        disabled={total === 0}
+        onPress={() => onRestore(backup, withDeleted)}
+      />
+    </Sheet>
+  );
+}

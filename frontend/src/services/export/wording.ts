@@ -1,0 +1,33 @@
+import { foldText, type ScopeFilter, type Transaction } from '@evcek/core';
+import { dateWords } from '../../i18n/dateWords';
+import type { ServiceContext } from '../context';
+import type { CategoryService } from '../ledger/categoryService';
+
+/** evcek-aylik-rapor-2027-01: plain letters, which every mail and chat app passes on unharmed. */
+export const fileName = (...parts: (string | undefined)[]) =>
+  foldText(['evcek', ...parts].join(' ')).replaceAll(' ', '-');
+
+/** The words of one report or export. Those that repeat on every row are looked up once. */
+export async function loadWording(
+  { i18n, clock, user }: ServiceContext,
+  categories: CategoryService,
+  scope: ScopeFilter
+) {
+  const t = i18n.getFixedT(i18n.language);
+  const names = new Map((await categories.list()).map(({ id, name }) => [id, name]));
+  return {
+    t,
+    dates: dateWords(t, clock.today()),
+    flows: t('flow', { returnObjects: true }),
+    statuses: t('status', { returnObjects: true }),
+    scopes: t('scope', { returnObjects: true }),
+    /** Only a household's figures need to say whose they are. */
+    scopeName: user.getState().householdId ? t(`scope.${scope}`) : undefined,
+    category: (id: string) => names.get(id) ?? t('categories.unknown'),
+    instalment: ({ instalment }: Transaction) =>
+      instalment &&
+      t('instalments.position', { number: instalment.number, total: instalment.count }),
+  };
+}
+
+export type Wording = Awaited<ReturnType<typeof loadWording>>;
