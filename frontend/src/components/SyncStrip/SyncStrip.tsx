@@ -1,14 +1,17 @@
 import { writePercent } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useHousehold } from '../../hooks/household/useHousehold';
 import { useHasLasted, useSyncStatus, useWaitingWrites } from '../../hooks/household/useSyncStatus';
 import { useUnsentCount } from '../../hooks/household/useUnsent';
 import { useNavigate } from '../../hooks/useNavigate';
 import { usePalette } from '../../styles/theme';
+import { space } from '../../styles/tokens';
 import { Card, RowsCard } from '../ui/Card';
+import { IconCircle } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
-import { Row } from '../ui/Layout';
-import { ListRow, MenuRow } from '../ui/ListRow';
+import { Row, Stack } from '../ui/Layout';
+import { MenuRow } from '../ui/ListRow';
 import { Pill } from '../ui/Pill';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Detail, Text } from '../ui/Text';
@@ -32,14 +35,19 @@ function Trouble({ trouble }: { trouble: 'offline' | 'storage' }) {
   const { t } = useTranslation();
   const { count, retry } = useWaitingWrites();
   return (
-    <ListRow
-      icon={trouble === 'offline' ? 'cloud-offline' : 'warning'}
-      tone="warning"
-      title={t(`sync.${trouble}`)}
-      detail={t(`sync.${trouble}Text`)}
-      value={count > 0 && <Pill tone="warning" label={t('sync.waiting', { count })} />}
-      control={<IconButton kind="bare" icon="refresh" label={t('sync.retry')} onPress={retry} />}
-    />
+    <Card style={styles.snug}>
+      <Row gap="m">
+        <IconCircle name={trouble === 'offline' ? 'cloud-offline' : 'warning'} tone="warning" />
+        <Stack grow>
+          <Row wrap gap="xs">
+            <Text look="strong">{t(`sync.${trouble}`)}</Text>
+            {count > 0 && <Pill tone="warning" label={t('sync.waiting', { count })} />}
+          </Row>
+          <Detail>{t(`sync.${trouble}Text`)}</Detail>
+        </Stack>
+        <IconButton kind="bare" icon="refresh" label={t('sync.retry')} onPress={retry} />
+      </Row>
+    </Card>
   );
 }
 
@@ -53,10 +61,9 @@ export function SyncStrip() {
 
   return (
     <>
-      {progress !== null && !trouble && <Progress done={progress} />}
-      {(trouble !== null || onHold || unsent > 0) && (
+      {trouble ? <Trouble trouble={trouble} /> : progress !== null && <Progress done={progress} />}
+      {(onHold || unsent > 0) && (
         <RowsCard>
-          {trouble && <Trouble trouble={trouble} />}
           {onHold && (
             <MenuRow
               icon="people"
@@ -80,3 +87,5 @@ export function SyncStrip() {
     </>
   );
 }
+
+const styles = StyleSheet.create({ snug: { padding: space.m, paddingRight: space.xs } });

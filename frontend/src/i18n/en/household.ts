@@ -1,6 +1,6 @@
 export const household = {
   createTitle: 'Start your own household',
-  createText:
+  whoSeesWhat:
     'Everyone in the household sees its shared transactions, budgets and goals. Only you see your personal records.',
   createNeedsPremium:
     'Creating a household needs Premium. Your subscription covers its members too.',

@@ -1,6 +1,6 @@
 export const household = {
   createTitle: 'Kendi hanenizi kurun',
-  createText:
+  whoSeesWhat:
     'Ortak işlemleri, bütçeleri ve hedefleri hanedeki herkes görür. Kişisel kayıtlarınızı yalnızca siz görürsünüz.',
   createNeedsPremium: 'Hane oluşturmak için Premium gerekir. Aboneliğinizden üyeler de yararlanır.',
   create: 'Hane oluştur',

@@ -4,6 +4,7 @@ import { Button } from '../../components/ui/Button';
 import { RowsCard } from '../../components/ui/Card';
 import { ListRow, MenuRow } from '../../components/ui/ListRow';
 import { Section } from '../../components/ui/Section';
+import { Detail } from '../../components/ui/Text';
 import { useHouseholdActions } from '../../hooks/household/useHousehold';
 import { useAccount } from '../../hooks/session/useAccount';
 import { useNavigate } from '../../hooks/useNavigate';
@@ -45,6 +46,7 @@ export function MemberList({ members, ownerId }: Household) {
           <MemberRow key={id} id={id} name={name} ownerId={ownerId} />
         ))}
       </RowsCard>
+      <Detail>{t('household.whoSeesWhat')}</Detail>
     </Section>
   );
 }

@@ -44,7 +44,7 @@ export function CreateCard() {
           <Row gap="m">
             <IconCircle name="people" />
             <Stack grow>
-              <Text>{t('household.createText')}</Text>
+              <Text>{t('household.whoSeesWhat')}</Text>
             </Stack>
           </Row>
           <Button label={t('household.create')} busy={busy} onPress={create} />

@@ -10,7 +10,11 @@ export function createHouseholdService({ api, database, user }: SyncContext, syn
    * It pulls after a failure too, since the server may have acted before its answer was lost.
    */
   async function change(request: Promise<unknown>) {
-    await request.finally(() => sync.now().catch(() => undefined));
+    const catchUp = () => sync.now().catch(() => undefined);
+    await request.then(catchUp, (error: unknown) => {
+      void catchUp();
+      throw error;
+    });
   }
 
   return {

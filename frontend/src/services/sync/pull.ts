@@ -8,7 +8,7 @@ import { mergeRows } from './merge';
 import { requeueAll } from './queue';
 import type { Round } from './syncContext';
 import { settle } from './settle';
-import { pullCursor, writeIfChanged } from './syncFacts';
+import { caughtUp, pullCursor, writeIfChanged } from './syncFacts';
 import { fromWire } from './wire';
 
 const DRIFT_ALLOWED_MS = 250;
@@ -28,6 +28,7 @@ async function savePage(writer: RecordWriter, page: SyncPage, user: User) {
   await mergeRows(writer, rows);
   await settle(writer, { rows, more: page.more }, user.id);
   await writeIfChanged(writer, pullCursor, page.cursor);
+  if (!page.more && (await writeIfChanged(writer, caughtUp, true))) writer.touch('facts');
 }
 
 async function pullPage({ api, clock, database, user, signal, onProgress }: Round) {

@@ -5,6 +5,9 @@ import type { Sql } from '../database/sqlDriver';
 
 export const pullCursor = defineFact('cursor', z.string().nullable(), null);
 
+/** Whether a pull has ever reached its last page, so that the file holds the whole account. */
+export const caughtUp = defineFact('caughtUp', z.boolean(), false);
+
 /**
  * The household whose rows the file holds. It is `onHold` when a restore of the server ended the
  * membership: the rows then wait here, since this phone may have their only copy.
