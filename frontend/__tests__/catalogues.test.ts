@@ -51,7 +51,7 @@ test('every key is used', () => {
 });
 
 test('no suffix or question particle follows a placeholder, whose vowels cannot be known', () => {
-  expect(keysWhere(text => /}}(['’]?\p{L}| m[ıiuü](?!\p{L}))/u.test(text))).toEqual([]);
+  expect(keysWhere(text => /\}\}(['’]?\p{L}| m[ıiuü](?!\p{L}))/u.test(text))).toEqual([]);
 });
 
 test('the Turkish keeps one voice and one term per thing', () => {

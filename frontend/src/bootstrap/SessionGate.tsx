@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { addressBar } from '../components/ui/addressBar';
 import { concealed } from '../components/ui/concealed';
 import { Spinner } from '../components/ui/Spinner';
 import { AccountProvider } from '../context/services';
@@ -20,6 +21,8 @@ function LockGate() {
   const locked = useLocked();
   useEffect(
     () => () => {
+      // Whoever signs in next starts on this month's Home.
+      addressBar.clear();
       dismissQuestion();
       useView.setState({ period: null });
     },

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { enableScreens } from 'react-native-screens';
 import { CrashGuard } from '../components/CrashGuard/CrashGuard';
 import { usePalette } from '../styles/theme';
-import { hasAddressBar } from '../components/ui/addressBar';
+import { addressBar } from '../components/ui/addressBar';
 import { type RouteParams, STACK_PATHS, TAB_PATHS } from './routes';
 import { STACK_SCREENS, TAB_SCREENS } from './screens';
 import { TabBar } from './TabBar';
@@ -18,7 +18,7 @@ const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 
 const linking: LinkingOptions<RouteParams> = {
-  enabled: hasAddressBar,
+  enabled: addressBar.present,
   prefixes: [],
   config: { initialRouteName: 'Tabs', screens: { Tabs: { screens: TAB_PATHS }, ...STACK_PATHS } },
 };

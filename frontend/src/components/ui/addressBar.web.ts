@@ -1,2 +1,2 @@
 /** Routes have addresses, so that the browser's Back and reload work. */
-export const hasAddressBar = true;
+export const addressBar = { present: true, clear: () => history.replaceState(null, '', '/') };
