@@ -1,3 +1,3 @@
 import type { Speech } from '@evcek/frontend/src/services/device/speech.types';
 
-export const noSpeech: Speech = {};
+export const noSpeech: Speech = { listen: () => Promise.resolve('unavailable') };

@@ -1,1 +1,5 @@
-export {};
+export * from './aliases';
+export * from './maskAmounts';
+export * from './mentions';
+export * from './questionDay';
+export * from './topics';

@@ -1,1 +1,31 @@
-export {};
+export const assistant = {
+  empty: 'Ask about your spending, budgets and assets.',
+  whatIsSent:
+    'Only totals are sent with your question, never notes or names. The chat is kept on this device.',
+  starters: {
+    spending: 'Where did my money go this month?',
+    rises: 'Which expenses rose?',
+    budgets: 'Which budgets are at risk?',
+    saving: 'How much could I save?',
+    wealth: 'How is my wealth spread?',
+  },
+  allowance: '{{limit}} free questions a day',
+  thread: 'Chat',
+  earlier: 'Show earlier messages',
+  question: 'Your question',
+  send: 'Send',
+  thinking: 'Preparing a reply…',
+  builtIn: 'Worked out from your figures by fixed rules.',
+  notAdvice: 'This reply is not investment advice.',
+  clear: 'Delete chat',
+  clearTitle: 'Delete the chat?',
+  speak: 'Ask by voice',
+  stop: 'Stop listening',
+  listening: 'Listening…',
+  speechLanguage: 'en-US',
+  speech: {
+    denied: 'Microphone permission is off. You can type your question.',
+    unavailable: 'Voice input is not available right now. You can type your question.',
+    silent: 'Nothing was heard. Try again, or type your question.',
+  },
+};

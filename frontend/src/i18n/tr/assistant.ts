@@ -1,1 +1,31 @@
-export {};
+export const assistant = {
+  empty: 'Harcamalarınız, bütçeleriniz ve varlıklarınız hakkında soru sorun.',
+  whatIsSent:
+    'Sorunuzla birlikte yalnızca toplam rakamlar gönderilir; açıklamalar ve adlar gönderilmez. Sohbet bu cihazda saklanır.',
+  starters: {
+    spending: 'Bu ay param nereye gitti?',
+    rises: 'Hangi giderlerim arttı?',
+    budgets: 'Hangi bütçelerim riskte?',
+    saving: 'Ne kadar biriktirebilirim?',
+    wealth: 'Varlıklarım nasıl dağılıyor?',
+  },
+  allowance: 'Günde {{limit}} soru ücretsiz',
+  thread: 'Sohbet',
+  earlier: 'Önceki mesajları göster',
+  question: 'Sorunuz',
+  send: 'Gönder',
+  thinking: 'Yanıt hazırlanıyor…',
+  builtIn: 'Rakamlarınızdan, sabit kurallarla hazırlandı.',
+  notAdvice: 'Bu yanıt yatırım tavsiyesi değildir.',
+  clear: 'Sohbeti sil',
+  clearTitle: 'Sohbet silinsin mi?',
+  speak: 'Sesli sor',
+  stop: 'Dinlemeyi bitir',
+  listening: 'Sizi dinliyorum…',
+  speechLanguage: 'tr-TR',
+  speech: {
+    denied: 'Mikrofon izni kapalı. Sorunuzu yazabilirsiniz.',
+    unavailable: 'Sesli giriş şu anda kullanılamıyor. Sorunuzu yazabilirsiniz.',
+    silent: 'Sesiniz duyulmadı. Tekrar deneyin veya sorunuzu yazın.',
+  },
+} as const;

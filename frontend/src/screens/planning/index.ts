@@ -1,3 +1,4 @@
+import { AssistantScreen } from '../assistant/AssistantScreen';
 import { BudgetFormScreen } from '../budgets/BudgetFormScreen';
 import { BudgetsScreen } from '../budgets/BudgetsScreen';
 import { ContributionFormScreen } from '../goals/ContributionFormScreen';
@@ -12,4 +13,5 @@ export const planningScreens = {
   Goal: GoalScreen,
   GoalForm: GoalFormScreen,
   ContributionForm: ContributionFormScreen,
+  Assistant: AssistantScreen,
 };

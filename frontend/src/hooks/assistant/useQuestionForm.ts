@@ -1,0 +1,65 @@
+import { MAX_QUESTION_LENGTH, requiredTextSchema } from '@evcek/core';
+import { useState } from 'react';
+import { z } from 'zod';
+import { useServices } from '../../context/services';
+import { isProblem } from '../../services/problem';
+import { useEntryForm } from '../form/useEntryForm';
+import { useAccount } from '../session/useAccount';
+import { useScope } from '../useScope';
+import { useDictation } from './useDictation';
+
+const formSchema = z.object({ question: requiredTextSchema(MAX_QUESTION_LENGTH) });
+
+/** The question being typed or spoken. The field is emptied only once the reply is in. */
+export function useQuestionForm() {
+  const { assistant } = useServices();
+  const { isPremium } = useAccount();
+  const { scope } = useScope();
+  const dictation = useDictation();
+  const [pending, setPending] = useState<string>();
+  const [refused, setRefused] = useState(false);
+
+  const form = useEntryForm({
+    schema: formSchema,
+    initial: { question: '' },
+    async save({ question }) {
+      dictation.dismiss();
+      setRefused(false);
+      setPending(question);
+      try {
+        await assistant.ask(question, scope);
+        write('');
+      } catch (error) {
+        if (!isProblem(error, 'questionLimit')) throw error;
+        setRefused(true);
+      } finally {
+        setPending(undefined);
+      }
+    },
+  });
+
+  function write(question: string) {
+    form.setValue('question', question);
+  }
+
+  return {
+    ...form,
+    dictation,
+    /** The question whose reply is on its way. */
+    pending,
+    atLimit: refused && !isPremium,
+
+    ask(question: string) {
+      write(question);
+      form.submit();
+    },
+
+    /** What is heard goes after what was already typed. */
+    speak() {
+      const typed = form.getValues('question').trim();
+      void dictation.listen(heard => write(`${typed} ${heard}`.trim()));
+    },
+  };
+}
+
+export type QuestionForm = ReturnType<typeof useQuestionForm>;
