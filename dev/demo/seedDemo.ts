@@ -1,5 +1,6 @@
 import { type MailingServer, type Phone, signInPhone } from '../phone/nodePhone';
 import { seedLedger, seedReminders } from './ledger';
+import { seedPlanning } from './planning';
 
 const ACCOUNTS = ['yonetici@example.com', 'uye@example.com'] as const;
 
@@ -15,6 +16,7 @@ export async function seedHousehold(owner: Phone, member: Phone) {
   await member.sync.now();
   await owner.sync.now();
   await seedReminders(owner);
+  await seedPlanning(owner);
   await owner.sync.now();
 }
 

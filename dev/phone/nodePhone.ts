@@ -52,14 +52,14 @@ export type Phone = Awaited<ReturnType<typeof openPhone>>;
 
 export interface MailingServer {
   url: string;
-  outbox: { lastCode(email: string): string | undefined };
+  outbox: { lastCode(email: string): string };
 }
 
 /** Signs in with a mailed code, as anyone does. */
 export async function signInPhone(server: MailingServer, email: string, options?: PhoneOptions) {
   const anonymous = createApi({ baseUrl: server.url });
   await anonymous.call(accountRoutes.requestCode, { body: { email } });
-  const code = server.outbox.lastCode(email) ?? '';
+  const code = server.outbox.lastCode(email);
   const body = await anonymous.call(accountRoutes.verifyCode, { body: { email, code } });
   const { token, user } = await anonymous.call(accountRoutes.openSession, { body });
   return openPhone({ ...options, user, api: createApi({ baseUrl: server.url, token }) });

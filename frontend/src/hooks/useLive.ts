@@ -49,8 +49,8 @@ export function useLivePages<Page extends { next?: unknown }>(
   const services = useServices();
   const { data, error, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: key,
-    queryFn: ({ pageParam }) => read(services, pageParam),
-    initialPageParam: undefined as Page['next'],
+    queryFn: ({ pageParam }: { pageParam?: Page['next'] }) => read(services, pageParam),
+    initialPageParam: undefined,
     getNextPageParam: page => page.next,
     meta: { tables },
     placeholderData: keepPreviousData,

@@ -32,6 +32,7 @@ export function createServices(context: ServiceContext) {
     services.portfolio,
     services.notices,
     services.premium,
+    services.fileSweeper,
   ];
 
   return {

@@ -1,8 +1,12 @@
-import * as eva from '@eva-design/eva';
+import * as untypedEva from '@eva-design/eva';
 import { ApplicationProvider } from '@ui-kitten/components';
 import type { PropsWithChildren } from 'react';
 import { palettes } from '../../styles/palette';
 import { useScheme } from '../../styles/theme';
+
+const eva: Record<'light' | 'dark', Record<string, string>> & {
+  mapping: { version: number; components: object };
+} = untypedEva;
 
 /** UI Kitten compiles every component's styles at start-up, so it is given only those in use. */
 const IN_USE = ['Button', 'Spinner', 'Text', 'Toggle'];

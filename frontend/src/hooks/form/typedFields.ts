@@ -8,9 +8,9 @@ import { z } from 'zod';
 export const typedField = <Value>(parse: (text: string) => Reading<Value, string>, words: string) =>
   z.string().transform((text, context) => {
     const { value, problem } = parse(text);
-    if (value !== undefined) return value;
-    context.addIssue(`${words}.${problem ?? ''}`);
-    return z.NEVER;
+    if (problem) context.addIssue(`${words}.${problem}`);
+    // With an issue added, zod uses no result.
+    return value as Value;
   });
 
 /** The same parser, with an empty field read as `null`. */

@@ -4,6 +4,7 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Undo } from '../../services/database/database';
 import { confirm } from '../../stores/question';
+import { hideToast } from '../../stores/toast';
 import { useAction } from '../useAction';
 import { useGoBack, useStack } from '../useNavigate';
 import { type EntryFormOptions, useEntryForm } from './useEntryForm';
@@ -39,6 +40,9 @@ export function useFormScreen<Values extends FieldValues, Saved extends FieldVal
       if (sure) stack.dispatch(data.action);
     });
   });
+
+  // An earlier toast would lie over the fields.
+  useEffect(hideToast, []);
 
   useEffect(() => {
     if (closing) goBack();

@@ -30,7 +30,7 @@ const formSchema = transactionSchema
   })
   .refine(({ amountMinor, instalments }) => amountMinor >= instalments, {
     path: ['amountMinor'],
-    message: 'instalments.tooSmall',
+    error: 'instalments.tooSmall',
   });
 
 export interface FormSubject {

@@ -34,16 +34,16 @@ export function useMarkPaid() {
 /** Read again on each return to the app, since it is changed in the phone's settings. */
 export function useNoticePermission() {
   const { notices } = useServices();
-  const { run } = useAction();
+  const { run, busy } = useAction();
   const inFront = useStore(useAppServices().presence, presence => presence.inFront);
-  const { data, retry } = useLive(
-    ['noticePermission', inFront, useIsFocused()],
+  const { data } = useLive(
+    ['noticePermission', inFront, useIsFocused(), busy],
     [],
     notices.permission
   );
   return {
     permission: data,
-    ask: () => run(() => notices.askPermission().then(retry)),
+    ask: () => run(notices.askPermission),
     openSettings: () => run(async () => Linking.openSettings()),
   };
 }

@@ -1,0 +1,119 @@
+import { spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import { readdirSync, readFileSync } from 'node:fs';
+import { type AddressInfo, createServer } from 'node:net';
+import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
+import { postgresDatabase } from '@evcek/backend/__tests__/support/databases';
+import { runNode } from '@evcek/backend/__tests__/support/processes';
+import { startSmtp } from '@evcek/backend/__tests__/support/smtp';
+import { serveWeb } from '@evcek/dev/browser/webBuild';
+import { expect, test } from '@playwright/test';
+import { AppPage } from '../pages/AppPage';
+import { LedgerPage } from '../pages/LedgerPage';
+import { SignInPage } from '../pages/SignInPage';
+
+const ROOT = join(__dirname, '../..');
+const OUTPUT = join(ROOT, 'frontend/.expo/release');
+const WEB_SCRIPT_BUDGET = 1_300_000;
+let port: string;
+let apiUrl: string;
+
+const run = (script: string, args: string[], env = {}) =>
+  spawnSync(process.execPath, [`scripts/${script}.mjs`, ...args], {
+    cwd: ROOT,
+    env: { ...process.env, ...env },
+    encoding: 'utf8',
+  });
+
+function filesOf(platform: string, ending: RegExp) {
+  const folder = join(OUTPUT, '_expo/static/js', platform);
+  return readdirSync(folder)
+    .filter(name => ending.test(name))
+    .map(name => readFileSync(join(folder, name)));
+}
+
+test.describe.configure({ mode: 'serial' });
+
+test.beforeAll(async () => {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  port = String((probe.address() as AddressInfo).port);
+  apiUrl = `http://127.0.0.1:${port}`;
+  const { status, stderr } = run('bundle', ['--source-maps', '--output-dir', OUTPUT], {
+    EXPO_PUBLIC_API_URL: apiUrl,
+  });
+  probe.close();
+  expect(status, stderr).toBe(0);
+});
+
+test('a release build with no API address fails with a clear message', () => {
+  const { status, stderr } = run('bundle', [], { EXPO_PUBLIC_API_URL: '' });
+  expect(status).toBe(1);
+  expect(stderr).toContain('needs the address of its API');
+});
+
+for (const platform of ['ios', 'android', 'web']) {
+  test(`the ${platform} bundle holds the API address and nothing from dev/ or test/`, () => {
+    expect(filesOf(platform, /\.(js|hbc)$/).some(code => code.includes(apiUrl))).toBe(true);
+    const sources: string[] = filesOf(platform, /\.map$/).flatMap(
+      map => JSON.parse(String(map)).sources
+    );
+    const ours = sources.filter(source => !source.includes('node_modules'));
+    expect(ours).toContain('/adapters/src/index.ts');
+    expect(ours.filter(source => /\/(dev|test|backend|__tests__)\//.test(source))).toEqual([]);
+  });
+}
+
+test('the web script stays within its budget', () => {
+  const bytes = filesOf('web', /\.js$/).reduce((sum, code) => sum + gzipSync(code).length, 0);
+  console.log(`Web script: ${bytes} bytes gzipped`);
+  expect(bytes).toBeLessThanOrEqual(WEB_SCRIPT_BUDGET);
+});
+
+test("iOS asks for three permissions, each in the app's own Turkish words", () => {
+  const { ios } = JSON.parse(run('expo', ['config', '--type', 'introspect', '--json']).stdout);
+  // The development client's own prompt is taken out of release builds by its plugin.
+  const prompts = Object.entries(ios.infoPlist).filter(([key]) =>
+    /(?<!LocalNetwork)UsageDescription$/.test(key)
+  );
+  expect(Object.fromEntries(prompts)).toEqual({
+    NSFaceIDUsageDescription: expect.stringContaining('kilidini'),
+    NSMicrophoneUsageDescription: expect.stringContaining('mikrofon'),
+    NSSpeechRecognitionUsageDescription: expect.stringContaining('konuşma'),
+  });
+});
+
+test('the web export and the production server carry a user from sign-in to Kalan', async ({
+  page,
+}) => {
+  const [database, smtp, web] = await Promise.all([
+    postgresDatabase(),
+    startSmtp(),
+    serveWeb(apiUrl, OUTPUT),
+  ]);
+  const settings = {
+    DATABASE_URL: database.url,
+    SMTP_URL: smtp.url,
+    HOST: '127.0.0.1',
+    PORT: port,
+  };
+  const server = runNode(['backend/src/main.ts'], settings);
+  try {
+    await server.printed(/http:\/\/127/);
+    const app = new AppPage(page, web.url);
+    await app.open();
+    await new SignInPage(app, smtp).signIn('uye@example.com');
+    await new LedgerPage(app).add({ type: 'Gelir', amount: '72.000', category: 'Maaş' });
+    await expect(app.figure('remaining')).toHaveText('₺72.000,00');
+
+    await app.open('premium');
+    await expect(app.text('Bu sürümde satın alma yapılamıyor.')).toBeVisible();
+    await runNode(['backend/src/operator.ts', 'grant-premium', 'uye@example.com'], settings).ended;
+    await page.reload();
+    await expect(app.text('Premium aboneliğiniz aktif.')).toBeVisible();
+  } finally {
+    await server.stop('SIGTERM');
+    await Promise.all([database.drop(), smtp.close(), web.close()]);
+  }
+});
