@@ -36,15 +36,19 @@ export function aliasCategories(categories: readonly NamedCategory[]) {
     /** Puts aliases in place of the names that a question mentions. Of two that overlap, the longer. */
     conceal(question: string) {
       const mentions = coded
-        .filter(({ name, ownName }) => ownName && !EVERYDAY_NAME.test(plainWords(name)))
-        .sort((a, b) => b.name.length - a.name.length)
-        .flatMap(({ name, code }) => mentionsOf(name, question).map(place => ({ ...place, code })))
-        .sort((a, b) => a.start - b.start);
+        .filter(({ name }) => !EVERYDAY_NAME.test(plainWords(name)))
+        .flatMap(category =>
+          mentionsOf(category.name, question).map(place => ({ ...place, ...category }))
+        )
+        .sort((a, b) => a.start - b.start || b.name.length - a.name.length);
       let concealed = '';
       let copiedTo = 0;
-      for (const { start, end, code } of mentions) {
-        if (start >= copiedTo) concealed += question.slice(copiedTo, start) + categoryTag(code);
-        copiedTo = Math.max(copiedTo, end);
+      for (const { start, end, code, ownName } of mentions) {
+        if (end <= copiedTo) continue;
+        concealed += ownName
+          ? question.slice(copiedTo, start) + categoryTag(code)
+          : question.slice(copiedTo, end);
+        copiedTo = end;
       }
       return concealed + question.slice(copiedTo);
     },

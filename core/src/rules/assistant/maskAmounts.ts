@@ -24,7 +24,7 @@ const HARMLESS = [
 ].join('|');
 
 const AMOUNT = [
-  `(?:(?<!\\S)[-−+])?(?:${WORD_START}(?:${CODE})\\s?-?)?${DIGITS}(?:\\s?(?:${SCALE}|mn|mr|bn|k|m)${WORD_END})*(?:\\s?${CURRENCY})?`,
+  `(?:(?<![${LETTERS}\\d])[-−+])?(?:${WORD_START}(?:${CODE})\\s?-?)?${DIGITS}(?:\\s?(?:${SCALE}|mn|mr|tn|bn|k|m)${WORD_END})*(?:\\s?${CURRENCY})?`,
   `${WORD_START}${NUMERALS}(?:(?:${NUMERAL}) ?${CURRENCY}|(?:${SCALE})${WORD_END}(?: (?:${NUMERAL})${WORD_END})*)`,
 ].join('|');
 

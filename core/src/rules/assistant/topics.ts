@@ -54,7 +54,7 @@ const TOPICS = [
     'balance',
     stems(
       `(${INCOME}).* (gider|harca|expens|spen)`,
-      'kal(an|di|ir|acak|mis|iyo)|bakiye|ay sonu|ozet',
+      'kal(an|di|ir|acak|mis|iyo)|param(iz)? var|bakiye|ay sonu|ozet',
       'left\\b|remain|balance|summar|overview'
     ),
   ],

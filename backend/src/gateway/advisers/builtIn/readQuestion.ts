@@ -12,6 +12,7 @@ import {
   type QuestionTopic,
   taggedCategories,
   topicOf,
+  yearOf,
 } from '@evcek/core';
 import { monthIn, monthsOf } from '../figures';
 import { defaultCategoriesIn } from './categoryWords';
@@ -20,7 +21,8 @@ import { monthName } from './wording';
 /** "Geçen aya göre" and "than last month" ask about this month, so they are left out. */
 const LAST_MONTH =
   /\b(gecen|gectigimiz|onceki) ?ay(ki|in|da|i)?\b(?! ile)|(?<!(than|to|with|from|since) )(last|previous) month/;
-const COMPARED = /\b(gore|kiyasla|than|since)\b/;
+const COMPARED = /\b(gore\b|kiyas|karsilastir|than\b|since|compar)/;
+const LAST_YEAR = /gecen (yil|sene)|last year/;
 const OTHER_SPAN =
   /\b(yil(?!bas)|sene|hafta|bugun|dun(ku)?\b|yarin|(gelecek|onumuzdeki) ay|son \w+ (ay|gun)|year|week|today|yesterday|tomorrow|next month|\w+ (months|days)|20\d\d(?! ?(tl|lira)))/;
 const HOW_MUCH = /\b(ne ?kadar|kac|tut|cok|fazla|yuksek|nasil|ne durumda|much|high)|^\w+( \w+)?$/;
@@ -44,7 +46,9 @@ function periodNamedIn(words: string, current: Period) {
       name => mentionsOf(name, words).length > 0
     )
   );
-  const year = /\b20\d\d/.exec(words)?.[0] ?? '';
+  const year = LAST_YEAR.test(words)
+    ? String(yearOf(current) - 1)
+    : (/\b20\d\d/.exec(words)?.[0] ?? '');
   if (named?.startsWith(year)) return named;
   return OTHER_SPAN.test(words) ? undefined : current;
 }
