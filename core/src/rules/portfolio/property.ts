@@ -1,6 +1,8 @@
 import Big from 'big.js';
 import { addMonthsToDay } from '../../calendar';
-import type { Day, Property, Share, Valuation } from '../../model';
+import { type Day, MAX_AMOUNT_MINOR, type Property, type Share, type Valuation } from '../../model';
+import type { AmountProblem } from '../../money';
+import type { Reading } from '../../reading';
 import { comparePlain } from '../../text';
 import { roundedQuotient } from './rounding';
 
@@ -72,5 +74,11 @@ export function valuationToCompare({ valuations }: Property, day: Day, correctin
 export const isSurprising = (valueMinor: number, earlierMinor: number) =>
   valueMinor >= earlierMinor * SURPRISING_FACTOR || valueMinor * SURPRISING_FACTOR <= earlierMinor;
 
-export const changedByPercent = (valueMinor: number, percent: string) =>
-  Number(roundedQuotient(new Big(percent).plus(100).times(valueMinor), 100));
+export function changedByPercent(
+  valueMinor: number,
+  percent: string
+): Reading<number, AmountProblem> {
+  const value = Number(roundedQuotient(new Big(percent).plus(100).times(valueMinor), 100));
+  if (value < 1) return { problem: 'notPositive' };
+  return value > MAX_AMOUNT_MINOR ? { problem: 'tooLarge' } : { value };
+}

@@ -34,7 +34,8 @@ async function readOverview(sql: Sql, userId: string) {
     others: valueHoldings(others, latest),
     rates: {
       latest,
-      previous,
+      /** As they were before the last refresh. */
+      earlier: { ...latest, ...previous },
       /** When the oldest price in use was fetched. */
       asOf: used.length > 0 ? Math.min(...used.map(rate => Date.parse(rate.fetchedAt))) : null,
       sample: used.some(rate => rate.sample),

@@ -13,7 +13,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { selectLive, selectRaw } from '../database/records';
 import type { RecordWriter } from '../database/recordWriter';
 import type { Sql } from '../database/sqlDriver';
-import { pullCursor } from '../sync/syncFacts';
+import { caughtUp } from '../sync/syncFacts';
 import { rateCache } from './rateService';
 
 export async function readOwnWorth(sql: Sql) {
@@ -29,7 +29,7 @@ async function holdingsChangedSince(sql: Sql, stamp: number) {
 /** Keeps today's snapshot current, and never touches another day's. */
 export async function recordSnapshot(writer: RecordWriter, today: Day) {
   // Until then a new phone holds only some of the holdings.
-  if (!(await pullCursor.read(writer))) return;
+  if (!(await caughtUp.read(writer))) return;
   const { worth } = await readOwnWorth(writer);
   const snapshot = snapshotOf(worth, today);
   const [last] = await selectRaw<'snapshot'>(

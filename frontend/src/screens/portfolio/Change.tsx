@@ -1,0 +1,12 @@
+import { type Minor, writePercent } from '@evcek/core';
+import { Detail } from '../../components/ui/Text';
+
+export const colourOfChange = (change: Minor) =>
+  change > 0 ? 'income' : change < 0 ? 'expense' : 'muted';
+
+/** From one amount to another, as a signed percent. One that rounds to nothing is not coloured. */
+export function Change({ from, to }: { from: Minor; to: Minor }) {
+  const change = BigInt(to) - BigInt(from);
+  const percent = writePercent(change, from, { signed: true });
+  return <Detail colour={colourOfChange(percent.startsWith('%') ? 0 : change)}>{percent}</Detail>;
+}

@@ -1,0 +1,118 @@
+import { areaSchema, MAX_NOTE_LENGTH, MAX_TITLE_LENGTH, propertyKindSchema } from '@evcek/core';
+import { useTranslation } from 'react-i18next';
+import { AmountField } from '../../components/Form/AmountField';
+import { ChipField, SegmentField } from '../../components/Form/ChoiceFields';
+import { DateField } from '../../components/Form/DateField';
+import { FormScreen } from '../../components/Form/FormScreen';
+import { TextField } from '../../components/Form/TextField';
+import { Section } from '../../components/ui/Section';
+import { Detail } from '../../components/ui/Text';
+import { extentOf, useHoldingWords } from '../../hooks/portfolio/useHoldingWords';
+import type { ShownProperty } from '../../hooks/portfolio/usePortfolio';
+import { usePropertyForm } from '../../hooks/portfolio/usePropertyForm';
+import { useToday } from '../../hooks/useDates';
+import type { RouteProps } from '../../navigation/routes';
+import { DecimalField } from './DecimalField';
+import { LoadedProperty } from './LoadedProperty';
+import { SharingField } from './SharingField';
+
+function Form({ held }: { held?: ShownProperty }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const words = useHoldingWords();
+  const { form, valueMinor, share, area, suggestAreaUnit, remove } = usePropertyForm(held);
+  const { control } = form;
+  const extent = extentOf(share);
+  const shareValue = words.shareValue(valueMinor, share);
+
+  return (
+    <FormScreen title={t(held ? 'property.edit' : 'property.add')} form={form} onDelete={remove}>
+      {!held && (
+        <AmountField
+          control={control}
+          name="valueMinor"
+          label={t(`property.${extent}.estimate`)}
+          autoFocus
+        />
+      )}
+      <TextField
+        control={control}
+        name="name"
+        label={t('common.name')}
+        placeholder={t('property.namePlaceholder')}
+        limit={MAX_TITLE_LENGTH}
+      />
+      <TextField
+        control={control}
+        name="share"
+        label={t('property.share')}
+        placeholder="1/1"
+        hint={shareValue ?? t('property.shareHint')}
+        keyboardType="numbers-and-punctuation"
+        autoCorrect={false}
+      />
+      <ChipField
+        control={control}
+        name="kind"
+        label={t('holding.type')}
+        options={propertyKindSchema.options.map(value => ({
+          value,
+          label: t(`property.kinds.${value}`),
+        }))}
+        onChanged={suggestAreaUnit}
+      />
+      {!held && (
+        <DateField
+          control={control}
+          name="date"
+          label={t('valuation.date')}
+          shortcuts={[0]}
+          latest={today}
+        />
+      )}
+      <Section title={t('property.details')} aside={<Detail>{t('common.optional')}</Detail>}>
+        <DecimalField
+          control={control}
+          name="area"
+          label={t('property.area')}
+          hint={words.area(area)}
+        />
+        <SegmentField
+          control={control}
+          name="areaUnit"
+          label={t('property.areaUnit')}
+          options={areaSchema.shape.unit.options.map(value => ({
+            value,
+            label: t(`property.areaUnits.${value}`),
+          }))}
+        />
+      </Section>
+      <AmountField
+        small
+        control={control}
+        name="purchaseMinor"
+        label={t(`property.${extent}.purchasePrice`)}
+      />
+      <DateField
+        control={control}
+        name="purchaseDate"
+        label={t('property.purchaseDate')}
+        shortcuts={[null]}
+        latest={today}
+      />
+      <TextField
+        control={control}
+        name="note"
+        label={t('property.note')}
+        limit={MAX_NOTE_LENGTH}
+        multiline
+      />
+      <SharingField control={control} name="shared" />
+    </FormScreen>
+  );
+}
+
+export function PropertyFormScreen({ route }: RouteProps<'PropertyForm'>) {
+  const id = route.params?.id;
+  return id ? <LoadedProperty id={id}>{held => <Form held={held} />}</LoadedProperty> : <Form />;
+}
