@@ -155,6 +155,14 @@ describeOnPostgres('production servers on one PostgreSQL database', () => {
     expect(await call('GET /health')).toEqual({ status: 200, body: { status: 'ok' } });
   });
 
+  it("reset old cursors after the operator's after-restore command", async () => {
+    const person = await signIn(first);
+    const { cursor } = await person.pull();
+    expect((await operator('after-restore')).status).toBe(0);
+    const returning = await signInAt(second, person.email, smtp.lastCode);
+    expect((await returning.pull(cursor)).reset).toBe(true);
+  });
+
   it('log no code, token, address, amount or symbol, even on a fault', async () => {
     const server = await startServer();
     const person = await signIn(server.url);

@@ -1,7 +1,7 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import swagger from '@fastify/swagger';
-import Fastify, { type FastifyRequest, type LogLevel } from 'fastify';
+import Fastify, { type FastifyRequest, type FastifyServerOptions, type LogLevel } from 'fastify';
 import {
   jsonSchemaTransform,
   serializerCompiler,
@@ -28,18 +28,16 @@ import { createSyncService } from './service/sync/syncService';
 
 const MAX_BODY_BYTES = 2 * 1024 * 1024;
 
-interface HttpOptions {
+interface HttpOptions extends Pick<FastifyServerOptions, 'trustProxy' | 'forceCloseConnections'> {
   logLevel: LogLevel;
-  /** The addresses or ranges of the proxies whose `X-Forwarded-For` is believed. */
-  trustedProxies?: string;
 }
 
 /** The whole API, not yet listening. `serve` adds a route to it. */
-export async function buildApp(context: ServerContext, { logLevel, trustedProxies }: HttpOptions) {
+export async function buildApp(context: ServerContext, { logLevel, ...options }: HttpOptions) {
   const app = Fastify({
+    ...options,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 60_000,
-    trustProxy: trustedProxies,
     frameworkErrors: answerProblem,
     logger: {
       level: logLevel,

@@ -22,7 +22,7 @@ async function main() {
   };
   const { app } = await buildApp(context, {
     logLevel: settings.LOG_LEVEL,
-    trustedProxies: settings.TRUSTED_PROXIES,
+    trustProxy: settings.TRUSTED_PROXIES,
   });
 
   // A request under way at shutdown is answered, and its connection is then not kept alive.

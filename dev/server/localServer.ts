@@ -38,7 +38,10 @@ export async function startLocalServer(options: LocalServerOptions = {}) {
     ...replaced,
   };
 
-  const { app, serve } = await buildApp(context, { logLevel: quiet ? 'silent' : 'error' });
+  const { app, serve } = await buildApp(context, {
+    logLevel: quiet ? 'silent' : 'error',
+    forceCloseConnections: true,
+  });
   const faults = addFaults(app);
   serve(devRoutes.faults, ({ body }) => {
     faults.set(body);
@@ -49,13 +52,7 @@ export async function startLocalServer(options: LocalServerOptions = {}) {
     return readUserRecord(store, caller.user.id, context.now());
   });
 
-  async function close() {
-    const closing = app.close();
-    app.server.closeAllConnections();
-    await closing;
-    await store.close();
-  }
-
+  const close = () => app.close().then(store.close);
   try {
     return { url: await app.listen({ port, host }), outbox, faults, close };
   } catch (error) {

@@ -33,7 +33,10 @@ export async function openLocalStore(dataDir?: string): Promise<Store> {
   });
   try {
     if (!existsSync(folder)) await createDatabaseAt(folder);
-    const store = await openStore(pgliteDialect(new PGlite(folder)));
+    const pglite = await PGlite.create(folder);
+    // PGlite has no autovacuum.
+    await pglite.exec('VACUUM');
+    const store = await openStore(pgliteDialect(pglite));
     return { ...store, close: () => store.close().then(() => unlock()) };
   } catch (error) {
     await unlock();

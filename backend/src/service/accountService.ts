@@ -4,7 +4,7 @@ import { NO_INVITE } from './invites';
 import { Refusal } from './refusal';
 import { withSpacesLocked } from './spaceLocks';
 import { isRunning } from './time';
-import { readUserRecord } from './userRecord';
+import { readAccount, readUserRecord } from './userRecord';
 
 export function createAccountService({ store, purchaseVerifier, now }: ServerContext) {
   return {
@@ -16,7 +16,10 @@ export function createAccountService({ store, purchaseVerifier, now }: ServerCon
     async recordPurchase(userId: string, receipt: string) {
       const premiumUntil = await purchaseVerifier.paidUntil(receipt, userId);
       if (!isRunning(premiumUntil, now())) throw new Refusal('receiptRefused');
-      await store.accounts.update(userId, { premiumUntil });
+      // An older receipt, as from "restore purchases", never shortens what the user already has.
+      const held = (await readAccount(store, userId)).premiumUntil;
+      if (!held || isRunning(premiumUntil, held))
+        await store.accounts.update(userId, { premiumUntil });
       return readUserRecord(store, userId, now());
     },
 

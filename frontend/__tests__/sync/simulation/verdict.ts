@@ -66,14 +66,17 @@ function resurrected({ history: { writes }, era }: World, onServer: SyncRow[]) {
     });
 }
 
-/** The household holds no amount that a user did not write to that very household. */
+/** The household holds only what was written to it, and each holding is its owner's to unshare. */
 function leaked({ history, households, leaks }: World, onServer: SyncRow[]) {
   const shared = history.writes.filter(write => write.space === households.owner).map(versionOf);
   const unasked = onServer
     .filter(row => row.space === households.owner && row.data)
     .filter(row => ['transaction', 'holding'].includes(row.kind))
     .filter(row => !shared.includes(versionOf(row)));
-  return [...leaks, ...unasked];
+  const hasOriginal = (copy: SyncRow) =>
+    onServer.some(row => isSameRow(row, copy) && row.space === copy.createdBy);
+  const usurped = onServer.filter(row => row.kind === 'holding' && !hasOriginal(row));
+  return [...leaks, ...unasked, ...usurped];
 }
 
 export async function faultsIn(world: World) {

@@ -23,7 +23,7 @@ async function correctClock(sql: Sql, serverTime: number, sent: number, received
 
 async function savePage(writer: RecordWriter, page: SyncPage, user: User) {
   const rows = page.rows.map(row => fromWire(row, user.id));
-  if (page.reset) await requeueAll(writer);
+  if (page.reset) await requeueAll(writer, user.id);
   await followHousehold(writer, page, user);
   await mergeRows(writer, rows);
   await settle(writer, { rows, more: page.more }, user.id);

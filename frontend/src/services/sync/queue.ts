@@ -1,4 +1,4 @@
-import { KIND_NAMES } from '@evcek/core';
+import { KIND_NAMES, kindsShared } from '@evcek/core';
 import { type RawRecord, selectRaw } from '../database/records';
 import type { RecordWriter } from '../database/recordWriter';
 import type { Sql } from '../database/sqlDriver';
@@ -59,7 +59,15 @@ export async function confirm(writer: RecordWriter, sent: readonly RawRecord[]) 
 }
 
 /** Offers every row and tombstone again, with its stamp unchanged. */
-export async function requeueAll(writer: RecordWriter) {
+export async function requeueAll(writer: RecordWriter, userId: string) {
+  // A copy that another member published is theirs alone to offer.
+  for (const kind of kindsShared('published')) {
+    await writer.query(
+      "DELETE FROM records WHERE kind = ? AND scope = 'household' AND createdBy IS NOT ?",
+      [kind, userId]
+    );
+    writer.touch(kind);
+  }
   await writer.query('UPDATE records SET queued = TRUE');
   writer.touch('queue');
 }

@@ -75,8 +75,9 @@ export function createSyncService(context: SyncContext) {
     adoptFile: () =>
       database.write(async writer => {
         const { id } = user.getState();
-        await requeueAll(writer);
-        await dropHousehold(writer, (await fileOwner.read(writer)) ?? id);
+        const formerId = (await fileOwner.read(writer)) ?? id;
+        await requeueAll(writer, formerId);
+        await dropHousehold(writer, formerId);
         await writer.query('UPDATE records SET createdBy = ?, confirmedStamp = NULL', [id]);
         await pullCursor.write(writer, null);
         await fileOwner.write(writer, id);
