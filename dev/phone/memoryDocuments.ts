@@ -2,17 +2,17 @@ import type { Documents } from '@evcek/frontend/src/services/device/documents.ty
 
 /** Keeps what the app shares. A report stays HTML, without its fonts and mark. */
 export function createMemoryDocuments() {
-  const shared: { name: string; pieces: string[] }[] = [];
-  const share = (name: string, pieces: string[]) =>
+  const shared: { name: string; pieces: Buffer[] }[] = [];
+  const share = (name: string, pieces: Buffer[]) =>
     Promise.resolve(void shared.push({ name, pieces }));
 
   const documents: Documents = {
     printAssets: () => Promise.resolve({ medium: 'data:,', bold: 'data:,', mark: 'data:,' }),
-    sharePdf: (name, html) => share(`${name}.pdf`, [html]),
+    sharePdf: (name, html) => share(`${name}.pdf`, [Buffer.from(html)]),
     createFile(name, format) {
-      const pieces: string[] = [];
+      const pieces: Buffer[] = [];
       return {
-        append: text => void pieces.push(text),
+        append: text => void pieces.push(Buffer.from(text)),
         share: () => share(`${name}.${format}`, pieces),
       };
     },
@@ -25,7 +25,7 @@ export function createMemoryDocuments() {
     lastShared() {
       const last = shared.at(-1);
       if (!last) throw new Error('Nothing has been shared.');
-      return { name: last.name, text: last.pieces.join('') };
+      return { name: last.name, text: Buffer.concat(last.pieces).toString() };
     },
   };
 }

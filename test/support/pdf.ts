@@ -1,7 +1,7 @@
 import { createCanvas, GlobalFonts } from '@napi-rs/canvas';
 import type { PDFPageProxy } from 'pdfjs-dist';
 
-const ZOOM = 4;
+const ZOOM = 16;
 const FACES = ['500Medium', '700Bold'] as const;
 
 for (const face of FACES) {
@@ -34,25 +34,21 @@ async function likeness(
   face: (typeof FACES)[number],
   drawnAs = text
 ) {
-  const viewport = page.getViewport({ scale: ZOOM });
-  const blank = () => createCanvas(viewport.width, viewport.height).getContext('2d');
-  const [printed, model] = [blank(), blank()];
-  await page.render({ canvas: printed.canvas as never, viewport }).promise;
-
   const word = (await wordsOn(page)).find(({ str }) => str === text)!;
-  const [left, baseline] = viewport.convertToViewportPoint(word.transform[4], word.transform[5]);
   const size = word.height * ZOOM;
-  model.font = `${size}px Manrope${face}`;
-  model.fillText(drawnAs, left, baseline);
+  const whole = page.getViewport({ scale: ZOOM });
+  const [left, baseline] = whole.convertToViewportPoint(word.transform[4], word.transform[5]);
+  const viewport = whole.clone({ offsetX: -left, offsetY: size - baseline });
+  const blank = () => createCanvas(word.width * ZOOM, size * 1.3).getContext('2d');
+  const [printed, model] = [blank(), blank()];
 
-  const edge = (letters: number) => left + model.measureText(drawnAs.slice(0, letters)).width;
+  await page.render({ canvas: printed.canvas as never, viewport }).promise;
+  model.font = `${size}px Manrope${face}`;
+  model.fillText(drawnAs, 0, size);
+
+  const edge = (letters: number) => model.measureText(drawnAs.slice(0, letters)).width;
   const overlaps = [...drawnAs].map((_, letter) => {
-    const box = [
-      edge(letter),
-      baseline - size,
-      edge(letter + 1) - edge(letter),
-      size * 1.3,
-    ] as const;
+    const box = [edge(letter), 0, edge(letter + 1) - edge(letter), model.canvas.height] as const;
     const [onPage, inModel] = [printed.getImageData(...box).data, model.getImageData(...box).data];
     let [both, either] = [0, 0];
     for (let pixel = 0; pixel < onPage.length; pixel += 4) {

@@ -18,7 +18,7 @@ export function DataExportScreen() {
   return (
     <Screen
       title={t('settings.export')}
-      footer={progress?.done ? <WorkProgress {...progress} /> : notice && <Notice {...notice} />}
+      footer={progress ? <WorkProgress {...progress} /> : notice && <Notice {...notice} />}
     >
       <Section title={t('tabs.Transactions')}>
         <ScopePicker />

@@ -25,7 +25,7 @@ export function ReportsScreen() {
       actions={<PrivacyButton />}
       footer={
         <>
-          {progress?.done ? <WorkProgress {...progress} /> : null}
+          {progress && <WorkProgress {...progress} />}
           <Button label={t('reports.generate')} busy={Boolean(progress)} onPress={generate} />
         </>
       }

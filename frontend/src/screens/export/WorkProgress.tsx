@@ -7,9 +7,11 @@ import { Detail, Text } from '../../components/ui/Text';
 import type { Progress } from '../../hooks/export/useLongWork';
 import { usePalette } from '../../styles/theme';
 
-export function WorkProgress({ job, done = 0 }: Progress) {
+export function WorkProgress({ job, done }: Progress) {
   const { t } = useTranslation();
   const palette = usePalette();
+  if (done === undefined) return null;
+
   const label = t(`dataExport.working.${job}`);
   return (
     <Card>

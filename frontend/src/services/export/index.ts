@@ -1,5 +1,6 @@
 import type { BackgroundJob, ServiceContext } from '../context';
 import type { LedgerServices } from '../ledger';
+import { createTurns } from '../turns';
 import { createBackupService } from './backup/backupService';
 import { createCsvService } from './csvService';
 import { createReportService } from './report/reportService';
@@ -22,10 +23,16 @@ export function createExportServices(context: ServiceContext, { categories }: Le
     },
   };
 
+  /** Each file takes the last one's place, so it waits until that has been handed over. */
+  const inTurn = createTurns();
+  const oneAtATime = <Request extends unknown[], Service>(
+    service: Service & { share: (...request: Request) => Promise<void> }
+  ) => ({ ...service, share: (...request: Request) => inTurn(() => service.share(...request)) });
+
   return {
-    reports: createReportService(context, categories),
-    csv: createCsvService(context, categories),
-    backups: createBackupService(context),
+    reports: oneAtATime(createReportService(context, categories)),
+    csv: oneAtATime(createCsvService(context, categories)),
+    backups: oneAtATime(createBackupService(context)),
     fileSweeper,
   };
 }

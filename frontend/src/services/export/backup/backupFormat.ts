@@ -1,17 +1,10 @@
-import {
-  idSchema,
-  instantSchema,
-  type Kind,
-  KIND_NAMES,
-  type KindData,
-  KINDS,
-  type Reading,
-} from '@evcek/core';
+import { idSchema, type Kind, KIND_NAMES, type KindData, KINDS, type Reading } from '@evcek/core';
 import { z } from 'zod';
 import type { PickedFile } from '../../device/documents.types';
 import { type OnProgress, pace, stepsOf } from '../steps';
 
 export const MAX_BACKUP_MB = 100;
+const MEGABYTE = 1_000_000;
 
 const FORMAT = 'evcek-backup';
 /** Raise it whenever an older app would lose something in reading a new file. */
@@ -38,20 +31,23 @@ type Refusal = 'tooLarge' | 'foreign' | 'newer' | 'damaged' | 'encoding' | 'badR
 /** `row` counts from 1, and comes with `badRow`. */
 export type BackupReading = Reading<Backup, Refusal> & { row?: number };
 
+/** Some tools write a time again in their own zone. */
+const timeSchema = z.iso.datetime({ offset: true });
+
 const labelSchema = z.object({ format: z.literal(FORMAT), version: z.number().catch(0) });
 
 const fileSchema = z.object({
   version: z.literal(VERSION),
   letters: z.string().normalize(),
   account: z.string().max(320),
-  createdAt: instantSchema,
+  createdAt: timeSchema,
   rows: z.array(z.unknown()),
 });
 
 const rowSchema = z.object({
   kind: z.enum(KIND_NAMES),
   id: idSchema,
-  updatedAt: instantSchema,
+  updatedAt: timeSchema,
   data: z.unknown(),
 });
 
@@ -80,12 +76,15 @@ export function backupWriter(append: (text: string) => void, label: Omit<Backup,
   };
 }
 
-function parsedOrNull(text: string): unknown {
+/** Apart from the rest, so that the text can be freed as soon as it is parsed. */
+async function parse(file: PickedFile): Promise<{ json?: unknown; namesFormat: boolean }> {
+  const text = await file.text();
+  const namesFormat = text.includes(FORMAT);
   try {
     // Trimming also takes off a byte order mark.
-    return JSON.parse(text.trimStart());
+    return { json: JSON.parse(text.trimStart()), namesFormat };
   } catch {
-    return null;
+    return { namesFormat };
   }
 }
 
@@ -123,12 +122,12 @@ export async function readBackup(
   file: PickedFile,
   onProgress?: OnProgress
 ): Promise<BackupReading> {
-  if (file.size > MAX_BACKUP_MB * 1_000_000) return { problem: 'tooLarge' };
-  const text = await file.text();
-  const json = parsedOrNull(text);
+  if (file.size > MAX_BACKUP_MB * MEGABYTE) return { problem: 'tooLarge' };
+  if (file.size > MEGABYTE) onProgress?.(0);
+  const { json, namesFormat } = await parse(file);
 
   const label = labelSchema.safeParse(json).data;
-  if (!label) return { problem: text.includes(FORMAT) ? 'damaged' : 'foreign' };
+  if (!label) return { problem: namesFormat ? 'damaged' : 'foreign' };
   if (label.version > VERSION) return { problem: 'newer' };
 
   const content = fileSchema.safeParse(json).data;

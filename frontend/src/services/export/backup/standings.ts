@@ -1,6 +1,6 @@
-import { type Kind, KINDS, type User } from '@evcek/core';
+import { type Kind, KINDS, type Transaction, type User } from '@evcek/core';
 import { clockOffset } from '../../database/facts';
-import { groupedByKind, heldCopiesOf, type RawRecord } from '../../database/records';
+import { groupedByKind, heldCopiesOf, type RawRecord, selectLive } from '../../database/records';
 import type { Sql } from '../../database/sqlDriver';
 import { type OnProgress, pace, stepsOf } from '../steps';
 import type { BackupRow } from './backupFormat';
@@ -34,6 +34,19 @@ const keyOf = (kind: string, id: string | null) => `${kind} ${id ?? ''}`;
 const parentsOf = <K extends Kind>({ kind, data }: BackupRow<K>) =>
   Object.entries(KINDS[kind].parents?.(data) ?? {}).map(parent => keyOf(...parent));
 
+const isTransaction = (row: BackupRow): row is BackupRow<'transaction'> =>
+  row.kind === 'transaction';
+
+/** A transaction that became a template lives on under a new id, though its old one is deleted. */
+async function livesOnRule(sql: Sql) {
+  const gist = ({ date, categoryId, amountMinor }: Transaction) =>
+    `${date} ${categoryId} ${amountMinor}`;
+  // ";" is the character after ":".
+  const made = await selectLive(sql, 'transaction', "id > 'template:' AND id < 'template;'");
+  const gists = new Set(made.map(gist));
+  return (row: BackupRow) => isTransaction(row) && gists.has(gist(row.data));
+}
+
 /** Judges the file's rows a step at a time, parents first. */
 export async function judgeRows(
   sql: Sql,
@@ -42,12 +55,14 @@ export async function judgeRows(
   take: (verdicts: Verdict[]) => unknown
 ) {
   const serverNow = now + (await clockOffset.read(sql));
+  const livesOn = await livesOnRule(sql);
   const stepDone = pace(rows.length, onProgress);
   /** Rows that have left the personal space. Whatever belongs to one of them goes with it. */
   const gone = new Map<string, Standing>();
 
   function judge(row: BackupRow, own?: RawRecord, shared?: RawRecord): Verdict {
     let standing = standingOf(own, shared);
+    if (standing === 'deleted' && livesOn(row)) standing = 'present';
     if (standing === 'missing' || standing === 'deleted') {
       for (const parent of parentsOf(row)) standing = gone.get(parent) ?? standing;
     }

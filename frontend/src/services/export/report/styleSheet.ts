@@ -20,7 +20,7 @@ export const styleSheet = (assets: PrintAssets, footer: string) => markup`<style
 * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body { font: 500 12px/1.4 Manrope, sans-serif; color: ${ink.text}; -webkit-text-size-adjust: none; }
 /* Manrope's ligatures would turn a note's "->" or "<3" into a picture. */
-body { font-variant-ligatures: none; }
+body { font-variant-ligatures: none; text-rendering: geometricPrecision; }
 b, th, h1, h2, dd, .total { font-weight: 700; }
 .income { color: ${ink.income}; }
 .expense { color: ${ink.expense}; }
