@@ -1,4 +1,4 @@
-import { DOLLARS } from '@evcek/backend/__tests__/support/rows';
+import { DOLLARS, rowIn } from '@evcek/backend/__tests__/support/rows';
 import { expense, partnersOnAServer, put, syncInTurn } from './support/partners';
 import { interrupt, openSyncPhone, type SyncPhone } from './support/syncPhone';
 
@@ -86,6 +86,21 @@ describe('two phones at once', () => {
     await syncInTurn(owner, tablet, member, owner);
     expect(await live(member)).toEqual([]);
     expect(await live(owner)).toEqual(await live(tablet));
+  });
+
+  it('bring a contribution to a goal that was shared before this phone knew of the household', async () => {
+    const { server, people, owner, member } = await partners();
+    const goal = { id: 'tatil', title: 'Tatil', targetMinor: 500_000 };
+    const saving = { id: 'saving', goalId: 'tatil', amountMinor: 100, date: '2026-03-05' };
+    await put(owner, 'goal', { ...goal, scope: 'personal' });
+    await put(owner, 'goal', { ...goal, scope: 'household' });
+    const tablet = await openSyncPhone(server, people.owner);
+    await people.owner.push(
+      rowIn(people.owner.id, { kind: 'contribution', id: 'saving', data: saving })
+    );
+
+    await syncInTurn(owner, tablet, tablet, member);
+    expect(await live(member)).toMatchObject([{ id: 'saving' }, { id: 'tatil' }]);
   });
 
   it('tell a member whose contribution missed a goal that left the household', async () => {

@@ -8,6 +8,7 @@ import {
   type User,
 } from '@evcek/core';
 import { Problem } from '../problem';
+import { batchesOf } from './batches';
 import { clockOffset } from './facts';
 import { heldCopies, type RawRecord, upsertRaw } from './records';
 import type { Sql } from './sqlDriver';
@@ -27,14 +28,6 @@ type Edit<K extends Kind> = RecordKey & { data: KindData[K] | null };
 interface PutOptions {
   /** The lowest stamp that the row can take, so that any edit made on another phone wins. */
   yielding?: boolean;
-}
-
-const BATCH_SIZE = 1000;
-
-function* batchesOf<Item>(items: readonly Item[]) {
-  for (let start = 0; start < items.length; start += BATCH_SIZE) {
-    yield items.slice(start, start + BATCH_SIZE);
-  }
 }
 
 export const otherScope = (scope: Scope): Scope =>

@@ -26,7 +26,9 @@ async function savePage(writer: RecordWriter, page: SyncPage, user: User) {
   if (page.reset) await requeueAll(writer, user.id);
   await followHousehold(writer, page, user);
   await mergeRows(writer, rows);
-  await settle(writer, { rows, more: page.more }, user.id);
+  // Settling writes as the user, whose record learns of a new household only after this page.
+  const complete = !page.more && user.householdId === page.user.householdId;
+  await settle(writer, { rows, complete }, user.id);
   await writeIfChanged(writer, pullCursor, page.cursor);
   if (!page.more && (await writeIfChanged(writer, caughtUp, true))) writer.touch('facts');
 }

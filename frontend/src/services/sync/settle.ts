@@ -56,13 +56,13 @@ async function kindsAtOdds(writer: RecordWriter, rows: readonly RawRecord[]) {
  */
 export async function settle(
   writer: RecordWriter,
-  page: { rows: readonly RawRecord[]; more: boolean },
+  page: { rows: readonly RawRecord[]; complete: boolean },
   userId: string
 ) {
   const noted = await unsettledKinds.read(writer);
   const kinds = new Set([...noted, ...(await kindsAtOdds(writer, page.rows))]);
 
-  if (kinds.size > 0 && !page.more && !(await anyQueued(writer))) {
+  if (kinds.size > 0 && page.complete && !(await anyQueued(writer))) {
     for (const kind of kinds) {
       await withdraw(writer, await selectRaw(writer, ALSO_LIVE_IN_HOUSEHOLD, [kind]), 'keptShared');
     }
