@@ -43,6 +43,9 @@ test('the assistant answers from the ledger, and privacy mode masks the thread',
   await app.tap('Tutarları gizle');
   await expect(thread(app)).toContainText('markete •••• ₺ cok mu');
   await expect(thread(app)).not.toContainText(/₺\d/);
+  await app.fill('Sorunuz', 'Kiram 28.000');
+  await app.field('Sorunuz').blur();
+  await expect(app.field('Sorunuz')).toHaveValue('Kiram •••• ₺');
 });
 
 test('the thread outlives a restart, until it is deleted', async ({ app }) => {

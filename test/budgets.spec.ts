@@ -26,7 +26,7 @@ test('acceptance 7: the bar is amber at 80% and red at 100%', async ({ app, ledg
     await expect(app.card('Yemek')).toContainText(words);
     await expect(planning.bar('Yemek')).toHaveCSS('background-color', colour);
   }
-  await expect(app.card('Yemek')).toContainText('Aşım ₺0,01');
+  await expect(app.card('Yemek')).toContainText(/Aşım\s*₺0,01/);
 });
 
 test('fault, amount: 7,40 is ₺7,40 in the budget form', async ({ app }) => {

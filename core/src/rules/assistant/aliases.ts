@@ -1,4 +1,4 @@
-import { mentionsOf, plainWords } from './mentions';
+import { mentionFinder, plainWords } from './mentions';
 
 interface NamedCategory {
   id: string;
@@ -33,13 +33,12 @@ export function aliasCategories(categories: readonly NamedCategory[]) {
   return {
     codeOf: (id: string) => codes.get(id),
 
-    /** Puts aliases in place of the names that a question mentions. Of two that overlap, the longer. */
+    /** Puts aliases in place of the user's own names. Where two names overlap, the longer counts. */
     conceal(question: string) {
+      const mentionsOf = mentionFinder(question);
       const mentions = coded
         .filter(({ name }) => !EVERYDAY_NAME.test(plainWords(name)))
-        .flatMap(category =>
-          mentionsOf(category.name, question).map(place => ({ ...place, ...category }))
-        )
+        .flatMap(category => mentionsOf(category.name).map(place => ({ ...place, ...category })))
         .sort((a, b) => a.start - b.start || b.name.length - a.name.length);
       let concealed = '';
       let copiedTo = 0;

@@ -2,4 +2,3 @@ export * from './aliases';
 export * from './maskAmounts';
 export * from './mentions';
 export * from './questionDay';
-export * from './topics';

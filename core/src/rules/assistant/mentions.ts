@@ -32,14 +32,16 @@ function isFormOf(noun: string, word = '') {
   );
 }
 
-/** Where a text names something, in any letter case, with or without Turkish letters or suffixes. */
-export function mentionsOf(name: string, text: string) {
-  const nouns = wordsOf(name);
+/** Finds where a text gives a name, in any case, with or without Turkish letters and suffixes. */
+export function mentionFinder(text: string) {
   const words = wordsOf(text);
-  return words.flatMap(({ start }, index) => {
-    const run = words.slice(index, index + nouns.length);
-    const last = run[nouns.length - 1];
-    const matches = nouns.every(({ folded }, place) => isFormOf(folded, run[place]?.folded));
-    return last && matches ? [{ start, end: last.end }] : [];
-  });
+  return (name: string) => {
+    const nouns = wordsOf(name);
+    return words.flatMap(({ start }, index) => {
+      const run = words.slice(index, index + nouns.length);
+      const last = run[nouns.length - 1];
+      const matches = nouns.every(({ folded }, place) => isFormOf(folded, run[place]?.folded));
+      return last && matches ? [{ start, end: last.end }] : [];
+    });
+  };
 }

@@ -11,13 +11,15 @@ import { useDictation } from './useDictation';
 const formSchema = z.object({ question: requiredTextSchema(MAX_QUESTION_LENGTH) });
 
 /** The question being typed or spoken. The field is emptied only once the reply is in. */
-export function useQuestionForm() {
+export function useQuestionForm(lastMessageId: number | undefined) {
   const { assistant } = useServices();
   const { isPremium } = useAccount();
   const { scope } = useScope();
   const dictation = useDictation();
-  const [pending, setPending] = useState<string>();
+  const [pending, setPending] = useState<{ question: string; after?: number }>();
   const [refused, setRefused] = useState(false);
+  // It stays on show until the thread holds it, or it would blink out in between.
+  if (pending && pending.after !== lastMessageId) setPending(undefined);
 
   const form = useEntryForm({
     schema: formSchema,
@@ -25,15 +27,14 @@ export function useQuestionForm() {
     async save({ question }) {
       dictation.dismiss();
       setRefused(false);
-      setPending(question);
+      setPending({ question, after: lastMessageId });
       try {
         await assistant.ask(question, scope);
         write('');
       } catch (error) {
+        setPending(undefined);
         if (!isProblem(error, 'questionLimit')) throw error;
         setRefused(true);
-      } finally {
-        setPending(undefined);
       }
     },
   });
@@ -46,7 +47,7 @@ export function useQuestionForm() {
     ...form,
     dictation,
     /** The question whose reply is on its way. */
-    pending,
+    pending: pending?.question,
     atLimit: refused && !isPremium,
 
     ask(question: string) {

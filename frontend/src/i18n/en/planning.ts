@@ -5,8 +5,8 @@ export const budgets = {
   monthlyLimit: 'Monthly limit',
   limit: 'Limit',
   spent: 'Spent',
-  left: '{{amount}} left',
-  excess: '{{amount}} over',
+  left: 'Left',
+  excess: 'Over by',
   levels: {
     within: 'Within limit',
     near: 'Near the limit',
@@ -43,6 +43,7 @@ export const goals = {
   dueOn: 'Deadline: {{date}}',
   monthsLeft_one: 'Projected: {{count}} month',
   monthsLeft_other: 'Projected: {{count}} months',
+  farOff: 'Projected: over 100 years',
   noPace: 'Projected: —',
   reached: 'Goal reached',
   staysShared: 'Other members have contributed, so this goal stays shared.',

@@ -5,8 +5,8 @@ export const budgets = {
   monthlyLimit: 'Aylık limit',
   limit: 'Limit',
   spent: 'Harcanan',
-  left: 'Kalan {{amount}}',
-  excess: 'Aşım {{amount}}',
+  left: 'Kalan',
+  excess: 'Aşım',
   levels: {
     within: 'Limit içinde',
     near: 'Limite az kaldı',
@@ -39,6 +39,7 @@ export const goals = {
   deadline: 'Son tarih',
   dueOn: 'Son tarih: {{date}}',
   monthsLeft: 'Tahmini süre: {{count}} ay',
+  farOff: 'Tahmini süre: 100 yıldan uzun',
   noPace: 'Tahmini süre: —',
   reached: 'Hedefe ulaşıldı',
   staysShared: 'Başka üyeler de para eklediği için bu hedef ortak kalır.',

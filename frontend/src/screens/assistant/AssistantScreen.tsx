@@ -19,15 +19,15 @@ export function AssistantScreen() {
   const { isPremium } = useAccount();
   const { scopeName } = useScope();
   const thread = useThread();
-  const form = useQuestionForm();
   const messages = thread.data ?? [];
+  const form = useQuestionForm(messages.at(-1)?.id);
 
   return (
     <Screen
       ownScroll
       title={t('more.Assistant')}
       subtitle={joinDetails(
-        scopeName,
+        scopeName && t('assistant.scope', { scopeName }),
         !isPremium && t('assistant.allowance', { limit: FREE_DAILY_QUESTIONS })
       )}
       actions={
@@ -40,7 +40,7 @@ export function AssistantScreen() {
       }
       footer={<Composer form={form} />}
     >
-      {messages.length > 0 || form.pending ? (
+      {!thread.error && (messages.length > 0 || form.pending) ? (
         <Thread
           messages={messages}
           pending={form.pending}

@@ -1,4 +1,5 @@
-import { MAX_QUESTION_LENGTH } from '@evcek/core';
+import { maskAmounts, MAX_QUESTION_LENGTH } from '@evcek/core';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/ui/IconButton';
 import { Row, Stack } from '../../components/ui/Layout';
@@ -6,6 +7,7 @@ import { Notice } from '../../components/ui/Notice';
 import { ErrorText, TextBox } from '../../components/ui/TextBox';
 import type { QuestionForm } from '../../hooks/assistant/useQuestionForm';
 import { useField } from '../../hooks/form/useField';
+import { useMoney } from '../../hooks/useMoney';
 import { useNavigate } from '../../hooks/useNavigate';
 
 /** The field, the microphone and Gönder, under whatever kept the last question from going. */
@@ -17,7 +19,9 @@ export function Composer({ form }: { form: QuestionForm }) {
     { control, name: 'question' },
     { limit: MAX_QUESTION_LENGTH }
   );
-  const waiting = form.pending !== undefined;
+  const [focused, setFocused] = useState(false);
+  const shown = useMoney().masked && !focused ? maskAmounts(value) : value;
+  const waiting = form.saving;
   const blank = waiting || value.trim() === '';
 
   return (
@@ -43,7 +47,9 @@ export function Composer({ form }: { form: QuestionForm }) {
             compact
             label={t('assistant.question')}
             placeholder={t(dictation.listening ? 'assistant.listening' : 'assistant.question')}
-            value={waiting ? '' : value}
+            value={waiting ? '' : shown}
+            onFocus={() => setFocused(true)}
+            onBlur={() => setFocused(false)}
             onChangeText={onChange}
             readOnly={waiting}
             enterKeyHint="send"

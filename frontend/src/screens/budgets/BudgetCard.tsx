@@ -5,9 +5,7 @@ import { Row } from '../../components/ui/Layout';
 import { Pill } from '../../components/ui/Pill';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { useCategories } from '../../hooks/ledger/useCategories';
-import { useMoney } from '../../hooks/useMoney';
 import { useNavigate } from '../../hooks/useNavigate';
-import { joinDetails } from '../../i18n/joinDetails';
 import type { TrackedBudget } from '../../services/planning/budgetService';
 import type { Colour, Tone } from '../../styles/palette';
 import { usePalette } from '../../styles/theme';
@@ -24,24 +22,27 @@ export function BudgetCard({ budget }: { budget: TrackedBudget }) {
   const { t } = useTranslation();
   const navigate = useNavigate();
   const palette = usePalette();
-  const money = useMoney();
   const { id, scope, limitMinor, spentMinor } = budget;
   const { name, icon } = useCategories().categoryOf(budget.categoryId);
   const level = budgetLevelOf(budget);
   const { tone, bar } = LOOKS[level];
   const levelName = t(`budgets.levels.${level}`);
-  const amount = money.lira(budgetGapOf(budget));
 
   return (
     <ActionCard
       icon={icon}
       tone={tone}
       title={name}
-      detail={joinDetails(
-        t(level === 'over' ? 'budgets.excess' : 'budgets.left', { amount }),
-        scope === 'household' && t('scope.household')
-      )}
-      value={<Pill tone={tone} label={levelName} />}
+      detail={scope === 'household' ? t('scope.household') : undefined}
+      value={
+        <>
+          <NamedAmount
+            label={t(level === 'over' ? 'budgets.excess' : 'budgets.left')}
+            minor={budgetGapOf(budget)}
+          />
+          <Pill tone={tone} label={levelName} />
+        </>
+      }
       onPress={() => navigate('BudgetForm', { id, scope })}
     >
       <ProgressBar label={levelName} part={spentMinor} whole={limitMinor} fill={palette[bar]} />

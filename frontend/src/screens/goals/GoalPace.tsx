@@ -9,6 +9,8 @@ import { useDates } from '../../hooks/useDates';
 import type { TrackedGoal } from '../../services/planning/goalService';
 import { usePalette } from '../../styles/theme';
 
+const CENTURY_MONTHS = 1200;
+
 /** A goal's bar, any figures given as children, and how long the rest should take. */
 export function GoalPace({ goal, children }: PropsWithChildren<{ goal: TrackedGoal }>) {
   const { t } = useTranslation();
@@ -16,6 +18,11 @@ export function GoalPace({ goal, children }: PropsWithChildren<{ goal: TrackedGo
   const palette = usePalette();
   const count = monthsToGoal(goal, dates.today);
   const reached = goal.remainingMinor === 0;
+
+  function projection() {
+    if (count === null) return t('goals.noPace');
+    return count > CENTURY_MONTHS ? t('goals.farOff') : t('goals.monthsLeft', { count });
+  }
 
   return (
     <>
@@ -30,7 +37,7 @@ export function GoalPace({ goal, children }: PropsWithChildren<{ goal: TrackedGo
         {reached ? (
           <Pill tone="income" label={t('goals.reached')} />
         ) : (
-          <Detail>{count === null ? t('goals.noPace') : t('goals.monthsLeft', { count })}</Detail>
+          <Detail>{projection()}</Detail>
         )}
         {goal.deadline !== null && (
           <Detail>{t('goals.dueOn', { date: dates.short(goal.deadline) })}</Detail>

@@ -1,9 +1,10 @@
-import type { Consultation, QuestionTopic } from '@evcek/core';
+import type { Consultation } from '@evcek/core';
 import type { Brief } from './brief';
 import { balanceAnswer, categoryAnswer, flowAnswer, risesAnswer } from './monthAnswers';
 import { budgetsAnswer, savingAnswer, wealthAnswer } from './planAnswers';
 import { type AskedCategory, readQuestion } from './readQuestion';
 import { suggestions } from './suggestions';
+import type { QuestionTopic } from './topics';
 import { monthName, WORDING } from './wording';
 
 const { onSaving, onSpending, onWealth } = suggestions;
@@ -18,6 +19,7 @@ const REPLIES: Record<QuestionTopic | 'unknown', (brief: Brief) => string[]> = {
   saving: brief => [savingAnswer(brief), onSaving(brief)],
   wealth: brief => [wealthAnswer(brief), onWealth(brief)],
   markets: ({ say }) => [say.noForecasts, say.whatToAsk],
+  otherRecords: ({ say }) => [say.notSent, say.whatToAsk],
   unknown: ({ say }) => [say.beyondMe, say.whatToAsk],
 };
 

@@ -1,4 +1,4 @@
-import { DEFAULT_CATEGORY_IDS, type DefaultCategoryId, mentionsOf } from '@evcek/core';
+import { DEFAULT_CATEGORY_IDS, type DefaultCategoryId, mentionFinder } from '@evcek/core';
 
 /** What people call each default category, in Turkish and in English. */
 const CATEGORY_WORDS: Record<DefaultCategoryId, string> = {
@@ -30,10 +30,11 @@ const CATEGORY_WORDS: Record<DefaultCategoryId, string> = {
 
 /** The default categories that a question names. "Kira geliri" does not also name "kira". */
 export function defaultCategoriesIn(question: string) {
+  const mentionsOf = mentionFinder(question);
   const mentions = DEFAULT_CATEGORY_IDS.flatMap(id =>
     CATEGORY_WORDS[id]
       .split(', ')
-      .flatMap(name => mentionsOf(name, question).map(place => ({ ...place, id, name })))
+      .flatMap(name => mentionsOf(name).map(place => ({ ...place, id, name })))
   );
   const isOutdone = (one: (typeof mentions)[number]) =>
     mentions.some(

@@ -6,16 +6,18 @@ import {
   writeLira,
   writePercent,
 } from '@evcek/core';
-import { type Month, monthIn } from '../figures';
+import { monthIn } from '../figures';
 import { type Brief, linesOf, topOf } from './brief';
 import { budgetLine } from './planAnswers';
 import type { AskedCategory } from './readQuestion';
 
-const monthBefore = ({ figures }: Brief, { period }: Month) =>
-  monthIn(figures, addMonths(period, -1));
+const monthBefore = ({ figures, month }: Brief) => monthIn(figures, addMonths(month.period, -1));
 
 /** Where the money went, or where it came from. */
-export function flowAnswer({ month, say, nameOf }: Brief, type: Flow) {
+export function flowAnswer(brief: Brief, type: Flow) {
+  const { month, say, nameOf } = brief;
+  const before = monthBefore(brief);
+  const beforeMinor = before.totals[type].realised;
   const { realised, planned } = month.totals[type];
   return linesOf(
     realised > 0
@@ -26,7 +28,8 @@ export function flowAnswer({ month, say, nameOf }: Brief, type: Flow) {
       ({ category, amountMinor }) =>
         `${categoryTag(category)}: ${writeLira(amountMinor)} (${writePercent(amountMinor, realised)})`
     ),
-    planned > 0 && say[type].planned(writeLira(planned))
+    planned > 0 && say[type].planned(writeLira(planned)),
+    beforeMinor > 0 && say.monthBefore(nameOf(before), writeLira(beforeMinor))
   );
 }
 
@@ -47,7 +50,7 @@ export function balanceAnswer({ month, say, nameOf }: Brief) {
 /** A month under way seldom passes a whole one, so with no rise yet it also looks a month back. */
 export function risesAnswer(brief: Brief): string {
   const { month, say, nameOf } = brief;
-  const before = monthBefore(brief, month);
+  const before = monthBefore(brief);
   if (before.totals.expense.realised === 0) return say.nothingToCompare(nameOf(before));
 
   const rises = month
@@ -72,7 +75,7 @@ export function risesAnswer(brief: Brief): string {
 export function categoryAnswer(brief: Brief, { category, type }: AskedCategory) {
   const { figures, month, say, nameOf } = brief;
   const tag = categoryTag(category);
-  const before = monthBefore(brief, month);
+  const before = monthBefore(brief);
   const [nowMinor, beforeMinor] = [month.realisedIn(category), before.realisedIn(category)];
   const planned = month.lines.find(line => line.category === category && line.status === 'planned');
   const budgets = figures.budgets.filter(budget => month.isCurrent && budget.category === category);
@@ -80,8 +83,8 @@ export function categoryAnswer(brief: Brief, { category, type }: AskedCategory) 
     nowMinor > 0
       ? say[type].inCategory(nameOf(month), tag, writeLira(nowMinor))
       : say[type].noneInCategory(nameOf(month), tag),
-    beforeMinor > 0 && say.monthBefore(nameOf(before), writeLira(beforeMinor)),
     planned && say[type].planned(writeLira(planned.amountMinor)),
+    beforeMinor > 0 && say.monthBefore(nameOf(before), writeLira(beforeMinor)),
     ...budgets.map(budget => budgetLine(brief, budget))
   );
 }

@@ -4,18 +4,17 @@ import {
   DEFAULT_CATEGORIES,
   type Flow,
   isDefaultCategoryId,
-  mentionsOf,
+  mentionFinder,
   type Period,
   periodOf,
   periodsFrom,
   plainWords,
-  type QuestionTopic,
   taggedCategories,
-  topicOf,
   yearOf,
 } from '@evcek/core';
 import { monthIn, monthsOf } from '../figures';
 import { defaultCategoriesIn } from './categoryWords';
+import { type QuestionTopic, topicOf } from './topics';
 import { monthName } from './wording';
 
 /** "Geçen aya göre" and "than last month" ask about this month, so they are left out. */
@@ -30,20 +29,25 @@ const HOW_MUCH = /\b(ne ?kadar|kac|tut|cok|fazla|yuksek|nasil|ne durumda|much|hi
 const ON_SOMETHING =
   /([^dt ][ae]|[aeiou][dt][ae]| icin) (\w+ ay )?(ne ?kadar|kac)|spen[dt] on (?!average)/;
 /** In "tatil için ne kadar biriktirebilirim" the category is the aim, not what is asked about. */
-const FOR_SOMETHING = /\b(icin|for)\b/;
+const FOR_SOMETHING = /\b(icin|for|afford)\b/;
+
+const MAX_CATEGORIES = 5;
 
 export interface AskedCategory {
   category: string;
   type: Flow;
 }
 
+const isBeyond = (topic?: QuestionTopic) => topic === 'markets' || topic === 'otherRecords';
+
 function periodNamedIn(words: string, current: Period) {
   if (LAST_MONTH.test(words)) return addMonths(current, -1);
   if (COMPARED.test(words)) return current;
+  const mentionsOf = mentionFinder(words);
   const named = periodsFrom(addMonths(current, -11), 12).find(period =>
     // "May" alone is a verb.
     [monthName(period, 'tr'), monthName(period, 'en').replace('May', 'in May')].some(
-      name => mentionsOf(name, words).length > 0
+      name => mentionsOf(name).length > 0
     )
   );
   const year = LAST_YEAR.test(words)
@@ -59,7 +63,7 @@ function categoriesAskedAbout(
   { totals }: AssistantFigures
 ) {
   const words = plainWords(question);
-  if (topic === 'markets' || (topic === 'saving' && FOR_SOMETHING.test(words))) return [];
+  if (isBeyond(topic) || (topic === 'saving' && FOR_SOMETHING.test(words))) return [];
   if (!topic && !HOW_MUCH.test(words)) return [];
 
   const typeOf = (category: string): Flow =>
@@ -72,18 +76,19 @@ function categoriesAskedAbout(
     topic === 'spending' || topic === 'saving' || topic === 'balance' || topic === 'budgets';
   return [...new Set([...taggedCategories(question), ...defaultCategoriesIn(question)])]
     .map((category): AskedCategory => ({ category, type: typeOf(category) }))
-    .filter(({ type }) => type === 'expense' || !aboutOutgoings);
+    .filter(({ type }) => type === 'expense' || !aboutOutgoings)
+    .slice(0, MAX_CATEGORIES);
 }
 
 /** What a question asks about, and which part of it the figures cannot show. */
 export function readQuestion(question: string, figures: AssistantFigures) {
   const words = plainWords(question);
-  const topic = topicOf(question);
+  const topic = topicOf(words);
   const categories = categoriesAskedAbout(question, topic, figures);
   const current = periodOf(figures.today);
   const period = periodNamedIn(words, current);
   const month = monthsOf(figures).find(one => one.period === period);
-  const isMonthly = categories.length > 0 || (topic && topic !== 'wealth' && topic !== 'markets');
+  const isMonthly = categories.length > 0 || (topic && topic !== 'wealth' && !isBeyond(topic));
 
   const unseen: ('span' | 'subject')[] = [];
   if (!month && isMonthly) unseen.push('span');

@@ -3,6 +3,7 @@ import type { tr } from './tr';
 export const en: typeof tr = {
   beyondMe: 'I cannot answer that from the figures I have.',
   noForecasts: 'I cannot quote the markets, forecast prices or tell you what to buy or sell.',
+  notSent: 'I cannot see your savings goals, your upcoming payments or what you owe.',
   whatToAsk:
     'You can ask where your money went, which expenses rose, how your budgets stand, how much you could save or how your wealth is spread.',
   unseen: {

@@ -2,6 +2,7 @@
 export const tr = {
   beyondMe: 'Bu soruyu elimdeki rakamlarla yanıtlayamıyorum.',
   noForecasts: 'Piyasa bilgisi veremem; fiyat tahmini ya da alım satım önerisi de yapamam.',
+  notSent: 'Birikim hedeflerinizi, yaklaşan ödemelerinizi ve borç bakiyenizi göremiyorum.',
   whatToAsk:
     'Paranızın nereye gittiğini, hangi giderlerin arttığını, bütçelerinizin durumunu, ne kadar biriktirebileceğinizi veya varlıklarınızın dağılımını sorabilirsiniz.',
   unseen: {
