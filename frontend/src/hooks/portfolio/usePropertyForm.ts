@@ -16,35 +16,28 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useServices } from '../../context/services';
-import {
-  amountText,
-  optionalTypedAmount,
-  orEmpty,
-  typedAmount,
-  typedField,
-} from '../form/typedFields';
+import { amountText, optionalTypedAmount, typedAmount, typedField } from '../form/typedFields';
 import { useFormScreen } from '../form/useFormScreen';
 import { useToday } from '../useDates';
 import { readField } from './readField';
 import type { ShownProperty } from './usePortfolio';
 
-const formSchema = propertySchema
-  .pick({ name: true, kind: true })
-  .extend({
-    valueMinor: typedAmount,
-    date: daySchema.nullable().pipe(daySchema),
-    share: typedField(parseShare, 'property.shareProblems'),
-    area: z.string(),
-    areaUnit: areaSchema.shape.unit,
-    purchaseMinor: optionalTypedAmount,
-    purchaseDate: daySchema.nullable(),
-    note: propertySchema.shape.note.unwrap(),
-    shared: z.boolean(),
-  })
-  .transform(({ area, areaUnit, ...rest }, context) => ({
-    ...rest,
-    area: readField(context, 'area', orEmpty(text => parseArea(text, areaUnit))(area)),
-  }));
+const typedArea = areaSchema
+  .extend({ size: z.string() })
+  .transform(({ size, unit }, context) =>
+    size.trim() === '' ? null : readField(context, 'size', parseArea(size, unit))
+  );
+
+const formSchema = propertySchema.pick({ name: true, kind: true }).extend({
+  valueMinor: typedAmount,
+  date: daySchema.nullable().pipe(daySchema),
+  share: typedField(parseShare, 'property.shareProblems'),
+  area: typedArea,
+  purchaseMinor: optionalTypedAmount,
+  purchaseDate: daySchema.nullable(),
+  note: propertySchema.shape.note.unwrap(),
+  shared: z.boolean(),
+});
 
 /** A new property takes its first valuation here. An edit leaves the valuations alone. */
 export function usePropertyForm(held?: ShownProperty) {
@@ -63,8 +56,7 @@ export function usePropertyForm(held?: ShownProperty) {
       valueMinor: amountText(held && latestValuation(held).valueMinor),
       date: today,
       share: held && !isWhole(held.share) ? writeShare(held.share) : '',
-      area: writeTypedDecimal(held?.area?.size),
-      areaUnit: held?.area?.unit ?? 'm2',
+      area: { size: writeTypedDecimal(held?.area?.size), unit: held?.area?.unit ?? 'm2' },
       purchaseMinor: amountText(held?.purchaseMinor),
       purchaseDate: held?.purchaseDate ?? null,
       note: held?.note ?? '',
@@ -80,19 +72,19 @@ export function usePropertyForm(held?: ShownProperty) {
       );
     },
   });
-  const [value, share, area, areaUnit] = useWatch({
+  const [value, share, area] = useWatch({
     control: form.control,
-    name: ['valueMinor', 'share', 'area', 'areaUnit'],
+    name: ['valueMinor', 'share', 'area'],
   });
 
   return {
     form,
     valueMinor: parseAmount(value).value,
     share: parseShare(share).value ?? WHOLE_SHARE,
-    area: parseArea(area, areaUnit).value,
+    area: parseArea(area.size, area.unit).value,
     suggestAreaUnit(kind: PropertyKind) {
-      if (form.getValues('area') === '')
-        form.setValue('areaUnit', kind === 'field' ? 'donum' : 'm2');
+      if (form.getValues('area.size') === '')
+        form.setValue('area.unit', kind === 'field' ? 'donum' : 'm2');
     },
     remove: held && (() => form.closeAfter(() => holdings.remove(held.id), t('property.deleted'))),
   };

@@ -73,13 +73,13 @@ function Form({ held }: { held?: ShownProperty }) {
       <Section title={t('property.details')} aside={<Detail>{t('common.optional')}</Detail>}>
         <DecimalField
           control={control}
-          name="area"
+          name="area.size"
           label={t('property.area')}
           hint={words.area(area)}
         />
         <SegmentField
           control={control}
-          name="areaUnit"
+          name="area.unit"
           label={t('property.areaUnit')}
           options={areaSchema.shape.unit.options.map(value => ({
             value,

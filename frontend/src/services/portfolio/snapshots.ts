@@ -40,9 +40,9 @@ export async function recordSnapshot(writer: RecordWriter, today: Day) {
 
   const staysEmpty = worth.classes.length === 0 && (last?.data?.totalMinor ?? '0') === '0';
   if (staysEmpty || shallow(last?.data, snapshot)) return;
-  // Another phone had more prices for the same holdings.
+  // Another phone had more prices for the same holdings. One still queued is this phone's own.
   const isPoorer = last?.data?.date === today && snapshot.unpriced > last.data.unpriced;
-  if (isPoorer && !(await holdingsChangedSince(writer, last.stamp))) return;
+  if (isPoorer && !last.queued && !(await holdingsChangedSince(writer, last.stamp))) return;
   await writer.put('snapshot', { ...snapshot, id: today, scope: 'personal' });
 }
 
