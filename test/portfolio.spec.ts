@@ -1,3 +1,4 @@
+import { recordPastDays } from '@evcek/dev/phone/pastSnapshots';
 import { expect, test } from './support/portfolioFixtures';
 
 const DOLLARS = { type: 'Döviz', symbol: 'dolar', quantity: '100' } as const;
@@ -193,24 +194,13 @@ test.describe('over several days', () => {
   }) => {
     const errors: string[] = [];
     page.on('console', message => message.type() === 'error' && errors.push(message.text()));
-    const snapshot = (date: string, minor: string, unpriced = 0) =>
-      ({
-        id: date,
-        scope: 'personal',
-        date,
-        totalMinor: minor,
-        withoutPropertyMinor: minor,
-        unpriced,
-      }) as const;
     await seed(phone =>
-      phone.database.write(writer =>
-        writer.putMany('snapshot', [
-          snapshot('2026-12-01', '900000'),
-          snapshot('2026-12-10', '10000', 1),
-          snapshot('2026-12-19', '20000', 1),
-          snapshot('2026-12-28', '950000'),
-        ])
-      )
+      recordPastDays(phone, [
+        ['2026-12-01', 9000],
+        ['2026-12-10', 100, 1],
+        ['2026-12-19', 200, 1],
+        ['2026-12-28', 9500],
+      ])
     );
     await portfolio.addHoldings({ type: 'Döviz', symbol: 'TRY', quantity: '10.000' });
     await portfolio.addProperty({ name: 'Bağ', value: '50.000' });

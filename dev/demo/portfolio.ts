@@ -28,9 +28,9 @@ function sampleHoldings(today: Day): KindInput['holding'][] {
       share: { owned: 1, of: 2 },
       area: { size: '120', unit: 'm2' },
       purchaseMinor: 4_100_000_00,
-      purchaseDate: addDays(today, -1020),
+      purchaseDate: addDays(today, -1075),
       valuations: [
-        valued(1020, 4_100_000),
+        valued(1020, 4_200_000),
         valued(760, 4_600_000),
         valued(500, 5_000_000),
         valued(270, 5_700_000),

@@ -36,7 +36,7 @@ export const WHOLE_SHARE: Share = { owned: 1, of: 1 };
 export const areaSchema = z.object({ size: decimalSchema, unit: z.enum(['m2', 'donum']) });
 export type Area = z.infer<typeof areaSchema>;
 
-const valuationSchema = z.object({ date: daySchema, valueMinor: amountSchema });
+export const valuationSchema = z.object({ date: daySchema, valueMinor: amountSchema });
 export type Valuation = z.infer<typeof valuationSchema>;
 
 /** Every amount in it is for the whole property, whatever the owner's share. */

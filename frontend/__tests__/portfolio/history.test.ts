@@ -1,6 +1,7 @@
 import { addDays, changeOver, FIRST_DAY } from '@evcek/core';
 import { seedPortfolio } from '@evcek/dev/demo/portfolio';
 import { openPhone, type Phone } from '@evcek/dev/phone/nodePhone';
+import { type PastDay, recordPastDays } from '@evcek/dev/phone/pastSnapshots';
 import fc from 'fast-check';
 import { axisTicks } from '../../src/components/DateChart/scale';
 import { flat, money, totalOf, valued } from './support';
@@ -11,23 +12,7 @@ beforeEach(async () => {
   phone = await openPhone({ now: () => Date.parse(`${TODAY}T12:00:00`) });
 });
 
-const record = (...days: [date: string, lira: number, unpriced?: number][]) =>
-  phone.database.write(writer =>
-    writer.putMany(
-      'snapshot',
-      days.map(([date, lira, unpriced]) => {
-        const minor = String(lira * 100);
-        return {
-          id: date,
-          scope: 'personal',
-          date,
-          totalMinor: minor,
-          withoutPropertyMinor: minor,
-          unpriced,
-        };
-      })
-    )
-  );
+const record = (...days: PastDay[]) => recordPastDays(phone, days);
 const history = (withProperty = true, from = FIRST_DAY) =>
   phone.portfolio.history({ from, today: TODAY, withProperty });
 const lines = async (...range: Parameters<typeof history>) =>
@@ -79,9 +64,7 @@ test('a day that lacks a price is not drawn as a fall, while the rest still move
 });
 
 test('ten years are thinned to real days that keep both ends, and a month keeps every day', async () => {
-  await record(
-    ...Array.from({ length: 3650 }, (_, ago): [string, number] => [addDays(TODAY, -ago), ago])
-  );
+  await record(...Array.from({ length: 3650 }, (_, ago): PastDay => [addDays(TODAY, -ago), ago]));
   const points = await history();
   expect(points).toHaveLength(63);
   expect([points[0]?.date, points.at(-1)?.date]).toEqual([addDays(TODAY, -3649), TODAY]);

@@ -8,18 +8,12 @@ import {
   type Share,
   WHOLE_SHARE,
 } from '../../model';
+import type { AmountProblem } from '../../money';
 import { splitTypedNumber } from '../../money/typedNumber';
 import type { Reading } from '../../reading';
 import { foldText } from '../../text';
 
-export type DecimalProblem =
-  | 'empty'
-  | 'notANumber'
-  | 'badGrouping'
-  | 'ambiguous'
-  | 'tooManyDecimals'
-  | 'notPositive'
-  | 'tooLarge';
+type DecimalProblem = Exclude<AmountProblem, 'foreignCurrency'>;
 type DecimalReading = Reading<Decimal, DecimalProblem>;
 
 /** Units are matched in folded text. */

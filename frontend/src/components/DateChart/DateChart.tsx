@@ -9,7 +9,7 @@ import { Amount } from '../Amount/Amount';
 import { Card } from '../ui/Card';
 import { Row, Stack } from '../ui/Layout';
 import { Detail } from '../ui/Text';
-import { Cursor, Plot, PLOT_HEIGHT, PLOT_MARGIN, type Spot } from './Plot';
+import { Plot, PLOT_HEIGHT, PLOT_MARGIN, type Spot } from './Plot';
 import { axisTicks, nearestIndex, placesBetween, placesByDate } from './scale';
 
 /** Over a longer stretch the ends are named by month. */
@@ -56,8 +56,8 @@ export function DateChart({ label, points }: DateChartProps) {
 
   const last = points.length - 1;
   const index = chosen?.date && points[chosen.index]?.date === chosen.date ? chosen.index : last;
-  const [start, end, point, spot] = [points[0], points[last], points[index], spots[index]];
-  if (!start || !end || !point || !spot) return null;
+  const [start, end, point] = [points[0], points[last], points[index]];
+  if (!start || !end || !point) return null;
 
   const choose = (next: number) => setChosen({ index: next, date: points[next]?.date });
   const follow = ({ nativeEvent }: GestureResponderEvent) =>
@@ -107,8 +107,9 @@ export function DateChart({ label, points }: DateChartProps) {
             onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
           >
             <View aria-hidden style={[styles.frame, styles.drawing]}>
-              {width > 0 && <Plot spots={spots} width={width} bands={ticks.length - 1} />}
-              {width > 0 && <Cursor spot={spot} />}
+              {width > 0 && (
+                <Plot spots={spots} width={width} rules={ticks.length} chosen={index} />
+              )}
             </View>
           </View>
           <Row spread aria-hidden style={start.date === end.date && styles.centred}>

@@ -30,7 +30,7 @@ const formSchema = z
     currency: z.string(),
     shared: z.boolean(),
   })
-  .transform(({ shared, ...typed }, context) => {
+  .transform(({ shared, ...typed }, context): unknown => {
     const { assetClass, symbol, currency } = typed;
     const isFund = assetClass === 'fund';
     const parsePrice = (text: string) => parseUnitPrice(text, currency);
@@ -38,15 +38,15 @@ const formSchema = z
       const message = isFund ? 'required' : 'holding.symbolMissing';
       context.addIssue({ code: 'custom', path: ['symbol'], message });
     }
-    const { data: position } = positionSchema.safeParse({
+    const position = {
       ...typed,
       quantity: readField(context, 'quantity', parseQuantity(typed.quantity, assetClass, symbol)),
       avgCost: readField(context, 'avgCost', orEmpty(parsePrice)(typed.avgCost)),
       manualPrice: isFund && readField(context, 'manualPrice', parsePrice(typed.manualPrice)),
-    });
-    if (!position) return z.NEVER;
+    };
     return { position, shared };
-  });
+  })
+  .pipe(z.object({ position: positionSchema, shared: z.boolean() }));
 
 export function useHoldingForm(held?: ShownPosition) {
   const { t } = useTranslation();

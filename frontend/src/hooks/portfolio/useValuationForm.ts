@@ -6,6 +6,7 @@ import {
   parseAmount,
   parsePercent,
   type Property,
+  valuationSchema,
   valuationToCompare,
 } from '@evcek/core';
 import { useState } from 'react';
@@ -40,24 +41,17 @@ const formSchemaFor = (property: Property, correcting?: Day) =>
       path: ['date'],
       error: 'valuation.tooMany',
     })
-    .transform(({ mode, amount, percent, date }, context) => {
-      function readValue() {
-        if (mode === 'amount')
-          return readField(context, mode, parseAmount(amount), 'validation.amount');
-        const change = readField(context, 'percent', parsePercent(percent, mode));
-        if (change === undefined) return undefined;
-        const { valueMinor } = valuationToCompare(property, date, correcting);
-        return readField(
-          context,
-          'percent',
-          changedByPercent(valueMinor, change),
-          'validation.amount'
-        );
-      }
-      const valueMinor = readValue();
-      if (valueMinor === undefined) return z.NEVER;
-      return { date, valueMinor };
-    });
+    .transform(({ mode, amount, percent, date }, context): unknown => {
+      const withValue = (name: string, reading: ReturnType<typeof parseAmount>) => ({
+        date,
+        valueMinor: readField(context, name, reading, 'validation.amount'),
+      });
+      if (mode === 'amount') return withValue('amount', parseAmount(amount));
+      const change = readField(context, 'percent', parsePercent(percent, mode));
+      const { valueMinor } = valuationToCompare(property, date, correcting);
+      return change && withValue('percent', changedByPercent(valueMinor, change));
+    })
+    .pipe(valuationSchema);
 
 /** Adds a valuation, or corrects the one dated `day`. */
 export function useValuationForm(shown: ShownProperty, day?: Day) {

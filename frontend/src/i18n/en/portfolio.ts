@@ -39,7 +39,7 @@ export const netWorth = {
   change: 'Change in this range',
   changeNote: 'Property added or sold is not counted',
   onePoint: 'The chart gains a point on each day that you open the app.',
-  events: { added: 'Added to the total: {{name}}', sold: 'Sold: {{name}}' },
+  events: { added: 'Added to the total', sold: 'Sold' },
   unpriced_one: 'This figure lacks {{count}} holding that had no price.',
   unpriced_other: 'This figure lacks {{count}} holdings that had no price.',
   split: 'By asset class',
@@ -145,7 +145,7 @@ export const property = {
   wholeValue: 'The whole: {{amount}}',
   ofWhole: 'Value of the whole',
   share: 'Share',
-  shareIs: 'Share {{share}}',
+  shareIs: 'Share\u00a0{{share}}',
   shareHint: 'As on the title deed: 1/2, 3/16. Leave it empty if you own it all.',
   shareValue: 'Your share: {{amount}}',
   shareProblems: {

@@ -38,7 +38,7 @@ export const netWorth = {
   change: 'Bu dönemdeki değişim',
   changeNote: 'Eklenen ve satılan gayrimenkuller sayılmaz',
   onePoint: 'Uygulamayı açtığınız her gün grafiğe bir nokta eklenir.',
-  events: { added: 'Toplama eklendi: {{name}}', sold: 'Satıldı: {{name}}' },
+  events: { added: 'Toplama eklendi', sold: 'Satıldı' },
   unpriced: 'Bu tutarda fiyatı alınamayan {{count}} varlık eksik.',
   split: 'Varlık dağılımı',
 } as const;
@@ -137,7 +137,7 @@ export const property = {
   wholeValue: 'Tamamı {{amount}}',
   ofWhole: 'Tamamının değeri',
   share: 'Hisse',
-  shareIs: 'Hisse {{share}}',
+  shareIs: 'Hisse\u00a0{{share}}',
   shareHint: 'Tapudaki gibi yazın: 1/2, 3/16. Tamamı sizinse boş bırakın.',
   shareValue: 'Hisseniz: {{amount}}',
   shareProblems: {

@@ -27,7 +27,7 @@ function Points({ points }: { points: WorthPoint[] }) {
       dashed: unpriced > 0 || events.length > 0,
       dot: events.length > 0 ? 'solid' : isRinged ? 'hollow' : undefined,
       note: joinDetails(
-        ...events.map(({ type, name }) => t(`netWorth.events.${type}`, { name })),
+        ...events.map(({ type, name }) => `${t(`netWorth.events.${type}`)}: ${name}`),
         unpriced > 0 && t('netWorth.unpriced', { count: unpriced })
       ),
     };
@@ -48,8 +48,8 @@ function Points({ points }: { points: WorthPoint[] }) {
         {allEvents.reverse().map(({ type, name, date, stepMinor }, index) => (
           <ListRow
             key={index}
-            title={t(`netWorth.events.${type}`, { name })}
-            detail={dates.long(date)}
+            title={name}
+            detail={joinDetails(t(`netWorth.events.${type}`), dates.short(date))}
             value={<Amount signed minor={stepMinor} colour="muted" />}
           />
         ))}
