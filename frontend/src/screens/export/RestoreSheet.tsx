@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../components/Sheet/Sheet';
 import { Button } from '../../components/ui/Button';
 import { Card, RowsCard } from '../../components/ui/Card';
-import { Row } from '../../components/ui/Layout';
+import { Row, Stack } from '../../components/ui/Layout';
 import { ListRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
 import { SwitchRow } from '../../components/ui/SwitchRow';
@@ -23,8 +23,12 @@ interface RestoreSheetProps extends OpenBackup {
 const Count = ({ label, count, ...text }: TextProps & { label: string; count: number }) =>
   count > 0 && (
     <Row spread accessible>
-      <Text {...text}>{label}</Text>
-      <Text {...text}>{writeDecimal(String(count))}</Text>
+      <Text look="detail" {...text}>
+        {label}
+      </Text>
+      <Text look="detail" {...text}>
+        {writeDecimal(String(count))}
+      </Text>
     </Row>
   );
 
@@ -51,22 +55,23 @@ export function RestoreSheet({ backup, preview, onRestore, onClose }: RestoreShe
       </RowsCard>
       {backup.account !== email && <Notice tone="warning" text={t('backup.otherAccount')} />}
       <Card>
-        {total === 0 && <Text look="strong">{t('backup.nothingNew')}</Text>}
-        <Count look="strong" label={t('backup.toAdd')} count={total} />
-        {[...KIND_NAMES]
-          .sort((a, b) => coming(b) - coming(a))
-          .map(kind => (
-            <Count key={kind} label={t(`backup.kinds.${kind}`)} count={coming(kind)} />
+        <Stack gap="xs">
+          {total === 0 && <Text look="strong">{t('backup.nothingNew')}</Text>}
+          <Count look="strong" label={t('backup.toAdd')} count={total} />
+          {[...KIND_NAMES]
+            .sort((a, b) => coming(b) - coming(a))
+            .map(kind => (
+              <Count key={kind} label={t(`backup.kinds.${kind}`)} count={coming(kind)} />
+            ))}
+          {(['present', 'shared'] as const).map(standing => (
+            <Count
+              key={standing}
+              colour="muted"
+              label={t(`backup.skipped.${standing}`)}
+              count={countOf(standing)}
+            />
           ))}
-        {(['present', 'shared'] as const).map(standing => (
-          <Count
-            key={standing}
-            look="detail"
-            colour="muted"
-            label={t(`backup.skipped.${standing}`)}
-            count={countOf(standing)}
-          />
-        ))}
+        </Stack>
       </Card>
       {countOf('deleted') > 0 && (
         <RowsCard>

@@ -1,6 +1,6 @@
+import type { Sql } from '../database/sqlDriver';
 import { filterCondition, type LedgerFilter } from '../ledger/ledgerFilter';
 import { type LedgerRow, type PageCursor, selectPage, selectTotals } from '../ledger/ledgerQueries';
-import type { Sql } from '../database/sqlDriver';
 
 export const ROWS_PER_STEP = 1000;
 
@@ -17,11 +17,6 @@ export function pace(total: number, onProgress?: OnProgress) {
     await new Promise(resolve => setTimeout(resolve));
   };
 }
-
-export const stepsOf = <Row>(rows: readonly Row[]) =>
-  Array.from({ length: Math.ceil(rows.length / ROWS_PER_STEP) }, (_, step) =>
-    rows.slice(step * ROWS_PER_STEP, (step + 1) * ROWS_PER_STEP)
-  );
 
 /** Goes through the transactions that the filter admits, oldest first. */
 export async function ledgerInSteps(

@@ -1,7 +1,8 @@
 import { idSchema, type Kind, KIND_NAMES, type KindData, KINDS, type Reading } from '@evcek/core';
 import { z } from 'zod';
+import { batchesOf } from '../../database/batches';
 import type { PickedFile } from '../../device/documents.types';
-import { type OnProgress, pace, stepsOf } from '../steps';
+import { type OnProgress, pace, ROWS_PER_STEP } from '../steps';
 
 export const MAX_BACKUP_MB = 100;
 const MEGABYTE = 1_000_000;
@@ -110,7 +111,7 @@ async function soundRows(candidates: unknown[], onProgress?: OnProgress) {
     return true;
   }
   const stepDone = pace(candidates.length, onProgress);
-  for (const step of stepsOf(candidates)) {
+  for (const step of batchesOf(candidates, ROWS_PER_STEP)) {
     if (!step.every(take)) break;
     await stepDone(step.length);
   }

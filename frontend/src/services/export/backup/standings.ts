@@ -1,8 +1,9 @@
 import { type Kind, KINDS, type Transaction, type User } from '@evcek/core';
+import { batchesOf } from '../../database/batches';
 import { clockOffset } from '../../database/facts';
 import { groupedByKind, heldCopiesOf, type RawRecord, selectLive } from '../../database/records';
 import type { Sql } from '../../database/sqlDriver';
-import { type OnProgress, pace, stepsOf } from '../steps';
+import { type OnProgress, pace, ROWS_PER_STEP } from '../steps';
 import type { BackupRow } from './backupFormat';
 
 /** Loses to whatever any phone has done to the row. */
@@ -88,7 +89,7 @@ export async function judgeRows(
 
   for (const [kind, ofKind] of groupedByKind(rows)) {
     const spacesApart = KINDS[kind].sharing === 'perSpace';
-    for (const step of stepsOf(ofKind)) {
+    for (const step of batchesOf(ofKind, ROWS_PER_STEP)) {
       const held = await heldCopiesOf(sql, step);
       await take(
         step.map(row =>

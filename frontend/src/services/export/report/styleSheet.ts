@@ -63,7 +63,7 @@ td { border-bottom: 1px solid ${ink.page}; }
 .shares table { table-layout: fixed; }
 .shares .figure { width: 64px; }
 .shares .figure:last-child { width: 150px; }
-.bar { vertical-align: middle; }
+.shares td { vertical-align: middle; }
 .bar div { height: 6px; border-radius: 3px; background: ${ink.divider}; }
 .bar div div { min-width: 6px; background: currentColor; }
 </style>`;
