@@ -65,6 +65,23 @@ describe('two phones at once', () => {
     expect(member.paid()).toEqual({ count: 1, amountMinor: 200 });
   });
 
+  it('keep a category that one deleted while the other was using it', async () => {
+    const { owner, member } = await partners();
+    const pets = {
+      id: 'pets',
+      scope: 'household',
+      name: 'Kedi',
+      type: 'expense',
+      icon: 'paw',
+    } as const;
+    await put(owner, 'category', pets);
+    await syncInTurn(owner, member);
+    await owner.database.write(writer => writer.remove('category', pets));
+    await put(member, 'transaction', expense({ categoryId: 'pets' }));
+    await syncInTurn(owner, member, owner);
+    expect(await live(owner)).toMatchObject([{ id: 'pets' }, { id: 'market' }]);
+  });
+
   it('do not publish an unshared holding again by editing it', async () => {
     const { server, people, owner, member } = await partners();
     const tablet = await openSyncPhone(server, people.owner);

@@ -1,4 +1,5 @@
 import { expense, partnersOnAServer, put, syncInTurn } from './support/partners';
+import { interrupt } from './support/syncPhone';
 
 const partners = partnersOnAServer();
 
@@ -26,6 +27,21 @@ describe('after the server goes back to a backup', () => {
     await member.household.join((await owner.household.current())?.inviteCode ?? '');
     await owner.sync.now();
     expect(await owner.rows()).toMatchObject([{ id: 'market', createdBy: person.id }]);
+  });
+
+  it('keeps a row that was being shared, even if only its tombstone reached the server', async () => {
+    const { server, people, member } = await partners();
+    const restore = await server.backUp();
+    await put(member, 'transaction', expense({ scope: 'personal' }));
+    await put(member, 'transaction', expense());
+    await restore();
+    member.restart((await server.signIn(people.member.email)).session);
+    interrupt(member, '/sync/push', () => Promise.reject(new Error('Lost')));
+    await expect(member.sync.now()).rejects.toThrow('offline');
+
+    await member.household.giveUpHold();
+    await member.sync.now();
+    expect(member.paid()).toMatchObject({ count: 1 });
   });
 
   it('lists the shared rows of a member who gives up waiting', async () => {

@@ -35,6 +35,12 @@ const orphans = (live: RawRecord[]) =>
     );
   });
 
+/** Only a phone that still holds a deleted category can bring it back, and there may be none. */
+const hadItsCategoryDeleted = ({ history }: World, { data }: RawRecord) =>
+  history.writes.some(
+    write => !write.data && data && 'categoryId' in data && data.categoryId === write.id
+  );
+
 /** A version may go only if a user replaced it, or was told that it was not sent. */
 function lost({ history, beyondRecovery }: World, onServer: SyncRow[]) {
   const known = new Set([...onServer.map(versionOf), ...history.listedAsUnsent, ...beyondRecovery]);
@@ -85,7 +91,7 @@ export async function faultsIn(world: World) {
   return {
     different: (await Promise.all(world.phones.map(phone => differences(world, phone)))).flat(),
     doubled: live.flatMap(doubles),
-    orphaned: live.flatMap(orphans),
+    orphaned: live.flatMap(orphans).filter(row => !hadItsCategoryDeleted(world, row)),
     lost: lost(world, onServer),
     resurrected: resurrected(world, onServer),
     leaked: leaked(world, onServer),

@@ -140,6 +140,7 @@ export function createRecordWriter(sql: Sql, user: User, now: number) {
     for (const { kind, edits } of [...earlier].reverse()) {
       // Live rows go first, so that a move is taken back as a move, with one stamp.
       const [live, absent] = [edits.filter(edit => edit.data), edits.filter(edit => !edit.data)];
+      await copyCategories(kind, live);
       await apply(kind, live);
       await apply(kind, absent);
     }

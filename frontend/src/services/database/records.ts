@@ -92,6 +92,7 @@ export async function heldCopiesOf(sql: Sql, rows: readonly Pick<RawRecord, 'kin
   }
   return ({ kind, id }: (typeof rows)[number], scope: Scope) => byKind.get(kind)?.(id, scope);
 }
+export type HeldCopies = Awaited<ReturnType<typeof heldCopiesOf>>;
 
 /** Only the kinds that are present, parents first. */
 export const groupedByKind = <Row extends { kind: Kind }>(rows: readonly Row[]) =>

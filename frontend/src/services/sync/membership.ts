@@ -29,7 +29,9 @@ export async function dropHousehold(writer: RecordWriter, userId: string) {
   const unsent: RawRecord[] = [];
   for (const row of stranded) {
     const origin = held(row, 'personal');
-    if (isLeftBy(row, origin)) staying.push({ ...origin, stamp: row.stamp, data: row.data });
+    // Above the move's tombstone, which may have reached the server on its own.
+    const stamp = row.stamp + 1;
+    if (isLeftBy(row, origin)) staying.push({ ...origin, stamp, data: row.data });
     else unsent.push(row);
   }
   for (const row of staying) await writer.copyCategories(row.kind, [row]);

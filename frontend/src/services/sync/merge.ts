@@ -1,5 +1,5 @@
 import { KINDS } from '@evcek/core';
-import { heldCopiesOf, type RawRecord } from '../database/records';
+import { type HeldCopies, heldCopiesOf, type RawRecord } from '../database/records';
 import type { RecordWriter } from '../database/recordWriter';
 
 /** An edit made without knowing that a holding was unshared must not publish it again. */
@@ -25,8 +25,28 @@ function merged(theirs: RawRecord, mine: RawRecord | undefined): RawRecord[] {
   return isEcho(theirs, mine) ? [] : [theirs];
 }
 
+/** A phone deletes only a category that it sees no use of. If this one knows of a use, it stays. */
+async function keepIfInUse(writer: RecordWriter, tombstone: RawRecord, mine?: RawRecord) {
+  if (!mine?.data) return;
+  const uses = await writer.query(
+    "SELECT 1 FROM records WHERE scope = ? AND data ->> 'categoryId' = ? LIMIT 1",
+    [mine.scope, mine.id]
+  );
+  const revived = { ...tombstone, stamp: tombstone.stamp + 1, queued: true, data: mine.data };
+  if (uses.length > 0) await writer.saveRaw([revived]);
+}
+
+/** Stores rows in place of the copies that the phone `held`. */
+export async function replaceHeld(writer: RecordWriter, rows: RawRecord[], held: HeldCopies) {
+  await writer.saveRaw(rows);
+  for (const row of rows.filter(({ kind, data }) => kind === 'category' && !data)) {
+    await keepIfInUse(writer, row, held(row, row.scope));
+  }
+}
+
 /** Stores the server's rows, except over a later edit that is still queued. */
 export async function mergeRows(writer: RecordWriter, rows: readonly RawRecord[]) {
   const held = await heldCopiesOf(writer, rows);
-  await writer.saveRaw(rows.flatMap(theirs => merged(theirs, held(theirs, theirs.scope))));
+  const changes = rows.flatMap(theirs => merged(theirs, held(theirs, theirs.scope)));
+  await replaceHeld(writer, changes, held);
 }

@@ -1,6 +1,7 @@
 import type { PushResult } from '@evcek/core';
 import { heldCopiesOf, type RawRecord } from '../database/records';
 import { otherScope, type RecordWriter } from '../database/recordWriter';
+import { replaceHeld } from './merge';
 import { confirm } from './queue';
 import { listAsUnsent } from './unsent';
 
@@ -45,7 +46,7 @@ export async function applyResults(writer: RecordWriter, answers: Answered[], se
     else await forget(writer, sent);
   }
   await listAsUnsent(writer, refused, 'refused');
-  await writer.saveRaw(replacements);
+  await replaceHeld(writer, replacements, held);
 
   const movedOn = taken.length + replacements.length + refused.length > 0;
   if (movedOn) writer.touch('queue');
