@@ -1,6 +1,7 @@
 import { type MailingServer, type Phone, signInPhone } from '../phone/nodePhone';
 import { seedLedger, seedReminders } from './ledger';
 import { seedPlanning } from './planning';
+import { seedPortfolio } from './portfolio';
 
 const ACCOUNTS = ['yonetici@example.com', 'uye@example.com'] as const;
 
@@ -17,6 +18,7 @@ export async function seedHousehold(owner: Phone, member: Phone) {
   await owner.sync.now();
   await seedReminders(owner);
   await seedPlanning(owner);
+  await seedPortfolio(owner);
   await owner.sync.now();
 }
 
