@@ -4,7 +4,7 @@ import { addressBar } from '../components/ui/addressBar';
 import { concealed } from '../components/ui/concealed';
 import { Spinner } from '../components/ui/Spinner';
 import { AccountProvider } from '../context/services';
-import { useLocked, useLockSettings } from '../hooks/session/useLock';
+import { useLocked, useLockSettings, useSwitcherCover } from '../hooks/session/useLock';
 import { useSession } from '../hooks/session/useSession';
 import { Navigator } from '../navigation/Navigator';
 import { InheritedFileScreen } from '../screens/session/InheritedFileScreen';
@@ -19,6 +19,7 @@ import { useView } from '../stores/view';
 /** The lock covers the routes and is not one of them: Back cannot leave it, and forms live on. */
 function LockGate() {
   const locked = useLocked();
+  useSwitcherCover();
   useEffect(
     () => () => {
       // Whoever signs in next starts on this month's Home.

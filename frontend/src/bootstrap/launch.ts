@@ -15,7 +15,6 @@ import { watchPresence } from '../services/device/presence';
 import { secrets } from '../services/device/secrets';
 import { speech } from '../services/device/speech';
 import { storage } from '../services/device/storage';
-import { coverInSwitcher } from '../services/device/switcherCover';
 import { loadPreferences, usePreferences } from '../stores/preferences';
 import { useView } from '../stores/view';
 import { apiAddress } from './apiAddress';
@@ -42,10 +41,6 @@ export async function launch() {
     hashing,
     secrets,
     biometrics,
-  });
-  app.credentials.subscribe(({ current }, before) => {
-    const hasLock = Boolean(current?.lock);
-    if (hasLock !== Boolean(before.current?.lock)) coverInSwitcher(hasLock).catch(console.warn);
   });
   void app.session.open();
 

@@ -3,7 +3,7 @@ import { DefaultTheme, type LinkingOptions, NavigationContainer } from '@react-n
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import { enableScreens } from 'react-native-screens';
+import { enableScreens, screensEnabled } from 'react-native-screens';
 import { CrashGuard } from '../components/CrashGuard/CrashGuard';
 import { usePalette } from '../styles/theme';
 import { addressBar } from '../components/ui/addressBar';
@@ -12,7 +12,7 @@ import { STACK_SCREENS, TAB_SCREENS } from './screens';
 import { TabBar } from './TabBar';
 
 // On by default on a phone. In a browser it takes the hidden tabs out of the keyboard's reach.
-enableScreens();
+if (!screensEnabled()) enableScreens();
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();

@@ -89,7 +89,7 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.hero,
     boxShadow: `0 -${space.xs}px 0 ${palette.gold}`,
   },
-  noteTarget: { marginVertical: -space.m },
+  noteTarget: { marginVertical: -space.m, paddingVertical: space.m },
   halves: {
     flexDirection: 'row',
     borderTopWidth: 3,

@@ -1,12 +1,11 @@
 import type { PropsWithChildren } from 'react';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { themedStyles } from '../../styles/theme';
 import { space } from '../../styles/tokens';
 import { Mark } from '../Mark/Mark';
 import { Stack } from '../ui/Layout';
 import { Text } from '../ui/Text';
-import { PageScroll } from './PageScroll';
+import { FieldScroll } from './PageScroll';
 
 interface BarePageProps extends PropsWithChildren {
   title: string;
@@ -17,26 +16,24 @@ interface BarePageProps extends PropsWithChildren {
 export function BarePage({ title, text, children }: BarePageProps) {
   const styles = useStyles();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <SafeAreaView style={styles.page}>
-        <PageScroll>
-          <Stack gap="l" style={styles.content}>
-            <Stack gap="s" style={styles.top}>
-              <Mark />
-              <Text role="heading" look="title" align="center">
-                {title}
+    <SafeAreaView style={styles.page}>
+      <FieldScroll>
+        <Stack gap="l" style={styles.content}>
+          <Stack gap="s" style={styles.top}>
+            <Mark />
+            <Text role="heading" look="title" align="center">
+              {title}
+            </Text>
+            {text ? (
+              <Text colour="muted" align="center">
+                {text}
               </Text>
-              {text ? (
-                <Text colour="muted" align="center">
-                  {text}
-                </Text>
-              ) : null}
-            </Stack>
-            {children}
+            ) : null}
           </Stack>
-        </PageScroll>
-      </SafeAreaView>
-    </KeyboardAvoidingView>
+          {children}
+        </Stack>
+      </FieldScroll>
+    </SafeAreaView>
   );
 }
 

@@ -1,13 +1,13 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ScrollViewProps, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGoBack, useIsTab } from '../../hooks/useNavigate';
 import { themedStyles } from '../../styles/theme';
 import { space } from '../../styles/tokens';
 import { IconButton } from '../ui/IconButton';
-import { PageScroll } from './PageScroll';
+import { FieldScroll, PageScroll } from './PageScroll';
 import { TopBand, type TopBandProps } from './TopBand';
 
 export interface ScreenProps extends PropsWithChildren<TopBandProps> {
@@ -15,22 +15,31 @@ export interface ScreenProps extends PropsWithChildren<TopBandProps> {
   footer?: ReactNode;
   /** Set where the child is a list that scrolls by itself. */
   ownScroll?: boolean;
+  /** For a tab. */
   refreshControl?: ScrollViewProps['refreshControl'];
 }
 
 /** The frame of every route: the band, a way back, the page and its footer. */
-export function Screen({ footer, ownScroll, refreshControl, children, ...band }: ScreenProps) {
+export function Screen({
+  footer,
+  ownScroll = false,
+  refreshControl,
+  children,
+  ...band
+}: ScreenProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const goBack = useGoBack();
   const isTab = useIsTab();
   const { bottom } = useSafeAreaInsets();
   const inset = isTab ? 0 : bottom;
+  const [footerHeight, setFooterHeight] = useState(0);
 
+  // A list gives up room to the keyboard. A page keeps its size, and scrolls its field into view.
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      enabled={!isTab}
+      enabled={ownScroll && !isTab}
       keyboardVerticalOffset={-inset}
       style={styles.page}
     >
@@ -41,8 +50,23 @@ export function Screen({ footer, ownScroll, refreshControl, children, ...band }:
         {...band}
       />
       <View style={[styles.page, { paddingBottom: inset }]}>
-        {ownScroll ? children : <PageScroll refreshControl={refreshControl}>{children}</PageScroll>}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {ownScroll ? (
+          children
+        ) : isTab ? (
+          <PageScroll refreshControl={refreshControl}>{children}</PageScroll>
+        ) : (
+          <FieldScroll covered={footerHeight}>{children}</FieldScroll>
+        )}
+        {footer ? (
+          <KeyboardStickyView
+            enabled={!ownScroll}
+            offset={{ opened: inset }}
+            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+            style={styles.footer}
+          >
+            {footer}
+          </KeyboardStickyView>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   );
@@ -50,5 +74,11 @@ export function Screen({ footer, ownScroll, refreshControl, children, ...band }:
 
 const useStyles = themedStyles(palette => ({
   page: { flex: 1, backgroundColor: palette.page },
-  footer: { gap: space.s, paddingHorizontal: space.l, paddingTop: space.s, paddingBottom: space.l },
+  footer: {
+    gap: space.s,
+    paddingHorizontal: space.l,
+    paddingTop: space.s,
+    paddingBottom: space.l,
+    backgroundColor: palette.page,
+  },
 }));

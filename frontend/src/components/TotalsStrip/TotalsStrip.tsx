@@ -1,16 +1,12 @@
 import { remainingOf, type Totals } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { space } from '../../styles/tokens';
 import { Amount, type AmountProps } from '../Amount/Amount';
-import { Row } from '../ui/Layout';
 import { Detail } from '../ui/Text';
 
-const Figure = ({ label, last, ...amount }: AmountProps & { label: string; last?: boolean }) => (
-  <View accessible style={[styles.figure, last && styles.last]}>
-    <Detail>{label}</Detail>
-    <Amount {...amount} />
-  </View>
-);
+/** From ₺10.000.000, three figures side by side would shrink past reading. */
+const STACK_FROM_MINOR = 1_000_000_000;
 
 interface TotalsStripProps {
   totals: Totals | undefined;
@@ -19,25 +15,39 @@ interface TotalsStripProps {
   testID?: string;
 }
 
-/** Received, paid and Kalan, side by side. */
+/** Received, paid and Kalan. */
 export function TotalsStrip({ totals, netLabel, testID }: TotalsStripProps) {
   const { t } = useTranslation();
+  const [received, paid] = [totals?.income.realised, totals?.expense.realised];
+  const stacked = Math.max(received ?? 0, paid ?? 0) >= STACK_FROM_MINOR;
+
+  const figure = (label: string, amount: AmountProps, last = false) => (
+    <View accessible style={stacked ? styles.across : [styles.column, last && styles.last]}>
+      <Detail>{label}</Detail>
+      <Amount {...amount} />
+    </View>
+  );
+
   return (
-    <Row gap="m" style={styles.strip}>
-      <Figure label={t('ledger.received')} minor={totals?.income.realised} colour="income" />
-      <Figure label={t('ledger.paid')} minor={totals?.expense.realised} colour="expense" />
-      <Figure
-        last
-        label={netLabel ?? t('ledger.remaining')}
-        minor={totals && remainingOf(totals)}
-        testID={testID}
-      />
-    </Row>
+    <View style={!stacked && styles.across}>
+      {figure(t('ledger.received'), { minor: received, colour: 'income' })}
+      {figure(t('ledger.paid'), { minor: paid, colour: 'expense' })}
+      {figure(
+        netLabel ?? t('ledger.remaining'),
+        { minor: totals && remainingOf(totals), testID },
+        true
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { justifyContent: 'space-between' },
-  figure: { flexShrink: 1, minWidth: 56 },
+  across: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.m,
+  },
+  column: { flexShrink: 1, minWidth: 56 },
   last: { alignItems: 'flex-end' },
 });

@@ -22,6 +22,8 @@ const themeFor = (scheme: 'light' | 'dark') => ({
   'color-primary-400': palettes[scheme].accent,
   'color-primary-500': palettes[scheme].accent,
   'color-primary-600': palettes[scheme].accent,
+  // The toggle's thumb.
+  'background-basic-color-1': palettes.light.surface,
   'color-basic-600': palettes[scheme].border,
 });
 const themes = { light: themeFor('light'), dark: themeFor('dark') };

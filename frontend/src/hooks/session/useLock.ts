@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useAppServices } from '../../context/services';
+import { coverInSwitcher } from '../../services/device/switcherCover';
 
 export function useLockSettings() {
   const { credentials, lock } = useAppServices();
@@ -16,6 +17,16 @@ export function useLockSettings() {
 export function useLocked() {
   const { unlocked } = useStore(useAppServices().lock.state);
   return useLockSettings().on && !unlocked;
+}
+
+/** An effect, since Android forgets the cover whenever it makes the app's window anew. */
+export function useSwitcherCover() {
+  const { on } = useLockSettings();
+  useEffect(() => {
+    if (!on) return;
+    coverInSwitcher(true).catch(console.warn);
+    return () => void coverInSwitcher(false).catch(console.warn);
+  }, [on]);
 }
 
 /** Which kind of biometrics this phone has enrolled, if any. */

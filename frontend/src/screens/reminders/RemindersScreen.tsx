@@ -4,8 +4,9 @@ import { Amount } from '../../components/Amount/Amount';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { Loaded } from '../../components/Loaded/Loaded';
 import { DuePill } from '../../components/PaymentRow/PaymentRow';
+import { PrivacyButton } from '../../components/PrivacyButton/PrivacyButton';
 import { Screen } from '../../components/Screen/Screen';
-import { IconButton } from '../../components/ui/IconButton';
+import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { Pill } from '../../components/ui/Pill';
 import { Detail } from '../../components/ui/Text';
@@ -86,7 +87,11 @@ export function RemindersScreen() {
   } as const;
   const any = Boolean(live.data?.length);
   return (
-    <Screen title={t('reminders.title')} actions={any && <IconButton kind="gold" {...add} />}>
+    <Screen
+      title={t('reminders.title')}
+      actions={<PrivacyButton />}
+      footer={any && <Button {...add} />}
+    >
       <PermissionBanner />
       <Loaded live={live}>
         {reminders =>

@@ -9,7 +9,11 @@ import { inTransaction, type SqlDriver } from './sqlDriver';
 const MIGRATIONS = [records, ledger, unsent, chat];
 
 /** Every commit reaches the disk. The browser has no WAL and keeps its rollback journal. */
-const SETTINGS = 'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA cache_size = -16000';
+const SETTINGS = `
+PRAGMA journal_mode = WAL;
+PRAGMA synchronous = FULL;
+PRAGMA cache_size = -16000;
+PRAGMA temp_store = MEMORY`;
 
 /** Brings a file up to date in one transaction, so a kill half-way leaves it as it was. */
 export async function migrate(driver: SqlDriver): Promise<void> {
