@@ -24,10 +24,7 @@ describe('three phones on a bad network', () => {
     for (let count = 0; count < STEPS; count++) await step(world, { restores: seed % 2 === 0 });
 
     await reunite(world);
-    for (const phone of [1, 2, 3].flatMap(() => world.phones)) {
-      await syncOn(world, phone);
-      await world.history.noteUnsent(phone);
-    }
+    for (const phone of [1, 2, 3].flatMap(() => world.phones)) await syncOn(world, phone);
 
     expect(await faultsIn(world)).toEqual({
       different: [],

@@ -95,6 +95,7 @@ async function useTheApp(world: World, phone: Handset, edit: Edit) {
   phone.undo = undefined;
   if (undo && dice.oneIn(8)) return undo();
 
+  await world.history.noteUnsent(phone);
   const unsent = (await phone.unsent.list()).map(entry => entry.seq);
   if (unsent.length > 0 && dice.oneIn(3)) {
     return dice.oneIn(2) ? phone.unsent.discard(unsent) : phone.unsent.keepAsPersonal(unsent);

@@ -46,6 +46,7 @@ export async function syncOn(world: World, phone: Handset, { rough = false } = {
   }
   phone.mishaps.beforeStatement = undefined;
   phone.busy = false;
+  await world.history.noteUnsent(phone);
 }
 
 async function takeCensus(world: World) {
@@ -112,7 +113,6 @@ export async function step(world: World, { restores = false } = {}) {
   const phone = dice.pick(world.phones);
   const roll = dice.below(100);
   world.server.skipMinutes(1);
-  await world.history.noteUnsent(phone);
 
   if (roll < 58) await editOn(world, phone);
   else if (roll < 88) await syncOn(world, phone, { rough: dice.oneIn(2) });
