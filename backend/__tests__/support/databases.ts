@@ -52,7 +52,8 @@ export const ENGINES = [
   ...(ADMIN_URL ? [{ engine: 'PostgreSQL', createDatabase: postgresDatabase }] : []),
 ];
 
-export const describeOnPostgres = ADMIN_URL ? describe : describe.skip;
+export const describeOnPostgres = (name: string, body: () => void) =>
+  (ADMIN_URL ? describe : describe.skip)(name, body);
 
 /** For tests that need only one engine. */
 export const anyDatabase = ADMIN_URL ? postgresDatabase : pgliteDatabase;
