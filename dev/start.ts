@@ -27,7 +27,9 @@ async function pageReady() {
       () => pause(250, '')
     );
   const script = /<script src="([^"]+)"/.exec(html)?.[1]?.replaceAll('&amp;', '&');
-  if (script) await (await fetch(appUrl + script)).arrayBuffer();
+  const built = await fetch(appUrl + (script ?? ''));
+  await built.arrayBuffer();
+  if (!built.ok) throw new Error('The app could not be built. The cause is printed above.');
 }
 
 async function start() {

@@ -7,6 +7,10 @@ const local = EVCEK_PORTS === 'local';
 const ports = path.join(root, local ? 'dev/ports' : 'adapters/src');
 const unshipped = ['dev', 'test'].map(folder => path.join(root, folder) + path.sep);
 
+if (process.env.NODE_ENV === 'production' && !EXPO_PUBLIC_API_URL) {
+  throw new Error('A release build needs the address of its API. Set EXPO_PUBLIC_API_URL.');
+}
+
 const config = getDefaultConfig(__dirname);
 
 // SQLite in a browser is a WebAssembly file.
@@ -16,9 +20,6 @@ config.resolver.assetExts.push('wasm');
 config.cacheVersion = `api:${EXPO_PUBLIC_API_URL}`;
 
 config.resolver.resolveRequest = (context, name, platform) => {
-  if (!context.dev && !EXPO_PUBLIC_API_URL) {
-    throw new Error('A release build needs the address of its API. Set EXPO_PUBLIC_API_URL.');
-  }
   const found = context.resolveRequest(context, name === '@evcek/ports' ? ports : name, platform);
   if (!local && unshipped.some(folder => found.filePath?.startsWith(folder))) {
     throw new Error(`${context.originModulePath} imports ${name}, which must not ship.`);
