@@ -64,6 +64,19 @@ test('acceptance 11: marking a reminder paid makes an expense and moves it a mon
   await expect(app.figure('remaining')).toHaveText('-₺850,00');
 });
 
+test('a double tap on a reminder pays one month', async ({ app, ledger }) => {
+  await app.tap('Hatırlatıcılar');
+  await ledger.addReminder({ title: 'Su', amount: '850', category: 'Faturalar' });
+  await app.button('Ödendi olarak işaretle').evaluate(async (button: HTMLElement) => {
+    button.click();
+    while (!document.body.innerText.includes('15 Şubat')) await new Promise(requestAnimationFrame);
+    button.click();
+  });
+  await app.back();
+  await expect(app.row('Su')).toContainText('15 Şub');
+  await expect(app.figure('remaining')).toHaveText('-₺850,00');
+});
+
 test('an overdue reminder with no amount asks for one when it is paid', async ({ app, ledger }) => {
   await app.tap('Hatırlatıcılar');
   await ledger.addReminder({ title: 'Telefon', date: '12.1.2027' });

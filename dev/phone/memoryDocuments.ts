@@ -1,13 +1,13 @@
 import type { Documents } from '@evcek/frontend/src/services/device/documents.types';
 
-/** Keeps what the app shares. A report stays HTML, without its fonts and mark. */
+/** Keeps what the app shares. A report stays HTML, without its fonts. */
 export function createMemoryDocuments() {
   const shared: { name: string; pieces: Buffer[] }[] = [];
   const share = (name: string, pieces: Buffer[]) =>
     Promise.resolve(void shared.push({ name, pieces }));
 
   const documents: Documents = {
-    printAssets: () => Promise.resolve({ medium: 'data:,', bold: 'data:,', mark: 'data:,' }),
+    printAssets: () => Promise.resolve({ medium: 'data:,', bold: 'data:,' }),
     sharePdf: (name, html) => share(`${name}.pdf`, [Buffer.from(html)]),
     createFile(name, format) {
       const pieces: Buffer[] = [];

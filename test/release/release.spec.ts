@@ -1,7 +1,5 @@
 import { spawnSync } from 'node:child_process';
-import { once } from 'node:events';
 import { readdirSync, readFileSync } from 'node:fs';
-import { type AddressInfo, createServer } from 'node:net';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { postgresDatabase } from '@evcek/backend/__tests__/support/databases';
@@ -12,6 +10,7 @@ import { expect, test } from '@playwright/test';
 import { AppPage } from '../pages/AppPage';
 import { LedgerPage } from '../pages/LedgerPage';
 import { SignInPage } from '../pages/SignInPage';
+import { freePort } from './freePort';
 
 const ROOT = join(__dirname, '../..');
 const OUTPUT = join(ROOT, 'frontend/.expo/release');
@@ -36,14 +35,11 @@ function filesOf(platform: string, ending: RegExp) {
 test.describe.configure({ mode: 'serial' });
 
 test.beforeAll(async () => {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  port = String((probe.address() as AddressInfo).port);
+  port = await freePort();
   apiUrl = `http://127.0.0.1:${port}`;
   const { status, stderr } = run('bundle', ['--source-maps', '--output-dir', OUTPUT], {
     EXPO_PUBLIC_API_URL: apiUrl,
   });
-  probe.close();
   expect(status, stderr).toBe(0);
 });
 

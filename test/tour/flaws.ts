@@ -7,7 +7,7 @@ const RAW_TEXT = new RegExp(
   'g'
 );
 /** Money, or a quantity with its unit. A percent is neither. */
-const AMOUNT = /[₺$€]\s?\d\S*|(?<![%\d.,])\d[\d.]*,\d\d|\d[\d.,]* (TL|gr|adet|USD|EUR|BTC)\b/g;
+const AMOUNT = /[₺$€]\d\S*|(?<![%\d.,])\d[\d.]*,\d\d|\d[\d.,]* (TL|gr|adet|USD|EUR|BTC)\b/g;
 
 /** Runs in the page: amounts that are clipped or broken over lines, and what sticks out sideways. */
 function layoutFlaws() {

@@ -41,6 +41,18 @@ test('one that does not repeat ends as paid, and stays paid when it is renamed',
   expect(await nextDue(phone)).toBeNull();
 });
 
+test('deleting the latest payment makes that bill due again, and deleting an older one does not', async () => {
+  const phone = await phoneOn();
+  await phone.reminders.save(BILL);
+  await pay(phone);
+  await pay(phone);
+  const [older, latest] = await allRows(phone);
+  await phone.transactions.remove(older);
+  expect((await nextDue(phone))?.date).toBe('2027-03-31');
+  await phone.transactions.remove(latest);
+  expect((await nextDue(phone))?.date).toBe('2027-02-28');
+});
+
 describe('notifications', () => {
   async function scheduled(phone: Phone) {
     await phone.notices.reschedule();
@@ -56,6 +68,23 @@ describe('notifications', () => {
     expect(notifier.fire(new Date('2027-01-29T09:00'))).toMatchObject([
       { title: 'Su', body: 'Son ödeme: 31 Ocak 2027' },
     ]);
+  });
+
+  test('one entered too late for its lead time rings on the due date', async () => {
+    const phone = await phoneOn();
+    await phone.reminders.save({ ...BILL, dueDate: '2027-01-16' });
+    expect((await scheduled(phone))[0].at).toEqual(new Date('2027-01-16T09:00'));
+  });
+
+  test('one whose time has just come is neither cancelled nor rung twice', async () => {
+    let now = '2027-01-29T08:00';
+    const phone = await phoneOn(undefined, { now: () => Date.parse(now) });
+    await phone.reminders.save({ ...BILL, repeat: 'none' });
+    await scheduled(phone);
+    now = '2027-01-29T09:05';
+    await scheduled(phone);
+    expect(phone.hardware.ports.notifier.fire(new Date(now))).toHaveLength(1);
+    expect(await scheduled(phone)).toEqual([]);
   });
 
   test('follow payments, edits and deletes', async () => {

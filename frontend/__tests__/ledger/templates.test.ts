@@ -1,4 +1,4 @@
-import { allRows, entry, phoneOn, RENT, TODAY } from './support';
+import { allRows, BILL, entry, phoneOn, RENT, TODAY } from './support';
 
 test('fault, date: a day-31 template applied twice gives one clamped row a month', async () => {
   const phone = await phoneOn();
@@ -51,4 +51,34 @@ test('the free limit counts active templates, and the end of premium deletes non
   phone.user.setState({ isPremium: false });
   await save('b');
   expect(await phone.templates.addToMonth('2027-01')).toBe(6);
+});
+
+test("sharing a template takes this month's paid row and its reminder along, but no earlier row", async () => {
+  const phone = await phoneOn(TODAY, { user: { householdId: 'household' } });
+  await phone.templates.save(RENT);
+  await phone.reminders.save({ ...BILL, dueDate: '2026-12-31', linkedTemplateId: RENT.id });
+  for (const period of ['2026-12', '2027-01']) await phone.templates.addToMonth(period);
+  for (const { id } of await allRows(phone)) await phone.transactions.settle(id, {});
+
+  await phone.templates.save({ ...RENT, scope: 'household' });
+  expect(await allRows(phone)).toMatchObject([
+    { scope: 'personal' },
+    { scope: 'household', status: 'realised' },
+  ]);
+  expect(await phone.reminders.list()).toMatchObject([
+    { scope: 'household', dueDate: '2027-02-28' },
+  ]);
+});
+
+test("a linked reminder keeps its template's day, and moves with it", async () => {
+  const phone = await phoneOn();
+  await phone.templates.save(RENT);
+  await phone.reminders.save({ ...BILL, dueDate: '2027-02-28', linkedTemplateId: RENT.id });
+  expect(await phone.outlook.duePayments('2027-03', 'all', 3)).toMatchObject([
+    { date: '2027-03-31' },
+  ]);
+  await phone.templates.save({ ...RENT, dayOfMonth: 5 });
+  expect(await phone.outlook.duePayments('2027-03', 'all', 3)).toMatchObject([
+    { date: '2027-03-05' },
+  ]);
 });

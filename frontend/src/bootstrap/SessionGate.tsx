@@ -4,7 +4,7 @@ import { addressBar } from '../components/ui/addressBar';
 import { concealed } from '../components/ui/concealed';
 import { Spinner } from '../components/ui/Spinner';
 import { AccountProvider } from '../context/services';
-import { useLocked, useLockSettings, useSwitcherCover } from '../hooks/session/useLock';
+import { useCovered, useLocked, useLockSettings, useSwitcherCover } from '../hooks/session/useLock';
 import { useSession } from '../hooks/session/useSession';
 import { Navigator } from '../navigation/Navigator';
 import { InheritedFileScreen } from '../screens/session/InheritedFileScreen';
@@ -19,6 +19,7 @@ import { useView } from '../stores/view';
 /** The lock covers the routes and is not one of them: Back cannot leave it, and forms live on. */
 function LockGate() {
   const locked = useLocked();
+  const covered = useCovered();
   useSwitcherCover();
   useEffect(
     () => () => {
@@ -30,14 +31,14 @@ function LockGate() {
     []
   );
   // A toast may hold an amount or an undo, so it outlives neither the unlocked app nor the account.
-  useEffect(() => hideToast, [locked]);
+  useEffect(() => hideToast, [covered]);
   if (!useLockSettings().offered) return <LockSetupScreen />;
   return (
     <>
       <View
         collapsable={false}
         aria-hidden={locked}
-        style={[StyleSheet.absoluteFill, locked && concealed]}
+        style={[StyleSheet.absoluteFill, covered && concealed]}
       >
         <Navigator />
       </View>

@@ -19,14 +19,21 @@ import { loadPreferences, usePreferences } from '../stores/preferences';
 import { useView } from '../stores/view';
 import { apiAddress } from './apiAddress';
 
+function maskByDefault() {
+  if (usePreferences.getState().privacyDefault) useView.setState({ masked: true });
+}
+
 /** Wires the app to the phone, and starts opening the signed-in account. */
 export async function launch() {
   const fonts = loadAsync({ Manrope_500Medium, Manrope_700Bold, Manrope_800ExtraBold, Ionicons });
   await loadPreferences();
-  const { locale, privacyDefault } = usePreferences.getState();
-  useView.setState({ masked: privacyDefault });
+  const presence = watchPresence();
+  maskByDefault();
+  presence.subscribe(({ inFront }) => {
+    if (!inFront) maskByDefault();
+  });
 
-  const i18n = createI18n(locale);
+  const i18n = createI18n(usePreferences.getState().locale);
   usePreferences.subscribe(preferences => {
     if (preferences.locale !== i18n.language) void i18n.changeLanguage(preferences.locale);
   });
@@ -35,7 +42,7 @@ export async function launch() {
     apiUrl: apiAddress(),
     files: expoFiles,
     clock: createClock(),
-    device: { storage, documents, speech, presence: watchPresence() },
+    device: { storage, documents, speech, presence },
     ports: createPorts({ storage, channelName: i18n.t('reminders.title') }),
     i18n,
     hashing,

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Undo } from '../services/database/database';
+import { confirm } from '../stores/question';
 import { showToast, type ToastContent } from '../stores/toast';
 import { useProblemWords } from './useProblemWords';
 
@@ -23,9 +24,14 @@ export function useAction() {
       });
   }
 
+  const runIfSure = (question: Parameters<typeof confirm>[0], work: () => Promise<unknown>) =>
+    run(async () => {
+      if (await confirm(question)) await work();
+    });
+
   function offerUndo(text: string, undo: Undo, more: ToastContent['actions'] = []) {
     showToast({ text, actions: [...more, { label: t('common.undo'), onPress: () => run(undo) }] });
   }
 
-  return { run, busy, offerUndo };
+  return { run, runIfSure, busy, offerUndo };
 }

@@ -47,7 +47,8 @@ export function Navigator() {
       documentTitle={{ formatter: () => t('common.appName') }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        // From iOS 26 a swipe anywhere goes back, which would take the drag from a chart.
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
         screenLayout={({ children, navigation }) => (
           <CrashGuard onBack={() => navigation.goBack()}>{children}</CrashGuard>
         )}

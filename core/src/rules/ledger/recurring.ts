@@ -20,6 +20,9 @@ export function* dueDatesOf({ dueDate, repeat, anchorDay }: Reminder): Generator
   }
 }
 
+export const previousDueDate = ({ dueDate, repeat, anchorDay }: Reminder) =>
+  repeat === 'none' ? null : addMonthsToDay(dueDate, -MONTHS_APART[repeat], anchorDay ?? undefined);
+
 /** The id of the expense that pays an occurrence. A linked reminder shares its template's row. */
 export const paymentIdOf = (reminder: Reminder & { id: string }, dueDate: Day) =>
   reminder.linkedTemplateId

@@ -1,13 +1,13 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../styles/tokens';
-import { type Action, Button } from '../ui/Button';
+import { Button, type ButtonProps } from '../ui/Button';
 import { RowsCard } from '../ui/Card';
 import { Stack } from '../ui/Layout';
 import { ListRow, type ListRowProps } from '../ui/ListRow';
 
 interface ActionCardProps extends PropsWithChildren<ListRowProps> {
-  action?: Action;
+  action?: ButtonProps;
 }
 
 /** A card for one template, goal or reminder, with its one action along the foot. */

@@ -17,6 +17,7 @@ export function ReminderRow({ occurrence }: { occurrence: Occurrence }) {
   const { reminder, date, amountMinor } = occurrence;
   return (
     <PaymentRow
+      due
       type="expense"
       date={date}
       icon="notifications"

@@ -2,6 +2,7 @@ import type { Day, Flow } from '@evcek/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks/useDates';
+import { usePaymentPause } from '../../stores/paymentPause';
 import { themedStyles } from '../../styles/theme';
 import { IconButton } from '../ui/IconButton';
 import { ListRow, type ListRowProps } from '../ui/ListRow';
@@ -21,14 +22,17 @@ interface PaymentRowProps extends ListRowProps {
   type: Flow;
   date: Day;
   amount: ReactNode;
+  /** In a list that the row leaves once it is ticked. */
+  due?: boolean;
   /** Set while the money has not moved yet. */
   onTick?: () => void;
 }
 
 /** Money in or out. While it is only planned, it has a pill and a tick that settles it. */
-export function PaymentRow({ type, date, amount, onTick, ...row }: PaymentRowProps) {
+export function PaymentRow({ type, date, amount, onTick, due, ...row }: PaymentRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const paused = usePaymentPause(pause => pause.paused && due);
   return (
     <ListRow
       {...row}
@@ -45,6 +49,7 @@ export function PaymentRow({ type, date, amount, onTick, ...row }: PaymentRowPro
             icon="checkmark"
             label={`${t(`ledger.tick.${type}`)}: ${row.title}`}
             onPress={onTick}
+            disabled={paused}
             style={styles.tick}
           />
         )

@@ -31,6 +31,7 @@ export function TransactionRow({ row, due, disabled }: TransactionRowProps) {
     <PaymentRow
       type={row.type}
       date={row.date}
+      due={due}
       disabled={disabled}
       icon={category.icon}
       title={row.note || category.name}

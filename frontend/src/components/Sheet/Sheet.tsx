@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLocked } from '../../hooks/session/useLock';
+import { useCovered } from '../../hooks/session/useLock';
 import { themedStyles } from '../../styles/theme';
 import { radius, size, space } from '../../styles/tokens';
 import { IconButton } from '../ui/IconButton';
@@ -21,11 +21,11 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   // A modal draws above everything, so it would cover the lock.
-  const locked = useLocked();
+  const covered = useCovered();
   useEffect(() => {
-    if (locked) onClose();
-  }, [locked, onClose]);
-  if (locked) return null;
+    if (covered) onClose();
+  }, [covered, onClose]);
+  if (covered) return null;
 
   return (
     <Modal

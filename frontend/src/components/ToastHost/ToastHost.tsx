@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { hideToast, type ToastContent } from '../../stores/toast';
@@ -38,14 +39,16 @@ const config = {
 };
 
 export function ToastHost() {
-  const aboveTabBar = useSafeAreaInsets().bottom + size.tabBar + space.xl;
+  // The library itself avoids the keyboard only on iOS.
+  const keyboard = useKeyboardState(({ height, isVisible }) => (isVisible ? height : 0));
+  const aboveTabBar = Math.max(keyboard, useSafeAreaInsets().bottom) + size.tabBar + space.xl;
   return (
     <Toast
       config={config}
       type="plain"
       position="bottom"
       bottomOffset={aboveTabBar}
-      keyboardOffset={aboveTabBar}
+      avoidKeyboard={false}
     />
   );
 }

@@ -27,9 +27,9 @@ export const useLedgerPages = (filter: LedgerSearch) =>
     ({ ledger }, after) => ledger.page(filter, { after })
   );
 
-/** With no id there is no row to wait for, and the answer is `{}`. */
+/** A row as a form opens it, read once. With no id there is nothing to wait for. */
 export const useTransaction = (id?: string) =>
-  useLive(['transaction', id], ['transaction'], async ({ transactions }) => {
+  useLive(['transaction', id], [], async ({ transactions }) => {
     const row = id ? await transactions.find(id) : undefined;
     return row === null ? null : { row };
   });

@@ -4,6 +4,7 @@ import { useServices } from '../../context/services';
 import type { LedgerRow } from '../../services/ledger/ledgerQueries';
 import type { Reach } from '../../services/ledger/transactionService';
 import type { Undo } from '../../services/database/database';
+import { pausePayments } from '../../stores/paymentPause';
 import { ask } from '../../stores/question';
 import { useAction } from '../useAction';
 import { useDates } from '../useDates';
@@ -32,10 +33,15 @@ export function useSettledToast() {
   const money = useMoney();
   const stack = useStack();
   const { offerUndo } = useAction();
-  return ({ id, type, amountMinor }: Pick<LedgerRow, 'id' | 'type' | 'amountMinor'>, undo: Undo) =>
+  return (
+    { id, type, amountMinor }: Pick<LedgerRow, 'id' | 'type' | 'amountMinor'>,
+    undo: Undo
+  ) => {
+    pausePayments();
     offerUndo(`${t(`status.${type}.realised`)}: ${money.lira(amountMinor)}`, undo, [
       { label: t('ledger.changeAmount'), onPress: () => stack.push('TransactionForm', { id }) },
     ]);
+  };
 }
 
 export function useRowActions() {

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/services';
-import { confirm } from '../../stores/question';
 import { showToast } from '../../stores/toast';
 import { useAction } from '../useAction';
 import { useAccount } from './useAccount';
@@ -11,43 +10,41 @@ export function useAccountActions() {
   const session = useSession();
   const { profile } = useServices();
   const { householdId } = useAccount();
-  const { run } = useAction();
-
-  const ifSure = (question: Parameters<typeof confirm>[0], work: () => Promise<void>) => () =>
-    run(async () => {
-      if (await confirm(question)) await work();
-    });
+  const { runIfSure } = useAction();
 
   return {
-    signOut: ifSure(
-      {
-        title: t('session.signOutTitle'),
-        text: t('session.signOutText'),
-        label: t('session.signOut'),
-      },
-      session.signOut
-    ),
+    signOut: () =>
+      runIfSure(
+        {
+          title: t('session.signOutTitle'),
+          text: t('session.signOutText'),
+          label: t('session.signOut'),
+        },
+        session.signOut
+      ),
 
-    signOutOthers: ifSure(
-      {
-        title: t('settings.signOutOthersTitle'),
-        text: t('settings.signOutOthersText'),
-        label: t('settings.signOutOthersConfirm'),
-      },
-      async () => {
-        await profile.signOutOtherDevices();
-        showToast({ text: t('settings.signedOutOthers') });
-      }
-    ),
+    signOutOthers: () =>
+      runIfSure(
+        {
+          title: t('settings.signOutOthersTitle'),
+          text: t('settings.signOutOthersText'),
+          label: t('settings.signOutOthersConfirm'),
+        },
+        async () => {
+          await profile.signOutOtherDevices();
+          showToast({ text: t('settings.signedOutOthers') });
+        }
+      ),
 
-    deleteAccount: ifSure(
-      {
-        title: t('settings.deleteTitle'),
-        text: t(householdId ? 'settings.deleteInHousehold' : 'common.noWayBack'),
-        label: t('settings.deleteAccount'),
-        danger: true,
-      },
-      session.deleteAccount
-    ),
+    deleteAccount: () =>
+      runIfSure(
+        {
+          title: t('settings.deleteTitle'),
+          text: t(householdId ? 'settings.deleteInHousehold' : 'common.noWayBack'),
+          label: t('settings.deleteAccount'),
+          danger: true,
+        },
+        session.deleteAccount
+      ),
   };
 }

@@ -19,6 +19,13 @@ export function useLocked() {
   return useLockSettings().on && !unlocked;
 }
 
+/** Also while the app is away, so that nothing shows for an instant before the lock on return. */
+export function useCovered() {
+  const away = useStore(useAppServices().presence, ({ inFront }) => !inFront);
+  const { on } = useLockSettings();
+  return useLocked() || (on && away);
+}
+
 /** An effect, since Android forgets the cover whenever it makes the app's window anew. */
 export function useSwitcherCover() {
   const { on } = useLockSettings();

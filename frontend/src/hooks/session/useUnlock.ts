@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useAppServices } from '../../context/services';
-import { holdBackButton } from '../../services/device/backButton';
+import { useBackButton } from '../useBackButton';
 import { useEnrolledBiometrics, useLockSettings } from './useLock';
 
 export function useUnlock() {
@@ -23,11 +23,9 @@ export function useUnlock() {
     if (biometrics) tryBiometrics();
   }, [biometrics, tryBiometrics]);
 
-  useEffect(() => {
-    Keyboard.dismiss();
-    // Android's Back would otherwise close the half-filled form behind the lock.
-    return holdBackButton();
-  }, []);
+  useEffect(() => Keyboard.dismiss(), []);
+  // Android's Back would otherwise close the half-filled form behind the lock.
+  useBackButton();
 
   async function tryPin(pin: string) {
     const { right, triesLeft } = await lock.tryPin(pin);

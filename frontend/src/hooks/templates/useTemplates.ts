@@ -1,7 +1,10 @@
 import { isInScope, type Period, periodOf } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/services';
+import type { LedgerRow } from '../../services/ledger/ledgerQueries';
+import { canBecomeTemplate } from '../../services/ledger/templateService';
 import { showToast } from '../../stores/toast';
+import { useAccount } from '../session/useAccount';
 import { useAction } from '../useAction';
 import { useDates } from '../useDates';
 import { useLive } from '../useLive';
@@ -25,10 +28,13 @@ export function useTemplateActions() {
   const { t } = useTranslation();
   const { templates } = useServices();
   const dates = useDates();
+  const account = useAccount();
   const stack = useStack();
   const { run } = useAction();
 
   return {
+    canDrawFrom: (row: LedgerRow) => canBecomeTemplate(row, account.id),
+
     /** With no ids, adds every active template that the month lacks. */
     addToMonth: (period: Period, ids?: string[]) =>
       run(async () => {

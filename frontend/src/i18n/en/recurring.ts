@@ -7,6 +7,7 @@ export const templates = {
   day: 'Day {{day}} of each month',
   active: 'Active',
   activeHint: 'Turn it off to pause the template, so that it is not added to months.',
+  sharesRows: "The template's transactions for this month and later become shared too.",
   paused: 'Paused',
   added: 'Added',
   addToMonth: 'Add to month',

@@ -7,6 +7,7 @@ export const templates = {
   day: 'Her ayın {{day}}. günü',
   active: 'Aktif',
   activeHint: 'Kapatırsanız şablon duraklatılır ve aylara eklenmez.',
+  sharesRows: 'Şablonun bu ayki ve sonraki aylardaki işlemleri de ortak olur.',
   paused: 'Duraklatıldı',
   added: 'Eklendi',
   addToMonth: 'Seçili aya ekle',

@@ -49,6 +49,7 @@ export function PortfolioScreen() {
               <Button {...add} label={t('holding.add')} onPress={() => navigate('HoldingForm')} />
               <Button {...add} label={t('property.add')} onPress={() => navigate('PropertyForm')} />
             </Row>
+            <PremiumBanner />
           </Stack>
         }
         ListEmptyComponent={
@@ -58,8 +59,6 @@ export function PortfolioScreen() {
             </Loaded>
           </Stack>
         }
-        ListFooterComponent={PremiumBanner}
-        ListFooterComponentStyle={styles.below}
       />
     </Screen>
   );

@@ -16,6 +16,7 @@ import { useDates } from '../../hooks/useDates';
 import { useNavigate } from '../../hooks/useNavigate';
 import { joinDetails } from '../../i18n/joinDetails';
 import type { ListedReminder } from '../../services/reminders/reminderService';
+import { usePaymentPause } from '../../stores/paymentPause';
 
 function PermissionBanner() {
   const { t } = useTranslation();
@@ -37,6 +38,7 @@ function ReminderCard({ reminder }: { reminder: ListedReminder }) {
   const navigate = useNavigate();
   const dates = useDates();
   const markPaid = useMarkPaid();
+  const { paused } = usePaymentPause();
   const { categoryOf } = useCategories();
   const { id, title, repeat, next } = reminder;
   const { amountMinor, categoryId } = next ?? reminder;
@@ -62,7 +64,12 @@ function ReminderCard({ reminder }: { reminder: ListedReminder }) {
       onPress={() => navigate('ReminderForm', { id })}
       action={
         next
-          ? { label: t('ledger.tick.expense'), icon: 'checkmark', onPress: () => markPaid(next) }
+          ? {
+              label: t('ledger.tick.expense'),
+              icon: 'checkmark',
+              disabled: paused,
+              onPress: () => markPaid(next),
+            }
           : undefined
       }
     >

@@ -3,18 +3,22 @@ import { BarePage } from '../../components/Screen/BarePage';
 import { Button } from '../../components/ui/Button';
 import { useSession } from '../../hooks/session/useSession';
 import { useAction } from '../../hooks/useAction';
-import { confirm } from '../../stores/question';
 
 export function InheritedFileScreen() {
   const { t } = useTranslation();
   const { settleInheritance } = useSession();
-  const { run, busy } = useAction();
+  const { run, runIfSure, busy } = useAction();
 
-  async function erase() {
-    const question = { title: t('session.eraseTitle'), text: t('common.noWayBack') };
-    if (await confirm({ ...question, label: t('common.delete'), danger: true }))
-      await settleInheritance(false);
-  }
+  const erase = () =>
+    runIfSure(
+      {
+        title: t('session.eraseTitle'),
+        text: t('common.noWayBack'),
+        label: t('common.delete'),
+        danger: true,
+      },
+      () => settleInheritance(false)
+    );
 
   return (
     <BarePage title={t('session.inheritedTitle')} text={t('session.inheritedText')}>
@@ -23,7 +27,7 @@ export function InheritedFileScreen() {
         busy={busy}
         onPress={() => run(() => settleInheritance(true))}
       />
-      <Button kind="plain" label={t('session.startEmpty')} onPress={() => run(erase)} />
+      <Button kind="plain" label={t('session.startEmpty')} onPress={erase} />
     </BarePage>
   );
 }

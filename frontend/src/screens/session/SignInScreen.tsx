@@ -9,6 +9,7 @@ import { ListRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
 import { Detail } from '../../components/ui/Text';
 import { useCodeForm, useEmailForm } from '../../hooks/session/useSignIn';
+import { useBackButton } from '../../hooks/useBackButton';
 import type { SignOutCause } from '../../services/session/sessionService';
 
 function Welcome({ cause, onContinue }: { cause?: SignOutCause; onContinue: () => void }) {
@@ -46,6 +47,7 @@ interface StepProps {
 function EmailStep({ email, onBack, onSent }: StepProps & { onSent: (email: string) => void }) {
   const { t } = useTranslation();
   const form = useEmailForm(email, onSent);
+  useBackButton(onBack);
   return (
     <BarePage title={t('signIn.emailTitle')} text={t('signIn.emailText')}>
       <TextField
@@ -68,6 +70,7 @@ function EmailStep({ email, onBack, onSent }: StepProps & { onSent: (email: stri
 function CodeStep({ email, onBack }: StepProps) {
   const { t } = useTranslation();
   const { form, sendAgain } = useCodeForm(email);
+  useBackButton(onBack);
   return (
     <BarePage title={t('signIn.codeTitle')} text={t('signIn.codeText', { email })}>
       <TextField

@@ -9,6 +9,7 @@ import { TextField } from '../../components/Form/TextField';
 import { LoadedRecord } from '../../components/Loaded/LoadedRecord';
 import { RowsCard } from '../../components/ui/Card';
 import { MenuRow } from '../../components/ui/ListRow';
+import { Notice } from '../../components/ui/Notice';
 import { useFlowOptions } from '../../hooks/ledger/useFlowOptions';
 import { useReminders } from '../../hooks/reminders/useReminders';
 import {
@@ -26,7 +27,7 @@ function Form(subject: TemplateSubject) {
   const flows = useFlowOptions();
   const { form, remove } = useTemplateForm(subject);
   const { control } = form;
-  const type = useWatch({ control, name: 'type' });
+  const [type, scope] = useWatch({ control, name: ['type', 'scope'] });
   const reminded = useReminders().data?.some(
     reminder => reminder.linkedTemplateId === template?.id
   );
@@ -62,6 +63,9 @@ function Form(subject: TemplateSubject) {
         selectTextOnFocus
       />
       <ScopeField control={control} name="scope" record={template} />
+      {scope === 'household' && (template ?? subject.row)?.scope === 'personal' && (
+        <Notice text={t('templates.sharesRows')} />
+      )}
       {template && (
         <SwitchField
           control={control}

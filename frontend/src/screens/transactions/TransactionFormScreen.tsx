@@ -16,6 +16,7 @@ import { useTransaction } from '../../hooks/ledger/useLedger';
 import { useRowActions } from '../../hooks/ledger/useRowActions';
 import { type FormSubject, useTransactionForm } from '../../hooks/ledger/useTransactionForm';
 import { useTemplateActions } from '../../hooks/templates/useTemplates';
+import { useMoney } from '../../hooks/useMoney';
 import { useStack } from '../../hooks/useNavigate';
 import type { RouteProps } from '../../navigation/routes';
 import type { LedgerRow } from '../../services/ledger/ledgerQueries';
@@ -35,7 +36,7 @@ function Reuse({ row }: { row: LedgerRow }) {
         title={t('ledger.duplicate')}
         onPress={() => stack.replace('TransactionForm', { copyOf: row.id })}
       />
-      {!row.templateId && !row.instalment && (
+      {templates.canDrawFrom(row) && (
         <MenuRow
           icon="repeat"
           title={t('ledger.saveAsTemplate')}
@@ -50,6 +51,7 @@ function Form(subject: FormSubject) {
   const { row } = subject;
   const { t } = useTranslation();
   const flows = useFlowOptions();
+  const { masked } = useMoney();
   const { remove } = useRowActions();
   const form = useTransactionForm(subject);
   const { control } = form;
@@ -76,7 +78,7 @@ function Form(subject: FormSubject) {
         control={control}
         name="amountMinor"
         label={t('common.amount')}
-        autoFocus
+        autoFocus={!row || !masked}
         onSubmitEditing={form.submit}
         aside={<RemainingAfter form={form} row={row} />}
       />

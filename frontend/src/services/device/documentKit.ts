@@ -3,7 +3,6 @@ import { Manrope_500Medium } from '@expo-google-fonts/manrope/500Medium';
 import { Manrope_700Bold } from '@expo-google-fonts/manrope/700Bold';
 import { Asset } from 'expo-asset';
 import { getDocumentAsync } from 'expo-document-picker';
-import markImage from '../../../assets/favicon.png';
 import type { PrintAssets } from './documents.types';
 
 export const MIME_TYPES = { pdf: 'application/pdf', csv: 'text/csv', json: 'application/json' };
@@ -11,12 +10,11 @@ export const MIME_TYPES = { pdf: 'application/pdf', csv: 'text/csv', json: 'appl
 export async function loadPrintAssets(
   toDataAddress: (asset: Asset, mimeType: string) => Promise<string>
 ): Promise<PrintAssets> {
-  const [medium, bold, mark] = await Promise.all([
+  const [medium, bold] = await Promise.all([
     toDataAddress(Asset.fromModule(Manrope_500Medium), 'font/ttf'),
     toDataAddress(Asset.fromModule(Manrope_700Bold), 'font/ttf'),
-    toDataAddress(Asset.fromModule(markImage), 'image/png'),
   ]);
-  return { medium, bold, mark };
+  return { medium, bold };
 }
 
 /**

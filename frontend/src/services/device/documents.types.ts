@@ -1,5 +1,5 @@
-/** What a report embeds, each as a `data:` address. */
-export type PrintAssets = Record<'medium' | 'bold' | 'mark', string>;
+/** The fonts that a report embeds, each as a `data:` address. */
+export type PrintAssets = Record<'medium' | 'bold', string>;
 
 export type FileFormat = 'csv' | 'json';
 

@@ -1,5 +1,5 @@
 import { type Day, type Period, type Sum, totalsOf } from '@evcek/core';
-import { type Stored, type StoredColumns, toStored } from '../database/records';
+import { selectLive, type Stored, type StoredColumns, toStored } from '../database/records';
 import type { Sql } from '../database/sqlDriver';
 import { allOf, type Condition, filterCondition, type LedgerFilter, where } from './ledgerFilter';
 
@@ -73,3 +73,8 @@ export async function selectTotals(sql: Sql, filter: LedgerFilter, search?: Cond
     )
   );
 }
+
+/** A row and the later ones of its series: their ids differ only after the last ":". */
+export const selectSeries = (sql: Sql, firstId: string) =>
+  // ";" is the character after ":".
+  selectLive(sql, 'transaction', 'id >= ? AND id < ?', [firstId, firstId.replace(/:[^:]*$/, ';')]);

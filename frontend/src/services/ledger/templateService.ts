@@ -12,6 +12,8 @@ import { findLive, heldCopies, selectLive, type Stored } from '../database/recor
 import type { Draft, RecordKey, RecordWriter } from '../database/recordWriter';
 import type { Sql } from '../database/sqlDriver';
 import { Problem } from '../problem';
+import { followTemplate } from '../reminders/dueDates';
+import { selectSeries } from './ledgerQueries';
 
 export interface MonthTemplate extends Stored<'template'> {
   /** What became of its row for the month, in either space. */
@@ -31,7 +33,11 @@ export async function selectMonthTemplates(sql: Sql, period: Period): Promise<Mo
     });
 }
 
-export function createTemplateService({ database, user }: ServiceContext) {
+/** A row with a derived id already stands for something, and another member's row is theirs. */
+export const canBecomeTemplate = (row: Stored<'transaction'>, userId: string) =>
+  !row.id.includes(':') && (row.scope === 'personal' || row.createdBy === userId);
+
+export function createTemplateService({ database, user, clock }: ServiceContext) {
   /** One that is already active stays so, even above the limit after premium has ended. */
   async function mayBeActive(sql: Sql, id?: string) {
     if (user.getState().isPremium) return true;
@@ -40,14 +46,28 @@ export function createTemplateService({ database, user }: ServiceContext) {
   }
 
   /** Makes the transaction that a template was drawn from its row for that month, so it counts once. */
-  async function adopt(writer: RecordWriter, row: Stored<'transaction'>, templateId: string) {
+  async function adopt(
+    writer: RecordWriter,
+    row: Stored<'transaction'>,
+    { id: templateId, scope }: RecordKey
+  ) {
     const id = derivedIds.templateRow(templateId, periodOf(row.date));
-    await writer.put('transaction', { ...row, templateId, id });
-    // A row with a derived id already stands for something, and another member's is theirs. Such a
-    // row stays as it is, and the tombstone then tells the month not to expect the template.
-    const keepsId =
-      row.id.includes(':') || (row.scope === 'household' && row.createdBy !== user.getState().id);
-    await writer.remove('transaction', keepsId ? { ...row, id } : row);
+    await writer.put('transaction', { ...row, templateId, id, scope });
+    await writer.remove('transaction', row);
+  }
+
+  /** The household would otherwise expect this month's payment a second time. */
+  async function shareRows(writer: RecordWriter, templateId: string) {
+    const rows = await selectSeries(
+      writer,
+      derivedIds.templateRow(templateId, periodOf(clock.today()))
+    );
+    await writer.putMany(
+      'transaction',
+      rows
+        .filter(row => row.scope === 'personal')
+        .map(row => ({ ...row, scope: 'household' as const }))
+    );
   }
 
   return {
@@ -59,19 +79,12 @@ export function createTemplateService({ database, user }: ServiceContext) {
       database.write(async writer => {
         const { id, scope, active } = template;
         if (active && !(await mayBeActive(writer, id))) throw new Problem('templateLimit');
+        const before = await findLive(writer, 'template', id);
         await writer.put('template', template);
-        if (drawnFrom) await adopt(writer, drawnFrom, id);
-        // A template and its reminder are one payment, so they stay in one space.
-        const strayed = await selectLive(
-          writer,
-          'reminder',
-          "data ->> 'linkedTemplateId' = ? AND scope <> ?",
-          [id, scope]
-        );
-        await writer.putMany(
-          'reminder',
-          strayed.map(reminder => ({ ...reminder, scope }))
-        );
+        if (drawnFrom) await adopt(writer, drawnFrom, template);
+        if (before)
+          await followTemplate(writer, { before, after: template, userId: user.getState().id });
+        if (scope === 'household' && before?.scope === 'personal') await shareRows(writer, id);
       }),
 
     remove: (key: RecordKey) => database.writeUndoable(writer => writer.remove('template', key)),

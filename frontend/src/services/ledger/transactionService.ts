@@ -6,10 +6,11 @@ import {
   transactionSchema,
 } from '@evcek/core';
 import type { ServiceContext } from '../context';
-import { findLive, selectLive } from '../database/records';
+import { findLive } from '../database/records';
 import type { Sql } from '../database/sqlDriver';
 import { Problem } from '../problem';
-import type { LedgerRow } from './ledgerQueries';
+import { reopenReminders } from '../reminders/dueDates';
+import { type LedgerRow, selectSeries } from './ledgerQueries';
 
 /** What a person types about one transaction. */
 export type Entry = Omit<Transaction, 'templateId' | 'instalment'> & { scope: Scope };
@@ -19,9 +20,7 @@ export type Reach = 'one' | 'later';
 
 async function laterInstalments(sql: Sql, { instalment }: LedgerRow, reach: Reach) {
   if (!instalment || reach === 'one') return [];
-  // A plan's ids are "<plan>:<number>", and ";" is the character after ":".
-  const bounds = [`${instalment.planId}:`, `${instalment.planId};`];
-  const plan = await selectLive(sql, 'transaction', 'id > ? AND id < ?', bounds);
+  const plan = await selectSeries(sql, `${instalment.planId}:`);
   return plan.filter(row => row.instalment && row.instalment.number > instalment.number);
 }
 
@@ -56,15 +55,22 @@ export function createTransactionService({ database, clock, newId }: ServiceCont
         );
       }),
 
-    update: (before: LedgerRow, entry: Entry, reach: Reach = 'one') =>
+    /** Writes only what differs from the row as it was `opened`, since a sync may have changed it. */
+    update: (opened: LedgerRow, entry: Entry, reach: Reach = 'one') =>
       database.write(async writer => {
-        const after = { ...before, ...entry };
+        const before = (await findLive(writer, 'transaction', opened.id)) ?? opened;
+        const changes = Object.entries(entry).filter(
+          ([field, value]) => value !== opened[field as keyof Entry]
+        );
+        const after: LedgerRow = { ...before, ...Object.fromEntries(changes) };
         const later = (await laterInstalments(writer, before, reach)).map(row => ({
           ...followEdit(row, before, after),
           id: row.id,
           scope: before.scope === after.scope ? row.scope : after.scope,
         }));
         await writer.putMany('transaction', [after, ...later]);
+        if (before.status === 'realised' && after.status === 'planned')
+          await reopenReminders(writer, after.id);
       }),
 
     /** Marks a planned row as received or paid, with whatever turned out differently. */
@@ -76,8 +82,12 @@ export function createTransactionService({ database, clock, newId }: ServiceCont
       }),
 
     remove: (row: LedgerRow, reach: Reach = 'one') =>
-      database.writeUndoable(async writer =>
-        writer.removeMany('transaction', [row, ...(await laterInstalments(writer, row, reach))])
-      ),
+      database.writeUndoable(async writer => {
+        await writer.removeMany('transaction', [
+          row,
+          ...(await laterInstalments(writer, row, reach)),
+        ]);
+        if (row.status === 'realised') await reopenReminders(writer, row.id);
+      }),
   };
 }

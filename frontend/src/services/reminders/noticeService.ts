@@ -12,50 +12,68 @@ const DAYS_AHEAD = 400;
 /** iOS keeps only the 64 soonest. Each return to the app tops the schedule up. */
 const MOST_NOTICES = 60;
 
+const noticeSchema = z.object({
+  id: z.string(),
+  title: z.string(),
+  body: z.string(),
+  at: z.coerce.date(),
+});
+
 /** Keeps the phone's scheduled notifications equal to the unpaid reminders. */
 export function createNoticeService({ database, clock, device, ports, i18n }: ServiceContext) {
   const { notifier } = ports;
-  /** What the notifier has been given: each notice's id, and its content as text. */
-  const scheduled = storedValue(device.storage, 'notices', z.record(z.string(), z.string()));
+  /** What the notifier has been given. */
+  const scheduled = storedValue(device.storage, 'notices', z.array(noticeSchema));
   const inTurn = createTurns();
   /** A force-stop on Android drops alarms without a word, so each start schedules all again. */
   let trusted = false;
+  const isAhead = (at: Date) => at.getTime() > clock.now();
 
-  async function wantedNotices(): Promise<ReminderNotice[]> {
+  async function wantedNotices(before: ReminderNotice[]): Promise<ReminderNotice[]> {
     if ((await notifier.permission()) !== 'granted') return [];
+    const today = clock.today();
     const unpaid = await database.read(sql =>
-      allUnpaidOccurrences(sql, addDays(clock.today(), DAYS_AHEAD))
+      allUnpaidOccurrences(sql, addDays(today, DAYS_AHEAD))
     );
     return unpaid
-      .map(({ reminder, date }) => ({
-        id: `${reminder.id}:${date}`,
-        title: reminder.title,
-        body: i18n.t('reminders.dueOn', { date: dateWords(i18n.t, clock.today()).long(date) }),
-        at: localTimeOn(addDays(date, -reminder.leadDays), RING_HOUR),
-      }))
-      .filter(notice => notice.at.getTime() > clock.now())
+      .filter(({ date }) => date >= today)
+      .map(({ reminder, date }) => {
+        const id = `${reminder.id}:${date}`;
+        const onTime = localTimeOn(addDays(date, -reminder.leadDays), RING_HOUR);
+        // One whose time has come is left alone, since Android may ring late. One entered too late
+        // for its lead time rings on the due date.
+        const late = before.find(notice => notice.id === id)?.at ?? localTimeOn(date, RING_HOUR);
+        const body = i18n.t('reminders.dueOn', { date: dateWords(i18n.t, today).long(date) });
+        return { id, title: reminder.title, body, at: isAhead(onTime) ? onTime : late };
+      })
       .sort((a, b) => a.at.getTime() - b.at.getTime())
       .slice(0, MOST_NOTICES);
   }
 
-  async function scheduleOnly(notices: ReminderNotice[]) {
-    const before = (await scheduled.read()) ?? {};
-    const after = Object.fromEntries(notices.map(notice => [notice.id, JSON.stringify(notice)]));
-    for (const id of Object.keys(before)) if (!after[id]) await notifier.cancel(id);
-    const changed = notices.filter(({ id }) => !trusted || before[id] !== after[id]);
-    // Noted first, so that a kill half-way leaves no notice that we could not cancel later.
-    await scheduled.write(after);
-    trusted = false;
-    for (const notice of changed) await notifier.schedule(notice);
-    trusted = true;
-  }
+  const scheduleOnly = (choose: typeof wantedNotices) =>
+    inTurn(async () => {
+      const before = (await scheduled.read()) ?? [];
+      const after = await choose(before);
+      for (const { id } of before)
+        if (!after.some(notice => notice.id === id)) await notifier.cancel(id);
 
-  const reschedule = () => inTurn(async () => scheduleOnly(await wantedNotices()));
+      const known = new Set(trusted ? before.map(notice => JSON.stringify(notice)) : []);
+      // Noted first, so that a kill half-way leaves no notice that we could not cancel later.
+      await scheduled.write(after);
+      trusted = false;
+      for (const notice of after) {
+        if (isAhead(notice.at) && !known.has(JSON.stringify(notice)))
+          await notifier.schedule(notice);
+      }
+      trusted = true;
+    });
+
+  const reschedule = () => scheduleOnly(wantedNotices);
 
   return {
     reschedule,
     permission: () => notifier.permission(),
-    cancelAll: () => inTurn(() => scheduleOnly([])),
+    cancelAll: () => scheduleOnly(() => Promise.resolve([])),
 
     async askPermission() {
       await notifier.permission({ ask: true });

@@ -1,7 +1,7 @@
 import { type Day, dueDatesOf, paymentIdOf } from '@evcek/core';
 import { findLive, selectLive, type Stored } from '../database/records';
 import type { Sql } from '../database/sqlDriver';
-import type { LedgerRow } from '../ledger/ledgerQueries';
+import { type LedgerRow, selectSeries } from '../ledger/ledgerQueries';
 
 /** One due date of a reminder that has not been paid. */
 export interface Occurrence {
@@ -18,12 +18,7 @@ export interface Occurrence {
 export async function unpaidOccurrences(sql: Sql, reminder: Stored<'reminder'>, through: Day = '') {
   const { linkedTemplateId, dueDate } = reminder;
   const template = linkedTemplateId ? await findLive(sql, 'template', linkedTemplateId) : null;
-  // Its payments' ids differ only in the date after the last ":", and ";" is the next character.
-  const firstId = paymentIdOf(reminder, dueDate);
-  const payments = await selectLive(sql, 'transaction', 'id >= ? AND id < ?', [
-    firstId,
-    firstId.replace(/:[^:]*$/, ';'),
-  ]);
+  const payments = await selectSeries(sql, paymentIdOf(reminder, dueDate));
 
   const unpaid: Occurrence[] = [];
   for (const date of dueDatesOf(reminder)) {

@@ -1,8 +1,17 @@
-import { comparePlain, compareTurkish, dayOfMonthOf, LAST_DAY, type Reminder } from '@evcek/core';
+import {
+  comparePlain,
+  compareTurkish,
+  dayIn,
+  dayOfMonthOf,
+  LAST_DAY,
+  periodOf,
+  type Reminder,
+} from '@evcek/core';
 import type { ServiceContext } from '../context';
 import { findLive, selectLive, type Stored } from '../database/records';
 import type { RecordKey } from '../database/recordWriter';
 import { Problem } from '../problem';
+import { advanced } from './dueDates';
 import { type Occurrence, unpaidOccurrences } from './occurrences';
 
 export interface ListedReminder extends Stored<'reminder'> {
@@ -34,13 +43,15 @@ export function createReminderService({ database, clock }: ServiceContext) {
     save: (draft: Omit<Reminder, 'anchorDay'> & RecordKey) =>
       database.write(async writer => {
         const before = await findLive(writer, 'reminder', draft.id);
-        const [shown] = before ? await unpaidOccurrences(writer, before) : [];
-        // Editing a reminder for the 31st while it shows 28 February must not move it to the 28th.
-        const anchorDay =
-          shown?.date === draft.dueDate ? shown.reminder.anchorDay : dayOfMonthOf(draft.dueDate);
+
         const template = draft.linkedTemplateId
           ? await findLive(writer, 'template', draft.linkedTemplateId)
           : null;
+        // A reminder or a template for the 31st keeps that day while the form shows 28 February.
+        const anchorDay =
+          [before?.anchorDay, template?.dayOfMonth].find(
+            day => day && dayIn(periodOf(draft.dueDate), day) === draft.dueDate
+          ) ?? dayOfMonthOf(draft.dueDate);
         await writer.put('reminder', {
           ...draft,
           anchorDay,
@@ -68,9 +79,8 @@ export function createReminderService({ database, clock }: ServiceContext) {
           date: clock.today(),
           status: 'realised',
         });
-        const [next] = await unpaidOccurrences(writer, reminder);
-        const anchorDay = reminder.anchorDay ?? dayOfMonthOf(reminder.dueDate);
-        if (next) await writer.put('reminder', { ...reminder, anchorDay, dueDate: next.date });
+        const next = await advanced(writer, reminder);
+        if (next) await writer.put('reminder', next);
       }),
   };
 }

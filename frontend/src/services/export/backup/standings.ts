@@ -3,6 +3,7 @@ import { batchesOf } from '../../database/batches';
 import { clockOffset } from '../../database/facts';
 import { groupedByKind, heldCopiesOf, type RawRecord, selectLive } from '../../database/records';
 import type { Sql } from '../../database/sqlDriver';
+import { selectSeries } from '../../ledger/ledgerQueries';
 import { type OnProgress, pace, ROWS_PER_STEP } from '../steps';
 import type { BackupRow } from './backupFormat';
 
@@ -42,8 +43,7 @@ const isTransaction = (row: BackupRow): row is BackupRow<'transaction'> =>
 async function livesOnRule(sql: Sql) {
   const gist = ({ date, categoryId, amountMinor }: Transaction) =>
     `${date} ${categoryId} ${amountMinor}`;
-  // ";" is the character after ":".
-  const made = await selectLive(sql, 'transaction', "id > 'template:' AND id < 'template;'");
+  const made = await selectSeries(sql, 'template:');
   const gists = new Set(made.map(gist));
   return (row: BackupRow) => isTransaction(row) && gists.has(gist(row.data));
 }

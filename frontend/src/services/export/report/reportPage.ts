@@ -34,7 +34,6 @@ export function reportPage(
       </head>
       <body>
         <header>
-          <img src="${assets.mark}" alt="">
           <b>${t('common.appName')}</b>
           <div>${kindName}<h1>${periodName}</h1></div>
         </header>

@@ -26,7 +26,6 @@ b, th, h1, h2, dd, .total { font-weight: 700; }
 .expense { color: ${ink.expense}; }
 
 header { display: flex; align-items: center; gap: 12px; padding-bottom: 14px; border-bottom: 3px solid ${ink.gold}; }
-header img { width: 44px; height: 44px; }
 header b { flex: 1; font-size: 24px; }
 header div { text-align: right; color: ${ink.secondary}; }
 h1 { font-size: 24px; line-height: 1.2; color: ${ink.text}; }
