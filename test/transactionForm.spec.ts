@@ -68,6 +68,40 @@ test('a salary that was planned is settled, not counted twice', async ({ app, le
   await expect(app.figure('month-estimate')).toHaveText('₺72.000,00');
 });
 
+test('a salary typed before its template is added is settled too', async ({ app, ledger }) => {
+  await app.more('Şablonlar');
+  await ledger.addTemplate({
+    type: 'Gelir',
+    amount: '72.000',
+    category: 'Maaş',
+    title: 'Maaş',
+    day: 15,
+  });
+  await app.open();
+  await ledger.fill({ type: 'Gelir', amount: '72.000', category: 'Maaş' });
+  await app.tap('Alındı olarak işaretle');
+  await expect(app.figure('remaining')).toHaveText('₺72.000,00');
+  await expect(app.figure('month-estimate')).toHaveText('₺72.000,00');
+});
+
+test('typing after "Tutarı değiştir" replaces the amount', async ({ app, ledger }) => {
+  await ledger.add({ amount: '650', category: 'Faturalar', status: 'Ödenecek' });
+  await app.tap('Ödendi olarak işaretle: Faturalar');
+  await app.tap('Tutarı değiştir');
+  await expect.poll(() => app.page.evaluate(() => String(getSelection()))).toBe('650');
+  await app.page.keyboard.type('712\n');
+  await expect(app.figure('remaining')).toHaveText('-₺712,00');
+});
+
+test('a category added from the form is the chosen one', async ({ app, ledger }) => {
+  await ledger.fill({ amount: '90', category: 'Market' });
+  await app.tap('Tümü');
+  await app.tap('Kategori ekle');
+  await app.fill('Ad', 'Kedi');
+  await app.tap('Kaydet');
+  await expect(app.option('Kedi')).toBeChecked();
+});
+
 test('a note suggests earlier ones with their category, and a row can be duplicated', async ({
   app,
   ledger,

@@ -32,6 +32,7 @@ describe('a typed date', () => {
     ['1 SUBAT 2020', { value: '2020-02-01' }],
     ['19 MAYIS 1999', { value: '1999-05-19' }],
     ['', { problem: 'empty' }],
+    ['12 ocak', { problem: 'shortYear' }],
     ['5.3.19', { problem: 'shortYear' }],
     ['29.2.2027', { problem: 'noSuchDay' }],
     ['3/25/2019', { problem: 'noSuchDay' }],

@@ -10,8 +10,8 @@ const SHORTEST_MONTH_NAME = 3;
 /** The day, month and year as typed, whichever of the accepted layouts holds them. */
 function split(text: string): string[] | undefined {
   const dayFirst =
-    /^(\d{1,2})[ .,/-]+(\d{1,2})[ .,/-]+(\d{2,4})\.?$/.exec(text) ??
-    /^(\d{1,2})[ .,/-]*([a-z]+)[ .,/-]*(\d{2,4})\.?$/.exec(text) ??
+    /^(\d{1,2})[ .,/-]+(\d{1,2})(?:[ .,/-]+(\d{2,4}))?\.?$/.exec(text) ??
+    /^(\d{1,2})[ .,/-]*([a-z]+)[ .,/-]*(\d{0,4})\.?$/.exec(text) ??
     /^(\d\d)(\d\d)(\d{4})$/.exec(text);
   return dayFirst?.slice(1) ?? /^(\d{4})-(\d\d)-(\d\d)$/.exec(text)?.slice(1).reverse();
 }

@@ -76,3 +76,22 @@ test("a template's row that was deleted is no longer expected", async () => {
   await phone.transactions.remove((await allRows(phone))[0]);
   expect((await phone.outlook.estimate('2027-01', 'all'))?.totalMinor).toBe(0);
 });
+
+test('a personal entry that settles a shared bill keeps its note to itself', async () => {
+  const phone = await phoneOn(TODAY, { user: { householdId: 'household' } });
+  await phone.reminders.save({ ...BILL, scope: 'household' });
+  const [awaited] = await phone.outlook.awaited('2027-01', 'bills');
+  await phone.transactions.enterAs(awaited, entry({ categoryId: 'bills', note: 'Özel' }));
+  expect(await allRows(phone)).toMatchObject([{ scope: 'household', note: 'Su' }]);
+  expect(await phone.outlook.awaited('2027-01', 'bills')).toEqual([]);
+});
+
+test('rent that was paid before its reminder was linked is not expected again', async () => {
+  const phone = await phoneOn();
+  await phone.reminders.save(BILL);
+  const [{ next }] = await phone.reminders.list();
+  await phone.reminders.markPaid(next!, { amountMinor: RENT.amountMinor, categoryId: 'rent' });
+  await phone.templates.save(RENT);
+  await phone.reminders.save({ ...BILL, dueDate: '2027-02-28', linkedTemplateId: RENT.id });
+  expect((await phone.outlook.estimate('2027-01', 'all'))?.totalMinor).toBe(-RENT.amountMinor);
+});

@@ -50,6 +50,8 @@ export function AmountField<Values extends FieldValues, Saved>({
     onChangeText: onChange,
     onFocus: () => setFocused(true),
     onBlur: () => setFocused(false),
+    // Typing over ₺650 must not make it ₺650.712.
+    selectTextOnFocus: value !== '' && !field.isDirty,
     inputMode: 'decimal',
     autoComplete: 'off',
   } as const;

@@ -1,4 +1,5 @@
 import type { Flow } from '@evcek/core';
+import { useEffect, useRef } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { type FieldProps, useField } from '../../hooks/form/useField';
@@ -33,6 +34,15 @@ export function CategoryField<Values extends FieldValues, Saved>({
   const { value, onChange, error } = useField<Values, string | null, Saved>(props);
   const { favourites, all } = useCategoryChoices(type, value);
 
+  // A category that the user leaves the form to add is the one that they want.
+  const knownIds = useRef<string[]>(null);
+  useEffect(() => {
+    const added = all.find(({ id }) => knownIds.current?.includes(id) === false);
+    if (!added) return;
+    knownIds.current = null;
+    onChange(added.id);
+  });
+
   const tile = ({ id, name, icon }: ShownCategory) => (
     <IconTile
       key={id}
@@ -63,6 +73,7 @@ export function CategoryField<Values extends FieldValues, Saved>({
               icon="add"
               onPress={() => {
                 sheet.close();
+                knownIds.current = all.map(({ id }) => id);
                 navigate('CategoryForm', { type });
               }}
             />

@@ -26,11 +26,12 @@ export function SubmitButton({ form, label }: SubmitProps) {
 interface FormScreenProps extends PropsWithChildren {
   title: string;
   form: Submission;
-  actions?: ReactNode;
+  /** What must be seen before saving. It stays just above the button. */
+  warning?: ReactNode;
   onDelete?: () => void;
 }
 
-export function FormScreen({ title, form, actions, onDelete, children }: FormScreenProps) {
+export function FormScreen({ title, form, warning, onDelete, children }: FormScreenProps) {
   const { t } = useTranslation();
   const goBack = useGoBack();
   return (
@@ -38,14 +39,16 @@ export function FormScreen({ title, form, actions, onDelete, children }: FormScr
       title={title}
       leading={<IconButton icon="close" label={t('common.close')} onPress={goBack} />}
       actions={
+        onDelete && (
+          <IconButton icon="trash-outline" label={t('common.delete')} onPress={onDelete} />
+        )
+      }
+      footer={
         <>
-          {actions}
-          {onDelete && (
-            <IconButton icon="trash-outline" label={t('common.delete')} onPress={onDelete} />
-          )}
+          {warning}
+          <SubmitButton form={form} />
         </>
       }
-      footer={<SubmitButton form={form} />}
     >
       {children}
     </Screen>

@@ -15,7 +15,7 @@ export function QuestionHost() {
       {question.text ? <Text>{question.text}</Text> : null}
       {question.answers.map(({ label, danger }, index) => (
         <Button
-          key={label}
+          key={index}
           label={label}
           kind={danger ? 'danger' : index === 0 ? 'gold' : 'outline'}
           onPress={() => question.answer(index)}

@@ -26,5 +26,11 @@ export function useField<Values extends FieldValues, Value, Saved>(
       defaultValue: t('validation.invalid'),
     });
   const onChange: (value: Value) => void = field.onChange;
-  return { value: field.value as Value, onChange, ref: field.ref, error };
+  return {
+    value: field.value as Value,
+    onChange,
+    ref: field.ref,
+    isDirty: fieldState.isDirty,
+    error,
+  };
 }

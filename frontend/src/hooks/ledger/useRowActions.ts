@@ -27,6 +27,22 @@ export function useAskReach() {
   };
 }
 
+/** The date that a tick gives. For a payment due in an earlier month, the user is asked. */
+export function useSettlementDate() {
+  const { t } = useTranslation();
+  const dates = useDates();
+  return async ({ type, date }: Pick<LedgerRow, 'type' | 'date'>) =>
+    settlementDate(date, dates.today) ??
+    ask({
+      title: t(`ledger.whenSettled.${type}`),
+      text: t('ledger.whenSettledText'),
+      answers: [
+        { value: dates.today, label: t('calendar.today') },
+        { value: date, label: t('ledger.onPlannedDate', { date: dates.long(date) }) },
+      ],
+    });
+}
+
 /** The toast after a tick. It offers a change of amount, since a bill is rarely what was planned. */
 export function useSettledToast() {
   const { t } = useTranslation();
@@ -47,25 +63,15 @@ export function useSettledToast() {
 export function useRowActions() {
   const { t } = useTranslation();
   const { transactions } = useServices();
-  const dates = useDates();
+  const settlementDateOf = useSettlementDate();
   const { run, offerUndo } = useAction();
   const askReach = useAskReach();
   const announceSettled = useSettledToast();
 
-  const askDate = (row: LedgerRow) =>
-    ask({
-      title: t(`ledger.whenSettled.${row.type}`),
-      text: t('ledger.whenSettledText'),
-      answers: [
-        { value: dates.today, label: t('calendar.today') },
-        { value: row.date, label: t('ledger.onPlannedDate', { date: dates.long(row.date) }) },
-      ],
-    });
-
   return {
     tick: (row: LedgerRow) =>
       run(async () => {
-        const date = settlementDate(row.date, dates.today) ?? (await askDate(row));
+        const date = await settlementDateOf(row);
         if (date) announceSettled(row, await transactions.settle(row.id, { date }));
       }),
 

@@ -39,9 +39,10 @@ export interface FormSubject {
   /** The row that a new one is a copy of. */
   original?: LedgerRow;
   type?: Flow;
+  date?: Day;
 }
 
-export function useTransactionForm({ row, original, type = 'expense' }: FormSubject) {
+export function useTransactionForm({ row, original, type = 'expense', ...subject }: FormSubject) {
   const { t } = useTranslation();
   const { transactions } = useServices();
   const dates = useDates();
@@ -50,6 +51,7 @@ export function useTransactionForm({ row, original, type = 'expense' }: FormSubj
   const askReach = useAskReach();
   const statusChosen = useRef(row !== undefined);
   const source = row ?? original;
+  const firstDate = row?.date ?? subject.date ?? dates.today;
 
   /** A row saved outside the month on show would seem lost without a word. */
   function pointTo(date: Day) {
@@ -69,8 +71,8 @@ export function useTransactionForm({ row, original, type = 'expense' }: FormSubj
       categoryId: source?.categoryId ?? null,
       note: source?.note ?? '',
       scope: source?.scope ?? formScope,
-      date: row?.date ?? dates.today,
-      status: row?.status ?? 'realised',
+      date: firstDate,
+      status: row?.status ?? statusOn(firstDate, dates.today),
       instalments: 1,
     },
     async save({ instalments, ...entry }) {

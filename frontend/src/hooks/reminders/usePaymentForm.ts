@@ -1,9 +1,11 @@
+import { daySchema } from '@evcek/core';
 import { z } from 'zod';
 import { useServices } from '../../context/services';
 import type { Occurrence } from '../../services/reminders/occurrences';
 import { amountText, chosenCategory, typedAmount } from '../form/typedFields';
 import { useFormScreen } from '../form/useFormScreen';
 import { useSettledToast } from '../ledger/useRowActions';
+import { useToday } from '../useDates';
 import { useLive } from '../useLive';
 
 /** The occurrence that `paymentId` pays, or else the reminder's next. */
@@ -17,10 +19,11 @@ export function usePaymentForm(occurrence: Occurrence) {
   const { reminders } = useServices();
   const announceSettled = useSettledToast();
   return useFormScreen({
-    schema: z.object({ amountMinor: typedAmount, categoryId: chosenCategory }),
+    schema: z.object({ amountMinor: typedAmount, categoryId: chosenCategory, date: daySchema }),
     initial: {
       amountMinor: amountText(occurrence.amountMinor),
       categoryId: occurrence.categoryId ?? 'bills',
+      date: useToday(),
     },
     async save(payment) {
       announceSettled(

@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import { useAppServices, useServices } from '../../context/services';
 import type { Occurrence } from '../../services/reminders/occurrences';
 import { PAYMENT_TABLES } from '../ledger/useOutlook';
-import { useSettledToast } from '../ledger/useRowActions';
+import { useSettledToast, useSettlementDate } from '../ledger/useRowActions';
 import { useAction } from '../useAction';
 import { useLive } from '../useLive';
 import { useNavigate } from '../useNavigate';
@@ -18,12 +18,18 @@ export function useMarkPaid() {
   const navigate = useNavigate();
   const { run } = useAction();
   const announceSettled = useSettledToast();
+  const settlementDateOf = useSettlementDate();
 
   return (occurrence: Occurrence) =>
     run(async () => {
       const { reminder, paymentId, amountMinor, categoryId } = occurrence;
       if (amountMinor && categoryId) {
-        const undo = await reminders.markPaid(occurrence, { amountMinor, categoryId });
+        const date = await settlementDateOf({
+          type: 'expense',
+          date: (occurrence.row ?? occurrence).date,
+        });
+        if (!date) return;
+        const undo = await reminders.markPaid(occurrence, { amountMinor, categoryId, date });
         announceSettled({ id: paymentId, type: 'expense', amountMinor }, undo);
       } else {
         navigate('ReminderPayment', { id: reminder.id, paymentId });

@@ -2,7 +2,7 @@ import { isInScope, type Period, periodOf } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/services';
 import type { LedgerRow } from '../../services/ledger/ledgerQueries';
-import { canBecomeTemplate } from '../../services/ledger/templateService';
+import { canBecomeTemplate, isWaiting } from '../../services/ledger/templateService';
 import { showToast } from '../../stores/toast';
 import { useAccount } from '../session/useAccount';
 import { useAction } from '../useAction';
@@ -21,7 +21,7 @@ export function useWaitingTemplates(period: Period) {
   const { scope } = useScope();
   const templates = useTemplates(period).data ?? [];
   if (period < periodOf(useDates().today)) return [];
-  return templates.filter(one => one.active && one.row === 'neverAdded' && isInScope(one, scope));
+  return templates.filter(one => isWaiting(one) && isInScope(one, scope));
 }
 
 export function useTemplateActions() {

@@ -92,8 +92,9 @@ export const ledger = {
   status: 'Status',
   note: 'Note',
   remainingAfter: 'Remaining after: {{amount}}',
-  plannedMatch:
-    'This category has a planned transaction. If it is the same one, mark it so that it is not counted twice.',
+  awaitedOne: 'Expected this month: {{name}}. If this is it, do not count it twice.',
+  awaitedSeveral: 'This category has expected transactions. If this is one, do not count it twice.',
+  whichAwaited: 'Which transaction?',
   duplicate: 'Duplicate',
   saveAsTemplate: 'Make it a template',
   savedIn: 'Transaction saved in {{month}}',
@@ -123,6 +124,7 @@ export const ledger = {
 
 export const instalments = {
   label: 'Instalments',
+  amount: 'Amount of one instalment',
   single: 'Single payment',
   count_one: '{{count}} instalment',
   count_other: '{{count}} instalments',

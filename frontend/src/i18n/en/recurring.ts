@@ -41,7 +41,7 @@ export const reminders = {
   daysBefore_other: '{{count}} days before',
   template: 'Linked template',
   linkHint: 'A template and its linked reminder count as one payment.',
-  paymentHint: "This payment will be added to your expenses with today's date.",
+  paymentHint: 'This payment will be added to your expenses.',
   deleted: 'Reminder deleted.',
   denied: 'Notifications are off. Allow them to get reminders.',
   allow: 'Allow',

@@ -93,8 +93,9 @@ export const ledger = {
   status: 'Durum',
   note: 'Açıklama',
   remainingAfter: 'Yeni kalan: {{amount}}',
-  plannedMatch:
-    'Bu kategoride bekleyen işlem var. Aynı işlemse, iki kez sayılmaması için onu işaretleyin.',
+  awaitedOne: 'Bu ay bekleyen işlem: {{name}}. Aynı işlemse iki kez sayılmasın.',
+  awaitedSeveral: 'Bu kategoride bekleyen işlemler var. Onlardan biriyse iki kez sayılmasın.',
+  whichAwaited: 'Hangi işlem?',
   duplicate: 'Kopyasını oluştur',
   saveAsTemplate: 'Şablona dönüştür',
   savedIn: 'İşlem kaydedildi: {{month}}',
@@ -123,6 +124,7 @@ export const ledger = {
 
 export const instalments = {
   label: 'Taksit',
+  amount: 'Taksit tutarı',
   single: 'Tek çekim',
   count: '{{count}} taksit',
   position: 'Taksit {{number}}/{{total}}',

@@ -38,7 +38,7 @@ export const reminders = {
   daysBefore: '{{count}} gün önce',
   template: 'Bağlı şablon',
   linkHint: 'Şablon ve ona bağlı hatırlatıcı tek ödeme sayılır.',
-  paymentHint: 'Bu ödeme, bugünün tarihiyle giderlerinize eklenecek.',
+  paymentHint: 'Bu ödeme giderlerinize eklenecek.',
   deleted: 'Hatırlatıcı silindi.',
   denied: 'Bildirimler kapalı. Hatırlatma almak için izin verin.',
   allow: 'İzin ver',

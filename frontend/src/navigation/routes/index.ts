@@ -1,4 +1,4 @@
-import type { Flow } from '@evcek/core';
+import type { Day, Flow } from '@evcek/core';
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 import type { LedgerFilter } from '../../services/ledger/ledgerFilter';
 import { type ExportParams, exportPaths } from './export';
@@ -16,7 +16,7 @@ export const TAB_PATHS = {
 export type TabName = keyof typeof TAB_PATHS;
 
 interface StackParams extends PortfolioParams, PlanningParams, ExportParams, HouseholdParams {
-  TransactionForm: { id?: string; copyOf?: string; type?: Flow } | undefined;
+  TransactionForm: { id?: string; copyOf?: string; type?: Flow; date?: Day } | undefined;
   Rows: LedgerFilter | undefined;
   Search: undefined;
   Estimate: undefined;

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { AmountField } from '../../components/Form/AmountField';
 import { CategoryField } from '../../components/Form/CategoryField';
+import { DateField } from '../../components/Form/DateField';
 import { FormScreen } from '../../components/Form/FormScreen';
 import { LoadedRecord } from '../../components/Loaded/LoadedRecord';
 import { Notice } from '../../components/ui/Notice';
@@ -21,6 +22,7 @@ function Form({ occurrence }: { occurrence: Occurrence }) {
         autoFocus={occurrence.amountMinor === null}
       />
       <CategoryField control={form.control} name="categoryId" type="expense" />
+      <DateField control={form.control} name="date" label={t('common.date')} />
     </FormScreen>
   );
 }

@@ -20,7 +20,7 @@ import { useMoney } from '../../hooks/useMoney';
 import { useStack } from '../../hooks/useNavigate';
 import type { RouteProps } from '../../navigation/routes';
 import type { LedgerRow } from '../../services/ledger/ledgerQueries';
-import { NoteSuggestions, PlannedMatches, RemainingAfter } from './EntryHelp';
+import { AwaitedOffer, NoteSuggestions, RemainingAfter } from './EntryHelp';
 import { InstalmentField } from './InstalmentField';
 
 const STATUSES = ['realised', 'planned'] as const;
@@ -61,6 +61,7 @@ function Form(subject: FormSubject) {
     <FormScreen
       title={t(row ? 'ledger.edit' : 'ledger.add')}
       form={form}
+      warning={!row && <AwaitedOffer form={form} />}
       onDelete={row && (() => remove(row, form.close))}
     >
       {row?.instalment ? (
@@ -77,13 +78,12 @@ function Form(subject: FormSubject) {
       <AmountField
         control={control}
         name="amountMinor"
-        label={t('common.amount')}
+        label={t(row?.instalment ? 'instalments.amount' : 'common.amount')}
         autoFocus={!row || !masked}
         onSubmitEditing={form.submit}
         aside={<RemainingAfter form={form} row={row} />}
       />
       <CategoryField control={control} name="categoryId" type={type} />
-      {!row && <PlannedMatches form={form} />}
       <DateField
         control={control}
         name="date"
@@ -114,9 +114,9 @@ function Form(subject: FormSubject) {
 
 export function TransactionFormScreen({ route }: RouteProps<'TransactionForm'>) {
   const { t } = useTranslation();
-  const { id, copyOf, type } = route.params ?? {};
+  const { id, copyOf, type, date } = route.params ?? {};
   const live = useTransaction(id ?? copyOf);
-  if (!id && !copyOf) return <Form type={type} />;
+  if (!id && !copyOf) return <Form type={type} date={date} />;
   return (
     <LoadedRecord title={t('ledger.edit')} live={live}>
       {({ row }) => (id ? <Form row={row} /> : <Form original={row} />)}

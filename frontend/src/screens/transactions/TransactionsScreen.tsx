@@ -1,3 +1,4 @@
+import { firstDayOf, type Period, periodOf } from '@evcek/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MonthPicker } from '../../components/Calendar/MonthPicker';
@@ -12,15 +13,18 @@ import { Card } from '../../components/ui/Card';
 import { IconButton } from '../../components/ui/IconButton';
 import { useMonthFilter, useTotals } from '../../hooks/ledger/useLedger';
 import { useFirstSteps } from '../../hooks/ledger/useFirstSteps';
+import { useToday } from '../../hooks/useDates';
 import { useFigureId } from '../../hooks/useFigureId';
 import { useNavigate } from '../../hooks/useNavigate';
 import { usePeriod } from '../../hooks/usePeriod';
 import { FilterBar, type Narrowing } from './FilterBar';
 import { MatchSummary } from './MatchSummary';
 
-function EmptyMonth() {
+function EmptyMonth({ period }: { period: Period }) {
   const { t } = useTranslation();
   const navigate = useNavigate();
+  const today = useToday();
+  const date = period === periodOf(today) ? today : firstDayOf(period);
   const type = useFirstSteps().steps.includes('income') ? 'income' : 'expense';
   return (
     <EmptyState
@@ -29,7 +33,7 @@ function EmptyMonth() {
       action={{
         label: t(`ledger.addFlow.${type}`),
         icon: 'add',
-        onPress: () => navigate('TransactionForm', { type }),
+        onPress: () => navigate('TransactionForm', { type, date }),
       }}
     />
   );
@@ -83,7 +87,7 @@ export function TransactionsScreen() {
               action={{ label: t('ledger.clearFilters'), onPress: () => setNarrowing({}) }}
             />
           ) : (
-            <EmptyMonth />
+            <EmptyMonth period={shown.period} />
           )
         }
       />

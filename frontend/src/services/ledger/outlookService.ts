@@ -7,21 +7,28 @@ import {
   type Period,
   periodOf,
   remainingOf,
+  rowFromTemplate,
   type ScopeFilter,
   signedAmount,
   sumOf,
 } from '@evcek/core';
 import type { ServiceContext } from '../context';
 import type { Sql } from '../database/sqlDriver';
-import { allUnpaidOccurrences, type Occurrence } from '../reminders/occurrences';
+import { allUnpaidOccurrences, expenseFor, type Occurrence } from '../reminders/occurrences';
 import { filterCondition, type LedgerFilter } from './ledgerFilter';
 import { type LedgerRow, selectPage, selectTotals } from './ledgerQueries';
-import { type MonthTemplate, selectMonthTemplates } from './templateService';
+import { isWaiting, type MonthTemplate, selectMonthTemplates } from './templateService';
 
 /** A planned expense, or an unpaid reminder that has no row in the ledger yet. */
 export type DuePayment = { id: string; date: Day } & (
   { row: LedgerRow; occurrence?: undefined } | { row?: undefined; occurrence: Occurrence }
 );
+
+const MOST_AWAITED = 8;
+
+export type AwaitedEntry = Pick<LedgerRow, 'id' | 'scope' | 'type' | 'note' | 'templateId'> & {
+  amountMinor: number | null;
+};
 
 export interface Estimate {
   /** Signed, and adding up to `totalMinor`. */
@@ -86,6 +93,24 @@ export function createOutlookService({ database, clock }: ServiceContext) {
         plannedRows(sql, { scope, type: 'income', from: startOf(period), to: period }, limit)
       ),
 
+    /** What a month still expects in a category, whether or not it has a row yet. */
+    awaited: (period: Period, categoryId: string) =>
+      database.read(async (sql): Promise<AwaitedEntry[]> => {
+        const month = { from: period, to: period };
+        const reminders = (await remindersWithNoRow(sql, period, month))
+          .filter(occurrence => occurrence.categoryId === categoryId)
+          .map(occurrence => ({ ...expenseFor(occurrence), amountMinor: occurrence.amountMinor }));
+        const templates = (await selectMonthTemplates(sql, period))
+          .filter(one => one.categoryId === categoryId && isWaiting(one))
+          .map(one => ({ ...rowFromTemplate(one, period), scope: one.scope }))
+          .filter(row => !reminders.some(({ id }) => id === row.id));
+        return [
+          ...(await plannedRows(sql, { ...month, categoryId }, MOST_AWAITED)),
+          ...reminders,
+          ...templates,
+        ];
+      }),
+
     /** `null` for a month that is over. */
     estimate: (period: Period, scope: ScopeFilter) =>
       database.read(async (sql): Promise<Estimate | null> => {
@@ -105,7 +130,7 @@ export function createOutlookService({ database, clock }: ServiceContext) {
               reminder.linkedTemplateId === template.id && periodOf(date) === period
           );
         const templates = (await selectMonthTemplates(sql, period))
-          .filter(template => template.active && template.row === 'neverAdded')
+          .filter(isWaiting)
           .filter(template => isInScope(template, scope) && !isReminded(template));
 
         const lines = {

@@ -20,6 +20,9 @@ export interface MonthTemplate extends Stored<'template'> {
   row: 'added' | 'deleted' | 'neverAdded';
 }
 
+/** Still expected in the month, though it has no row there. */
+export const isWaiting = ({ active, row }: MonthTemplate) => active && row === 'neverAdded';
+
 export async function selectMonthTemplates(sql: Sql, period: Period): Promise<MonthTemplate[]> {
   const templates = await selectLive(sql, 'template');
   const rowId = ({ id }: RecordKey) => derivedIds.templateRow(id, period);

@@ -11,6 +11,7 @@ import type { Sql } from '../database/sqlDriver';
 import { Problem } from '../problem';
 import { reopenReminders } from '../reminders/dueDates';
 import { type LedgerRow, selectSeries } from './ledgerQueries';
+import type { AwaitedEntry } from './outlookService';
 
 /** What a person types about one transaction. */
 export type Entry = Omit<Transaction, 'templateId' | 'instalment'> & { scope: Scope };
@@ -79,6 +80,15 @@ export function createTransactionService({ database, clock, newId }: ServiceCont
         const row = await findLive(writer, 'transaction', id);
         if (!row) throw new Problem('recordGone');
         await writer.put('transaction', { ...row, ...actual, status: 'realised' });
+      }),
+
+    /** Enters a new entry as what the month was expecting, so that it counts once. */
+    enterAs: (awaited: AwaitedEntry, { scope, note, ...entry }: Entry) =>
+      database.writeUndoable(async writer => {
+        const row = (await findLive(writer, 'transaction', awaited.id)) ?? awaited;
+        // A note that was typed as personal must not reach the household.
+        const keepsNote = note === '' || (scope === 'personal' && row.scope === 'household');
+        await writer.put('transaction', { ...row, ...entry, note: keepsNote ? row.note : note });
       }),
 
     remove: (row: LedgerRow, reach: Reach = 'one') =>

@@ -1,6 +1,6 @@
 /** Keeps a reminder's stored due date in step with its payments and its template. */
 import { dayIn, dayOfMonthOf, paymentIdOf, periodOf, previousDueDate } from '@evcek/core';
-import { selectLive, type Stored } from '../database/records';
+import { findLive, selectLive, type Stored } from '../database/records';
 import type { RecordWriter } from '../database/recordWriter';
 import type { Sql } from '../database/sqlDriver';
 import { unpaidOccurrences } from './occurrences';
@@ -22,6 +22,20 @@ export async function reopenReminders(writer: RecordWriter, paymentId: string) {
       await writer.put('reminder', { ...reminder, anchorDay: anchorOf(reminder), dueDate });
     }
   }
+}
+
+/** On linking, the latest payment becomes the template's row, or its month would expect it again. */
+export async function handOverPayment(
+  writer: RecordWriter,
+  reminder: Stored<'reminder'>,
+  templateId: string
+) {
+  const paidFor = previousDueDate(reminder) ?? reminder.dueDate;
+  const payment = await findLive(writer, 'transaction', paymentIdOf(reminder, paidFor));
+  const id = paymentIdOf({ ...reminder, linkedTemplateId: templateId }, paidFor);
+  if (!payment || (await findLive(writer, 'transaction', id))) return;
+  await writer.remove('transaction', payment);
+  await writer.put('transaction', { ...payment, id, templateId });
 }
 
 interface TemplateChange {

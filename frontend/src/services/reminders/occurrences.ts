@@ -43,3 +43,15 @@ export async function allUnpaidOccurrences(sql: Sql, through: Day): Promise<Occu
   }
   return [...byPayment.values()];
 }
+
+/** What the expense that pays an occurrence takes from its reminder. */
+export const expenseFor = ({
+  reminder,
+  paymentId,
+}: Pick<Occurrence, 'reminder' | 'paymentId'>) => ({
+  id: paymentId,
+  type: 'expense' as const,
+  scope: reminder.scope,
+  note: reminder.title,
+  templateId: reminder.linkedTemplateId,
+});

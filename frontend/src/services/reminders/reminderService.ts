@@ -1,6 +1,7 @@
 import {
   comparePlain,
   compareTurkish,
+  type Day,
   dayIn,
   dayOfMonthOf,
   LAST_DAY,
@@ -11,8 +12,8 @@ import type { ServiceContext } from '../context';
 import { findLive, selectLive, type Stored } from '../database/records';
 import type { RecordKey } from '../database/recordWriter';
 import { Problem } from '../problem';
-import { advanced } from './dueDates';
-import { type Occurrence, unpaidOccurrences } from './occurrences';
+import { advanced, handOverPayment } from './dueDates';
+import { expenseFor, type Occurrence, unpaidOccurrences } from './occurrences';
 
 export interface ListedReminder extends Stored<'reminder'> {
   /** `null` once a reminder that does not repeat has been paid. */
@@ -22,6 +23,8 @@ export interface ListedReminder extends Stored<'reminder'> {
 export interface Payment {
   amountMinor: number;
   categoryId: string;
+  /** Today, unless given. */
+  date?: Day;
 }
 
 export function createReminderService({ database, clock }: ServiceContext) {
@@ -47,6 +50,8 @@ export function createReminderService({ database, clock }: ServiceContext) {
         const template = draft.linkedTemplateId
           ? await findLive(writer, 'template', draft.linkedTemplateId)
           : null;
+        if (before && template && !before.linkedTemplateId)
+          await handOverPayment(writer, before, template.id);
         // A reminder or a template for the 31st keeps that day while the form shows 28 February.
         const anchorDay =
           [before?.anchorDay, template?.dayOfMonth].find(
@@ -61,7 +66,7 @@ export function createReminderService({ database, clock }: ServiceContext) {
 
     remove: (key: RecordKey) => database.writeUndoable(writer => writer.remove('reminder', key)),
 
-    /** Enters the expense as paid today, and moves the reminder to its next unpaid date. */
+    /** Enters the expense as paid, and moves the reminder to its next unpaid date. */
     markPaid: (occurrence: Pick<Occurrence, 'reminder' | 'paymentId'>, payment: Payment) =>
       database.writeUndoable(async writer => {
         const reminder = await findLive(writer, 'reminder', occurrence.reminder.id);
@@ -69,14 +74,10 @@ export function createReminderService({ database, clock }: ServiceContext) {
         const row = await findLive(writer, 'transaction', occurrence.paymentId);
         if (row?.status === 'realised') return;
         await writer.put('transaction', {
-          id: occurrence.paymentId,
-          scope: reminder.scope,
-          note: reminder.title,
-          templateId: reminder.linkedTemplateId,
+          ...expenseFor({ ...occurrence, reminder }),
           ...row,
-          ...payment,
-          type: 'expense',
           date: clock.today(),
+          ...payment,
           status: 'realised',
         });
         const next = await advanced(writer, reminder);
