@@ -1,6 +1,6 @@
 import { refusal } from './support/client';
 import { ENGINES } from './support/databases';
-import { at, holdingIn, rowIn } from './support/rows';
+import { at, EXPENSE, holdingIn, rowIn } from './support/rows';
 import { startTestServer, type TestServer } from './support/testServer';
 
 describe.each(ENGINES)('an account on $engine', ({ createDatabase }) => {
@@ -79,6 +79,29 @@ describe.each(ENGINES)('an account on $engine', ({ createDatabase }) => {
         'forbidden',
         'ok',
       ]);
+    });
+
+    it("keeps what it entered for another member's template or reminder", async () => {
+      const { id, owner, member } = await server.household();
+      const data = {
+        ...EXPENSE,
+        title: 'Kira',
+        dayOfMonth: 5,
+        dueDate: '2026-03-05',
+        repeat: 'none',
+        leadDays: 0,
+      };
+      await owner.push(
+        rowIn(id, { kind: 'template', id: 'rent', data }),
+        rowIn(id, { kind: 'reminder', id: 'tax', data })
+      );
+      const joint = ['template:rent:2026-03', 'reminder:tax:2026-03-05'];
+      const payments = [...joint, 'template:gym:2026-03'].map(rowId => rowIn(id, { id: rowId }));
+      await member.push(rowIn(id, { kind: 'template', id: 'gym', data }), ...payments);
+      await member.call('DELETE /me');
+
+      const left = (await owner.rows()).filter(row => row.kind === 'transaction' && row.data);
+      expect(left.map(row => row.id)).toEqual(joint);
     });
 
     it("does not stop the others adding a template to a month that held the account's row", async () => {

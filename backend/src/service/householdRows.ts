@@ -25,13 +25,29 @@ export async function unpublishRowsOf(spaces: SpaceRepository, member: Membershi
   await spaces.append(member.householdId, tombstones);
 }
 
-/** Leaves final tombstones, which a phone that still holds the rows cannot write over. */
+/** The template or reminder that a row's id is derived from, or else the row itself. */
+function sourceOf(row: StoredRow) {
+  const [, prefix, id = ''] = /^(\w+):(.+):[\d-]+$/.exec(row.id) ?? [];
+  return prefix === 'template' || prefix === 'reminder'
+    ? ({ ...row, kind: prefix, id } as const)
+    : row;
+}
+
+/**
+ * Leaves final tombstones, which a phone that still holds the rows cannot write over. A payment of
+ * another member's template or reminder is the household's, whoever happened to enter it.
+ */
 export async function eraseRowsOf(spaces: SpaceRepository, member: Membership, now: Date) {
   const kinds: Kind[] = ['transaction', ...kindsShared('published')];
   const tombstones = await tombstonesFor(spaces, member, kinds, now);
+  const sources = await spaces.find(tombstones.map(sourceOf));
+  const own = tombstones.filter(row => {
+    const source = sources.get(keyOf(sourceOf(row))) ?? row;
+    return source.createdBy === member.userId;
+  });
   await spaces.append(
     member.householdId,
-    tombstones.map(row => ({ ...row, createdBy: null }))
+    own.map(row => ({ ...row, createdBy: null }))
   );
 }
 

@@ -1,4 +1,5 @@
 import { DOLLARS, rowIn } from '@evcek/backend/__tests__/support/rows';
+import { rowFromTemplate } from '@evcek/core';
 import { expense, partnersOnAServer, put, syncInTurn } from './support/partners';
 import { interrupt, openSyncPhone, type SyncPhone } from './support/syncPhone';
 
@@ -63,6 +64,49 @@ describe('two phones at once', () => {
     await syncInTurn(owner, member);
     expect(owner.paid()).toEqual({ count: 2, amountMinor: 300 });
     expect(member.paid()).toEqual({ count: 1, amountMinor: 200 });
+  });
+
+  it.each(['personal', 'household'] as const)(
+    'keep paid personal rent, first entered as %s, however often a partner adds its template',
+    async firstScope => {
+      const { owner, member } = await partners();
+      const rent = {
+        id: 'rent',
+        scope: 'household',
+        type: 'expense',
+        title: 'Kira',
+        amountMinor: 1_500_000,
+        categoryId: 'rent',
+        dayOfMonth: 5,
+        active: true,
+      } as const;
+      const row = rowFromTemplate(rent, '2027-01');
+      await put(owner, 'template', rent);
+      for (const scope of [firstScope, 'personal'] as const) {
+        await put(owner, 'transaction', { ...row, scope, status: 'realised' });
+      }
+      for (let taps = 0; taps < 2; taps++) {
+        await syncInTurn(owner, member);
+        await member.database.write(writer =>
+          writer.put('transaction', { ...row, scope: 'household' }, { yielding: true })
+        );
+        await syncInTurn(member, owner, member);
+      }
+      expect(owner.paid()).toEqual({ count: 1, amountMinor: 1_500_000 });
+      expect(await owner.unsent.count()).toBe(0);
+      expect(await live(member)).toMatchObject([{ kind: 'template' }]);
+    }
+  );
+
+  it('keep an edit that has the same stamp as a delete', async () => {
+    const { owner, member } = await partners();
+    await put(owner, 'transaction', expense());
+    await syncInTurn(owner, member);
+    owner.mishaps.clockErrorMs = member.mishaps.clockErrorMs = -3_600_000;
+    await owner.database.write(writer => writer.remove('transaction', expense()));
+    await put(member, 'transaction', expense({ amountMinor: 200 }));
+    await syncInTurn(owner, member, owner);
+    expect(owner.paid()).toEqual({ count: 1, amountMinor: 200 });
   });
 
   it('keep a category that one deleted while the other was using it', async () => {

@@ -71,6 +71,15 @@ describe('sharing books that were kept alone', () => {
     expect(unpaid).toMatchObject([{ date: '2026-03-05', amountMinor: 100 }]);
   });
 
+  it("takes along a shared month's rent that was paid the month before", async () => {
+    const { owner, member } = await booksKeptAlone();
+    const id = derivedIds.templateRow('rent', '2026-03');
+    await put(owner, 'transaction', expense({ id, scope, date: '2026-02-27' }));
+    await owner.sharedBooks.share(EVERYTHING);
+    await syncInTurn(owner, member);
+    expect(await liveIds(member)).toEqual(['cat', 'due', 'rent', 'march', id]);
+  });
+
   it("moves budgets, but never over the household's own", async () => {
     const { owner, member } = await partners();
     const limit = (categoryId: string, period: string) =>

@@ -36,6 +36,15 @@ async function shareableReminders(sql: Sql) {
   return reminders;
 }
 
+/** Template rows for the shared months that were paid before the first of them. */
+const paidAhead = (sql: Sql, from: Period) =>
+  selectLive(
+    sql,
+    'transaction',
+    `${PERSONAL} AND id GLOB 'template:*' AND substr(id, -7) >= ? AND data ->> 'date' < ?`,
+    [from, from]
+  );
+
 /** Moves books that were kept alone into the household. Goals and the portfolio stay personal. */
 export function createSharedBooksService({ database }: SyncContext) {
   return {
@@ -43,8 +52,9 @@ export function createSharedBooksService({ database }: SyncContext) {
     preview: (from: Period) =>
       database.read(async sql => {
         const templates = await selectLive(sql, 'template', PERSONAL);
+        const reminders = await shareableReminders(sql);
         return {
-          recurring: templates.length + (await shareableReminders(sql)).length,
+          recurring: templates.length + reminders.length + (await paidAhead(sql, from)).length,
           budgets: (await shareableBudgets(sql, from)).length,
         };
       }),
@@ -57,6 +67,7 @@ export function createSharedBooksService({ database }: SyncContext) {
             asShared(await selectLive(writer, 'template', PERSONAL))
           );
           await writer.putMany('reminder', asShared(await shareableReminders(writer)));
+          await writer.putMany('transaction', asShared(await paidAhead(writer, from)));
         }
         if (budgets) {
           const limits = await shareableBudgets(writer, from);

@@ -15,12 +15,15 @@ const isEcho = (theirs: RawRecord, mine: RawRecord) =>
   mine.createdBy === theirs.createdBy &&
   JSON.stringify(mine.data) === JSON.stringify(theirs.data);
 
-function merged(theirs: RawRecord, mine: RawRecord | undefined): RawRecord[] {
+/** What to store, if anything, when the server's copy meets the phone's. */
+export function merged(theirs: RawRecord, mine: RawRecord | undefined): RawRecord[] {
   if (!mine) return [theirs];
-  if (mine.queued && mine.stamp > theirs.stamp && !wasUnshared(theirs, mine)) {
-    return [
-      { ...mine, confirmedStamp: theirs.stamp, createdBy: theirs.createdBy ?? mine.createdBy },
-    ];
+  // Two phones can each stamp just above the same copy. Such a tie must never delete an edit.
+  const tiesWithDelete = mine.stamp === theirs.stamp && mine.data && !theirs.data;
+  const stamp = tiesWithDelete ? mine.stamp + 1 : mine.stamp;
+  if (mine.queued && stamp > theirs.stamp && !wasUnshared(theirs, mine)) {
+    const createdBy = theirs.createdBy ?? mine.createdBy;
+    return [{ ...mine, stamp, confirmedStamp: theirs.stamp, createdBy }];
   }
   return isEcho(theirs, mine) ? [] : [theirs];
 }

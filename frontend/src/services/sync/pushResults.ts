@@ -1,7 +1,7 @@
 import type { PushResult } from '@evcek/core';
 import { heldCopiesOf, type RawRecord } from '../database/records';
 import { otherScope, type RecordWriter } from '../database/recordWriter';
-import { replaceHeld } from './merge';
+import { merged, replaceHeld } from './merge';
 import { confirm } from './queue';
 import { listAsUnsent } from './unsent';
 
@@ -41,7 +41,11 @@ export async function applyResults(writer: RecordWriter, answers: Answered[], se
       if (stamp < sent.stamp) replacements.push({ ...sent, stamp });
       continue;
     }
-    if (status !== 'stale') refused.push(sent);
+    if (status === 'stale' && winner) {
+      replacements.push(...merged(winner, sent));
+      continue;
+    }
+    refused.push(sent);
     if (winner) replacements.push(winner);
     else await forget(writer, sent);
   }

@@ -1,6 +1,14 @@
 /** Mends what "the latest write wins" cannot, since it looks at each row alone. */
-import { type Kind, KINDS } from '@evcek/core';
-import { groupedByKind, heldCopies, type RawRecord, selectRaw } from '../database/records';
+import { type Kind, KINDS, periodSchema, rowFromTemplate } from '@evcek/core';
+import { shallow } from 'zustand/vanilla/shallow';
+import {
+  findLive,
+  groupedByKind,
+  heldCopies,
+  heldCopiesOf,
+  type RawRecord,
+  selectRaw,
+} from '../database/records';
 import { otherScope, type RecordWriter } from '../database/recordWriter';
 import { anyQueued } from './queue';
 import { unsettledKinds, writeIfChanged } from './syncFacts';
@@ -10,12 +18,46 @@ const ALSO_LIVE_IN_HOUSEHOLD = `kind = ? AND scope = 'personal' AND data IS NOT 
   SELECT 1 FROM records AS shared WHERE shared.data IS NOT NULL
     AND (shared.kind, shared.id, shared.scope) = (records.kind, records.id, 'household'))`;
 
-/** The tombstones take the lowest stamp that they can, so any edit made elsewhere wins over them. */
+/** No clock gives a stamp this low, so no one has edited the row since a template made it. */
+const UNEDITED_BELOW = 1000;
+
+/** It takes the lowest stamp that it can, so any edit made elsewhere wins over it. */
+const tombstoneOver = (row: RawRecord) => ({
+  ...row,
+  stamp: row.stamp + 1,
+  queued: true,
+  data: null,
+});
+
 async function withdraw(writer: RecordWriter, rows: RawRecord[], reason: UnsentReason) {
   await listAsUnsent(writer, rows, reason);
-  await writer.saveRaw(
-    rows.map(row => ({ ...row, stamp: row.stamp + 1, queued: true, data: null }))
-  );
+  await writer.saveRaw(rows.map(tombstoneOver));
+}
+
+/** Whether the row holds nothing but what its template gave it. */
+async function isBareTemplateRow(writer: RecordWriter, { id, stamp, data }: RawRecord) {
+  if (!data || !('status' in data) || data.status !== 'planned') return false;
+  if (stamp < UNEDITED_BELOW) return true;
+  const period = periodSchema.safeParse(id.split(':').pop()).data;
+  const template = data.templateId && (await findLive(writer, 'template', data.templateId));
+  return !!period && !!template && shallow(rowFromTemplate(template, period), { ...data, id });
+}
+
+/** The household's copy stays, unless it is a bare template row and the personal one is more. */
+async function settleDoubles(writer: RecordWriter, kind: Kind) {
+  const doubles = await selectRaw(writer, ALSO_LIVE_IN_HOUSEHOLD, [kind]);
+  const held = await heldCopiesOf(writer, doubles);
+  const displaced: RawRecord[] = [];
+  for (const own of doubles) {
+    const shared = held(own, 'household');
+    const givesWay =
+      shared &&
+      (await isBareTemplateRow(writer, shared)) &&
+      !(await isBareTemplateRow(writer, own));
+    if (givesWay) await writer.saveRaw([tombstoneOver(shared)]);
+    else displaced.push(own);
+  }
+  await withdraw(writer, displaced, 'keptShared');
 }
 
 /** A contribution made while its goal was leaving the space follows it, if the user can. */
@@ -63,9 +105,7 @@ export async function settle(
   const kinds = new Set([...noted, ...(await kindsAtOdds(writer, page.rows))]);
 
   if (kinds.size > 0 && page.complete && !(await anyQueued(writer))) {
-    for (const kind of kinds) {
-      await withdraw(writer, await selectRaw(writer, ALSO_LIVE_IN_HOUSEHOLD, [kind]), 'keptShared');
-    }
+    for (const kind of kinds) await settleDoubles(writer, kind);
     if (kinds.has('contribution')) await settleContributions(writer, userId);
     kinds.clear();
   }
