@@ -83,11 +83,14 @@ export function worthPoints({ snapshots, properties, events }: History): WorthPo
   });
 }
 
+/** What property that came or went after the first point added to the total. */
+export const stepsOver = (points: readonly WorthPoint[]) =>
+  BigInt(sumOf(points.slice(1), ({ events }) => sumOf(events, event => event.stepMinor)));
+
 /** From the first point to the last, less property that came or went. `null` if they do not compare. */
 export function changeOver(points: readonly WorthPoint[]): bigint | null {
   const [first, ...later] = points;
   const last = later.at(-1);
   if (!first || last?.unpriced !== first.unpriced) return null;
-  const steps = sumOf(later, ({ events }) => sumOf(events, event => event.stepMinor));
-  return last.valueMinor - first.valueMinor - BigInt(steps);
+  return last.valueMinor - first.valueMinor - stepsOver(points);
 }

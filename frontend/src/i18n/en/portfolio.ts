@@ -38,6 +38,8 @@ export const netWorth = {
   ranges: { month: '1 mo', halfYear: '6 mo', year: '1 yr', fiveYears: '5 yr', all: 'All' },
   change: 'Change in this range',
   changeNote: 'Property added or sold is not counted',
+  difference: 'Difference in the total',
+  differenceNote: 'With property added or sold',
   onePoint: 'The chart gains a point on each day that you open the app.',
   events: { added: 'Added to the total', sold: 'Sold' },
   unpriced_one: 'This figure lacks {{count}} holding that had no price.',

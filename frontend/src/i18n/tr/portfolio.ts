@@ -37,6 +37,8 @@ export const netWorth = {
   ranges: { month: '1 ay', halfYear: '6 ay', year: '1 yıl', fiveYears: '5 yıl', all: 'Tümü' },
   change: 'Bu dönemdeki değişim',
   changeNote: 'Eklenen ve satılan gayrimenkuller sayılmaz',
+  difference: 'Toplamdaki fark',
+  differenceNote: 'Eklenen ve satılan gayrimenkullerle birlikte',
   onePoint: 'Uygulamayı açtığınız her gün grafiğe bir nokta eklenir.',
   events: { added: 'Toplama eklendi', sold: 'Satıldı' },
   unpriced: 'Bu tutarda fiyatı alınamayan {{count}} varlık eksik.',

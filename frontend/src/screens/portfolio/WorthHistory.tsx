@@ -1,4 +1,4 @@
-import { changeOver, type WorthPoint } from '@evcek/core';
+import { changeOver, stepsOver, type WorthPoint } from '@evcek/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Amount } from '../../components/Amount/Amount';
@@ -18,6 +18,7 @@ function Points({ points }: { points: WorthPoint[] }) {
   const { t } = useTranslation();
   const dates = useDates();
   const changeMinor = changeOver(points);
+  const stepsMinor = stepsOver(points);
   const allEvents = points.flatMap(point => point.events);
   const drawn = points.map(({ unpriced, events, ...point }, index): DatedPoint => {
     // A long run with a price missing is dashed throughout, and ringed only where it begins and ends.
@@ -43,6 +44,13 @@ function Points({ points }: { points: WorthPoint[] }) {
             title={t('netWorth.change')}
             detail={allEvents.length > 0 ? t('netWorth.changeNote') : undefined}
             value={<Amount signed minor={changeMinor} colour={colourOfChange(changeMinor)} />}
+          />
+        )}
+        {changeMinor !== null && stepsMinor !== 0n && (
+          <ListRow
+            title={t('netWorth.difference')}
+            detail={t('netWorth.differenceNote')}
+            value={<Amount signed minor={changeMinor + stepsMinor} />}
           />
         )}
         {allEvents.reverse().map(({ type, name, date, stepMinor }, index) => (
