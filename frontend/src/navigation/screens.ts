@@ -1,15 +1,29 @@
 import type { ComponentType } from 'react';
+import { AssistantScreen } from '../screens/assistant/AssistantScreen';
 import { BreakdownScreen } from '../screens/breakdown/BreakdownScreen';
+import { BudgetFormScreen } from '../screens/budgets/BudgetFormScreen';
+import { BudgetsScreen } from '../screens/budgets/BudgetsScreen';
 import { CategoriesScreen } from '../screens/categories/CategoriesScreen';
 import { CategoryFormScreen } from '../screens/categories/CategoryFormScreen';
-import { exportScreens } from '../screens/export';
+import { DataExportScreen } from '../screens/export/DataExportScreen';
+import { ReportsScreen } from '../screens/export/ReportsScreen';
+import { ContributionFormScreen } from '../screens/goals/ContributionFormScreen';
+import { GoalFormScreen } from '../screens/goals/GoalFormScreen';
+import { GoalScreen } from '../screens/goals/GoalScreen';
+import { GoalsScreen } from '../screens/goals/GoalsScreen';
 import { DuePaymentsScreen } from '../screens/home/DuePaymentsScreen';
 import { EstimateScreen } from '../screens/home/EstimateScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
-import { householdScreens } from '../screens/household';
-import { planningScreens } from '../screens/planning';
-import { portfolioScreens } from '../screens/portfolio';
+import { HouseholdScreen } from '../screens/household/HouseholdScreen';
+import { ShareBooksScreen } from '../screens/household/ShareBooksScreen';
+import { UnsentScreen } from '../screens/household/UnsentScreen';
+import { HoldingFormScreen } from '../screens/portfolio/HoldingFormScreen';
+import { NetWorthScreen } from '../screens/portfolio/NetWorthScreen';
 import { PortfolioScreen } from '../screens/portfolio/PortfolioScreen';
+import { PropertyFormScreen } from '../screens/portfolio/PropertyFormScreen';
+import { PropertyScreen } from '../screens/portfolio/PropertyScreen';
+import { SaleFormScreen } from '../screens/portfolio/SaleFormScreen';
+import { ValuationFormScreen } from '../screens/portfolio/ValuationFormScreen';
 import { PaywallScreen } from '../screens/premium/PaywallScreen';
 import { ReminderFormScreen } from '../screens/reminders/ReminderFormScreen';
 import { ReminderPaymentScreen } from '../screens/reminders/ReminderPaymentScreen';
@@ -33,7 +47,7 @@ export const TAB_SCREENS: Record<TabName, ComponentType> = {
   More: MoreScreen,
 };
 
-export const STACK_SCREENS: { [Name in StackName]?: ComponentType<RouteProps<Name>> } = {
+export const STACK_SCREENS: { [Name in StackName]: ComponentType<RouteProps<Name>> } = {
   TransactionForm: TransactionFormScreen,
   Rows: RowsScreen,
   Search: SearchScreen,
@@ -51,8 +65,22 @@ export const STACK_SCREENS: { [Name in StackName]?: ComponentType<RouteProps<Nam
   DisplayName: DisplayNameScreen,
   PinChange: PinChangeScreen,
   Paywall: PaywallScreen,
-  ...portfolioScreens,
-  ...planningScreens,
-  ...exportScreens,
-  ...householdScreens,
+  NetWorth: NetWorthScreen,
+  HoldingForm: HoldingFormScreen,
+  Property: PropertyScreen,
+  PropertyForm: PropertyFormScreen,
+  ValuationForm: ValuationFormScreen,
+  SaleForm: SaleFormScreen,
+  Budgets: BudgetsScreen,
+  BudgetForm: BudgetFormScreen,
+  Goals: GoalsScreen,
+  Goal: GoalScreen,
+  GoalForm: GoalFormScreen,
+  ContributionForm: ContributionFormScreen,
+  Assistant: AssistantScreen,
+  Reports: ReportsScreen,
+  DataExport: DataExportScreen,
+  Household: HouseholdScreen,
+  ShareBooks: ShareBooksScreen,
+  Unsent: UnsentScreen,
 };

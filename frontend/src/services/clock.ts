@@ -10,3 +10,5 @@ export const createClock = (now: () => number = () => Date.now()): Clock => ({
   now,
   today: () => dayAt(now()),
 });
+
+export const instantOf = (stamp: number) => new Date(stamp).toISOString();

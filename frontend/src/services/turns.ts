@@ -7,3 +7,14 @@ export function createTurns() {
     return turn;
   };
 }
+
+/** Returns a function that starts `work` once the run under way has ended. Waiting calls share a run. */
+export function sharedTurns<Input, Result>(work: (input: Input) => Promise<Result>) {
+  const inTurn = createTurns();
+  let notYetBegun: Promise<Result> | null = null;
+  return (input: Input) =>
+    (notYetBegun ??= inTurn(() => {
+      notYetBegun = null;
+      return work(input);
+    }));
+}

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { textScale } from './textScale';
 
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 };
@@ -17,7 +18,7 @@ const face = (weight: keyof typeof fonts, fontSize: number, lineHeight: number) 
 });
 
 /** Line heights leave room for the dots of Ö and İ. */
-export const type = {
+export const type = StyleSheet.create({
   hero: face('heavy', 38, 50),
   entry: face('heavy', 32, 44),
   title: face('bold', 20, 28),
@@ -29,5 +30,5 @@ export const type = {
   detail: face('medium', 13, 18),
   tiny: face('bold', 12, 16),
   tab: face('medium', 12, 16),
-};
+});
 export type TypeStyle = keyof typeof type;

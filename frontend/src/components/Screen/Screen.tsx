@@ -1,6 +1,6 @@
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type ScrollViewProps, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGoBack, useIsTab } from '../../hooks/useNavigate';
@@ -15,18 +15,10 @@ export interface ScreenProps extends PropsWithChildren<TopBandProps> {
   footer?: ReactNode;
   /** Set where the child is a list that scrolls by itself. */
   ownScroll?: boolean;
-  /** For a tab. */
-  refreshControl?: ScrollViewProps['refreshControl'];
 }
 
 /** The frame of every route: the band, a way back, the page and its footer. */
-export function Screen({
-  footer,
-  ownScroll = false,
-  refreshControl,
-  children,
-  ...band
-}: ScreenProps) {
+export function Screen({ footer, ownScroll = false, children, ...band }: ScreenProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const goBack = useGoBack();
@@ -53,7 +45,7 @@ export function Screen({
         {ownScroll ? (
           children
         ) : isTab ? (
-          <PageScroll refreshControl={refreshControl}>{children}</PageScroll>
+          <PageScroll>{children}</PageScroll>
         ) : (
           <FieldScroll covered={footerHeight}>{children}</FieldScroll>
         )}

@@ -1,34 +1,23 @@
-import { writePercent } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useHousehold } from '../../hooks/household/useHousehold';
-import { useHasLasted, useSyncStatus, useWaitingWrites } from '../../hooks/household/useSyncStatus';
+import { useSyncStatus, useWaitingWrites } from '../../hooks/household/useSyncStatus';
 import { useUnsentCount } from '../../hooks/household/useUnsent';
+import { useHasLasted } from '../../hooks/useHasLasted';
 import { useNavigate } from '../../hooks/useNavigate';
-import { usePalette } from '../../styles/theme';
 import { space } from '../../styles/tokens';
+import { ProgressCard } from '../ProgressCard/ProgressCard';
 import { Card, RowsCard } from '../ui/Card';
 import { IconCircle } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Row, Stack } from '../ui/Layout';
 import { MenuRow } from '../ui/ListRow';
 import { Pill } from '../ui/Pill';
-import { ProgressBar } from '../ui/ProgressBar';
 import { Detail, Text } from '../ui/Text';
 
 function Progress({ done }: { done: number }) {
   const { t } = useTranslation();
-  const palette = usePalette();
-  if (!useHasLasted() && done === 0) return null;
-  return (
-    <Card>
-      <Row spread>
-        <Text look="strong">{t('sync.progress')}</Text>
-        <Detail>{writePercent(done, 1, { places: 0 })}</Detail>
-      </Row>
-      <ProgressBar label={t('sync.progress')} part={done} whole={1} fill={palette.accent} />
-    </Card>
-  );
+  return (useHasLasted() || done > 0) && <ProgressCard label={t('sync.progress')} done={done} />;
 }
 
 function Trouble({ trouble }: { trouble: 'offline' | 'storage' }) {

@@ -9,7 +9,7 @@ const eva: Record<'light' | 'dark', Record<string, string>> & {
 } = untypedEva;
 
 /** UI Kitten compiles every component's styles at start-up, so it is given only those in use. */
-const IN_USE = ['Button', 'Spinner', 'Text', 'Toggle'];
+const IN_USE = ['Button', 'Spinner', 'Toggle'];
 const mapping = {
   ...eva.mapping,
   components: Object.fromEntries(

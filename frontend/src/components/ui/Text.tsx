@@ -1,5 +1,8 @@
-import { Text as KittenText } from '@ui-kitten/components';
-import type { TextProps as NativeTextProps, TextStyle } from 'react-native';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 import type { Colour } from '../../styles/palette';
 import { usePalette } from '../../styles/theme';
 import { type, type TypeStyle } from '../../styles/tokens';
@@ -20,12 +23,12 @@ export function Text({
 }: TextProps) {
   const palette = usePalette();
   return (
-    <KittenText
+    <NativeText
       {...props}
       style={[type[look], { color: palette[colour], textAlign: align }, style]}
     >
-      <>{children}</>
-    </KittenText>
+      {children}
+    </NativeText>
   );
 }
 

@@ -2,7 +2,6 @@ import { householdRoutes } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/services';
 import { shareText } from '../../services/device/shareText';
-import { confirm } from '../../stores/question';
 import { showToast } from '../../stores/toast';
 import { useEntryForm } from '../form/useEntryForm';
 import { useAccount } from '../session/useAccount';
@@ -27,7 +26,7 @@ export function useHouseholdActions() {
   const { household } = useServices();
   const { isPremium } = useAccount();
   const navigate = useNavigate();
-  const { run, busy } = useAction();
+  const { run, runIfSure, busy } = useAction();
 
   function withPremium(work: () => Promise<void>) {
     if (isPremium) run(work);
@@ -39,15 +38,15 @@ export function useHouseholdActions() {
     work: () => Promise<void>,
     name = ''
   ) =>
-    run(async () => {
-      const sure = await confirm({
+    runIfSure(
+      {
         title: t(`household.${action}Title`),
         text: t(`household.${action}Text`, { name }),
         label: t(`household.${action}`),
         danger: true,
-      });
-      if (sure) await work();
-    });
+      },
+      work
+    );
 
   return {
     busy,

@@ -1,10 +1,7 @@
-import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../../context/services';
 import { useAction } from '../useAction';
 import { useLive } from '../useLive';
-
-const NOTICEABLE_MS = 700;
 
 export const useSyncStatus = () => useStore(useServices().sync.status);
 
@@ -14,14 +11,4 @@ export function useWaitingWrites() {
   const { run } = useAction();
   const count = useLive(['waitingWrites'], ['queue', 'household'], sync.waiting).data ?? 0;
   return { count, retry: () => run(sync.now) };
-}
-
-/** False for a component's first moment, so that a quick sync does not make the page jump. */
-export function useHasLasted() {
-  const [lasted, setLasted] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setLasted(true), NOTICEABLE_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return lasted;
 }

@@ -87,7 +87,7 @@ export const settings = {
   deleteAccount: 'Delete account',
   deleteTitle: 'Delete your account and all your data?',
   deleteInHousehold:
-    'The transactions you added to the household and the holdings you shared go too. You cannot undo this.',
+    "The transactions you added to the household and the holdings you shared go too; payments of others' templates and reminders stay. You cannot undo this.",
 };
 
 export const premium = {

@@ -85,7 +85,7 @@ export const settings = {
   deleteAccount: 'Hesabı sil',
   deleteTitle: 'Hesabınız ve tüm verileriniz silinsin mi?',
   deleteInHousehold:
-    'Haneye eklediğiniz işlemler ve paylaştığınız varlıklar da silinir. Bunu geri alamazsınız.',
+    'Haneye eklediğiniz işlemler ve paylaştığınız varlıklar da silinir; başkalarının şablon ve hatırlatıcılarına ait ödemeler hanede kalır. Bunu geri alamazsınız.',
 } as const;
 
 export const premium = {

@@ -1,7 +1,7 @@
 import type { User } from '@evcek/core';
 import type { Clock } from '../clock';
 import { createTurns } from '../turns';
-import { createRecordWriter, type RecordWriter, type Table } from './recordWriter';
+import { createRecordWriter, type RecordWriter, type Replaced, type Table } from './recordWriter';
 import { inTransaction, type Sql, type SqlDriver } from './sqlDriver';
 
 export type Undo = () => Promise<void>;
@@ -16,9 +16,12 @@ export function createDatabase(driver: SqlDriver, clock: Clock, user: () => User
   const listeners = new Set<ChangeListener>();
   const inTurn = createTurns();
 
-  const transact = <Result>(work: (session: WriteSession) => Promise<Result>) =>
+  const transact = <Result>(
+    work: (session: WriteSession) => Promise<Result>,
+    replaced?: Replaced
+  ) =>
     inTurn(async () => {
-      const session = createRecordWriter(driver, user(), clock.now());
+      const session = createRecordWriter(driver, user(), clock.now(), replaced);
       const result = await inTransaction(driver, () => work(session));
       for (const listener of listeners) listener(session.changed);
       return result;
@@ -36,11 +39,11 @@ export function createDatabase(driver: SqlDriver, clock: Clock, user: () => User
       transact(({ writer }) => work(writer)),
 
     /** Writes, and returns the way to take back every `put` and `remove` that it made. */
-    writeUndoable: (work: (writer: RecordWriter) => Promise<unknown>): Promise<Undo> =>
-      transact(async ({ writer, replaced }) => {
-        await work(writer);
-        return () => transact(({ putBack }) => putBack(replaced));
-      }),
+    async writeUndoable(work: (writer: RecordWriter) => Promise<unknown>): Promise<Undo> {
+      const replaced: Replaced = [];
+      await transact(({ writer }) => work(writer), replaced);
+      return () => transact(({ putBack }) => putBack(replaced));
+    },
 
     /** Calls back after each commit that changed one of the tables. Returns the way to stop. */
     watch: (tables: readonly Table[], onChange: () => void) =>

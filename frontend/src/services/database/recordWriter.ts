@@ -25,6 +25,9 @@ export type Draft<K extends Kind> = KindInput[K] & RecordKey;
 /** A row's next content. With no `data` the row is deleted. */
 type Edit<K extends Kind> = RecordKey & { data: KindData[K] | null };
 
+/** What a transaction wrote over, which is kept only where it may be undone. */
+export type Replaced = { kind: Kind; edits: Edit<Kind>[] }[];
+
 interface PutOptions {
   /** The lowest stamp that the row can take, so that any edit made on another phone wins. */
   yielding?: boolean;
@@ -34,9 +37,8 @@ export const otherScope = (scope: Scope): Scope =>
   scope === 'personal' ? 'household' : 'personal';
 
 /** The one way to write inside a transaction: it checks, stamps and queues each row. */
-export function createRecordWriter(sql: Sql, user: User, now: number) {
+export function createRecordWriter(sql: Sql, user: User, now: number, replaced?: Replaced) {
   const changed = new Set<Table>();
-  const replaced: { kind: Kind; edits: Edit<Kind>[] }[] = [];
 
   /** Stores rows exactly as given. Sync and restore use it; features use `put` and `remove`. */
   async function saveRaw(records: readonly RawRecord[]) {
@@ -109,14 +111,16 @@ export function createRecordWriter(sql: Sql, user: User, now: number) {
         data: KINDS[kind].schema.parse(draft),
       }));
       await copyCategories(kind, edits);
-      replaced.push({ kind, edits: await apply(kind, edits, options) });
+      const earlier = await apply(kind, edits, options);
+      replaced?.push({ kind, edits: earlier });
     }
   }
 
   async function removeMany(kind: Kind, keys: readonly RecordKey[]) {
     for (const batch of batchesOf(keys)) {
       const edits = batch.map(({ id, scope }) => ({ id, scope, data: null }));
-      replaced.push({ kind, edits: await apply(kind, edits) });
+      const earlier = await apply(kind, edits);
+      replaced?.push({ kind, edits: earlier });
     }
   }
 
@@ -136,7 +140,7 @@ export function createRecordWriter(sql: Sql, user: User, now: number) {
   };
 
   /** Undo is a later write that puts back what an earlier transaction replaced. */
-  async function putBack(earlier: typeof replaced) {
+  async function putBack(earlier: Replaced) {
     for (const { kind, edits } of [...earlier].reverse()) {
       // Live rows go first, so that a move is taken back as a move, with one stamp.
       const [live, absent] = [edits.filter(edit => edit.data), edits.filter(edit => !edit.data)];
@@ -146,7 +150,7 @@ export function createRecordWriter(sql: Sql, user: User, now: number) {
     }
   }
 
-  return { writer, changed, replaced, putBack };
+  return { writer, changed, putBack };
 }
 
 export type RecordWriter = ReturnType<typeof createRecordWriter>['writer'];

@@ -1,7 +1,7 @@
-import { dayOfMonthOf, type Period } from '@evcek/core';
+import { type Period } from '@evcek/core';
 import { selectLive, type Stored } from '../database/records';
 import type { Sql } from '../database/sqlDriver';
-import { unpaidOccurrences } from '../reminders/occurrences';
+import { advanced } from '../reminders/dueDates';
 import type { SyncContext } from '../sync/syncContext';
 
 export interface SharingChoice {
@@ -29,9 +29,8 @@ const shareableBudgets = (sql: Sql, from: Period) =>
 async function shareableReminders(sql: Sql) {
   const reminders: Stored<'reminder'>[] = [];
   for (const reminder of await selectLive(sql, 'reminder', PERSONAL)) {
-    const [next] = await unpaidOccurrences(sql, reminder);
-    const anchorDay = reminder.anchorDay ?? dayOfMonthOf(reminder.dueDate);
-    if (next) reminders.push({ ...reminder, anchorDay, dueDate: next.date });
+    const next = await advanced(sql, reminder);
+    if (next) reminders.push(next);
   }
   return reminders;
 }

@@ -6,6 +6,7 @@ import {
   transactionSchema,
 } from '@evcek/core';
 import type { ServiceContext } from '../context';
+import { batchesOf } from '../database/batches';
 import { findLive } from '../database/records';
 import type { Sql } from '../database/sqlDriver';
 import { Problem } from '../problem';
@@ -31,12 +32,13 @@ export function createTransactionService({ database, clock, newId }: ServiceCont
     find: (id: string) => database.read(sql => findLive(sql, 'transaction', id)),
 
     add: (entries: readonly Entry[]) =>
-      database.write(writer =>
-        writer.putMany(
-          'transaction',
-          entries.map(entry => ({ ...entry, id: newId() }))
-        )
-      ),
+      database.write(async writer => {
+        for (const batch of batchesOf(entries))
+          await writer.putMany(
+            'transaction',
+            batch.map(entry => ({ id: newId(), ...entry }))
+          );
+      }),
 
     addInInstalments: (purchase: Entry, count: number) =>
       database.write(writer => {

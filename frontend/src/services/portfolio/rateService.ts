@@ -13,7 +13,7 @@ import type { ServiceContext } from '../context';
 import { defineFact } from '../database/facts';
 import { selectLive } from '../database/records';
 import type { Sql } from '../database/sqlDriver';
-import { createTurns } from '../turns';
+import { sharedTurns } from '../turns';
 
 /** Gold and crypto are quoted in it, so asking for it at once saves a second call. */
 const DOLLAR = 'USD';
@@ -49,7 +49,6 @@ function withAnswer(cache: RateCache, answer: readonly Rate[]) {
 
 export function createRateService({ database, api, clock }: ServiceContext) {
   const status = createStore(() => ({ refreshing: false, failed: false }));
-  const inTurn = createTurns();
 
   /** Each symbol is asked for at most once a minute, so a new holding need not wait for its price. */
   async function readDue(sql: Sql) {
@@ -94,16 +93,12 @@ export function createRateService({ database, api, clock }: ServiceContext) {
     }
   }
 
-  let notYetBegun: Promise<boolean> | null = null;
+  const nextFetch = sharedTurns<AbortSignal | undefined, boolean>(fetchAndReport);
 
   return {
     status,
     /** Says whether anything was due. Calls that wait behind a slow one share a turn. */
-    refresh: (signal?: AbortSignal) =>
-      (notYetBegun ??= inTurn(() => {
-        notYetBegun = null;
-        return fetchAndReport(signal);
-      })),
+    refresh: (signal?: AbortSignal) => nextFetch(signal),
   };
 }
 

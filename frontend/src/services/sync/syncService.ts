@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { fileOwner } from '../database/facts';
 import { Problem } from '../problem';
-import { createTurns } from '../turns';
+import { sharedTurns } from '../turns';
 import { dropHousehold } from './membership';
 import { pull } from './pull';
 import { push } from './push';
@@ -21,9 +21,7 @@ interface SyncStatus {
 export function createSyncService(context: SyncContext) {
   const { database, user } = context;
   const status = createStore<SyncStatus>(() => ({ trouble: null, progress: null }));
-  const inTurn = createTurns();
   let stopper = new AbortController();
-  let notYetBegun: Promise<void> | null = null;
 
   function report(next: SyncStatus) {
     if (!shallow(status.getState(), next)) status.setState(next);
@@ -48,14 +46,8 @@ export function createSyncService(context: SyncContext) {
   }
 
   /** One full round that begins after this call. Rounds never overlap. */
-  function now(): Promise<void> {
-    const { signal } = stopper;
-    notYetBegun ??= inTurn(() => {
-      notYetBegun = null;
-      return runRound(signal);
-    });
-    return notYetBegun;
-  }
+  const nextRound = sharedTurns(runRound);
+  const now = () => nextRound(stopper.signal);
 
   return {
     status,

@@ -1,7 +1,6 @@
 import type { PushedRow, SyncRow } from '@evcek/core';
+import { instantOf } from '../clock';
 import type { RawRecord } from '../database/records';
-
-const instantOf = (stamp: number) => new Date(stamp).toISOString();
 
 export const toWire = (row: RawRecord, space: string): PushedRow => ({
   space,

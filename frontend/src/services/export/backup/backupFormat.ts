@@ -1,4 +1,5 @@
 import { idSchema, type Kind, KIND_NAMES, type KindData, KINDS, type Reading } from '@evcek/core';
+import { instantOf } from '../../clock';
 import { z } from 'zod';
 import { batchesOf } from '../../database/batches';
 import type { PickedFile } from '../../device/documents.types';
@@ -51,8 +52,6 @@ const rowSchema = z.object({
   updatedAt: timeSchema,
   data: z.unknown(),
 });
-
-const instantOf = (stamp: number) => new Date(stamp).toISOString();
 
 /** Writes one JSON document a piece at a time, with a row on each line. */
 export function backupWriter(append: (text: string) => void, label: Omit<Backup, 'rows'>) {

@@ -1,11 +1,6 @@
-import type { Day, Flow } from '@evcek/core';
+import type { Day, Flow, Scope } from '@evcek/core';
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
-import type { LedgerFilter } from '../../services/ledger/ledgerFilter';
-import { type ExportParams, exportPaths } from './export';
-import { type HouseholdParams, householdPaths } from './household';
-import type { Paths } from './paths';
-import { type PlanningParams, planningPaths } from './planning';
-import { type PortfolioParams, portfolioPaths } from './portfolio';
+import type { LedgerFilter } from '../services/ledger/ledgerFilter';
 
 export const TAB_PATHS = {
   Home: '',
@@ -15,7 +10,7 @@ export const TAB_PATHS = {
 };
 export type TabName = keyof typeof TAB_PATHS;
 
-interface StackParams extends PortfolioParams, PlanningParams, ExportParams, HouseholdParams {
+interface StackParams {
   TransactionForm: { id?: string; copyOf?: string; type?: Flow; date?: Day } | undefined;
   Rows: LedgerFilter | undefined;
   Search: undefined;
@@ -33,10 +28,30 @@ interface StackParams extends PortfolioParams, PlanningParams, ExportParams, Hou
   DisplayName: undefined;
   PinChange: undefined;
   Paywall: { reason?: 'templateLimit' | 'questionLimit' | 'premiumRequired' } | undefined;
+  NetWorth: undefined;
+  HoldingForm: { id?: string } | undefined;
+  Property: { id: string } | undefined;
+  PropertyForm: { id?: string } | undefined;
+  /** `date` names the valuation to correct. */
+  ValuationForm: { id: string; date?: Day } | undefined;
+  SaleForm: { id: string } | undefined;
+  Budgets: undefined;
+  BudgetForm: { id?: string; scope?: Scope } | undefined;
+  Goals: undefined;
+  Goal: { id: string } | undefined;
+  GoalForm: { id?: string } | undefined;
+  ContributionForm: { goalId: string } | undefined;
+  Assistant: undefined;
+  Reports: undefined;
+  DataExport: undefined;
+  Household: undefined;
+  ShareBooks: undefined;
+  Unsent: undefined;
 }
 export type StackName = keyof StackParams;
 
-export const STACK_PATHS: Paths<StackParams> = {
+/** Each route's address in the web build. */
+export const STACK_PATHS: Record<StackName, string> = {
   TransactionForm: 'transaction',
   Rows: 'rows',
   Search: 'search',
@@ -54,10 +69,24 @@ export const STACK_PATHS: Paths<StackParams> = {
   DisplayName: 'settings/name',
   PinChange: 'settings/pin',
   Paywall: 'premium',
-  ...portfolioPaths,
-  ...planningPaths,
-  ...exportPaths,
-  ...householdPaths,
+  NetWorth: 'net-worth',
+  HoldingForm: 'holding',
+  Property: 'property',
+  PropertyForm: 'property/edit',
+  ValuationForm: 'property/valuation',
+  SaleForm: 'property/sale',
+  Budgets: 'budgets',
+  BudgetForm: 'budget',
+  Goals: 'goals',
+  Goal: 'goal',
+  GoalForm: 'goal/form',
+  ContributionForm: 'goal/contribution',
+  Assistant: 'assistant',
+  Reports: 'reports',
+  DataExport: 'export',
+  Household: 'household',
+  ShareBooks: 'household/share',
+  Unsent: 'unsent',
 };
 
 export type RouteParams = Pick<StackParams, StackName> & {

@@ -1,2 +1,0 @@
-/** Each route's address in the web build. */
-export type Paths<Params> = Record<keyof Params, string>;
