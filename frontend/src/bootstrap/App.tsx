@@ -9,7 +9,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { CrashGuard } from '../components/CrashGuard/CrashGuard';
 import { QuestionHost } from '../components/Sheet/QuestionHost';
 import { ToastHost } from '../components/ToastHost/ToastHost';
-import { KittenProvider } from '../components/ui/KittenProvider';
+import { ThemeProvider } from '../components/ui/ThemeProvider';
 import { AppServicesContext } from '../context/services';
 import { themedStyles } from '../styles/theme';
 import { size } from '../styles/tokens';
@@ -33,7 +33,7 @@ export function App() {
         <KeyboardProvider>
           <I18nextProvider i18n={launched.i18n}>
             <AppServicesContext value={launched.app}>
-              <KittenProvider>
+              <ThemeProvider>
                 <View style={styles.column}>
                   <CrashGuard>
                     <SessionGate />
@@ -41,7 +41,7 @@ export function App() {
                     <ToastHost />
                   </CrashGuard>
                 </View>
-              </KittenProvider>
+              </ThemeProvider>
             </AppServicesContext>
           </I18nextProvider>
         </KeyboardProvider>

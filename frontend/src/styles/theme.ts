@@ -1,7 +1,11 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
 import { type Palette, palettes } from './palette';
 
-export const useScheme = () => (useColorScheme() === 'dark' ? 'dark' : 'light');
+/** The system is asked once, at the root, and not by every line of text. */
+export const SchemeContext = createContext<keyof typeof palettes>('light');
+
+export const useScheme = () => use(SchemeContext);
 export const usePalette = () => palettes[useScheme()];
 
 /** Builds a component's styles once for each scheme, and returns the hook that picks one. */

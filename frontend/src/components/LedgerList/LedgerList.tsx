@@ -37,6 +37,8 @@ function SwipedRow({ item: { row, first, last } }: { item: DayItem & { kind: 'ro
   );
 }
 
+const keyOf = (item: DayItem) => item.key;
+const kindOf = (item: DayItem) => item.kind;
 const renderItem = ({ item }: { item: DayItem }) =>
   item.kind === 'day' ? <DayHeading item={item} /> : <SwipedRow item={item} />;
 
@@ -59,8 +61,8 @@ export function LedgerList({ filter, top, empty }: LedgerListProps) {
     <PageList
       data={items}
       renderItem={renderItem}
-      keyExtractor={item => item.key}
-      getItemType={item => item.kind}
+      keyExtractor={keyOf}
+      getItemType={kindOf}
       onEndReached={hasMore ? live.loadMore : undefined}
       ListHeaderComponent={<Stack gap="m">{top}</Stack>}
       ListEmptyComponent={

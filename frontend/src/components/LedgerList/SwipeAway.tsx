@@ -1,10 +1,20 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { themedStyles } from '../../styles/theme';
 import { Icon } from '../ui/Icon';
 
 const REVEAL_WIDTH = 120;
+
+function Strip() {
+  return (
+    <View style={useStyles().strip}>
+      <Icon name="trash" colour="surface" />
+    </View>
+  );
+}
+
+const renderStrip = () => <Strip />;
 
 interface SwipeAwayProps {
   onSwiped: () => void;
@@ -18,22 +28,27 @@ export function SwipeAway({ onSwiped, children }: SwipeAwayProps) {
   const swipeable = useRef<SwipeableMethods>(null);
   const [dragging, setDragging] = useState(false);
 
+  // The list reuses this for other rows, and a new callback would rebuild the gesture each time.
+  const latest = useRef(onSwiped);
+  useEffect(() => {
+    latest.current = onSwiped;
+  });
+  const [handlers] = useState(() => ({
+    onSwipeableOpenStartDrag: () => setDragging(true),
+    onSwipeableClose: () => setDragging(false),
+    onSwipeableWillOpen() {
+      latest.current();
+      swipeable.current?.close();
+    },
+  }));
+
   return (
     <Swipeable
       ref={swipeable}
       rightThreshold={REVEAL_WIDTH * 0.75}
       overshootRight={false}
-      renderRightActions={() => (
-        <View style={styles.strip}>
-          <Icon name="trash" colour="surface" />
-        </View>
-      )}
-      onSwipeableOpenStartDrag={() => setDragging(true)}
-      onSwipeableClose={() => setDragging(false)}
-      onSwipeableWillOpen={() => {
-        onSwiped();
-        swipeable.current?.close();
-      }}
+      renderRightActions={renderStrip}
+      {...handlers}
     >
       <View style={styles.face}>{children(dragging)}</View>
     </Swipeable>

@@ -1,4 +1,5 @@
 import { signedAmount } from '@evcek/core';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMemberName } from '../../hooks/household/useMemberName';
 import { useCategories } from '../../hooks/ledger/useCategories';
@@ -17,7 +18,11 @@ interface TransactionRowProps {
   disabled?: boolean;
 }
 
-export function TransactionRow({ row, due, disabled }: TransactionRowProps) {
+export const TransactionRow = memo(function TransactionRow({
+  row,
+  due,
+  disabled,
+}: TransactionRowProps) {
   const { t } = useTranslation();
   const navigate = useNavigate();
   const dates = useDates();
@@ -55,4 +60,4 @@ export function TransactionRow({ row, due, disabled }: TransactionRowProps) {
       onAccessibilityAction={() => remove(row)}
     />
   );
-}
+});

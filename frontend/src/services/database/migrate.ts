@@ -8,8 +8,12 @@ import { inTransaction, type SqlDriver } from './sqlDriver';
 /** A released migration never changes. `user_version` counts those that a file has had. */
 const MIGRATIONS = [records, ledger, unsent, chat];
 
-/** Every commit reaches the disk. The browser has no WAL and keeps its rollback journal. */
+/**
+ * Every commit reaches the disk. A browser has no WAL and keeps its rollback journal; it pays by
+ * the file access, so large pages speed up its first sync.
+ */
 const SETTINGS = `
+PRAGMA page_size = 16384;
 PRAGMA journal_mode = WAL;
 PRAGMA synchronous = FULL;
 PRAGMA cache_size = -16000;

@@ -1,8 +1,9 @@
 import * as untypedEva from '@eva-design/eva';
 import { ApplicationProvider } from '@ui-kitten/components';
 import type { PropsWithChildren } from 'react';
+import { useColorScheme } from 'react-native';
 import { palettes } from '../../styles/palette';
-import { useScheme } from '../../styles/theme';
+import { SchemeContext } from '../../styles/theme';
 
 const eva: Record<'light' | 'dark', Record<string, string>> & {
   mapping: { version: number; components: object };
@@ -28,10 +29,11 @@ const themeFor = (scheme: 'light' | 'dark') => ({
 });
 const themes = { light: themeFor('light'), dark: themeFor('dark') };
 
-export function KittenProvider({ children }: PropsWithChildren) {
+export function ThemeProvider({ children }: PropsWithChildren) {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
-    <ApplicationProvider mapping={mapping} theme={themes[useScheme()]}>
-      {children}
+    <ApplicationProvider mapping={mapping} theme={themes[scheme]}>
+      <SchemeContext value={scheme}>{children}</SchemeContext>{' '}
     </ApplicationProvider>
   );
 }
