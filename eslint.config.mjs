@@ -1,13 +1,11 @@
 import js from '@eslint/js';
 import { defineConfig, globalIgnores } from 'eslint/config';
-import i18next from 'eslint-plugin-i18next';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
 import { importRules } from './scripts/importRules.mjs';
 
 const TESTS = ['**/__tests__/**', 'test/**'];
-const WORDED_PROPS = ['label', 'title', 'detail', 'text', 'hint', 'placeholder', 'aria-label'];
 
 const forbid = (selector, message) => ({ selector, message });
 
@@ -21,6 +19,18 @@ const PHONE_TRAPS = [
   forbid('Property[key.name="textTransform"]', 'textTransform gets İ and ı wrong.'),
 ];
 const LOOSE_COLOUR = forbid('Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]', 'Use a colour token.');
+
+const WORDED =
+  '/^(label|spokenLabel|aria-label|title|subtitle|detail|text|hint|error|placeholder|prompt)$/';
+const WORDS = '[value=/[a-zçğıöşüİ]/i]';
+/** A string with letters that is not a key of the catalogues. */
+const PHRASE = `Literal[raw=/^['"]/]${WORDS}:not([value=/^\\w+(\\.\\w+)+$/])`;
+const LITERAL_TEXT = [
+  `JSXText${WORDS}`,
+  `:matches(JSXElement, JSXFragment, JSXAttribute[name.name=${WORDED}]) > JSXExpressionContainer > ${PHRASE}`,
+  `:matches(JSXElement, JSXAttribute[name.name=${WORDED}]) > JSXExpressionContainer > :matches(ConditionalExpression, LogicalExpression) > ${PHRASE}`,
+  `:matches(JSXAttribute[name.name=${WORDED}], Property[key.name=${WORDED}]) > ${PHRASE}`,
+].map(selector => forbid(selector, 'Words belong in the catalogues under i18n/.'));
 
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '.data/', 'test/.output/', 'frontend/{ios,android}/']),
@@ -56,19 +66,8 @@ export default defineConfig(
     rules: { 'no-restricted-syntax': ['error', ...PHONE_TRAPS, LOOSE_COLOUR] },
   },
   {
-    files: ['frontend/src/**/*.tsx'],
-    plugins: { i18next },
-    rules: {
-      'i18next/no-literal-string': [
-        'error',
-        {
-          mode: 'jsx-only',
-          'jsx-attributes': { include: WORDED_PROPS },
-          'object-properties': { include: WORDED_PROPS },
-          callees: { exclude: ['.*'] },
-        },
-      ],
-    },
+    files: ['frontend/src/{screens,components,navigation,bootstrap,hooks}/**'],
+    rules: { 'no-restricted-syntax': ['error', ...PHONE_TRAPS, LOOSE_COLOUR, ...LITERAL_TEXT] },
   },
   // Playwright reads a fixture's needs from its first parameter, even when it has none.
   {

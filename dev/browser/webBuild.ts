@@ -8,7 +8,7 @@ const ROOT = join(__dirname, '../..');
 /** The build's API is on its own origin, so one export serves servers on any port. */
 const API_PREFIX = '/api';
 
-export const LOCAL_WEB_BUILD = join(ROOT, 'frontend/.expo/local-web');
+const LOCAL_WEB_BUILD = join(ROOT, 'frontend/.expo/local-web');
 
 /** Exports the web app as a release would be, but with the local ports. */
 export function exportLocalWeb() {

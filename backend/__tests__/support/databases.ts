@@ -15,7 +15,7 @@ export interface TestDatabase {
 
 const ADMIN_URL = process.env.TEST_DATABASE_URL ?? '';
 
-export async function pgliteDatabase(): Promise<TestDatabase> {
+async function pgliteDatabase(): Promise<TestDatabase> {
   const pglite = await PGlite.create();
   return {
     dialect: () => pgliteDialect(pglite),

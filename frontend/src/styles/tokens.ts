@@ -5,7 +5,7 @@ export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 };
 export const radius = { s: 10, m: 12, control: 14, card: 16, sheet: 22, hero: 24, round: 999 };
 export const size = { touch: 44, control: 52, plus: 56, tabBar: 65, column: 480 };
 
-export const fonts = {
+const fonts = {
   medium: 'Manrope_500Medium',
   bold: 'Manrope_700Bold',
   heavy: 'Manrope_800ExtraBold',

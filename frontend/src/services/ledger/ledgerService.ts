@@ -45,5 +45,3 @@ export function createLedgerService({ database }: ServiceContext, categories: Ca
     },
   };
 }
-
-export type LedgerService = ReturnType<typeof createLedgerService>;

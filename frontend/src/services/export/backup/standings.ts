@@ -1,7 +1,7 @@
 import { type Kind, KINDS, type Transaction, type User } from '@evcek/core';
 import { batchesOf } from '../../database/batches';
 import { clockOffset } from '../../database/facts';
-import { groupedByKind, heldCopiesOf, type RawRecord, selectLive } from '../../database/records';
+import { groupedByKind, heldCopiesOf, type RawRecord } from '../../database/records';
 import type { Sql } from '../../database/sqlDriver';
 import { selectSeries } from '../../ledger/ledgerQueries';
 import { type OnProgress, pace, ROWS_PER_STEP } from '../steps';
