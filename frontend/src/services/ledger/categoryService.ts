@@ -56,6 +56,7 @@ export function createCategoryService({ database, clock, i18n }: ServiceContext)
   return {
     /** In Turkish order, archived ones included. */
     list: () => database.read(selectAll),
+    selectAll,
 
     /** How many rows each category has had lately, by id. */
     async recentUse() {

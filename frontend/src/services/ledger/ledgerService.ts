@@ -1,5 +1,6 @@
 import { type Flow, foldText } from '@evcek/core';
 import type { ServiceContext } from '../context';
+import type { Sql } from '../database/sqlDriver';
 import type { CategoryService } from './categoryService';
 import { allOf, filterCondition, type LedgerFilter, searchCondition, where } from './ledgerFilter';
 import {
@@ -19,19 +20,19 @@ export interface LedgerSearch extends LedgerFilter {
 
 /** Reads the ledger: totals from SQL, and rows a page at a time. */
 export function createLedgerService({ database }: ServiceContext, categories: CategoryService) {
-  const matching = async ({ text }: LedgerSearch) =>
-    text ? searchCondition(text, await categories.list()) : undefined;
+  // Inside the read, so that Kalan, which a screen asks for first, keeps its place in the queue.
+  const matching = async (sql: Sql, { text }: LedgerSearch) =>
+    text ? searchCondition(text, await categories.selectAll(sql)) : undefined;
 
   return {
-    async totals(filter: LedgerSearch) {
-      const search = await matching(filter);
-      return database.read(sql => selectTotals(sql, filter, search));
-    },
+    totals: (filter: LedgerSearch) =>
+      database.read(async sql => selectTotals(sql, filter, await matching(sql, filter))),
 
-    async page(filter: LedgerSearch, request?: PageRequest) {
-      const condition = allOf(filterCondition(filter, 'date'), await matching(filter));
-      return database.read(sql => selectPage(sql, condition, request));
-    },
+    page: (filter: LedgerSearch, request?: PageRequest) =>
+      database.read(async sql => {
+        const condition = allOf(filterCondition(filter, 'date'), await matching(sql, filter));
+        return selectPage(sql, condition, request);
+      }),
 
     categorySums: (filter: LedgerFilter) => database.read(sql => selectCategorySums(sql, filter)),
 
