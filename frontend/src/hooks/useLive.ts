@@ -4,6 +4,7 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import { useDeferredValue } from 'react';
 import { useServices } from '../context/services';
 import type { Services } from '../services/createServices';
 import type { Table } from '../services/database/recordWriter';
@@ -62,4 +63,9 @@ export function useLivePages<Page extends { next?: unknown }>(
     hasMore: hasNextPage,
     loadMore: () => void fetchNextPage({ cancelRefetch: false }),
   };
+}
+
+/** For rows, which take longer to draw than the figure above them and should not hold it up. */
+export function useUnhurried<Read extends Live<unknown>>(live: Read): Read {
+  return { ...live, data: useDeferredValue(live.data) };
 }

@@ -1,6 +1,6 @@
 import type { Period } from '@evcek/core';
 import { useToday } from '../useDates';
-import { useLive } from '../useLive';
+import { useLive, useUnhurried } from '../useLive';
 import { useScope } from '../useScope';
 
 export const PAYMENT_TABLES = ['transaction', 'template', 'reminder'] as const;
@@ -14,14 +14,18 @@ export function useEstimate(period: Period) {
 
 export function useDuePayments(period: Period, limit: number) {
   const { scope } = useScope();
-  return useLive(['due', period, scope, limit, useToday()], PAYMENT_TABLES, ({ outlook }) =>
-    outlook.duePayments(period, scope, limit)
+  return useUnhurried(
+    useLive(['due', period, scope, limit, useToday()], PAYMENT_TABLES, ({ outlook }) =>
+      outlook.duePayments(period, scope, limit)
+    )
   );
 }
 
 export function useExpectedIncome(period: Period, limit: number) {
   const { scope } = useScope();
-  return useLive(['expected', period, scope, limit, useToday()], ['transaction'], ({ outlook }) =>
-    outlook.expectedIncome(period, scope, limit)
+  return useUnhurried(
+    useLive(['expected', period, scope, limit, useToday()], ['transaction'], ({ outlook }) =>
+      outlook.expectedIncome(period, scope, limit)
+    )
   );
 }
