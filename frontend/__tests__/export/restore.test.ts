@@ -50,7 +50,7 @@ test('a disk that fills half-way leaves nothing behind', async () => {
   await source.transactions.add(manyEntries);
   const file = new Sqlite(':memory:');
   const phone = await phoneOn(undefined, { driver: nodeDriver(file) });
-  file.pragma('max_page_count = 180');
+  file.pragma('max_page_count = 53');
 
   const progress = jest.fn();
   await expect(phone.backups.restore(await backupOf(source), {}, progress)).rejects.toMatchObject({

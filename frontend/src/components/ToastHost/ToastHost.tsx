@@ -5,6 +5,7 @@ import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { hideToast, type ToastContent } from '../../stores/toast';
 import { themedStyles } from '../../styles/theme';
 import { radius, size, space } from '../../styles/tokens';
+import { Row } from '../ui/Layout';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 
@@ -15,20 +16,22 @@ function ToastBody({ text, actions = [] }: ToastContent) {
       <Text colour="page" style={styles.text}>
         {text}
       </Text>
-      {actions.map(({ label, onPress }) => (
-        <Tap
-          key={label}
-          label={label}
-          onPress={() => {
-            hideToast();
-            onPress();
-          }}
-        >
-          <Text look="strong" colour="page" style={styles.action}>
-            {label}
-          </Text>
-        </Tap>
-      ))}
+      <Row gap="l">
+        {actions.map(({ label, onPress }) => (
+          <Tap
+            key={label}
+            label={label}
+            onPress={() => {
+              hideToast();
+              onPress();
+            }}
+          >
+            <Text look="strong" colour="page" style={styles.action}>
+              {label}
+            </Text>
+          </Tap>
+        ))}
+      </Row>
     </View>
   );
 }
