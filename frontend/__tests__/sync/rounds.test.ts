@@ -6,7 +6,7 @@ const HOUR_MS = 3_600_000;
 const partners = partnersOnAServer();
 
 describe('wrong clocks', () => {
-  it('shows an expense from a phone that is an hour behind, once', async () => {
+  it('fault, sync: shows an expense from a phone that is an hour behind, once', async () => {
     const { server, owner, member } = await partners();
     server.skipMinutes(5);
     member.mishaps.clockErrorMs = -HOUR_MS;
@@ -31,7 +31,7 @@ describe('an older copy', () => {
   const rent = expense({ id: 'template:rent:2026-03', amountMinor: 1_500_000, status: 'planned' });
   const paidRent = { count: 1, amountMinor: 1_500_000 };
 
-  it('does not turn paid rent back to planned', async () => {
+  it('fault, sync: does not turn paid rent back to planned', async () => {
     const { owner, member } = await partners();
     await put(owner, 'transaction', rent);
     await syncInTurn(owner, member);
@@ -53,7 +53,7 @@ describe('an older copy', () => {
 });
 
 describe('a round that is cut short', () => {
-  it('sends 50 rows once when the app is closed before the push is answered', async () => {
+  it('fault, sync: sends 50 rows once when the app is closed before the push is answered', async () => {
     const { owner, member } = await partners();
     member.mishaps.network = noNetwork;
     await put(member, 'transaction', ...expenses(50, { amountMinor: 1010 }));
