@@ -19,29 +19,32 @@ type ChoiceFieldProps<Values extends FieldValues, Value, Saved> = FieldProps<
 > &
   Pick<ChoiceProps<Value>, 'label' | 'options'> & { onChanged?: (value: Value) => void };
 
-export function SegmentField<Values extends FieldValues, const Value, Saved>({
+function useChoice<Values extends FieldValues, Value, Saved>({
   label,
   options,
   onChanged,
   ...props
-}: ChoiceFieldProps<Values, Value, Saved>) {
+}: ChoiceFieldProps<Values, Value, Saved>): ChoiceProps<Value> {
   const { value, onChange } = useField<Values, Value, Saved>(props);
   function choose(chosen: Value) {
     if (chosen === value) return;
     onChange(chosen);
     onChanged?.(chosen);
   }
-  return <Segments label={label} options={options} value={value} onChange={choose} />;
+  return { label, options, value, onChange: choose };
+}
+
+export function SegmentField<Values extends FieldValues, const Value, Saved>(
+  props: ChoiceFieldProps<Values, Value, Saved>
+) {
+  return <Segments {...useChoice(props)} />;
 }
 
 /** For more options than segments have room for. */
-export function ChipField<Values extends FieldValues, const Value, Saved>({
-  label,
-  options,
-  onChanged,
-  ...props
-}: ChoiceFieldProps<Values, Value, Saved>) {
-  const { value, onChange } = useField<Values, Value, Saved>(props);
+export function ChipField<Values extends FieldValues, const Value, Saved>(
+  props: ChoiceFieldProps<Values, Value, Saved>
+) {
+  const { label, options, value, onChange } = useChoice(props);
   return (
     <Section title={label}>
       <Row wrap role="radiogroup" aria-label={label}>
@@ -51,10 +54,7 @@ export function ChipField<Values extends FieldValues, const Value, Saved>({
             label={option.label}
             icon={option.icon}
             selected={option.value === value}
-            onPress={() => {
-              onChange(option.value);
-              if (option.value !== value) onChanged?.(option.value);
-            }}
+            onPress={() => onChange(option.value)}
           />
         ))}
       </Row>
