@@ -2,6 +2,7 @@ import {
   addMonths,
   comparePlain,
   type Day,
+  derivedIds,
   isInScope,
   lastDayOf,
   type Period,
@@ -69,6 +70,14 @@ export function createOutlookService({ database, clock }: ServiceContext) {
       .sort((a, b) => comparePlain(a.date, b.date));
   }
 
+  /** A template whose reminder is among the `unpaid` is that same payment, so it is left out. */
+  async function templatesWithNoRow(sql: Sql, period: Period, unpaid: Occurrence[]) {
+    const reminded = new Set(unpaid.map(({ paymentId }) => paymentId));
+    return (await selectMonthTemplates(sql, period)).filter(
+      template => isWaiting(template) && !reminded.has(derivedIds.templateRow(template.id, period))
+    );
+  }
+
   return {
     /** By date, so overdue first. From the current month it looks on past the month's end. */
     duePayments: (period: Period, scope: ScopeFilter, limit: number) =>
@@ -97,17 +106,13 @@ export function createOutlookService({ database, clock }: ServiceContext) {
     awaited: (period: Period, categoryId: string) =>
       database.read(async (sql): Promise<AwaitedEntry[]> => {
         const month = { from: period, to: period };
-        const reminders = (await remindersWithNoRow(sql, period, month))
-          .filter(occurrence => occurrence.categoryId === categoryId)
-          .map(occurrence => ({ ...expenseFor(occurrence), amountMinor: occurrence.amountMinor }));
-        const templates = (await selectMonthTemplates(sql, period))
-          .filter(one => one.categoryId === categoryId && isWaiting(one))
-          .map(one => ({ ...rowFromTemplate(one, period), scope: one.scope }))
-          .filter(row => !reminders.some(({ id }) => id === row.id));
+        const inCategory = (one: { categoryId: string | null }) => one.categoryId === categoryId;
+        const unpaid = (await remindersWithNoRow(sql, period, month)).filter(inCategory);
+        const templates = (await templatesWithNoRow(sql, period, unpaid)).filter(inCategory);
         return [
           ...(await plannedRows(sql, { ...month, categoryId }, MOST_AWAITED)),
-          ...reminders,
-          ...templates,
+          ...unpaid.map(one => ({ ...expenseFor(one), amountMinor: one.amountMinor })),
+          ...templates.map(one => ({ ...rowFromTemplate(one, period), scope: one.scope })),
         ];
       }),
 
@@ -124,14 +129,9 @@ export function createOutlookService({ database, clock }: ServiceContext) {
           from: startOf(period),
           to: period,
         });
-        const isReminded = (template: MonthTemplate) =>
-          unpaid.some(
-            ({ reminder, date }) =>
-              reminder.linkedTemplateId === template.id && periodOf(date) === period
-          );
-        const templates = (await selectMonthTemplates(sql, period))
-          .filter(isWaiting)
-          .filter(template => isInScope(template, scope) && !isReminded(template));
+        const templates = (await templatesWithNoRow(sql, period, unpaid)).filter(template =>
+          isInScope(template, scope)
+        );
 
         const lines = {
           remaining: remainingOf(month),

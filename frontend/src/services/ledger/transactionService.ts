@@ -77,7 +77,7 @@ export function createTransactionService({ database, clock, newId }: ServiceCont
       }),
 
     /** Marks a planned row as received or paid, with whatever turned out differently. */
-    settle: (id: string, actual: Partial<Pick<Entry, 'date' | 'amountMinor' | 'note'>>) =>
+    settle: (id: string, actual: Partial<Pick<Entry, 'date' | 'amountMinor'>>) =>
       database.writeUndoable(async writer => {
         const row = await findLive(writer, 'transaction', id);
         if (!row) throw new Problem('recordGone');
