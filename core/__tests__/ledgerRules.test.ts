@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { MAX_AMOUNT_MINOR, settlementDate, splitPurchase, sumOf, transactionSchema } from '../src';
+import { MAX_AMOUNT_MINOR, paymentDate, splitPurchase, sumOf, transactionSchema } from '../src';
 
 const purchase = (amountMinor: number) =>
   transactionSchema.parse({
@@ -41,5 +41,5 @@ test.each([
   ['2027-03-01', '2027-01-15'],
   ['2026-12-28', null],
 ])('a row planned for %s and ticked on 15 January takes %s', (planned, date) => {
-  expect(settlementDate(planned, '2027-01-15')).toBe(date);
+  expect(paymentDate(planned, '2027-01-15')).toBe(date);
 });

@@ -1,5 +1,5 @@
 import { DateTime } from 'luxon';
-import type { Day } from '../model/fields';
+import type { Day, Moment } from '../model/fields';
 
 const twoDigits = (value: number) => String(value).padStart(2, '0');
 
@@ -17,6 +17,12 @@ export function timeAt(instant: number | Date): string {
   const local = new Date(instant);
   return `${twoDigits(local.getHours())}:${twoDigits(local.getMinutes())}`;
 }
+
+/** What the device's calendar and clock show at an instant. */
+export const momentAt = (instant: number): Moment =>
+  new Date(instant - new Date(instant).getTimezoneOffset() * 60_000).toISOString().slice(0, -1);
+
+export const endOf = (day: Day): Moment => `${day}T23:59:59.999`;
 
 export const yearOf = (dayOrPeriod: string) => Number(dayOrPeriod.slice(0, 4));
 export const monthOf = (dayOrPeriod: string) => Number(dayOrPeriod.slice(5, 7));

@@ -13,6 +13,8 @@ const syncRowSchema = z.object({
   kind: z.enum(KIND_NAMES),
   id: idSchema,
   updatedAt: instantSchema,
+  /** When single fields were written, in milliseconds. A field that is not here has `updatedAt`. */
+  stamps: z.record(z.string().max(80), z.int().min(0)).optional(),
   deleted: z.boolean(),
   /** As the kind's schema describes it. A tombstone has none. */
   data: z.unknown().optional(),

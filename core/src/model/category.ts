@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { flowSchema, MAX_NAME_LENGTH, requiredTextSchema } from './fields';
+import { flowSchema, idSchema, MAX_NAME_LENGTH, requiredTextSchema } from './fields';
 
 export const categorySchema = z.object({
   /** `null` on a default category that keeps its name, which then follows the language. */
@@ -7,6 +7,8 @@ export const categorySchema = z.object({
   type: flowSchema,
   icon: z.string().regex(/^[a-z-]{1,40}$/),
   archived: z.boolean().default(false),
+  /** The category that its rows count under since the user merged the two. */
+  mergedInto: idSchema.optional(),
 });
 export type Category = z.infer<typeof categorySchema>;
 
@@ -15,6 +17,7 @@ export const DEFAULT_CATEGORIES = {
   salary: { type: 'income', icon: 'briefcase' },
   pension: { type: 'income', icon: 'wallet' },
   rentalIncome: { type: 'income', icon: 'key' },
+  freelance: { type: 'income', icon: 'laptop' },
   bonus: { type: 'income', icon: 'ribbon' },
   investmentIncome: { type: 'income', icon: 'trending-up' },
   otherIncome: { type: 'income', icon: 'cash' },
@@ -30,6 +33,7 @@ export const DEFAULT_CATEGORIES = {
   children: { type: 'expense', icon: 'happy' },
   clothing: { type: 'expense', icon: 'shirt' },
   homeGoods: { type: 'expense', icon: 'bed' },
+  repairs: { type: 'expense', icon: 'construct' },
   debt: { type: 'expense', icon: 'card' },
   tax: { type: 'expense', icon: 'document-text' },
   subscriptions: { type: 'expense', icon: 'repeat' },

@@ -25,6 +25,10 @@ export type Decimal = string;
 
 export const instantSchema = z.iso.datetime();
 
+/** A day with the time on the device's clock, or a day alone for its start. Moments compare as strings. */
+export const momentSchema = z.string().regex(/^\d{4}-\d\d-\d\d(T\d\d:\d\d:\d\d\.\d{3})?$/);
+export type Moment = string;
+
 export const flowSchema = z.enum(['income', 'expense']);
 export type Flow = z.infer<typeof flowSchema>;
 

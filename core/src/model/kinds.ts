@@ -1,24 +1,35 @@
 import type { z } from 'zod';
+import { atHandSchema } from './atHand';
+import { skipSchema } from './bill';
 import { budgetSchema } from './budget';
+import { cardPaymentSchema, cardSchema, statementSchema } from './card';
 import { categorySchema } from './category';
 import { derivedIds } from './derivedIds';
 import { contributionSchema, goalSchema } from './goal';
 import { holdingSchema, snapshotSchema } from './holding';
+import { importBatchSchema, importLineSchema } from './import';
 import { reminderSchema } from './reminder';
 import { templateSchema } from './template';
-import { transactionSchema } from './transaction';
+import { type Author, transactionSchema, withRealisation } from './transaction';
 
 /** Parents come before the rows that point at them, which is the order of a push. */
 const SCHEMAS = {
   category: categorySchema,
+  card: cardSchema,
+  statement: statementSchema,
+  cardPayment: cardPaymentSchema,
   template: templateSchema,
   reminder: reminderSchema,
+  skip: skipSchema,
   goal: goalSchema,
   contribution: contributionSchema,
   budget: budgetSchema,
   holding: holdingSchema,
   snapshot: snapshotSchema,
+  atHand: atHandSchema,
   transaction: transactionSchema,
+  importBatch: importBatchSchema,
+  importLine: importLineSchema,
 };
 
 export type Kind = keyof typeof SCHEMAS;
@@ -38,6 +49,8 @@ export interface KindRules<Data> {
   sharing: 'moved' | 'perSpace' | 'published' | 'never';
   parents?: (data: Data) => Partial<Record<Kind, string | null>>;
   derivedId?: (data: Data) => string;
+  /** Fills in what follows from a write on the phone. */
+  completed?: (after: Data, before: Data | null, author: Author) => Data;
 }
 
 const inCategory = (data: { categoryId: string | null }) => ({ category: data.categoryId });
@@ -45,8 +58,12 @@ const inCategory = (data: { categoryId: string | null }) => ({ category: data.ca
 /** The one table of what syncs. */
 export const KINDS: { [K in Kind]: KindRules<KindData[K]> } = {
   category: { schema: SCHEMAS.category, sharing: 'perSpace' },
+  card: { schema: SCHEMAS.card, sharing: 'moved' },
+  statement: { schema: SCHEMAS.statement, sharing: 'moved' },
+  cardPayment: { schema: SCHEMAS.cardPayment, sharing: 'moved' },
   template: { schema: SCHEMAS.template, sharing: 'moved', parents: inCategory },
   reminder: { schema: SCHEMAS.reminder, sharing: 'moved', parents: inCategory },
+  skip: { schema: SCHEMAS.skip, sharing: 'moved' },
   goal: { schema: SCHEMAS.goal, sharing: 'moved' },
   contribution: {
     schema: SCHEMAS.contribution,
@@ -61,7 +78,15 @@ export const KINDS: { [K in Kind]: KindRules<KindData[K]> } = {
   },
   holding: { schema: SCHEMAS.holding, sharing: 'published' },
   snapshot: { schema: SCHEMAS.snapshot, sharing: 'never', derivedId: ({ date }) => date },
-  transaction: { schema: SCHEMAS.transaction, sharing: 'moved', parents: inCategory },
+  atHand: { schema: SCHEMAS.atHand, sharing: 'never' },
+  transaction: {
+    schema: SCHEMAS.transaction,
+    sharing: 'moved',
+    parents: inCategory,
+    completed: withRealisation,
+  },
+  importBatch: { schema: SCHEMAS.importBatch, sharing: 'never' },
+  importLine: { schema: SCHEMAS.importLine, sharing: 'perSpace' },
 };
 
 export const kindsShared = (sharing: KindRules<unknown>['sharing']) =>

@@ -14,5 +14,7 @@ export const reminderSchema = z.object({
   repeat: z.enum(['none', 'monthly', 'yearly']),
   leadDays: z.int().min(0).max(MAX_LEAD_DAYS),
   linkedTemplateId: idSchema.nullable().default(null),
+  cardId: idSchema.optional(),
+  propertyId: idSchema.optional(),
 });
 export type Reminder = z.infer<typeof reminderSchema>;

@@ -10,5 +10,7 @@ export const templateSchema = z.object({
   dayOfMonth: z.int().min(1).max(31),
   title: requiredTextSchema(MAX_TITLE_LENGTH),
   active: z.boolean().default(true),
+  cardId: idSchema.optional(),
+  propertyId: idSchema.optional(),
 });
 export type Template = z.infer<typeof templateSchema>;

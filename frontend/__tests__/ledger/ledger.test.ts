@@ -141,7 +141,7 @@ test('an edit in a form that was open keeps a payment made meanwhile', async () 
   const phone = await phoneOn();
   await phone.transactions.add([entry({ status: 'planned' })]);
   const [opened] = await allRows(phone);
-  await phone.transactions.settle(opened.id, { amountMinor: 341_275 });
+  await phone.transactions.pay(opened.id, { amountMinor: 341_275 });
   await phone.transactions.update(opened, entry({ status: 'planned', note: 'Doğal gaz' }));
   expect(await allRows(phone)).toMatchObject([
     { status: 'realised', amountMinor: 341_275, note: 'Doğal gaz' },

@@ -30,7 +30,7 @@ async function take(phone: Phone, undos: Undo[], { kind, entry, pick }: Step) {
   if (kind === 'undo') await undos.pop()?.();
   if (kind === 'edit' && row) await phone.transactions.update(row, entry, reach);
   if (kind === 'tick' && row)
-    undos.push(await phone.transactions.settle(row.id, { date: entry.date }));
+    undos.push(await phone.transactions.pay(row.id, { date: entry.date }));
   if (kind === 'delete' && row) undos.push(await phone.transactions.remove(row, reach));
   if (kind === 'template') {
     await phone.templates.save({ ...RENT, ...entry, id: `template${pick % 3}` });

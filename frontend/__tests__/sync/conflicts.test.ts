@@ -88,7 +88,7 @@ describe('two phones at once', () => {
       for (let taps = 0; taps < 2; taps++) {
         await syncInTurn(owner, member);
         await member.database.write(writer =>
-          writer.put('transaction', { ...row, scope: 'household' }, { yielding: true })
+          writer.put('transaction', { ...row, scope: 'household' }, { automatic: true })
         );
         await syncInTurn(member, owner, member);
       }

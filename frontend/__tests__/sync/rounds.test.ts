@@ -46,7 +46,7 @@ describe('an older copy', () => {
     const { server, owner, member } = await partners();
     await put(owner, 'transaction', { ...rent, status: 'realised' });
     server.skipMinutes(60);
-    await member.database.write(writer => writer.put('transaction', rent, { yielding: true }));
+    await member.database.write(writer => writer.put('transaction', rent, { automatic: true }));
     await syncInTurn(member, owner, member);
     expect([owner.paid(), member.paid()]).toEqual([paidRent, paidRent]);
   });

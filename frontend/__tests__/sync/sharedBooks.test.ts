@@ -1,5 +1,5 @@
 import { derivedIds, rowFromTemplate } from '@evcek/core';
-import { allUnpaidOccurrences } from '../../src/services/reminders/occurrences';
+import { allUnpaidOccurrences } from '../../src/services/bills/occurrences';
 import { expense, partnersOnAServer, put, syncInTurn } from './support/partners';
 import type { SyncPhone } from './support/syncPhone';
 

@@ -5,7 +5,6 @@ const MORE_ICONS = [
   'airplane',
   'cafe',
   'barbell',
-  'construct',
   'phone-portrait',
   'flash',
   'water',

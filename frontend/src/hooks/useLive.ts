@@ -66,6 +66,6 @@ export function useLivePages<Page extends { next?: unknown }>(
 }
 
 /** For rows, which take longer to draw than the figure above them and should not hold it up. */
-export function useUnhurried<Read extends Live<unknown>>(live: Read): Read {
+export function useDeferredRead<Read extends Live<unknown>>(live: Read): Read {
   return { ...live, data: useDeferredValue(live.data) };
 }

@@ -1,39 +1,46 @@
 import { createAssistantService } from './assistant/assistantService';
+import { createBillServices } from './bills';
+import { createBudgetService } from './budgets/budgetService';
+import { createCardServices } from './cards';
 import type { BackgroundJob, ServiceContext } from './context';
 import { createExportServices } from './export';
+import { createGoalService } from './goals/goalService';
+import { createHouseholdServices } from './household';
+import { createImportServices } from './import';
 import { createLedgerServices } from './ledger';
-import { createPlanningServices } from './planning';
+import { createPaydayServices } from './payday';
 import { createPortfolioServices } from './portfolio';
 import { createPremiumService } from './premium/premiumService';
-import { createNoticeService } from './reminders/noticeService';
-import { createReminderService } from './reminders/reminderService';
+import { createPropertyServices } from './property';
 import { createProfileService } from './session/profileService';
 import { createSyncServices } from './sync';
+
+const isJob = (service: object): service is BackgroundJob => 'start' in service;
 
 /** Builds everything that one signed-in account can do. */
 export function createServices(context: ServiceContext) {
   const books = createLedgerServices(context);
-  const wealth = createPortfolioServices(context);
-  const planning = createPlanningServices(context, books);
-  const services = {
+  const syncing = createSyncServices(context);
+  const figures = {
     ...books,
-    ...wealth,
-    ...planning,
-    ...createSyncServices(context),
+    ...createBillServices(context),
+    ...createPortfolioServices(context),
+    budgets: createBudgetService(context, books),
+    goals: createGoalService(context),
+  };
+  const services = {
+    ...syncing,
+    ...figures,
+    ...createHouseholdServices(context, syncing.sync),
+    ...createCardServices(context, books),
+    ...createPaydayServices(context, books),
+    ...createPropertyServices(context, books),
+    ...createImportServices(context, books),
     ...createExportServices(context, books),
-    assistant: createAssistantService(context, { ...books, ...wealth, ...planning }),
-    reminders: createReminderService(context),
-    notices: createNoticeService(context),
+    assistant: createAssistantService(context, figures),
     premium: createPremiumService(context),
     profile: createProfileService(context),
   };
-  const jobs: BackgroundJob[] = [
-    services.sync,
-    services.portfolio,
-    services.notices,
-    services.premium,
-    services.fileSweeper,
-  ];
 
   return {
     ...services,
@@ -43,7 +50,9 @@ export function createServices(context: ServiceContext) {
 
     /** Starts the background work, and returns the way to stop it. */
     start() {
-      const stops = jobs.map(job => job.start());
+      const stops = Object.values<object>(services)
+        .filter(isJob)
+        .map(job => job.start());
       return () => stops.forEach(stop => stop());
     },
   };

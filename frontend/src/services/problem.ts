@@ -1,21 +1,9 @@
-import type { ProblemCode } from '@evcek/core';
-
-type LocalProblemCode =
-  | 'offline'
-  | 'badAnswer'
-  | 'newerDatabase'
-  | 'openElsewhere'
-  | 'notCreator'
-  | 'recordGone'
-  | 'categoryExists'
-  | 'categoryInUse'
-  | 'templateLimit'
-  | 'purchasesUnavailable';
+import type { problems } from '../i18n/tr/problems';
 
 /** A failure with a cause that the app can put in words: a refusal by the server, or its own. */
 export class Problem extends Error {
   constructor(
-    readonly code: ProblemCode | LocalProblemCode,
+    readonly code: keyof typeof problems,
     options?: ErrorOptions
   ) {
     super(code, options);

@@ -1,4 +1,3 @@
 export * from './instalments';
-export * from './recurring';
 export * from './status';
 export * from './totals';

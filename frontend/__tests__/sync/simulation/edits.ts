@@ -48,7 +48,7 @@ const applyTemplate: Edit = async (writer, { dice }) => {
   const id = derivedIds.templateRow('rent', dice.pick(['2026-03', '2026-04']));
   if (await findLive(writer, 'transaction', id)) return;
   const row = { ...EXPENSE, status: 'planned', id, scope: dice.pick(SCOPES) } as const;
-  await writer.put('transaction', row, { yielding: true });
+  await writer.put('transaction', row, { automatic: true });
 };
 
 const addCategory: Edit = async (writer, { dice, unique }) => {

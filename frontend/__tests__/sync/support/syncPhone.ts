@@ -11,6 +11,7 @@ import { fileOwner } from '../../../src/services/database/facts';
 import { migrate } from '../../../src/services/database/migrate';
 import { selectRaw } from '../../../src/services/database/records';
 import type { SqlDriver } from '../../../src/services/database/sqlDriver';
+import { createHouseholdServices } from '../../../src/services/household';
 import { createSyncServices } from '../../../src/services/sync';
 
 type Network = (send: () => Promise<AxiosResponse>, path: string) => Promise<AxiosResponse>;
@@ -57,7 +58,8 @@ export async function openSyncPhone(
       },
     });
     const context = { api, clock, database, user, newId, device: { presence } };
-    return { token, ...context, ...createSyncServices(context) };
+    const syncing = createSyncServices(context);
+    return { token, ...context, ...syncing, ...createHouseholdServices(context, syncing.sync) };
   }
 
   const phone = {

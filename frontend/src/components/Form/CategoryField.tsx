@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { type FieldProps, useField } from '../../hooks/form/useField';
-import { type ShownCategory, useCategoryChoices } from '../../hooks/ledger/useCategories';
+import { type ShownCategory, useCategoryChoices } from '../../hooks/categories/useCategories';
 import { useNavigate } from '../../hooks/useNavigate';
 import { useSheet } from '../../hooks/useSheet';
 import { Sheet } from '../Sheet/Sheet';

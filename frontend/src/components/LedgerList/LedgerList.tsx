@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLedgerPages } from '../../hooks/ledger/useLedger';
 import { useRowActions } from '../../hooks/ledger/useRowActions';
 import { useDates } from '../../hooks/useDates';
-import { useUnhurried } from '../../hooks/useLive';
+import { useDeferredRead } from '../../hooks/useLive';
 import type { LedgerSearch } from '../../services/ledger/ledgerService';
 import { space } from '../../styles/tokens';
 import { Amount } from '../Amount/Amount';
@@ -52,7 +52,7 @@ interface LedgerListProps {
 
 /** The rows that match a filter, newest first and grouped by day. */
 export function LedgerList({ filter, top, empty }: LedgerListProps) {
-  const live = useUnhurried(useLedgerPages(filter));
+  const live = useDeferredRead(useLedgerPages(filter));
   const { data: pages, hasMore } = live;
   const items = useMemo(
     () => dayItems(pages?.flatMap(page => page.rows) ?? [], hasMore),

@@ -1,4 +1,4 @@
-import type { Day, Flow } from '@evcek/core';
+import type { Day, TransactionType } from '@evcek/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks/useDates';
@@ -9,7 +9,7 @@ import { ListRow, type ListRowProps } from '../ui/ListRow';
 import { Pill } from '../ui/Pill';
 
 /** Bekleniyor or Ödenecek, and Gecikti once the day has passed. */
-export function DuePill({ type, date }: { type: Flow; date: Day }) {
+export function DuePill({ type, date }: { type: TransactionType; date: Day }) {
   const { t } = useTranslation();
   return date < useToday() ? (
     <Pill tone="expense" label={t('status.overdue')} />
@@ -19,7 +19,7 @@ export function DuePill({ type, date }: { type: Flow; date: Day }) {
 }
 
 interface PaymentRowProps extends ListRowProps {
-  type: Flow;
+  type: TransactionType;
   date: Day;
   amount: ReactNode;
   /** In a list that the row leaves once it is ticked. */
@@ -36,7 +36,7 @@ export function PaymentRow({ type, date, amount, onTick, due, ...row }: PaymentR
   return (
     <ListRow
       {...row}
-      tone={type}
+      tone={type === 'expense' ? type : 'income'}
       value={
         <>
           {amount}

@@ -2,7 +2,7 @@ import { signedAmount } from '@evcek/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMemberName } from '../../hooks/household/useMemberName';
-import { useCategories } from '../../hooks/ledger/useCategories';
+import { useCategories } from '../../hooks/categories/useCategories';
 import { useRowActions } from '../../hooks/ledger/useRowActions';
 import { useDates } from '../../hooks/useDates';
 import { useNavigate } from '../../hooks/useNavigate';
@@ -51,7 +51,7 @@ export const TransactionRow = memo(function TransactionRow({
         <Amount
           minor={due ? row.amountMinor : signedAmount(row)}
           signed={!due}
-          colour={planned ? 'text' : row.type}
+          colour={planned ? 'text' : row.type === 'expense' ? 'expense' : 'income'}
         />
       }
       onTick={planned ? () => tick(row) : undefined}

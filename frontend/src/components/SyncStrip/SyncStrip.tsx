@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useHousehold } from '../../hooks/household/useHousehold';
 import { useSyncStatus, useWaitingWrites } from '../../hooks/household/useSyncStatus';
-import { useUnsentCount } from '../../hooks/household/useUnsent';
+import { useUnsentCount } from '../../hooks/sync/useUnsent';
 import { useHasLasted } from '../../hooks/useHasLasted';
 import { useNavigate } from '../../hooks/useNavigate';
 import { space } from '../../styles/tokens';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useServices } from '../../context/services';
-import type { TrackedGoal } from '../../services/planning/goalService';
+import type { TrackedGoal } from '../../services/goals/goalService';
 import { amountText, optionalTypedAmount, typedAmount } from '../form/typedFields';
 import { useFormScreen } from '../form/useFormScreen';
 import { useAccount } from '../session/useAccount';

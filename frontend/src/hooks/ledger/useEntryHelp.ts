@@ -1,4 +1,5 @@
 import {
+  flowOf,
   instalmentAmounts,
   isInScope,
   parseAmount,
@@ -11,7 +12,7 @@ import { useWatch } from 'react-hook-form';
 import type { LedgerRow } from '../../services/ledger/ledgerQueries';
 import { useLive } from '../useLive';
 import { useScope } from '../useScope';
-import { useCategories } from './useCategories';
+import { useCategories } from '../categories/useCategories';
 import { useTotals } from './useLedger';
 import type { TransactionForm } from './useTransactionForm';
 
@@ -41,7 +42,7 @@ export function useNoteSuggestions({ control, setValue }: TransactionForm, row?:
   const categories = useCategories().data;
   const asking = note.trim().length >= SHORTEST_PREFIX && note !== row?.note;
   const { data = [] } = useLive(['notes', type, asking && note], [], async ({ ledger }) =>
-    asking ? ledger.suggestNotes(note, type) : []
+    asking ? ledger.suggestNotes(note, flowOf(type)) : []
   );
 
   return {

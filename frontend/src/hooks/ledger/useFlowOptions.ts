@@ -1,10 +1,17 @@
+import type { TransactionType } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
 
-/** Gider or Gelir, as the props of a choice. */
-export function useFlowOptions() {
+function useOptions<Type extends TransactionType>(types: Type[]) {
   const { t } = useTranslation();
+  const labelOf = (type: TransactionType) => t(`flow.${type}`);
   return {
     label: t('ledger.type'),
-    options: (['expense', 'income'] as const).map(value => ({ value, label: t(`flow.${value}`) })),
+    options: types.map(value => ({ value, label: labelOf(value) })),
   };
 }
+
+/** Gider or Gelir, as the props of a choice. */
+export const useFlowOptions = () => useOptions(['expense', 'income']);
+
+/** The same with İade. */
+export const useTypeOptions = () => useOptions(['expense', 'income', 'refund']);

@@ -20,6 +20,7 @@ export const defaultCategories = {
   salary: 'Salary',
   pension: 'Pension',
   rentalIncome: 'Rental income',
+  freelance: 'Freelance income',
   bonus: 'Bonus',
   investmentIncome: 'Investment income',
   otherIncome: 'Other income',
@@ -35,6 +36,7 @@ export const defaultCategories = {
   children: 'Children',
   clothing: 'Clothing and care',
   homeGoods: 'Home goods',
+  repairs: 'Repairs',
   debt: 'Loans and debt',
   tax: 'Tax and insurance',
   subscriptions: 'Subscriptions',
@@ -44,6 +46,7 @@ export const defaultCategories = {
 };
 
 export const icons = {
+  laptop: 'Laptop',
   paw: 'Paw',
   airplane: 'Plane',
   cafe: 'Cup',

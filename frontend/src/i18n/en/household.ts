@@ -65,35 +65,3 @@ export const sync = {
   rejoin: 'Rejoin your household',
   rejoinText: 'Your shared records are waiting to sync.',
 };
-
-export const unsent = {
-  title: 'Not sent',
-  count_one: '{{count}} record was not sent',
-  count_other: '{{count}} records were not sent',
-  hint: 'Keep or delete',
-  text: 'These records are not in your totals. You can keep them as personal, or delete them.',
-  empty: 'Nothing has failed to send.',
-  keep: 'Keep as personal',
-  keepAll: 'Keep all as personal',
-  kept: 'Added to your personal records.',
-  discardAll: 'Delete all',
-  discardTitle_one: 'Delete {{count}} record?',
-  discardTitle_other: 'Delete {{count}} records?',
-  reasons: {
-    noHousehold: 'You are no longer in that household.',
-    keptShared: 'The household has the same record, and its copy was kept.',
-    goalGone: 'Its savings goal was deleted or is no longer shared.',
-    refused: 'The server did not accept this change.',
-  },
-  kinds: {
-    category: 'Category',
-    template: 'Template',
-    reminder: 'Reminder',
-    goal: 'Savings goal',
-    contribution: 'Contribution',
-    budget: 'Budget',
-    holding: 'Holding',
-    snapshot: 'Daily net worth',
-    transaction: 'Transaction',
-  },
-};

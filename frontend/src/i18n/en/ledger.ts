@@ -1,6 +1,7 @@
 export const flow = {
   income: 'Income',
   expense: 'Expense',
+  refund: 'Refund',
 };
 
 export const status = {
@@ -11,6 +12,10 @@ export const status = {
   expense: {
     planned: 'To pay',
     realised: 'Paid',
+  },
+  refund: {
+    planned: 'Expected',
+    realised: 'Received',
   },
   either: {
     planned: 'Expected / To pay',
@@ -29,6 +34,11 @@ export const figures = {
     realised: 'Expenses paid',
     planned: 'Expenses to pay',
     all: 'Planned expenses',
+  },
+  refund: {
+    realised: 'Refunds received',
+    planned: 'Refunds expected',
+    all: 'Refunds',
   },
 };
 
@@ -59,23 +69,6 @@ export const firstSteps = {
   },
 };
 
-export const estimate = {
-  title: 'Month-end estimate',
-  meaning: "What will be left at the month's end if all goes to plan",
-  pastMonth: 'A past month has no estimate.',
-  lines: {
-    remaining: 'Remaining',
-    expectedIncome: 'Expected income',
-    plannedExpenses: 'Expenses to pay',
-    overdueExpenses: 'Payments overdue from earlier months',
-    reminders: 'Unpaid reminders',
-    templates: 'Templates not added yet',
-  },
-  uncounted: 'Not counted',
-  uncountedText: 'Income overdue from earlier months and reminders with no amount are left out.',
-  overdueIncome: 'Overdue income',
-};
-
 export const ledger = {
   remaining: 'Remaining',
   received: 'Received',
@@ -102,13 +95,15 @@ export const ledger = {
   tick: {
     income: 'Mark received',
     expense: 'Mark paid',
+    refund: 'Mark as received',
   },
   changeAmount: 'Change amount',
-  whenSettled: {
+  whenPaid: {
     income: 'When did you receive it?',
     expense: 'When did you pay it?',
+    refund: 'When did you receive this refund?',
   },
-  whenSettledText: 'It will count in the month of the date you choose.',
+  whenPaidText: 'It will count in the month of the date you choose.',
   onPlannedDate: 'As planned: {{date}}',
   count_one: '{{count}} transaction',
   count_other: '{{count}} transactions',

@@ -19,6 +19,7 @@ export const defaultCategories = {
   salary: 'Maaş',
   pension: 'Emekli maaşı',
   rentalIncome: 'Kira geliri',
+  freelance: 'Serbest meslek geliri',
   bonus: 'Prim ve ikramiye',
   investmentIncome: 'Yatırım geliri',
   otherIncome: 'Diğer gelir',
@@ -34,6 +35,7 @@ export const defaultCategories = {
   children: 'Çocuk',
   clothing: 'Giyim ve bakım',
   homeGoods: 'Ev eşyası',
+  repairs: 'Tamir ve bakım',
   debt: 'Kredi ve borç',
   tax: 'Vergi ve sigorta',
   subscriptions: 'Abonelikler',
@@ -43,6 +45,7 @@ export const defaultCategories = {
 } as const;
 
 export const icons = {
+  laptop: 'Bilgisayar',
   paw: 'Pati',
   airplane: 'Uçak',
   cafe: 'Fincan',

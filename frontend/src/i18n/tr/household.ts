@@ -62,33 +62,3 @@ export const sync = {
   rejoin: 'Haneye yeniden katılın',
   rejoinText: 'Ortak kayıtlarınız eşitlenmeyi bekliyor.',
 } as const;
-
-export const unsent = {
-  title: 'Gönderilemeyenler',
-  count: '{{count}} kayıt gönderilemedi',
-  hint: 'Saklayın veya silin',
-  text: 'Bu kayıtlar toplamlarınıza dahil değil. Kişisel olarak saklayabilir veya silebilirsiniz.',
-  empty: 'Gönderilemeyen kaydınız yok.',
-  keep: 'Kişisel olarak sakla',
-  keepAll: 'Tümünü kişisel olarak sakla',
-  kept: 'Kişisel kayıtlarınıza eklendi.',
-  discardAll: 'Tümünü sil',
-  discardTitle: '{{count}} kayıt silinsin mi?',
-  reasons: {
-    noHousehold: 'Artık o haneye üye değilsiniz.',
-    keptShared: 'Aynı kayıt hanede de var. Ortak olan geçerli sayıldı.',
-    goalGone: 'Birikim hedefi silinmiş veya artık ortak değil.',
-    refused: 'Sunucu bu değişikliği kabul etmedi.',
-  },
-  kinds: {
-    category: 'Kategori',
-    template: 'Şablon',
-    reminder: 'Hatırlatıcı',
-    goal: 'Birikim hedefi',
-    contribution: 'Hedefe eklenen para',
-    budget: 'Bütçe',
-    holding: 'Varlık',
-    snapshot: 'Günlük toplam varlık',
-    transaction: 'İşlem',
-  },
-} as const;

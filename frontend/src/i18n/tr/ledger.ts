@@ -1,6 +1,7 @@
 export const flow = {
   income: 'Gelir',
   expense: 'Gider',
+  refund: 'İade',
 } as const;
 
 export const status = {
@@ -11,6 +12,10 @@ export const status = {
   expense: {
     planned: 'Ödenecek',
     realised: 'Ödendi',
+  },
+  refund: {
+    planned: 'Bekleniyor',
+    realised: 'Alındı',
   },
   either: {
     planned: 'Bekleniyor / Ödenecek',
@@ -29,6 +34,11 @@ export const figures = {
     realised: 'Ödenen gider',
     planned: 'Ödenecek gider',
     all: 'Planlanan gider',
+  },
+  refund: {
+    realised: 'Alınan iade',
+    planned: 'Beklenen iade',
+    all: 'İadeler',
   },
 } as const;
 
@@ -59,24 +69,6 @@ export const firstSteps = {
   },
 } as const;
 
-export const estimate = {
-  title: 'Ay sonu tahmini',
-  meaning: 'Her şey planlandığı gibi giderse ay sonunda elinizde kalacak tutar',
-  pastMonth: 'Geçmiş aylar için tahmin yapılmaz.',
-  lines: {
-    remaining: 'Kalan',
-    expectedIncome: 'Beklenen gelir',
-    plannedExpenses: 'Ödenecek gider',
-    overdueExpenses: 'Önceki aylardan geciken ödemeler',
-    reminders: 'Ödenmemiş hatırlatıcılar',
-    templates: 'Henüz eklenmemiş şablonlar',
-  },
-  uncounted: 'Tahmine dahil edilmeyenler',
-  uncountedText:
-    'Önceki aylardan geciken gelirler ve tutarı belli olmayan hatırlatıcılar hesaba katılmaz.',
-  overdueIncome: 'Geciken gelir',
-} as const;
-
 export const ledger = {
   remaining: 'Kalan',
   received: 'Alınan',
@@ -103,13 +95,15 @@ export const ledger = {
   tick: {
     income: 'Alındı olarak işaretle',
     expense: 'Ödendi olarak işaretle',
+    refund: 'Alındı olarak işaretle',
   },
   changeAmount: 'Tutarı değiştir',
-  whenSettled: {
+  whenPaid: {
     income: 'Bu geliri ne zaman aldınız?',
     expense: 'Bu ödemeyi ne zaman yaptınız?',
+    refund: 'Bu iadeyi ne zaman aldınız?',
   },
-  whenSettledText: 'İşlem, seçtiğiniz tarihin ayına yazılır.',
+  whenPaidText: 'İşlem, seçtiğiniz tarihin ayına yazılır.',
   onPlannedDate: 'Planlanan tarih: {{date}}',
   count: '{{count}} işlem',
   emptyMonth: 'Bu ayda işlem yok.',

@@ -10,8 +10,8 @@ import { ListRow } from '../../components/ui/ListRow';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Section } from '../../components/ui/Section';
 import { Detail } from '../../components/ui/Text';
-import { type CategoryShare, useCategoryShares } from '../../hooks/ledger/useBreakdown';
-import { useCategories } from '../../hooks/ledger/useCategories';
+import { type CategoryShare, useCategoryShares } from '../../hooks/breakdown/useBreakdown';
+import { useCategories } from '../../hooks/categories/useCategories';
 import { useNavigate } from '../../hooks/useNavigate';
 import { space } from '../../styles/tokens';
 

@@ -8,7 +8,7 @@ import { Row } from '../../components/ui/Layout';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Tap } from '../../components/ui/Tap';
 import { Text } from '../../components/ui/Text';
-import { useTwelveMonths } from '../../hooks/ledger/useBreakdown';
+import { useTwelveMonths } from '../../hooks/breakdown/useBreakdown';
 import { useDates } from '../../hooks/useDates';
 import { useNavigate } from '../../hooks/useNavigate';
 import { usePalette } from '../../styles/theme';

@@ -8,7 +8,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { MenuRow } from '../../components/ui/ListRow';
 import { Section } from '../../components/ui/Section';
 import { Segments } from '../../components/ui/Segments';
-import { type ShownCategory, useCategories } from '../../hooks/ledger/useCategories';
+import { type ShownCategory, useCategories } from '../../hooks/categories/useCategories';
 import { useFlowOptions } from '../../hooks/ledger/useFlowOptions';
 import { useNavigate } from '../../hooks/useNavigate';
 

@@ -11,7 +11,7 @@ import { useGoal } from '../../hooks/goals/useGoals';
 import { useToday } from '../../hooks/useDates';
 import { useMoney } from '../../hooks/useMoney';
 import type { RouteProps } from '../../navigation/routes';
-import type { TrackedGoal } from '../../services/planning/goalService';
+import type { TrackedGoal } from '../../services/goals/goalService';
 
 function Form({ goal }: { goal: TrackedGoal }) {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { useGoalActions } from '../../hooks/goals/useGoals';
 import { useMoney } from '../../hooks/useMoney';
 import { useNavigate } from '../../hooks/useNavigate';
 import { joinDetails } from '../../i18n/joinDetails';
-import type { TrackedGoal } from '../../services/planning/goalService';
+import type { TrackedGoal } from '../../services/goals/goalService';
 import { NamedAmount } from '../planning/NamedAmount';
 import { GoalPace } from './GoalPace';
 

@@ -10,7 +10,7 @@ import { Detail } from '../../components/ui/Text';
 import { useGoalForm } from '../../hooks/goals/useGoalForm';
 import { useGoal } from '../../hooks/goals/useGoals';
 import type { RouteProps } from '../../navigation/routes';
-import type { TrackedGoal } from '../../services/planning/goalService';
+import type { TrackedGoal } from '../../services/goals/goalService';
 
 function Form({ goal }: { goal?: TrackedGoal }) {
   const { t } = useTranslation();

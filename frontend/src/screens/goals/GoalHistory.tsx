@@ -10,7 +10,7 @@ import { useGoalActions } from '../../hooks/goals/useGoals';
 import { useMemberName } from '../../hooks/household/useMemberName';
 import { useDates } from '../../hooks/useDates';
 import { useMoney } from '../../hooks/useMoney';
-import type { TrackedGoal } from '../../services/planning/goalService';
+import type { TrackedGoal } from '../../services/goals/goalService';
 
 /** Each contribution, newest first, with what remained after it. */
 export function GoalHistory({ goal: { steps, scope } }: { goal: TrackedGoal }) {

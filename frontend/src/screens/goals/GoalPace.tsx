@@ -6,7 +6,7 @@ import { Pill } from '../../components/ui/Pill';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Detail } from '../../components/ui/Text';
 import { useDates } from '../../hooks/useDates';
-import type { TrackedGoal } from '../../services/planning/goalService';
+import type { TrackedGoal } from '../../services/goals/goalService';
 import { usePalette } from '../../styles/theme';
 
 const CENTURY_MONTHS = 1200;

@@ -11,7 +11,7 @@ import { useLeaveWhen } from '../../hooks/useLeaveWhen';
 import { useNavigate } from '../../hooks/useNavigate';
 import { joinDetails } from '../../i18n/joinDetails';
 import type { RouteProps } from '../../navigation/routes';
-import type { TrackedGoal } from '../../services/planning/goalService';
+import type { TrackedGoal } from '../../services/goals/goalService';
 import { GoalHistory } from './GoalHistory';
 import { GoalPace } from './GoalPace';
 

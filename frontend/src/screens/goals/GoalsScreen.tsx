@@ -7,7 +7,7 @@ import { Button } from '../../components/ui/Button';
 import { Section } from '../../components/ui/Section';
 import { useGoals } from '../../hooks/goals/useGoals';
 import { useNavigate } from '../../hooks/useNavigate';
-import type { TrackedGoal } from '../../services/planning/goalService';
+import type { TrackedGoal } from '../../services/goals/goalService';
 import { GoalCard } from './GoalCard';
 
 function GoalCards({ goals }: { goals: TrackedGoal[] }) {

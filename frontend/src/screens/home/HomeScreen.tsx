@@ -14,7 +14,7 @@ import { usePeriod } from '../../hooks/usePeriod';
 import { NetWorthCard } from '../portfolio/NetWorthCard';
 import { FirstSteps } from './FirstSteps';
 import { MonthFigures } from './MonthFigures';
-import { ExpectedIncome, NextPayments, TemplateOffer } from './Upcoming';
+import { ExpectedIncome, NextPayments, TemplateOffer } from '../bills/Upcoming';
 
 export function HomeScreen() {
   const { t } = useTranslation();

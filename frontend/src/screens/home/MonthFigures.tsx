@@ -10,7 +10,7 @@ import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Tap } from '../../components/ui/Tap';
 import { Detail, Text } from '../../components/ui/Text';
 import { useMonthFilter, useTotals } from '../../hooks/ledger/useLedger';
-import { useEstimate } from '../../hooks/ledger/useOutlook';
+import { useEstimate } from '../../hooks/bills/useOutlook';
 import { useFigureId } from '../../hooks/useFigureId';
 import { useMoney } from '../../hooks/useMoney';
 import { useNavigate } from '../../hooks/useNavigate';

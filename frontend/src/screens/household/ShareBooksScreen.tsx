@@ -8,7 +8,7 @@ import { RowsCard } from '../../components/ui/Card';
 import { Notice } from '../../components/ui/Notice';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useShareBooks } from '../../hooks/household/useShareBooks';
-import { MatchSummary } from '../transactions/MatchSummary';
+import { MatchSummary } from '../ledger/MatchSummary';
 
 /** The preview is the very list of transactions that will be shared. */
 export function ShareBooksScreen() {

@@ -10,10 +10,16 @@ import {
   type ScopeFilter,
 } from '@evcek/core';
 import type { LedgerServices } from '../ledger';
-import type { PlanningServices } from '../planning';
+import type { BillServices } from '../bills';
+import type { createBudgetService } from '../budgets/budgetService';
+import type { createGoalService } from '../goals/goalService';
 import type { PortfolioServices } from '../portfolio';
 
-export type FigureSources = LedgerServices & PlanningServices & PortfolioServices;
+export type FigureSources = LedgerServices &
+  BillServices & {
+    budgets: ReturnType<typeof createBudgetService>;
+    goals: ReturnType<typeof createGoalService>;
+  } & PortfolioServices;
 
 /** Where a row counts while its category has not synced yet. */
 const OTHER = { income: 'otherIncome', expense: 'otherExpense' };

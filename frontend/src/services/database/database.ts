@@ -1,6 +1,6 @@
 import type { User } from '@evcek/core';
 import type { Clock } from '../clock';
-import { createTurns } from '../turns';
+import { createQueue } from '../taskQueue';
 import { createRecordWriter, type RecordWriter, type Replaced, type Table } from './recordWriter';
 import { inTransaction, type Sql, type SqlDriver } from './sqlDriver';
 
@@ -14,13 +14,13 @@ type WriteSession = ReturnType<typeof createRecordWriter>;
  */
 export function createDatabase(driver: SqlDriver, clock: Clock, user: () => User) {
   const listeners = new Set<ChangeListener>();
-  const inTurn = createTurns();
+  const enqueue = createQueue();
 
   const transact = <Result>(
     work: (session: WriteSession) => Promise<Result>,
     replaced?: Replaced
   ) =>
-    inTurn(async () => {
+    enqueue(async () => {
       const session = createRecordWriter(driver, user(), clock.now(), replaced);
       const result = await inTransaction(driver, () => work(session));
       for (const listener of listeners) listener(session.changed);
@@ -33,7 +33,7 @@ export function createDatabase(driver: SqlDriver, clock: Clock, user: () => User
   }
 
   return {
-    read: <Result>(work: (sql: Sql) => Promise<Result>) => inTurn(() => work(driver)),
+    read: <Result>(work: (sql: Sql) => Promise<Result>) => enqueue(() => work(driver)),
 
     write: <Result>(work: (writer: RecordWriter) => Promise<Result>) =>
       transact(({ writer }) => work(writer)),
@@ -53,7 +53,7 @@ export function createDatabase(driver: SqlDriver, clock: Clock, user: () => User
 
     subscribe,
 
-    close: () => inTurn(() => driver.close()),
+    close: () => enqueue(() => driver.close()),
   };
 }
 

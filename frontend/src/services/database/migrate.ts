@@ -3,10 +3,13 @@ import { records } from './migrations/001-records';
 import { ledger } from './migrations/002-ledger';
 import { unsent } from './migrations/003-unsent';
 import { chat } from './migrations/004-chat';
+import { merge } from './migrations/005-merge';
+import { relations } from './migrations/006-relations';
+import { cards } from './migrations/007-cards';
 import { inTransaction, type SqlDriver } from './sqlDriver';
 
 /** A released migration never changes. `user_version` counts those that a file has had. */
-const MIGRATIONS = [records, ledger, unsent, chat];
+const MIGRATIONS = [records, ledger, unsent, chat, merge, relations, cards];
 
 /**
  * Every commit reaches the disk. A browser has no WAL and keeps its rollback journal; it pays by

@@ -4,13 +4,14 @@ import {
   type KindData,
   type KindInput,
   KINDS,
+  momentAt,
   type Scope,
   type User,
 } from '@evcek/core';
 import { Problem } from '../problem';
 import { batchesOf } from './batches';
 import { clockOffset } from './facts';
-import { heldCopies, type RawRecord, upsertRaw } from './records';
+import { heldCopies, type RawRecord, type Stored, upsertRaw } from './records';
 import type { Sql } from './sqlDriver';
 
 /** What a change is announced under: a synced kind, or a table that stays on the phone. */
@@ -29,9 +30,12 @@ type Edit<K extends Kind> = RecordKey & { data: KindData[K] | null };
 export type Replaced = { kind: Kind; edits: Edit<Kind>[] }[];
 
 interface PutOptions {
-  /** The lowest stamp that the row can take, so that any edit made on another phone wins. */
-  yielding?: boolean;
+  /** The app writes it by itself, so it loses to what any person wrote on another phone. */
+  automatic?: boolean;
 }
+
+/** A row as it was read, and the values wanted. `undefined` clears an optional field. */
+export type Patch<K extends Kind> = [opened: Stored<K>, values: Partial<Draft<K>>];
 
 export const otherScope = (scope: Scope): Scope =>
   scope === 'personal' ? 'household' : 'personal';
@@ -50,19 +54,24 @@ export function createRecordWriter(sql: Sql, user: User, now: number, replaced?:
   }
 
   /** Returns what the edits replaced. */
-  async function apply<K extends Kind>(kind: K, edits: Edit<K>[], { yielding }: PutOptions = {}) {
+  async function apply<K extends Kind>(kind: K, edits: Edit<K>[], { automatic }: PutOptions = {}) {
     const held = await heldCopies(
       sql,
       kind,
       edits.map(edit => edit.id)
     );
-    const clock = yielding ? 0 : now + (await clockOffset.read(sql));
+    const clock = automatic ? 0 : now + (await clockOffset.read(sql));
     const records: RawRecord<K>[] = [];
 
-    for (const { id, scope, data } of edits) {
+    const author = { userId: user.id, moment: momentAt(now) };
+
+    for (const { id, scope, data: given } of edits) {
       const own = held(id, scope);
-      if (!data && !own?.data) continue;
+      if (!given && !own?.data) continue;
       const other = held(id, otherScope(scope));
+      const data =
+        given &&
+        (KINDS[kind].completed?.(given, own?.data ?? other?.data ?? null, author) ?? given);
       const left = data && other?.data && KINDS[kind].sharing === 'moved' ? other : undefined;
       if (scope === 'household' && !own && !user.householdId) throw new Problem('noHousehold');
       if (left?.scope === 'household' && left.createdBy !== user.id)
@@ -95,7 +104,7 @@ export function createRecordWriter(sql: Sql, user: User, now: number, replaced?:
     const copies = keys
       .filter(({ id, scope }) => !held(id, scope)?.data)
       .map(({ id, scope }) => ({ id, scope, data: held(id, otherScope(scope))?.data ?? null }));
-    if (copies.length > 0) await apply('category', copies, { yielding: true });
+    if (copies.length > 0) await apply('category', copies, { automatic: true });
   }
 
   /** Adds or replaces rows. Giving a row another scope moves it, where its kind is moved. */
@@ -116,6 +125,31 @@ export function createRecordWriter(sql: Sql, user: User, now: number, replaced?:
     }
   }
 
+  /** Writes only what differs from each row as it was opened, over the row as it is now. */
+  async function patchMany<K extends Kind>(
+    kind: K,
+    patches: readonly Patch<K>[],
+    options?: PutOptions
+  ) {
+    const held = await heldCopies(
+      sql,
+      kind,
+      patches.map(([{ id }]) => id)
+    );
+    const drafts = patches.flatMap(([opened, values]) => {
+      const changes = Object.entries(values).filter(
+        ([field, value]) =>
+          JSON.stringify(value) !== JSON.stringify(opened[field as keyof Stored<K>])
+      );
+      const now = [opened.scope, otherScope(opened.scope)]
+        .map(scope => held(opened.id, scope))
+        .find(copy => copy?.data);
+      const current = now ? { ...now.data, id: now.id, scope: now.scope } : opened;
+      return changes.length > 0 ? [{ ...current, ...Object.fromEntries(changes) } as Draft<K>] : [];
+    });
+    await putMany(kind, drafts, options);
+  }
+
   async function removeMany(kind: Kind, keys: readonly RecordKey[]) {
     for (const batch of batchesOf(keys)) {
       const edits = batch.map(({ id, scope }) => ({ id, scope, data: null }));
@@ -129,6 +163,13 @@ export function createRecordWriter(sql: Sql, user: User, now: number, replaced?:
     put: <K extends Kind>(kind: K, draft: Draft<K>, options?: PutOptions) =>
       putMany(kind, [draft], options),
     putMany,
+    patch: <K extends Kind>(
+      kind: K,
+      opened: Stored<K>,
+      values: Partial<Draft<K>>,
+      options?: PutOptions
+    ) => patchMany(kind, [[opened, values]], options),
+    patchMany,
     remove: (kind: Kind, key: RecordKey) => removeMany(kind, [key]),
     removeMany,
     saveRaw,

@@ -1,7 +1,7 @@
 import { type ScopeFilter, writeLira } from '@evcek/core';
 import Papa from 'papaparse';
 import type { ServiceContext } from '../context';
-import type { CategoryService } from '../ledger/categoryService';
+import type { CategoryService } from '../categories/categoryService';
 import type { LedgerRow } from '../ledger/ledgerQueries';
 import { ledgerInSteps, type OnProgress } from './steps';
 import { fileName, loadWording, type Wording } from './wording';

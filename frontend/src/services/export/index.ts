@@ -1,6 +1,6 @@
 import type { BackgroundJob, ServiceContext } from '../context';
 import type { LedgerServices } from '../ledger';
-import { createTurns } from '../turns';
+import { createQueue } from '../taskQueue';
 import { createBackupService } from './backup/backupService';
 import { createCsvService } from './csvService';
 import { createReportService } from './report/reportService';
@@ -24,10 +24,10 @@ export function createExportServices(context: ServiceContext, { categories }: Le
   };
 
   /** Each file takes the last one's place, so it waits until that has been handed over. */
-  const inTurn = createTurns();
+  const enqueue = createQueue();
   const oneAtATime = <Request extends unknown[], Service>(
     service: Service & { share: (...request: Request) => Promise<void> }
-  ) => ({ ...service, share: (...request: Request) => inTurn(() => service.share(...request)) });
+  ) => ({ ...service, share: (...request: Request) => enqueue(() => service.share(...request)) });
 
   return {
     reports: oneAtATime(createReportService(context, categories)),

@@ -1,7 +1,7 @@
 import { foldText, type ScopeFilter, type Transaction } from '@evcek/core';
 import { dateWords } from '../../i18n/dateWords';
 import type { ServiceContext } from '../context';
-import type { CategoryService } from '../ledger/categoryService';
+import type { CategoryService } from '../categories/categoryService';
 
 /** evcek-aylik-rapor-2027-01: plain letters, which every mail and chat app passes on unharmed. */
 export const fileName = (...parts: (string | undefined)[]) =>

@@ -1,7 +1,7 @@
 import { type Period } from '@evcek/core';
 import { selectLive, type Stored } from '../database/records';
 import type { Sql } from '../database/sqlDriver';
-import { advanced } from '../reminders/dueDates';
+import { advanced } from '../bills/dueDates';
 import type { SyncContext } from '../sync/syncContext';
 
 export interface SharingChoice {

@@ -1,9 +1,7 @@
 import type { ServiceContext } from '../context';
-import { createCategoryService } from './categoryService';
+import { createCategoryService } from '../categories/categoryService';
 import { createFirstStepsService } from './firstStepsService';
 import { createLedgerService } from './ledgerService';
-import { createOutlookService } from './outlookService';
-import { createTemplateService } from './templateService';
 import { createTransactionService } from './transactionService';
 
 export function createLedgerServices(context: ServiceContext) {
@@ -12,8 +10,6 @@ export function createLedgerServices(context: ServiceContext) {
     categories,
     ledger: createLedgerService(context, categories),
     transactions: createTransactionService(context),
-    templates: createTemplateService(context),
-    outlook: createOutlookService(context),
     firstSteps: createFirstStepsService(context),
   };
 }

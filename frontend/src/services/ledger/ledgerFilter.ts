@@ -1,10 +1,10 @@
 import {
-  type Flow,
   foldText,
   parseAmount,
   type Period,
   type ScopeFilter,
   type TransactionStatus,
+  type TransactionType,
 } from '@evcek/core';
 import type { SqlValue } from '../database/sqlDriver';
 
@@ -13,9 +13,12 @@ export interface LedgerFilter {
   /** The first and last month, both included. */
   from?: Period;
   to?: Period;
-  type?: Flow;
+  /** Expenses come with the refunds that lower them. */
+  type?: TransactionType;
   status?: TransactionStatus;
   categoryId?: string;
+  cardId?: string;
+  propertyId?: string;
 }
 
 export interface Condition {
@@ -40,11 +43,15 @@ export const filterCondition = (filter: LedgerFilter, time: 'date' | 'period') =
     filter.from && where(`${time} >= ?`, filter.from),
     filter.to && where(`${time} <= ?`, `${filter.to}-31`),
     filter.scope && filter.scope !== 'all' && where('scope = ?', filter.scope),
-    filter.type && where('type = ?', filter.type),
+    filter.type === 'expense'
+      ? where("type <> 'income'")
+      : filter.type && where('type = ?', filter.type),
     // Written out, since SQLite picks the index of planned rows only for a literal.
     filter.status &&
       where(filter.status === 'planned' ? "status = 'planned'" : "status = 'realised'"),
-    filter.categoryId && where('categoryId = ?', filter.categoryId)
+    filter.categoryId && where('categoryId = ?', filter.categoryId),
+    filter.cardId && where('cardId = ?', filter.cardId),
+    filter.propertyId && where('propertyId = ?', filter.propertyId)
   );
 
 /** Rows with every word in their note or category, or with that amount: "912" also finds 912,40. */

@@ -1,9 +1,14 @@
-import { type Day, type Period, type Sum, totalsOf } from '@evcek/core';
+import { type Day, type Flow, type Period, type Sum, totalsOf } from '@evcek/core';
 import { selectLive, type Stored, type StoredColumns, toStored } from '../database/records';
 import type { Sql } from '../database/sqlDriver';
 import { allOf, type Condition, filterCondition, type LedgerFilter, where } from './ledgerFilter';
 
 const PAGE_SIZE = 50;
+
+/** `flowOf`, `netAmount` and `signedAmount` as SQL over `ledger` or `monthTotals`. */
+export const FLOW = "iif(type = 'refund', 'expense', type)";
+export const NET_AMOUNT = "iif(type = 'refund', -amountMinor, amountMinor)";
+export const SIGNED_AMOUNT = "iif(type = 'expense', -amountMinor, amountMinor)";
 
 export type LedgerRow = Stored<'transaction'>;
 
@@ -24,7 +29,9 @@ export interface LedgerPage {
   next?: PageCursor;
 }
 
+/** An expense's amount is net of refunds, so it can be below zero. */
 export interface CategorySum extends Sum {
+  type: Flow;
   period: Period;
   categoryId: string;
   count: number;
@@ -55,16 +62,18 @@ export async function selectPage(
 export function selectCategorySums(sql: Sql, filter: LedgerFilter) {
   const condition = filterCondition(filter, 'period');
   return sql.query<CategorySum>(
-    `SELECT period, type, status, categoryId, SUM(amountMinor) AS amountMinor, SUM(count) AS count
-     FROM monthTotals WHERE ${condition.sql} GROUP BY period, type, status, categoryId`,
+    `SELECT period, ${FLOW} AS type, status, categoryId, SUM(${NET_AMOUNT}) AS amountMinor,
+       SUM(count) AS count
+     FROM monthTotals WHERE ${condition.sql} GROUP BY 1, 2, 3, 4`,
     condition.values
   );
 }
 
-/** From the month totals, unless `search` makes it a question about single rows. */
+/** From the month totals, unless the question is about single rows. */
 export async function selectTotals(sql: Sql, filter: LedgerFilter, search?: Condition) {
-  const condition = allOf(filterCondition(filter, search ? 'date' : 'period'), search);
-  const source = search ? 'COUNT(*) AS count FROM ledger' : 'SUM(count) AS count FROM monthTotals';
+  const byRow = search ?? filter.cardId ?? filter.propertyId;
+  const condition = allOf(filterCondition(filter, byRow ? 'date' : 'period'), search);
+  const source = byRow ? 'COUNT(*) AS count FROM ledger' : 'SUM(count) AS count FROM monthTotals';
   return totalsOf(
     await sql.query<Sum>(
       `SELECT type, status, SUM(amountMinor) AS amountMinor, ${source}

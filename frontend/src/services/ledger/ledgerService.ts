@@ -1,7 +1,7 @@
 import { type Flow, foldText } from '@evcek/core';
 import type { ServiceContext } from '../context';
 import type { Sql } from '../database/sqlDriver';
-import type { CategoryService } from './categoryService';
+import type { CategoryService } from '../categories/categoryService';
 import { allOf, filterCondition, type LedgerFilter, searchCondition, where } from './ledgerFilter';
 import {
   type LedgerRow,

@@ -10,9 +10,9 @@ import { batchesOf } from '../database/batches';
 import { findLive } from '../database/records';
 import type { Sql } from '../database/sqlDriver';
 import { Problem } from '../problem';
-import { reopenReminders } from '../reminders/dueDates';
+import { reopenReminders } from '../bills/dueDates';
 import { type LedgerRow, selectSeries } from './ledgerQueries';
-import type { AwaitedEntry } from './outlookService';
+import type { AwaitedEntry } from '../bills/outlookService';
 
 /** What a person types about one transaction. */
 export type Entry = Omit<Transaction, 'templateId' | 'instalment'> & { scope: Scope };
@@ -77,7 +77,7 @@ export function createTransactionService({ database, clock, newId }: ServiceCont
       }),
 
     /** Marks a planned row as received or paid, with whatever turned out differently. */
-    settle: (id: string, actual: Partial<Pick<Entry, 'date' | 'amountMinor'>>) =>
+    pay: (id: string, actual: Partial<Pick<Entry, 'date' | 'amountMinor'>>) =>
       database.writeUndoable(async writer => {
         const row = await findLive(writer, 'transaction', id);
         if (!row) throw new Problem('recordGone');

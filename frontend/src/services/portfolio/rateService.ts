@@ -13,7 +13,7 @@ import type { ServiceContext } from '../context';
 import { defineFact } from '../database/facts';
 import { selectLive } from '../database/records';
 import type { Sql } from '../database/sqlDriver';
-import { sharedTurns } from '../turns';
+import { coalesce } from '../taskQueue';
 
 /** Gold and crypto are quoted in it, so asking for it at once saves a second call. */
 const DOLLAR = 'USD';
@@ -93,7 +93,7 @@ export function createRateService({ database, api, clock }: ServiceContext) {
     }
   }
 
-  const nextFetch = sharedTurns<AbortSignal | undefined, boolean>(fetchAndReport);
+  const nextFetch = coalesce<AbortSignal | undefined, boolean>(fetchAndReport);
 
   return {
     status,

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { KeyValueStorage } from '../device/types';
 import { storedValue } from '../storedValue';
-import { createTurns } from '../turns';
+import { createQueue } from '../taskQueue';
 
 /** One record, so that a damaged PIN takes the session with it and can never open the app. */
 const credentialsSchema = z.object({
@@ -20,7 +20,7 @@ export type Credentials = z.infer<typeof credentialsSchema>;
 export function createCredentialStore(secrets: KeyValueStorage) {
   const stored = storedValue(secrets, 'credentials', credentialsSchema);
   const state = createStore<{ current: Credentials | null }>(() => ({ current: null }));
-  const inTurn = createTurns();
+  const enqueue = createQueue();
 
   async function save(current: Credentials | null) {
     await (current ? stored.write(current) : stored.remove());
@@ -30,10 +30,10 @@ export function createCredentialStore(secrets: KeyValueStorage) {
   return {
     state,
     current: () => state.getState().current,
-    load: () => inTurn(async () => state.setState({ current: await stored.read() })),
-    replace: (credentials: Credentials | null) => inTurn(() => save(credentials)),
+    load: () => enqueue(async () => state.setState({ current: await stored.read() })),
+    replace: (credentials: Credentials | null) => enqueue(() => save(credentials)),
     change: (changes: Partial<Credentials>) =>
-      inTurn(async () => {
+      enqueue(async () => {
         const { current } = state.getState();
         if (current) await save({ ...current, ...changes });
       }),

@@ -4,7 +4,7 @@ import { createApi } from '../api/api';
 import type { Services } from '../createServices';
 import type { SqlFiles } from '../database/sqlDriver';
 import type { Hashing } from '../device/types';
-import { createTurns } from '../turns';
+import { createQueue } from '../taskQueue';
 import type { Credentials, CredentialStore } from './credentials';
 import { type AccountNeeds, type OpenAccount, openAccount } from './openAccount';
 
@@ -32,7 +32,7 @@ export function createSessionService(
   const show = (next: SessionState) => state.setState(next, true);
   const apiFor = (token?: string, onUnauthorised?: () => void) =>
     createApi({ baseUrl: apiUrl, token, onUnauthorised });
-  const inTurn = createTurns();
+  const enqueue = createQueue();
   let account: OpenAccount | undefined;
   let stopJobs: (() => void) | undefined;
 
@@ -57,7 +57,7 @@ export function createSessionService(
         show({ phase: 'signedOut' });
         return;
       }
-      const api = apiFor(current.token, () => void inTurn(() => end('expired', current.token)));
+      const api = apiFor(current.token, () => void enqueue(() => end('expired', current.token)));
       const driver = await files.open(await fileOf(current));
       account = await openAccount(driver, current.user, { ...needs, api, newId: hashing.newId });
       if (account.inherited) show({ phase: 'inherited' });
@@ -91,7 +91,7 @@ export function createSessionService(
 
   return {
     state,
-    open: () => inTurn(open),
+    open: () => enqueue(open),
 
     requestCode: (email: string) =>
       apiFor().call(accountRoutes.requestCode, {
@@ -102,11 +102,11 @@ export function createSessionService(
       const body = await apiFor().call(accountRoutes.verifyCode, { body: { email, code } });
       const session = await apiFor().call(accountRoutes.openSession, { body });
       await credentials.replace({ ...session, lock: null, lockOffered: false });
-      await inTurn(open);
+      await enqueue(open);
     },
 
     signOut: (cause?: SignOutCause) =>
-      inTurn(async () => {
+      enqueue(async () => {
         const api = apiFor(credentials.current()?.token);
         await end(cause);
         // The server is told if it can be reached. The phone has forgotten the token either way.
@@ -115,14 +115,14 @@ export function createSessionService(
 
     /** One turn, so that the 401 which a running sync then meets cannot leave the file behind. */
     deleteAccount: () =>
-      inTurn(async () => {
+      enqueue(async () => {
         await apiFor(credentials.current()?.token).call(accountRoutes.deleteMe, {});
         await end('deleted');
       }),
 
     /** Answers whether the rows that an earlier account left on this phone are to be kept. */
     settleInheritance: (keep: boolean) =>
-      inTurn(async () => {
+      enqueue(async () => {
         const current = credentials.current();
         if (!account || !current) return;
         if (keep) {

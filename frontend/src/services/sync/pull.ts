@@ -1,15 +1,10 @@
-import { type SyncPage, syncRoutes, type User } from '@evcek/core';
+import { syncRoutes } from '@evcek/core';
 import { shallow } from 'zustand/vanilla/shallow';
 import { clockOffset } from '../database/facts';
-import type { RecordWriter } from '../database/recordWriter';
 import type { Sql } from '../database/sqlDriver';
-import { followHousehold } from './membership';
-import { mergeRows } from './merge';
-import { requeueAll } from './queue';
+import { savePage } from './savePage';
 import type { Round } from './syncContext';
-import { settle } from './settle';
-import { caughtUp, pullCursor, writeIfChanged } from './syncFacts';
-import { fromWire } from './wire';
+import { pullCursor } from './syncFacts';
 
 const DRIFT_ALLOWED_MS = 250;
 
@@ -19,18 +14,6 @@ async function correctClock(sql: Sql, serverTime: number, sent: number, received
   if (byPhone < sent - DRIFT_ALLOWED_MS || byPhone > received + DRIFT_ALLOWED_MS) {
     await clockOffset.write(sql, serverTime - received);
   }
-}
-
-async function savePage(writer: RecordWriter, page: SyncPage, user: User) {
-  const rows = page.rows.map(row => fromWire(row, user.id));
-  if (page.reset) await requeueAll(writer, user.id);
-  await followHousehold(writer, page, user);
-  await mergeRows(writer, rows);
-  // Settling writes as the user, whose record learns of a new household only after this page.
-  const complete = !page.more && user.householdId === page.user.householdId;
-  await settle(writer, { rows, complete }, user.id);
-  await writeIfChanged(writer, pullCursor, page.cursor);
-  if (!page.more && (await writeIfChanged(writer, caughtUp, true))) writer.touch('facts');
 }
 
 async function pullPage({ api, clock, database, user, signal, onProgress }: Round) {

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { fileOwner } from '../database/facts';
 import { Problem } from '../problem';
-import { sharedTurns } from '../turns';
+import { coalesce } from '../taskQueue';
 import { dropHousehold } from './membership';
 import { pull } from './pull';
 import { push } from './push';
@@ -46,7 +46,7 @@ export function createSyncService(context: SyncContext) {
   }
 
   /** One full round that begins after this call. Rounds never overlap. */
-  const nextRound = sharedTurns(runRound);
+  const nextRound = coalesce(runRound);
   const now = () => nextRound(stopper.signal);
 
   return {

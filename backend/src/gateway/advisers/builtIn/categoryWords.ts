@@ -5,6 +5,8 @@ const CATEGORY_WORDS: Record<DefaultCategoryId, string> = {
   salary: 'maaş, salary, wage',
   pension: 'emekli maaşı, emekli aylığı, pension',
   rentalIncome: 'kira geliri, rental income',
+  freelance: 'serbest',
+  repairs: 'tamir',
   bonus: 'prim, ikramiye, bonus',
   investmentIncome: 'yatırım geliri, temettü, investment income, dividend',
   otherIncome: 'diğer gelir, other income',

@@ -11,7 +11,7 @@ import {
 } from '@evcek/core';
 import type { ServiceContext } from '../../context';
 import type { Sql } from '../../database/sqlDriver';
-import type { CategoryService } from '../../ledger/categoryService';
+import type { CategoryService } from '../../categories/categoryService';
 import { selectCategorySums } from '../../ledger/ledgerQueries';
 import { ledgerInSteps, type OnProgress } from '../steps';
 import { fileName, loadWording, type Wording } from '../wording';

@@ -1,0 +1,23 @@
+/** The words for each code that the server can send. */
+export const refusals = {
+  serverFault: 'The server ran into a problem. Try again shortly.',
+  badRequest: 'The details were not accepted. Check them and try again.',
+  tooLarge: 'That is too much to send. Shorten it and try again.',
+  unauthorised: 'Your session has ended. Sign in again.',
+  forbidden: 'You are not allowed to do this.',
+  notFound: 'The server has no such record.',
+  wrongCode: 'The code is wrong. Enter the latest one from your e-mail.',
+  codeExpired: 'The code has expired. Ask for a new one.',
+  tooManyCodes: 'You have asked for too many codes. Try again in 15 minutes.',
+  tooManyTries: 'There have been too many wrong tries. Try a new code shortly.',
+  mailUnavailable: 'The e-mail could not be sent. Try again shortly.',
+  premiumRequired: 'This feature needs Premium.',
+  receiptRefused: 'The purchase could not be verified. Try restoring purchases later.',
+  questionLimit: "You have used today's 3 questions. You can ask again tomorrow.",
+  assistantUnavailable: 'Assistant unavailable, try again.',
+  inviteUnknown: 'The invite code was not found. Check the code.',
+  inviteExpired: 'The invite code has expired. Ask for a new one.',
+  noHousehold: 'You are no longer in a household.',
+  alreadyInHousehold: 'You are already in a household. Leave it first.',
+  householdHasMembers: 'The household has other members. Remove them first.',
+};

@@ -1,0 +1,23 @@
+/** The words for each code that the server can send. */
+export const refusals = {
+  serverFault: 'Sunucuda bir sorun oluştu. Biraz sonra tekrar deneyin.',
+  badRequest: 'Bilgiler kabul edilmedi. Kontrol edip tekrar deneyin.',
+  tooLarge: 'Gönderilen veri çok büyük. Kısaltıp tekrar deneyin.',
+  unauthorised: 'Oturumunuz sona erdi. Yeniden giriş yapın.',
+  forbidden: 'Bunun için yetkiniz yok.',
+  notFound: 'Aradığınız kayıt sunucuda bulunamadı.',
+  wrongCode: 'Kod hatalı. E-postadaki son kodu girin.',
+  codeExpired: 'Kodun süresi dolmuş. Yeni kod isteyin.',
+  tooManyCodes: 'Çok fazla kod istediniz. 15 dakika sonra tekrar deneyin.',
+  tooManyTries: 'Çok fazla hatalı deneme yapıldı. Biraz sonra yeni bir kodla deneyin.',
+  mailUnavailable: 'E-posta gönderilemedi. Biraz sonra tekrar deneyin.',
+  premiumRequired: 'Bu özellik için Premium abonelik gerekir.',
+  receiptRefused: 'Satın alma doğrulanamadı. Daha sonra satın alımları geri yüklemeyi deneyin.',
+  questionLimit: 'Bugünkü 3 soru hakkınızı kullandınız. Yarın yine sorabilirsiniz.',
+  assistantUnavailable: 'Asistana ulaşılamıyor, tekrar deneyin.',
+  inviteUnknown: 'Davet kodu bulunamadı. Kodu kontrol edin.',
+  inviteExpired: 'Davet kodunun süresi dolmuş. Yeni kod isteyin.',
+  noHousehold: 'Artık bir haneye üye değilsiniz.',
+  alreadyInHousehold: 'Zaten bir haneye üyesiniz. Önce o haneden ayrılın.',
+  householdHasMembers: 'Hanede başka üyeler var. Önce üyeleri çıkarın.',
+} as const;

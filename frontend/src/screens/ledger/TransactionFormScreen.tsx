@@ -1,0 +1,126 @@
+import { flowOf, MAX_NOTE_LENGTH } from '@evcek/core';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { AmountField } from '../../components/Form/AmountField';
+import { CategoryField } from '../../components/Form/CategoryField';
+import { ScopeField, SegmentField } from '../../components/Form/ChoiceFields';
+import { DateField } from '../../components/Form/DateField';
+import { FormScreen } from '../../components/Form/FormScreen';
+import { TextField } from '../../components/Form/TextField';
+import { LoadedRecord } from '../../components/Loaded/LoadedRecord';
+import { RowsCard } from '../../components/ui/Card';
+import { MenuRow } from '../../components/ui/ListRow';
+import { Notice } from '../../components/ui/Notice';
+import { useTypeOptions } from '../../hooks/ledger/useFlowOptions';
+import { useTransaction } from '../../hooks/ledger/useLedger';
+import { useRowActions } from '../../hooks/ledger/useRowActions';
+import { type FormSubject, useTransactionForm } from '../../hooks/ledger/useTransactionForm';
+import { useTemplateActions } from '../../hooks/bills/useTemplates';
+import { useMoney } from '../../hooks/useMoney';
+import { useStack } from '../../hooks/useNavigate';
+import type { RouteProps } from '../../navigation/routes';
+import type { LedgerRow } from '../../services/ledger/ledgerQueries';
+import { AwaitedOffer } from '../bills/AwaitedOffer';
+import { NoteSuggestions, RemainingAfter } from './EntryHelp';
+import { InstalmentField } from './InstalmentField';
+
+const STATUSES = ['realised', 'planned'] as const;
+
+function Reuse({ row }: { row: LedgerRow }) {
+  const { t } = useTranslation();
+  const stack = useStack();
+  const templates = useTemplateActions();
+  return (
+    <RowsCard>
+      <MenuRow
+        icon="copy"
+        title={t('ledger.duplicate')}
+        onPress={() => stack.replace('TransactionForm', { copyOf: row.id })}
+      />
+      {templates.canDrawFrom(row) && (
+        <MenuRow
+          icon="repeat"
+          title={t('ledger.saveAsTemplate')}
+          onPress={() => templates.create(row.id)}
+        />
+      )}
+    </RowsCard>
+  );
+}
+
+function Form(subject: FormSubject) {
+  const { row } = subject;
+  const { t } = useTranslation();
+  const types = useTypeOptions();
+  const { masked } = useMoney();
+  const { remove } = useRowActions();
+  const form = useTransactionForm(subject);
+  const { control } = form;
+  const type = useWatch({ control, name: 'type' });
+
+  return (
+    <FormScreen
+      title={t(row ? 'ledger.edit' : 'ledger.add')}
+      form={form}
+      warning={!row && <AwaitedOffer form={form} />}
+      onDelete={row && (() => remove(row, form.close))}
+    >
+      {row?.instalment ? (
+        <Notice
+          icon="layers"
+          text={t('instalments.position', {
+            number: row.instalment.number,
+            total: row.instalment.count,
+          })}
+        />
+      ) : (
+        <SegmentField control={control} name="type" {...types} onChanged={form.typeChanged} />
+      )}
+      <AmountField
+        control={control}
+        name="amountMinor"
+        label={t(row?.instalment ? 'instalments.amount' : 'common.amount')}
+        autoFocus={!row || !masked}
+        onSubmitEditing={form.submit}
+        aside={<RemainingAfter form={form} row={row} />}
+      />
+      <CategoryField control={control} name="categoryId" type={flowOf(type)} />
+      <DateField
+        control={control}
+        name="date"
+        label={t('common.date')}
+        onChanged={form.dateChanged}
+      />
+      <SegmentField
+        control={control}
+        name="status"
+        label={t('ledger.status')}
+        options={STATUSES.map(value => ({ value, label: t(`status.${type}.${value}`) }))}
+        onChanged={form.statusChanged}
+      />
+      <ScopeField control={control} name="scope" record={row} />
+      <TextField
+        compact
+        control={control}
+        name="note"
+        label={t('ledger.note')}
+        limit={MAX_NOTE_LENGTH}
+        onSubmitEditing={form.submit}
+      />
+      <NoteSuggestions form={form} row={row} />
+      {row ? <Reuse row={row} /> : type === 'expense' && <InstalmentField form={form} />}
+    </FormScreen>
+  );
+}
+
+export function TransactionFormScreen({ route }: RouteProps<'TransactionForm'>) {
+  const { t } = useTranslation();
+  const { id, copyOf, type, date } = route.params ?? {};
+  const live = useTransaction(id ?? copyOf);
+  if (!id && !copyOf) return <Form type={type} date={date} />;
+  return (
+    <LoadedRecord title={t('ledger.edit')} live={live}>
+      {({ row }) => (id ? <Form row={row} /> : <Form original={row} />)}
+    </LoadedRecord>
+  );
+}
