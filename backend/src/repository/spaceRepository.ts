@@ -2,7 +2,8 @@ import type { Kind } from '@evcek/core';
 import { sql } from 'kysely';
 import type { Db, Tables } from './tables';
 
-export type StoredRow = Omit<Tables['records'], 'seq'>;
+type RecordRow = Tables['records'];
+export type StoredRow = Omit<RecordRow, 'seq' | 'stamps'> & Partial<Pick<RecordRow, 'stamps'>>;
 type RowKey = Pick<StoredRow, 'space' | 'kind' | 'id'>;
 
 export const keyOf = ({ space, kind, id }: RowKey) => `${space} ${kind} ${id}`;
@@ -81,11 +82,15 @@ export function createSpaceRepository(db: Db) {
           UPDATE spaces SET last_seq = last_seq + ${rows.length} WHERE id = ${space}
           RETURNING id AS space, last_seq - ${rows.length} AS start
         )
-        INSERT INTO records (space, kind, id, seq, stamp, created_by, data)
-        SELECT space, kind, id, start + place, stamp, "createdBy", data FROM counter,
-          ${batch} AS batch (kind text, id text, place int, stamp bigint, "createdBy" text, data json)
+        INSERT INTO records (space, kind, id, seq, stamp, stamps, created_by, data)
+        SELECT space, kind, id, start + place, stamp, stamps, "createdBy", data FROM counter,
+          ${batch} AS batch (
+            kind text, id text, place int, stamp bigint, stamps json, "createdBy" text, data json
+          )
         ON CONFLICT (space, kind, id) DO UPDATE SET seq = excluded.seq, stamp = excluded.stamp,
-          created_by = excluded.created_by, data = excluded.data`.execute(db);
+          stamps = excluded.stamps, created_by = excluded.created_by, data = excluded.data`.execute(
+        db
+      );
     },
 
     epoch: () => db.selectFrom('epoch').selectAll().executeTakeFirstOrThrow(),

@@ -5,11 +5,12 @@ import { createCredentialRepository } from './credentialRepository';
 import { createHouseholdRepository } from './householdRepository';
 import { accounts } from './migrations/001-accounts';
 import { spaces } from './migrations/002-spaces';
+import { format2 } from './migrations/003-format-2';
 import { createSpaceRepository } from './spaceRepository';
 import type { Db, Tables } from './tables';
 
 /** A released migration never changes. */
-const MIGRATIONS = { '001-accounts': accounts, '002-spaces': spaces };
+const MIGRATIONS = { '001-accounts': accounts, '002-spaces': spaces, '003-format-2': format2 };
 
 const repositoriesOn = (db: Db) => ({
   accounts: createAccountRepository(db),

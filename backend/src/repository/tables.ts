@@ -28,7 +28,12 @@ export interface Tables {
     seniority: Generated<number>;
   };
   /** A user's or a household's rows, under that user's or household's id. */
-  spaces: { id: string; lastSeq: Generated<number> };
+  spaces: {
+    id: string;
+    lastSeq: Generated<number>;
+    /** The highest format that was written to it. */
+    format: Generated<number>;
+  };
   records: {
     space: string;
     kind: Kind;
@@ -36,6 +41,8 @@ export interface Tables {
     /** The row's place in its space's order of changes. */
     seq: number;
     stamp: number;
+    /** When single fields were written. A field that is not here has `stamp`. */
+    stamps: Record<string, number> | null;
     /** `null` marks a final tombstone, which a deleted account left. */
     createdBy: string | null;
     /** `null` in a tombstone. */

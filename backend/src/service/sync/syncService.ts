@@ -8,11 +8,12 @@ import { decodeCursor, encodeCursor } from './cursor';
 import { readPage } from './page';
 import { judge } from './verdicts';
 
-const syncRowOf = ({ space, kind, id, stamp, createdBy, data }: StoredRow): SyncRow => ({
+const syncRowOf = ({ space, kind, id, stamp, stamps, createdBy, data }: StoredRow): SyncRow => ({
   space,
   kind,
   id,
   updatedAt: new Date(stamp).toISOString(),
+  stamps: stamps ?? undefined,
   deleted: data === null,
   data,
   createdBy,
