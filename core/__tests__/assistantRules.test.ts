@@ -5,7 +5,7 @@ import {
   maskAmounts,
   MASKED_AMOUNT,
   MAX_QUESTION_LENGTH,
-  writeCompactLira,
+  NUMBER_WRITERS,
   writeLira,
 } from '../src';
 
@@ -88,7 +88,7 @@ describe('masking free text', () => {
     fc.assert(
       fc.property(fc.maxSafeInteger(), minor => {
         const english = `${(minor / 100).toLocaleString('en')} TL`;
-        for (const amount of [writeLira(minor), writeCompactLira(minor), english])
+        for (const amount of [writeLira(minor), NUMBER_WRITERS.tr.compact(minor), english])
           expect(maskAmounts(`Kalan: ${amount} (%5)`)).toBe(`Kalan: ${MASKED_AMOUNT} (%5)`);
       }),
       { seed: 1 }

@@ -2,10 +2,9 @@ import fc from 'fast-check';
 import {
   MAX_AMOUNT_MINOR,
   parseAmount,
-  writeCompactLira,
+  NUMBER_WRITERS,
   writeDecimal,
   writeLira,
-  writePercent,
   writeTypedAmount,
 } from '../src';
 // Model-labelled cases.
@@ -50,14 +49,28 @@ describe('writing', () => {
     [writeLira(-0), '₺0,00'],
     [writeLira(5, { signed: true }), '+₺0,05'],
     [writeLira(12345678901234567891n), '₺123.456.789.012.345.678,91'],
-    [writeCompactLira(1_250_000), '₺12,5 bin'],
-    [writeCompactLira(99_999_999), '₺1 Mn'],
-    [writeCompactLira(-340_000_000_000), '-₺3,4 Mr'],
-    [writePercent(1, 8), '%12,5'],
-    [writePercent(-8, 1000), '-%0,8'],
-    [writePercent(-1, 1_000_000), '%0,0'],
-    [writePercent(5, 0), '%0,0'],
+    [NUMBER_WRITERS.tr.compact(1_250_000), '₺12,5 bin'],
+    [NUMBER_WRITERS.tr.compact(99_999_999), '₺1 Mn'],
+    [NUMBER_WRITERS.tr.compact(-340_000_000_000), '-₺3,4 Mr'],
+    [NUMBER_WRITERS.tr.percent(1, 8), '%12,5'],
+    [NUMBER_WRITERS.tr.percent(-8, 1000), '-%0,8'],
+    [NUMBER_WRITERS.tr.percent(-1, 1_000_000), '%0,0'],
+    [NUMBER_WRITERS.tr.percent(5, 0), '%0,0'],
     [writeDecimal('0.00123456'), '0,00123456'],
     [writeDecimal('2500', 2), '2.500,00'],
   ])('%s', (written, expected) => expect(written).toBe(expected));
+});
+
+test('fault, language: counts, percents and compact amounts follow the language', () => {
+  const written = Object.values(NUMBER_WRITERS).map(({ count, percent, compact }) => [
+    count(1134),
+    percent(576, 1000),
+    percent(-1, 10, { places: 0 }),
+    compact(65_000_000),
+    compact(-125_000_000),
+  ]);
+  expect(written).toEqual([
+    ['1.134', '%57,6', '-%10', '₺650 bin', '-₺1,3 Mn'],
+    ['1,134', '57.6%', '-10%', '₺650K', '-₺1.3M'],
+  ]);
 });
