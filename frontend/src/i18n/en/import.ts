@@ -1,1 +1,1 @@
-export {};
+export const importing = { title: 'Import' };

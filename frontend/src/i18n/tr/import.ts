@@ -1,1 +1,1 @@
-export {};
+export const importing = { title: 'İçe aktar' } as const;

@@ -50,6 +50,15 @@ export const documents: Documents = {
 
   async pickFile() {
     const picked = await pickDocument();
-    return picked ? new File(picked.uri) : null;
+    if (!picked) return null;
+    const file = new File(picked.uri);
+    return {
+      // On Android the address ends in a document's id, not in its name.
+      name: picked.name,
+      size: file.size,
+      text: () => file.text(),
+      arrayBuffer: () => file.arrayBuffer(),
+      stream: () => file.stream(),
+    };
   },
 };

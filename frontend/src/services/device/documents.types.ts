@@ -9,7 +9,8 @@ export interface OutgoingFile {
   share(): Promise<void>;
 }
 
-export type PickedFile = Pick<Blob, 'size' | 'text'>;
+/** `stream` gives a large file in pieces. */
+export type PickedFile = Pick<File, 'name' | 'size' | 'text' | 'arrayBuffer' | 'stream'>;
 
 /** The way files leave and enter the app. Names come without an extension. */
 export interface Documents {
