@@ -116,7 +116,7 @@ export async function seedLedger(owner: Phone, member: Phone) {
   }
 
   const bought = addMonthsToDay(addDays(today, -2), -2);
-  await owner.transactions.addInInstalments(
+  await owner.instalments.add(
     {
       ...paid,
       categoryId: 'homeGoods',
@@ -124,7 +124,7 @@ export async function seedLedger(owner: Phone, member: Phone) {
       date: bought,
       amountMinor: 2_499_900,
     },
-    9
+    { count: 9 }
   );
 }
 

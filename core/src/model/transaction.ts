@@ -32,6 +32,8 @@ const instalmentSchema = z
     planId: idSchema,
     number: z.int().min(1),
     count: z.int().min(MIN_INSTALMENTS).max(MAX_INSTALMENTS),
+    /** In a plan that was entered midway, the sum of the parts before its first row. */
+    earlierMinor: amountSchema.optional(),
   })
   .refine(({ number, count }) => number <= count);
 

@@ -13,7 +13,7 @@ async function recordsIn(phone: Phone, scope: ScopeFilter = 'all') {
 
 test('writes what Turkish Excel reads, oldest first', async () => {
   const phone = await phoneOn();
-  await phone.transactions.addInInstalments(entry({ amountMinor: 246_912, note: 'Fırın' }), 2);
+  await phone.instalments.add(entry({ amountMinor: 246_912, note: 'Fırın' }), { count: 2 });
   await phone.transactions.add([
     entry({ type: 'income', categoryId: 'salary', date: '2026-03-05' }),
   ]);

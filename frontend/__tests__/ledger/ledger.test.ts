@@ -53,7 +53,7 @@ test('pages hold each row once, even within one day', async () => {
 
 test('"this and later ones" carries only what changed, and one undo brings them all back', async () => {
   const phone = await phoneOn();
-  await phone.transactions.addInInstalments(entry({ amountMinor: 1003 }), 4);
+  await phone.instalments.add(entry({ amountMinor: 1003 }), { count: 4 });
   const [first] = await allRows(phone);
   await phone.transactions.update(first, { ...first, note: 'Fırın' }, 'later');
   const [, , third] = await allRows(phone);

@@ -26,7 +26,7 @@ async function take(phone: Phone, undos: Undo[], { kind, entry, pick }: Step) {
   const row = rows[pick % rows.length];
   const reach = pick % 2 ? 'one' : 'later';
   if (kind === 'add') await phone.transactions.add([entry]);
-  if (kind === 'instalments') await phone.transactions.addInInstalments(entry, 2 + (pick % 5));
+  if (kind === 'instalments') await phone.instalments.add(entry, { count: 2 + (pick % 5) });
   if (kind === 'undo') await undos.pop()?.();
   if (kind === 'edit' && row) await phone.transactions.update(row, entry, reach);
   if (kind === 'tick' && row)

@@ -1,6 +1,9 @@
 import { type Period, periodOf } from '@evcek/core';
+import { useEffect } from 'react';
+import { useAppServices } from '../context/services';
 import { useView } from '../stores/view';
 import { useToday } from './useDates';
+import { useStack } from './useNavigate';
 
 /** The month that all monthly screens show together. Spread it into a `MonthPicker`. */
 export function usePeriod() {
@@ -9,4 +12,21 @@ export function usePeriod() {
     period: useView(view => view.period) ?? current,
     onChange: (period: Period) => useView.setState({ period: period === current ? null : period }),
   };
+}
+
+/**
+ * Goes back to today's month on a new day, and on any return to the app at this screen. Elsewhere
+ * a picked month survives a trip to the share sheet or the bank's app.
+ */
+export function useMonthFollowsToday() {
+  const { presence } = useAppServices();
+  const stack = useStack();
+  useEffect(
+    () =>
+      presence.subscribe((now, before) => {
+        const returned = now.inFront && !before.inFront && stack.isFocused();
+        if (returned || now.today !== before.today) useView.setState({ period: null });
+      }),
+    [presence, stack]
+  );
 }

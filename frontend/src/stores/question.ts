@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { guardLastTap } from './tapGuard';
 
 interface Answer {
   label: string;
@@ -27,6 +28,7 @@ export function ask<const Value>(
   return new Promise<Value | null>(resolve => {
     const answer = (index: number) => {
       useQuestion.setState({ question: null });
+      guardLastTap();
       resolve(question.answers[index]?.value ?? null);
     };
     useQuestion.setState({ question: { ...question, answer } });

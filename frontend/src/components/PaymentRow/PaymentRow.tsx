@@ -2,7 +2,6 @@ import type { Day, TransactionType } from '@evcek/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks/useDates';
-import { usePaymentPause } from '../../stores/paymentPause';
 import { themedStyles } from '../../styles/theme';
 import { IconButton } from '../ui/IconButton';
 import { ListRow, type ListRowProps } from '../ui/ListRow';
@@ -28,11 +27,10 @@ interface PaymentRowProps extends ListRowProps {
   onTick?: () => void;
 }
 
-/** Money in or out. While it is only planned, it has a pill and a tick that settles it. */
+/** Money in or out. While it is only planned, it has a pill and a tick that pays it. */
 export function PaymentRow({ type, date, amount, onTick, due, ...row }: PaymentRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const paused = usePaymentPause(pause => pause.paused && due);
   return (
     <ListRow
       {...row}
@@ -49,7 +47,6 @@ export function PaymentRow({ type, date, amount, onTick, due, ...row }: PaymentR
             icon="checkmark"
             label={`${t(`ledger.tick.${type}`)}: ${row.title}`}
             onPress={onTick}
-            disabled={paused}
             style={styles.tick}
           />
         )

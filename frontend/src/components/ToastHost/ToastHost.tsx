@@ -2,12 +2,14 @@ import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
-import { hideToast, type ToastContent } from '../../stores/toast';
+import { guardLastTap } from '../../stores/tapGuard';
+import { putToastAside, type ToastContent } from '../../stores/toast';
 import { themedStyles } from '../../styles/theme';
 import { radius, size, space } from '../../styles/tokens';
 import { Row } from '../ui/Layout';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
+import { TapGuard } from './TapGuard';
 
 function ToastBody({ text, actions = [] }: ToastContent) {
   const styles = useStyles();
@@ -22,7 +24,8 @@ function ToastBody({ text, actions = [] }: ToastContent) {
             key={label}
             label={label}
             onPress={() => {
-              hideToast();
+              guardLastTap();
+              putToastAside();
               onPress();
             }}
           >
@@ -46,13 +49,16 @@ export function ToastHost() {
   const keyboard = useKeyboardState(({ height, isVisible }) => (isVisible ? height : 0));
   const aboveTabBar = Math.max(keyboard, useSafeAreaInsets().bottom) + size.tabBar + space.xl;
   return (
-    <Toast
-      config={config}
-      type="plain"
-      position="bottom"
-      bottomOffset={aboveTabBar}
-      avoidKeyboard={false}
-    />
+    <>
+      <Toast
+        config={config}
+        type="plain"
+        position="bottom"
+        bottomOffset={aboveTabBar}
+        avoidKeyboard={false}
+      />
+      <TapGuard />
+    </>
   );
 }
 

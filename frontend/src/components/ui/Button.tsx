@@ -1,5 +1,6 @@
 import { Button as KittenButton } from '@ui-kitten/components';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+import { noteTap } from '../../stores/tapGuard';
 import { themedStyles, usePalette } from '../../styles/theme';
 import { radius, size, space } from '../../styles/tokens';
 import { Icon, type IconName } from './Icon';
@@ -55,7 +56,10 @@ export function Button(props: ButtonProps) {
       aria-busy={busy}
       activeOpacity={0.6}
       disabled={disabled}
-      onPress={busy ? undefined : () => onPress()}
+      onPress={event => {
+        noteTap(event);
+        if (!busy) onPress();
+      }}
       style={[styles.button, styles[kind], disabled && styles.disabled, style]}
     >
       <Face {...props} />

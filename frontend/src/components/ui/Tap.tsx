@@ -6,6 +6,7 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
+import { noteTap } from '../../stores/tapGuard';
 import { size } from '../../styles/tokens';
 
 export interface TapProps extends Omit<PressableProps, 'style' | 'children'> {
@@ -16,10 +17,14 @@ export interface TapProps extends Omit<PressableProps, 'style' | 'children'> {
 }
 
 /** Whatever can be tapped: it has a role and a name, fits a thumb and shows the press. */
-export function Tap({ label, role = 'button', style, ...props }: TapProps) {
+export function Tap({ label, role = 'button', style, onPress, ...props }: TapProps) {
   return (
     <Pressable
       {...props}
+      onPress={event => {
+        noteTap(event);
+        onPress?.(event);
+      }}
       role={role}
       aria-label={label ?? undefined}
       style={({ pressed }) => [styles.target, style, (pressed || props.disabled) && styles.dimmed]}

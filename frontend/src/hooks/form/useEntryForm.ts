@@ -41,7 +41,7 @@ export function useEntryForm<Values extends FieldValues, Saved extends FieldValu
       await form
         .handleSubmit(values => save(values))()
         .catch((error: unknown) => setFailure(wordProblem(error, t('common.saveFailed'))));
-    });
+    }, form.control);
 
   return { ...form, submit, saving: busy, failure };
 }

@@ -4,7 +4,7 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Undo } from '../../services/database/database';
 import { confirm } from '../../stores/question';
-import { hideToast } from '../../stores/toast';
+import { putToastAside } from '../../stores/toast';
 import { useAction } from '../useAction';
 import { useGoBack, useStack } from '../useNavigate';
 import { type EntryFormOptions, useEntryForm } from './useEntryForm';
@@ -42,7 +42,7 @@ export function useFormScreen<Values extends FieldValues, Saved extends FieldVal
   });
 
   // An earlier toast would lie over the fields.
-  useEffect(hideToast, []);
+  useEffect(putToastAside, []);
 
   useEffect(() => {
     if (closing) goBack();

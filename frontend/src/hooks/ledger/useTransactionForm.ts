@@ -44,7 +44,7 @@ export interface FormSubject {
 
 export function useTransactionForm({ row, original, type = 'expense', ...subject }: FormSubject) {
   const { t } = useTranslation();
-  const { transactions } = useServices();
+  const { transactions, instalments: plans } = useServices();
   const dates = useDates();
   const shown = usePeriod();
   const { formScope } = useScope();
@@ -81,7 +81,7 @@ export function useTransactionForm({ row, original, type = 'expense', ...subject
         if (!reach) return false;
         await transactions.update(row, entry, reach);
       } else if (instalments > 1) {
-        await transactions.addInInstalments(entry, instalments);
+        await plans.add(entry, { count: instalments });
       } else {
         await transactions.add([entry]);
       }

@@ -10,6 +10,10 @@ export const problems = {
   recordGone: 'This record was not found. It may have been deleted.',
   categoryExists: 'A category with this name exists. Choose another name or look in the archive.',
   categoryInUse: 'This category is in use. You can archive it instead.',
+  belowPaid:
+    'After the paid instalments, this total leaves too little for the rest. Raise it or choose fewer instalments.',
+  tooFewParts:
+    'After the paid instalments, this number leaves none for what is still owed. Choose a higher number.',
   newerDatabase: 'Your records were saved by a newer version of Evcek. Update the app.',
   openElsewhere: 'Evcek is open in another tab. Close that tab and try again.',
 };

@@ -10,6 +10,10 @@ export const problems = {
   recordGone: 'Bu kayıt bulunamadı. Silinmiş olabilir.',
   categoryExists: 'Bu adla bir kategori var. Başka bir ad yazın veya arşive bakın.',
   categoryInUse: 'Bu kategori kullanılıyor. Silmek yerine arşivleyebilirsiniz.',
+  belowPaid:
+    'Bu toplam, ödenen taksitlerden sonra kalanlara yetmiyor. Tutarı artırın veya taksit sayısını azaltın.',
+  tooFewParts:
+    'Bu taksit sayısı, ödenen taksitlerden sonra kalan tutara yer bırakmıyor. Daha büyük bir sayı seçin.',
   newerDatabase:
     "Kayıtlarınız Evcek'in daha yeni bir sürümüyle kaydedilmiş. Uygulamayı güncelleyin.",
   openElsewhere: 'Evcek başka bir sekmede açık. O sekmeyi kapatıp tekrar deneyin.',

@@ -10,7 +10,7 @@ import { MenuRow } from '../../components/ui/ListRow';
 import { useAccount } from '../../hooks/session/useAccount';
 import { useDates } from '../../hooks/useDates';
 import { useNavigate } from '../../hooks/useNavigate';
-import { usePeriod } from '../../hooks/usePeriod';
+import { useMonthFollowsToday, usePeriod } from '../../hooks/usePeriod';
 import { NetWorthCard } from '../portfolio/NetWorthCard';
 import { FirstSteps } from './FirstSteps';
 import { MonthFigures } from './MonthFigures';
@@ -23,6 +23,7 @@ export function HomeScreen() {
   const { displayName } = useAccount();
   const shown = usePeriod();
   const { period } = shown;
+  useMonthFollowsToday();
 
   return (
     <Screen

@@ -1,5 +1,6 @@
 import type { ServiceContext } from '../context';
 import { createCategoryService } from '../categories/categoryService';
+import { createInstalmentService } from '../instalments/instalmentService';
 import { createFirstStepsService } from './firstStepsService';
 import { createLedgerService } from './ledgerService';
 import { createTransactionService } from './transactionService';
@@ -10,6 +11,7 @@ export function createLedgerServices(context: ServiceContext) {
     categories,
     ledger: createLedgerService(context, categories),
     transactions: createTransactionService(context),
+    instalments: createInstalmentService(context),
     firstSteps: createFirstStepsService(context),
   };
 }

@@ -58,6 +58,16 @@ export async function selectPage(
   return { rows, next: date && seq ? { date, seq } : undefined };
 }
 
+/** Every row that meets a condition on `ledger`, in no set order. */
+export async function selectRows(sql: Sql, condition: Condition): Promise<LedgerRow[]> {
+  const found = await sql.query<StoredColumns>(
+    `SELECT id, scope, createdBy, data
+     FROM (SELECT seq FROM ledger WHERE ${condition.sql}) CROSS JOIN records USING (seq)`,
+    condition.values
+  );
+  return found.map(toStored<'transaction'>);
+}
+
 /** One line for each month, type, status and category that has rows. */
 export function selectCategorySums(sql: Sql, filter: LedgerFilter) {
   const condition = filterCondition(filter, 'period');

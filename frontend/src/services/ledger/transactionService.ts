@@ -1,30 +1,47 @@
-import {
-  followEdit,
-  type Scope,
-  splitPurchase,
-  type Transaction,
-  transactionSchema,
-} from '@evcek/core';
+import { followEdit, isInstalment, type Scope, type Transaction } from '@evcek/core';
 import type { ServiceContext } from '../context';
 import { batchesOf } from '../database/batches';
 import { findLive } from '../database/records';
 import type { Sql } from '../database/sqlDriver';
 import { Problem } from '../problem';
 import { reopenReminders } from '../bills/dueDates';
-import { type LedgerRow, selectSeries } from './ledgerQueries';
+import type { Patch } from '../database/recordWriter';
+import { selectPlan } from '../instalments/instalmentQueries';
+import type { LedgerRow } from './ledgerQueries';
 import type { AwaitedEntry } from '../bills/outlookService';
 
 /** What a person types about one transaction. */
-export type Entry = Omit<Transaction, 'templateId' | 'instalment'> & { scope: Scope };
+export type Entry = Pick<
+  Transaction,
+  | 'type'
+  | 'amountMinor'
+  | 'categoryId'
+  | 'date'
+  | 'status'
+  | 'note'
+  | 'cardId'
+  | 'propertyId'
+  | 'foreign'
+  | 'restOwed'
+  | 'realisedAt'
+> & { scope: Scope };
 
 /** How far a change to an instalment goes: that row, or that row and the later ones. */
 export type Reach = 'one' | 'later';
 
 async function laterInstalments(sql: Sql, { instalment }: LedgerRow, reach: Reach) {
   if (!instalment || reach === 'one') return [];
-  const plan = await selectSeries(sql, `${instalment.planId}:`);
-  return plan.filter(row => row.instalment && row.instalment.number > instalment.number);
+  const plan = await selectPlan(sql, instalment.planId);
+  return plan?.parts.filter(part => part.instalment.number > instalment.number) ?? [];
 }
+
+/** A row that the user sets back to unpaid stays so. */
+const withoutAutoPay = ([row, values]: Patch<'transaction'>): Patch<'transaction'> => [
+  row,
+  row.status === 'realised' && values.status === 'planned'
+    ? { ...values, autoPay: undefined }
+    : values,
+];
 
 /** Writes the ledger. */
 export function createTransactionService({ database, clock, newId }: ServiceContext) {
@@ -40,40 +57,24 @@ export function createTransactionService({ database, clock, newId }: ServiceCont
           );
       }),
 
-    addInInstalments: (purchase: Entry, count: number) =>
-      database.write(writer => {
-        const planId = newId();
-        const rows = splitPurchase(
-          transactionSchema.parse(purchase),
-          { planId, count },
-          clock.today()
-        );
-        return writer.putMany(
-          'transaction',
-          rows.map(row => ({
-            ...row,
-            id: `${planId}:${row.instalment.number}`,
-            scope: purchase.scope,
-          }))
-        );
-      }),
-
-    /** Writes only what differs from the row as it was `opened`, since a sync may have changed it. */
     update: (opened: LedgerRow, entry: Entry, reach: Reach = 'one') =>
       database.write(async writer => {
-        const before = (await findLive(writer, 'transaction', opened.id)) ?? opened;
-        const changes = Object.entries(entry).filter(
-          ([field, value]) => value !== opened[field as keyof Entry]
-        );
-        const after: LedgerRow = { ...before, ...Object.fromEntries(changes) };
-        const later = (await laterInstalments(writer, before, reach)).map(row => ({
-          ...followEdit(row, before, after),
-          id: row.id,
-          scope: before.scope === after.scope ? row.scope : after.scope,
-        }));
-        await writer.putMany('transaction', [after, ...later]);
-        if (before.status === 'realised' && after.status === 'planned')
-          await reopenReminders(writer, after.id);
+        const today = clock.today();
+        const paidAhead =
+          opened.status === 'planned' && entry.status === 'realised' && entry.date > today;
+        const values = paidAhead ? { ...entry, date: today } : entry;
+        const patches: Patch<'transaction'>[] = [[opened, values]];
+        if (isInstalment(opened)) {
+          const moved = opened.scope !== entry.scope && { scope: entry.scope };
+          for (const later of await laterInstalments(writer, opened, reach))
+            patches.push([
+              later,
+              { ...followEdit(later, opened, { ...opened, ...values }, today), ...moved },
+            ]);
+        }
+        await writer.patchMany('transaction', patches.map(withoutAutoPay));
+        if (opened.status === 'realised' && entry.status === 'planned')
+          await reopenReminders(writer, opened.id);
       }),
 
     /** Marks a planned row as received or paid, with whatever turned out differently. */
@@ -95,9 +96,10 @@ export function createTransactionService({ database, clock, newId }: ServiceCont
 
     remove: (row: LedgerRow, reach: Reach = 'one') =>
       database.writeUndoable(async writer => {
+        const later = await laterInstalments(writer, row, reach);
         await writer.removeMany('transaction', [
           row,
-          ...(await laterInstalments(writer, row, reach)),
+          ...later.filter(part => part.status === 'planned'),
         ]);
         if (row.status === 'realised') await reopenReminders(writer, row.id);
       }),
