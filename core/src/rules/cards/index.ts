@@ -1,1 +1,2 @@
-export {};
+export * from './cycles';
+export * from './statements';

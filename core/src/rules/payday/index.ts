@@ -1,1 +1,2 @@
-export {};
+export * from './allowance';
+export * from './usualSpending';
