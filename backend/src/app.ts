@@ -11,6 +11,7 @@ import { version } from '../package.json';
 import { accountController } from './controller/accountController';
 import { assistantController } from './controller/assistantController';
 import { householdController } from './controller/householdController';
+import { readJsonBodies } from './controller/jsonBodies';
 import { answerProblem } from './controller/problems';
 import { ratesController } from './controller/ratesController';
 import { createServe } from './controller/serve';
@@ -50,6 +51,7 @@ export async function buildApp(context: ServerContext, { logLevel, ...options }:
       },
     },
   });
+  readJsonBodies(app);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerProblem);

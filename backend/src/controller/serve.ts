@@ -28,6 +28,7 @@ export function createServe(app: FastifyInstance, identify: (token: string) => P
     app.route({
       method,
       url: path,
+      bodyLimit: route.maxBodyBytes,
       schema: {
         summary,
         security: open ? [] : [{ session: [] }],

@@ -6,11 +6,17 @@ import { createHouseholdRepository } from './householdRepository';
 import { accounts } from './migrations/001-accounts';
 import { spaces } from './migrations/002-spaces';
 import { format2 } from './migrations/003-format-2';
+import { priceIndex } from './migrations/004-price-index';
 import { createSpaceRepository } from './spaceRepository';
 import type { Db, Tables } from './tables';
 
 /** A released migration never changes. */
-const MIGRATIONS = { '001-accounts': accounts, '002-spaces': spaces, '003-format-2': format2 };
+const MIGRATIONS = {
+  '001-accounts': accounts,
+  '002-spaces': spaces,
+  '003-format-2': format2,
+  '004-price-index': priceIndex,
+};
 
 const repositoriesOn = (db: Db) => ({
   accounts: createAccountRepository(db),

@@ -48,6 +48,12 @@ export interface Tables {
     /** `null` in a tombstone. */
     data: unknown;
   };
+  priceIndex: {
+    period: string;
+    index: string;
+    /** Set by the operator's command, so the feed leaves it alone. */
+    typed: boolean;
+  };
   /** One row, replaced after each restore from a backup. */
   epoch: { id: string; startedAt: Date };
 }

@@ -10,6 +10,8 @@ import { normaliseEmail } from '../text';
 import type { Route } from './route';
 
 export const SIGN_IN_CODE_LENGTH = 8;
+/** A session ends when it has not been used for this long. */
+export const SESSION_IDLE_DAYS = 180;
 
 export const emailSchema = z
   .string()
@@ -76,6 +78,14 @@ export const accountRoutes = {
     answer: userSchema,
   },
   deleteMe: { method: 'DELETE', path: '/me', summary: 'Erase the account and its data' },
+  readDeletion: {
+    method: 'GET',
+    path: '/deletions/:id',
+    summary: 'Say whether the account with this id was deleted',
+    open: true,
+    params: z.object({ id: idSchema }),
+    answer: z.object({ deleted: z.boolean() }),
+  },
   purchase: {
     method: 'POST',
     path: '/me/purchase',

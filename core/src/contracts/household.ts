@@ -5,6 +5,8 @@ import type { Route } from './route';
 
 export const INVITE_CODE_LENGTH = 8;
 export const INVITE_HOURS = 48;
+/** The owner included. */
+export const MAX_MEMBERS = 10;
 
 export const inviteCodeSchema = z
   .string()

@@ -4,41 +4,25 @@ import { KIND_NAMES } from '../model/kinds';
 import { userSchema } from './account';
 import { householdSchema } from './household';
 import type { Route } from './route';
+import { pushedRowSchema, pushResultSchema, syncRowSchema } from './syncRows';
 
 export const MAX_PUSH_ROWS = 1000;
+/** Under the minute after which most proxies cut a silent request. */
+export const MAX_WAIT_SECONDS = 50;
 
-const syncRowSchema = z.object({
-  /** The user's id for a personal row, and the household's for a shared one. */
-  space: idSchema,
-  kind: z.enum(KIND_NAMES),
-  id: idSchema,
-  updatedAt: instantSchema,
-  /** When single fields were written, in milliseconds. A field that is not here has `updatedAt`. */
-  stamps: z.record(z.string().max(80), z.int().min(0)).optional(),
-  deleted: z.boolean(),
-  /** As the kind's schema describes it. A tombstone has none. */
-  data: z.unknown().optional(),
-  /** `null` on what a deleted account left behind. */
-  createdBy: idSchema.nullable().default(null),
-});
-export type SyncRow = z.infer<typeof syncRowSchema>;
+const cursorSchema = z.string().max(400);
 
-const pushedRowSchema = syncRowSchema.extend({
-  /** The `updatedAt` that the server last confirmed, which tells a row's age after a restore. */
-  confirmedAt: instantSchema.optional(),
+/** What the deletion of an account took out of a household. */
+const erasureSchema = z.object({
+  userId: idSchema,
+  at: instantSchema,
+  counts: z.partialRecord(z.enum(KIND_NAMES), z.int()),
 });
-export type PushedRow = z.infer<typeof pushedRowSchema>;
-
-const pushResultSchema = z.object({
-  status: z.enum(['ok', 'stale', 'invalid', 'forbidden', 'clock']),
-  /** What the server holds in place of a row that it did not take. */
-  winner: syncRowSchema.optional(),
-});
-export type PushResult = z.infer<typeof pushResultSchema>;
+export type Erasure = z.infer<typeof erasureSchema>;
 
 const pageSchema = z.object({
   rows: z.array(syncRowSchema),
-  cursor: z.string(),
+  cursor: cursorSchema,
   more: z.boolean(),
   /** At most this many rows follow. */
   remaining: z.int(),
@@ -46,6 +30,10 @@ const pageSchema = z.object({
   reset: z.boolean(),
   user: userSchema,
   household: householdSchema.nullable(),
+  /** Those since the caller joined the household. */
+  erasures: z.array(erasureSchema).optional(),
+  /** The highest format that the server stores whole. A format 1 server names none. */
+  format: z.int().optional(),
   serverTime: instantSchema,
 });
 export type SyncPage = z.infer<typeof pageSchema>;
@@ -55,6 +43,7 @@ export const syncRoutes = {
     method: 'POST',
     path: '/sync/push',
     summary: 'Offer changed rows; each gets its own result, in order',
+    compressed: true,
     // A malformed row becomes `null`, so that it does not hold up the rest.
     body: z.object({ rows: z.array(pushedRowSchema.nullable().catch(null)).max(MAX_PUSH_ROWS) }),
     answer: z.object({ results: z.array(pushResultSchema), serverTime: instantSchema }),
@@ -62,8 +51,11 @@ export const syncRoutes = {
   pull: {
     method: 'GET',
     path: '/sync/pull',
-    summary: 'Read a page of the changes after a cursor',
-    query: z.object({ since: z.string().max(400).optional() }),
+    summary: 'Read a page of the changes after a cursor, waiting up to `wait` seconds for one',
+    query: z.object({
+      since: cursorSchema.optional(),
+      wait: z.coerce.number<number>().min(0).max(MAX_WAIT_SECONDS).optional(),
+    }),
     answer: pageSchema,
   },
 } satisfies Record<string, Route>;

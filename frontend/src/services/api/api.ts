@@ -1,14 +1,30 @@
-import { problemSchema, type Route, type RouteAnswer, type RouteRequest } from '@evcek/core';
+import {
+  accountRoutes,
+  COMPRESSED_JSON,
+  FORMAT,
+  FORMAT_HEADER,
+  problemSchema,
+  type Route,
+  type RouteAnswer,
+  type RouteRequest,
+} from '@evcek/core';
 import axios, { type AxiosAdapter } from 'axios';
-import { Problem } from '../problem';
+import { gzipSync, strToU8 } from 'fflate';
+import { isProblem, Problem } from '../problem';
 
-const TIMEOUT_MS = 15_000;
+export const TIMEOUT_MS = 15_000;
+/** A shorter body fits one packet as it is. */
+const COMPRESS_FROM_LENGTH = 1024;
+
+export type SessionEnd = 'unauthorised' | 'sessionLapsed' | 'accountDeleted';
 
 interface ApiOptions {
   baseUrl: string;
   token?: string;
-  /** Called when the server no longer knows the token. */
-  onUnauthorised?: () => void;
+  /** Whose token it is, so that a deleted account can be told from an ended session. */
+  userId?: string;
+  /** Called when the server no longer takes the token. */
+  onUnauthorised?: (cause: SessionEnd) => void;
   /** Replaces the transport. */
   adapter?: AxiosAdapter;
 }
@@ -24,50 +40,68 @@ interface RequestParts extends CallOptions {
   body?: unknown;
 }
 
+function encodeBody({ method, compressed }: Route, body: unknown) {
+  // A POST always carries JSON: with no body, axios would call it a form on some platforms.
+  if (body === undefined && method !== 'POST') return {};
+  const json = JSON.stringify(body ?? {});
+  return compressed && json.length >= COMPRESS_FROM_LENGTH
+    ? { data: gzipSync(strToU8(json), { level: 1 }), headers: { 'Content-Type': COMPRESSED_JSON } }
+    : { data: json, headers: { 'Content-Type': 'application/json' } };
+}
+
 /** The backend's routes. A call gives the route's checked answer, or throws a `Problem`. */
-export function createApi({ baseUrl, token, onUnauthorised, adapter }: ApiOptions) {
+export function createApi({ baseUrl, token, userId, onUnauthorised, adapter }: ApiOptions) {
   const http = axios.create({
     baseURL: baseUrl,
     adapter,
-    headers: token ? { Authorization: `Bearer ${token}` } : {},
+    headers: { [FORMAT_HEADER]: FORMAT, ...(token && { Authorization: `Bearer ${token}` }) },
     validateStatus: null,
   });
 
-  async function send({ method, path }: Route, parts: RequestParts) {
+  async function send(route: Route, parts: RequestParts) {
     const { params = {}, query, body, timeoutMs = TIMEOUT_MS, signal } = parts;
-    const url = path.replace(/:(\w+)/g, (_, name: string) =>
+    const url = route.path.replace(/:(\w+)/g, (_, name: string) =>
       encodeURIComponent(params[name] ?? '')
     );
-    // A POST always carries JSON: with no body, axios would call it a form on some platforms.
-    const data = body ?? (method === 'POST' ? {} : undefined);
+    const request = { method: route.method, url, params: query, ...encodeBody(route, body) };
     try {
-      return await http.request<unknown>({
-        method,
-        url,
-        params: query,
-        data,
-        timeout: timeoutMs,
-        signal,
-      });
+      return await http.request<unknown>({ ...request, timeout: timeoutMs, signal });
     } catch (cause) {
       throw new Problem('offline', { cause });
     }
   }
 
-  return {
-    async call<R extends Route>(route: R, request: RouteRequest<R> & CallOptions) {
-      const { status, data } = await send(route, request as RequestParts);
-      if (status >= 400) {
-        const code = status === 401 ? 'unauthorised' : problemSchema.safeParse(data).data?.code;
-        if (code === 'unauthorised') onUnauthorised?.();
-        throw new Problem(code ?? 'badAnswer');
-      }
-      // A captive portal answers 200 with a page, which must never pass for success.
-      const answer = route.answer?.safeParse(data);
-      if (answer ? !answer.success : status !== 204) throw new Problem('badAnswer');
-      return answer?.data as RouteAnswer<R>;
-    },
-  };
+  async function wasDeleted(id: string): Promise<boolean> {
+    try {
+      return (await call(accountRoutes.readDeletion, { params: { id } })).deleted;
+    } catch (error) {
+      // A format 1 server has no such route.
+      if (isProblem(error, 'notFound')) return false;
+      throw error;
+    }
+  }
+
+  async function endSession(lapsed: boolean): Promise<never> {
+    let cause: SessionEnd = lapsed ? 'sessionLapsed' : 'unauthorised';
+    if (userId && (await wasDeleted(userId))) cause = 'accountDeleted';
+    onUnauthorised?.(cause);
+    throw new Problem(cause);
+  }
+
+  async function call<R extends Route>(route: R, request: RouteRequest<R> & CallOptions) {
+    const { status, data } = await send(route, request as RequestParts);
+    if (status >= 400) {
+      const code = problemSchema.safeParse(data).data?.code;
+      if (status === 401 && !route.open) await endSession(code === 'sessionLapsed');
+      throw new Problem(code ?? 'badAnswer');
+    }
+    // A captive portal answers 200 with a page, which must never pass for success.
+    const answer = route.answer?.safeParse(data);
+    if (answer ? !answer.success : status !== 204) throw new Problem('badAnswer');
+    return answer?.data as RouteAnswer<R>;
+  }
+
+  return { call };
 }
 
 export type Api = ReturnType<typeof createApi>;

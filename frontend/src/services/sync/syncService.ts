@@ -11,9 +11,20 @@ import { schedule } from './schedule';
 import type { Round, SyncContext } from './syncContext';
 import { pullCursor } from './syncFacts';
 
+/** Refusals that last until someone acts, so the user must hear more than "offline". */
+const LASTING_REFUSALS = ['updateRequired', 'serverOutdated', 'accountFull'] as const;
+
+/** Besides a refusal: the server gave no usable answer, or the phone could not save. */
+export type SyncTrouble = (typeof LASTING_REFUSALS)[number] | 'offline' | 'storage';
+
+const troubleOf = (error: unknown): SyncTrouble =>
+  error instanceof Problem
+    ? (LASTING_REFUSALS.find(code => code === error.code) ?? 'offline')
+    : 'storage';
+
 interface SyncStatus {
-  /** Why the last round failed: the server gave no usable answer, or the phone could not save. */
-  trouble: 'offline' | 'storage' | null;
+  /** Why the last round failed. */
+  trouble: SyncTrouble | null;
   /** From 0 to 1 during the first sync and other long ones. */
   progress: number | null;
 }
@@ -40,7 +51,7 @@ export function createSyncService(context: SyncContext) {
       while (await push(round));
       report({ trouble: null, progress: null });
     } catch (error) {
-      report({ trouble: error instanceof Problem ? 'offline' : 'storage', progress: null });
+      report({ trouble: troubleOf(error), progress: null });
       throw error;
     }
   }
