@@ -1,5 +1,5 @@
 import type { Day, Period } from '../model/fields';
-import { asDateTime, dayFrom, dayOfMonthOf, monthOf, yearOf } from './days';
+import { dayFrom, dayOfMonthOf, monthOf, yearOf } from './days';
 
 export const periodOf = (day: Day): Period => day.slice(0, 7);
 export const periodFrom = (year: number, month: number): Period =>
@@ -24,7 +24,7 @@ export const dayIn = (period: Period, dayOfMonth: number): Day =>
   dayFrom(
     yearOf(period),
     monthOf(period),
-    Math.min(dayOfMonth, asDateTime(period).daysInMonth ?? dayOfMonth)
+    Math.min(dayOfMonth, new Date(Date.UTC(yearOf(period), monthOf(period), 0)).getUTCDate())
   );
 
 export const firstDayOf = (period: Period): Day => `${period}-01`;

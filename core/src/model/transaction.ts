@@ -11,6 +11,7 @@ import {
   MAX_NOTE_LENGTH,
   type Moment,
   momentSchema,
+  periodSchema,
   textSchema,
 } from './fields';
 import { currencySchema } from './holding';
@@ -62,6 +63,8 @@ export const transactionSchema = z.object({
   /** Who paid or received it. Without it, the row's creator did. */
   realisedBy: idSchema.optional(),
   cardId: idSchema.optional(),
+  /** Marks the spending that this statement's bank total holds beyond the card's rows. */
+  statementPeriod: periodSchema.optional(),
   propertyId: idSchema.optional(),
   foreign: foreignSchema.optional(),
 });

@@ -40,13 +40,14 @@ interface StackParams {
   Goals: undefined;
   Goal: { id: string } | undefined;
   GoalForm: { id?: string } | undefined;
-  ContributionForm: { goalId: string } | undefined;
+  ContributionForm: { goalId: string; id?: string } | undefined;
   Assistant: undefined;
   Reports: undefined;
   DataExport: undefined;
   Household: undefined;
   ShareBooks: undefined;
   Unsent: undefined;
+  Import: undefined;
 }
 export type StackName = keyof StackParams;
 
@@ -87,6 +88,7 @@ export const STACK_PATHS: Record<StackName, string> = {
   Household: 'household',
   ShareBooks: 'household/share',
   Unsent: 'unsent',
+  Import: 'import',
 };
 
 export type RouteParams = Pick<StackParams, StackName> & {

@@ -1,5 +1,12 @@
 import type { ComponentType } from 'react';
 import { AssistantScreen } from '../screens/assistant/AssistantScreen';
+import { DuePaymentsScreen } from '../screens/bills/DuePaymentsScreen';
+import { EstimateScreen } from '../screens/bills/EstimateScreen';
+import { ReminderFormScreen } from '../screens/bills/ReminderFormScreen';
+import { ReminderPaymentScreen } from '../screens/bills/ReminderPaymentScreen';
+import { RemindersScreen } from '../screens/bills/RemindersScreen';
+import { TemplateFormScreen } from '../screens/bills/TemplateFormScreen';
+import { TemplatesScreen } from '../screens/bills/TemplatesScreen';
 import { BreakdownScreen } from '../screens/breakdown/BreakdownScreen';
 import { BudgetFormScreen } from '../screens/budgets/BudgetFormScreen';
 import { BudgetsScreen } from '../screens/budgets/BudgetsScreen';
@@ -11,12 +18,14 @@ import { ContributionFormScreen } from '../screens/goals/ContributionFormScreen'
 import { GoalFormScreen } from '../screens/goals/GoalFormScreen';
 import { GoalScreen } from '../screens/goals/GoalScreen';
 import { GoalsScreen } from '../screens/goals/GoalsScreen';
-import { DuePaymentsScreen } from '../screens/bills/DuePaymentsScreen';
-import { EstimateScreen } from '../screens/bills/EstimateScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { HouseholdScreen } from '../screens/household/HouseholdScreen';
 import { ShareBooksScreen } from '../screens/household/ShareBooksScreen';
-import { UnsentScreen } from '../screens/sync/UnsentScreen';
+import { ImportScreen } from '../screens/import/ImportScreen';
+import { RowsScreen } from '../screens/ledger/RowsScreen';
+import { SearchScreen } from '../screens/ledger/SearchScreen';
+import { TransactionFormScreen } from '../screens/ledger/TransactionFormScreen';
+import { TransactionsScreen } from '../screens/ledger/TransactionsScreen';
 import { HoldingFormScreen } from '../screens/portfolio/HoldingFormScreen';
 import { NetWorthScreen } from '../screens/portfolio/NetWorthScreen';
 import { PortfolioScreen } from '../screens/portfolio/PortfolioScreen';
@@ -25,19 +34,11 @@ import { PropertyScreen } from '../screens/portfolio/PropertyScreen';
 import { SaleFormScreen } from '../screens/portfolio/SaleFormScreen';
 import { ValuationFormScreen } from '../screens/portfolio/ValuationFormScreen';
 import { PaywallScreen } from '../screens/premium/PaywallScreen';
-import { ReminderFormScreen } from '../screens/bills/ReminderFormScreen';
-import { ReminderPaymentScreen } from '../screens/bills/ReminderPaymentScreen';
-import { RemindersScreen } from '../screens/bills/RemindersScreen';
 import { DisplayNameScreen } from '../screens/settings/DisplayNameScreen';
 import { MoreScreen } from '../screens/settings/MoreScreen';
 import { PinChangeScreen } from '../screens/settings/PinChangeScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
-import { TemplateFormScreen } from '../screens/bills/TemplateFormScreen';
-import { TemplatesScreen } from '../screens/bills/TemplatesScreen';
-import { RowsScreen } from '../screens/ledger/RowsScreen';
-import { SearchScreen } from '../screens/ledger/SearchScreen';
-import { TransactionFormScreen } from '../screens/ledger/TransactionFormScreen';
-import { TransactionsScreen } from '../screens/ledger/TransactionsScreen';
+import { UnsentScreen } from '../screens/sync/UnsentScreen';
 import type { RouteProps, StackName, TabName } from './routes';
 
 export const TAB_SCREENS: Record<TabName, ComponentType> = {
@@ -83,4 +84,5 @@ export const STACK_SCREENS: { [Name in StackName]: ComponentType<RouteProps<Name
   Household: HouseholdScreen,
   ShareBooks: ShareBooksScreen,
   Unsent: UnsentScreen,
+  Import: ImportScreen,
 };

@@ -25,7 +25,7 @@ export function createServices(context: ServiceContext) {
     ...books,
     ...createBillServices(context),
     ...createPortfolioServices(context),
-    budgets: createBudgetService(context, books),
+    budgets: createBudgetService(context),
     goals: createGoalService(context),
   };
   const services = {

@@ -21,6 +21,12 @@ type AmountFieldProps<Values extends FieldValues, Saved> = FieldProps<Values, st
     small?: boolean;
     /** Shown opposite the reading, such as what the amount will lead to. */
     aside?: ReactNode;
+    /** A control at the end of the large figures, such as the choice of currency. */
+    unit?: ReactNode;
+    /** Where other amounts are allowed than `parseAmount` takes. */
+    parse?: (typed: string) => ReturnType<typeof parseAmount>;
+    /** Words the reading, where the amount is not in lira. */
+    write?: (minor: number) => string;
   };
 
 /** The one way to type money. It never rewrites the text, and shows how it is read. */
@@ -30,6 +36,10 @@ export function AmountField<Values extends FieldValues, Saved>({
   label,
   small,
   aside,
+  unit,
+  parse = parseAmount,
+  write = writeLira,
+  autoFocus,
   ...props
 }: AmountFieldProps<Values, Saved>) {
   const { t } = useTranslation();
@@ -38,14 +48,16 @@ export function AmountField<Values extends FieldValues, Saved>({
   const [focused, setFocused] = useState(false);
   const hidden = useMoney().masked && !focused;
   const { value, onChange, ref, ...field } = useField<Values, string, Saved>({ control, name });
-  const { value: minor, problem } = parseAmount(value);
+  const { value: minor, problem } = parse(value);
 
-  const reading = minor === undefined || hidden ? '' : writeLira(minor);
+  const reading = minor === undefined || hidden ? '' : write(minor);
   const whole = hidden ? '…' : value.replace(/[^\d,]/g, '').replace(',', '.');
   const error = field.error && problem ? t(`validation.amount.${problem}`, { whole }) : field.error;
   const input = {
     ...props,
     ref,
+    // Focus shows the amount, so in privacy mode a filled field waits for a tap.
+    autoFocus: autoFocus && !(hidden && value !== ''),
     value: hidden && value !== '' ? MASKED_AMOUNT : value,
     onChangeText: onChange,
     onFocus: () => setFocused(true),
@@ -60,18 +72,22 @@ export function AmountField<Values extends FieldValues, Saved>({
   return (
     <View style={[styles.box, error ? styles.wrong : null]}>
       <Detail aria-hidden>{label}</Detail>
-      <TextInput
-        {...input}
-        aria-label={label}
-        placeholder="0"
-        placeholderTextColor={palette.border}
-        style={[
-          styles.input,
-          {
-            fontSize: type.entry.fontSize * Math.max(0.6, Math.min(1, ROOMY_LENGTH / value.length)),
-          },
-        ]}
-      />
+      <Row>
+        <TextInput
+          {...input}
+          aria-label={label}
+          placeholder="0"
+          placeholderTextColor={palette.border}
+          style={[
+            styles.input,
+            {
+              fontSize:
+                type.entry.fontSize * Math.max(0.6, Math.min(1, ROOMY_LENGTH / value.length)),
+            },
+          ]}
+        />
+        {unit}
+      </Row>
       <ErrorText text={error} />
       <Row spread style={styles.foot}>
         <Detail>{reading}</Detail>
@@ -92,6 +108,8 @@ const useStyles = themedStyles(palette => ({
   },
   wrong: { borderColor: palette.expense },
   input: {
+    flex: 1,
+    minWidth: 0,
     fontFamily: type.entry.fontFamily,
     minHeight: type.entry.lineHeight,
     padding: 0,

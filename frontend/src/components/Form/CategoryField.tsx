@@ -32,7 +32,7 @@ export function CategoryField<Values extends FieldValues, Saved>({
   const navigate = useNavigate();
   const sheet = useSheet();
   const { value, onChange, error } = useField<Values, string | null, Saved>(props);
-  const { favourites, all } = useCategoryChoices(type, value);
+  const { favourites, all, chosen } = useCategoryChoices(type, value);
 
   // A category that the user leaves the form to add is the one that they want.
   const knownIds = useRef<string[]>(null);
@@ -48,10 +48,10 @@ export function CategoryField<Values extends FieldValues, Saved>({
       key={id}
       label={name}
       icon={icon}
-      selected={id === value}
+      selected={id === chosen?.id}
       onPress={() => {
         sheet.close();
-        onChange(optional && id === value ? null : id);
+        onChange(optional && id === chosen?.id ? null : id);
       }}
     />
   );

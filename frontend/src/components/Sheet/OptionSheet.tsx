@@ -22,9 +22,9 @@ export function OptionSheet<Value>({
       {children}
       <View role="radiogroup" aria-label={label}>
         <RowsCard>
-          {options.map(option => (
+          {options.map((option, index) => (
             <ListRow
-              key={String(option.value)}
+              key={index}
               role="radio"
               aria-checked={option.value === value}
               title={option.label}

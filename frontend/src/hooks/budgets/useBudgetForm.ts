@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/services';
 import type { Stored } from '../../services/database/records';
 import { confirm } from '../../stores/question';
+import { useCategories } from '../categories/useCategories';
 import { amountText, chosenCategory, typedAmount } from '../form/typedFields';
 import { useFormScreen } from '../form/useFormScreen';
+import { useOpened } from '../form/useOpened';
 import { useLive } from '../useLive';
 import { usePeriod } from '../usePeriod';
 import { useScope } from '../useScope';
@@ -25,7 +27,9 @@ export const useBudgetSubject = (id?: string, scope?: Scope) =>
     return budget === null ? null : { budget };
   });
 
-export function useBudgetForm({ budget }: BudgetSubject) {
+export function useBudgetForm(subject: BudgetSubject) {
+  const budget = useOpened(subject.budget);
+  const { categoryOf } = useCategories();
   const { t } = useTranslation();
   const { budgets } = useServices();
   const { formScope } = useScope();
@@ -53,6 +57,11 @@ export function useBudgetForm({ budget }: BudgetSubject) {
   });
 
   const remove =
-    budget && (() => form.closeAfter(() => budgets.remove(budget), t('budgets.deleted')));
+    budget &&
+    (() =>
+      form.closeAfter(
+        () => budgets.remove(budget),
+        t('budgets.deleted', categoryOf(budget.categoryId))
+      ));
   return { form, remove };
 }

@@ -11,7 +11,7 @@ export function useBudgets(period: Period) {
   return {
     live: useLive(['budgets', period], ['budget', 'transaction', 'category'], async () => ({
       budgets: await budgets.list(period),
-      carriable: await budgets.countCarriable(period),
+      carriable: await budgets.carriable(period),
     })),
     carryOver: () =>
       run(async () => offerUndo(t('budgets.carried'), await budgets.carryOver(period))),

@@ -1,21 +1,8 @@
-import type { DefaultCategoryId, Flow } from '@evcek/core';
+import type { Flow } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
 import { type CategoryIcon, knownIcon } from '../../constants/categoryIcons';
 import type { NamedCategory } from '../../services/categories/categoryService';
 import { useLive } from '../useLive';
-
-const FAVOURITES = 7;
-/** What leads until the user's own habits show. */
-const STARTERS: DefaultCategoryId[] = [
-  'salary',
-  'groceries',
-  'food',
-  'transport',
-  'bills',
-  'health',
-  'rent',
-  'dues',
-];
 
 export interface ShownCategory extends NamedCategory {
   icon: CategoryIcon;
@@ -31,29 +18,22 @@ export function useCategories() {
     }))
   );
   const categoryOf = (id: string): Pick<ShownCategory, 'name' | 'icon'> =>
-    live.data?.find(category => category.id === id) ?? {
+    live.data?.find(category => category.ids.includes(id)) ?? {
       name: live.data ? t('categories.unknown') : '',
       icon: 'pricetag',
     };
   return { ...live, categoryOf };
 }
 
-/** What a form offers: the most used first, and always the one that is chosen. */
+/** What a form offers: the usual ones in their places, and always the one that is chosen. */
 export function useCategoryChoices(type: Flow, chosenId: string | null) {
   const categories = useCategories().data ?? [];
-  const uses = useLive(['categoryUse'], [], services => services.categories.recentUse()).data;
+  const grid = useLive(['categoryGrid'], [], services => services.categories.grid()).data;
 
-  const all = categories.filter(
-    ({ id, archived, type: own }) => own === type && (!archived || id === chosenId)
-  );
-  const weight = ({ id }: ShownCategory) => {
-    const place = STARTERS.findIndex(starter => starter === id);
-    return (uses?.get(id) ?? 0) + (place < 0 ? 0 : 1 / (place + 2));
-  };
-  const favourites = uses
-    ? [...all].sort((a, b) => weight(b) - weight(a)).slice(0, FAVOURITES)
-    : [];
-  const chosen = all.find(({ id }) => id === chosenId);
+  const ofType = categories.filter(category => category.type === type);
+  const chosen = ofType.find(({ ids }) => chosenId !== null && ids.includes(chosenId));
+  const all = ofType.filter(category => !category.archived || category === chosen);
+  const favourites = grid?.[type].flatMap(id => all.filter(one => one.id === id)) ?? [];
   if (chosen && !favourites.includes(chosen)) favourites.splice(-1, 1, chosen);
-  return { all, favourites };
+  return { all, favourites, chosen };
 }

@@ -1,11 +1,11 @@
 import { daySchema, goalSchema, scopeSchema } from '@evcek/core';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useServices } from '../../context/services';
 import type { TrackedGoal } from '../../services/goals/goalService';
 import { amountText, optionalTypedAmount, typedAmount } from '../form/typedFields';
 import { useFormScreen } from '../form/useFormScreen';
+import { useOpened } from '../form/useOpened';
 import { useAccount } from '../session/useAccount';
 import { useScope } from '../useScope';
 
@@ -18,11 +18,12 @@ const formSchema = goalSchema.extend({
 });
 
 export function useGoalForm(goal?: TrackedGoal) {
+  const opened = useOpened(goal);
   const { t } = useTranslation();
   const { goals, newId } = useServices();
   const { formScope } = useScope();
   const account = useAccount();
-  const [openedWith] = useState(goal?.steps.find(step => step.opening)?.amountMinor ?? null);
+  const openedWith = opened?.steps.find(step => step.opening)?.amountMinor ?? null;
 
   const form = useFormScreen({
     schema: formSchema,
@@ -37,13 +38,17 @@ export function useGoalForm(goal?: TrackedGoal) {
     save: ({ openingMinor, ...values }) =>
       goals.save(
         { ...values, id: goal?.id ?? newId() },
-        openingMinor === openedWith ? undefined : openingMinor
+        openingMinor === openedWith ? undefined : openingMinor,
+        opened
       ),
   });
 
   return {
     form,
-    remove: goal && (() => form.closeAfter(() => goals.remove(goal.id), t('goals.deleted'))),
+    remove:
+      goal &&
+      (() =>
+        form.closeAfter(() => goals.remove(goal.id), t('goals.deleted', { title: goal.title }))),
     staysShared:
       goal?.scope === 'household' && goal.steps.some(step => step.createdBy !== account.id),
   };

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/services';
-import type { RecordKey } from '../../services/database/recordWriter';
+import type { Stored } from '../../services/database/records';
 import { useAction } from '../useAction';
 import { useLive } from '../useLive';
+import { useMoney } from '../useMoney';
 
 const TABLES = ['goal', 'contribution'] as const;
 
@@ -13,14 +14,20 @@ export const useGoal = (id = '') => useLive(['goal', id], TABLES, ({ goals }) =>
 export function useGoalActions() {
   const { t } = useTranslation();
   const { goals } = useServices();
+  const money = useMoney();
   const { run, offerUndo } = useAction();
   return {
-    setArchived: (id: string, archived: boolean) =>
+    setArchived: ({ id, title }: Stored<'goal'>, archived: boolean) =>
       run(async () => {
         const undo = await goals.setArchived(id, archived);
-        offerUndo(t(archived ? 'goals.archived' : 'goals.restored'), undo);
+        offerUndo(t(archived ? 'goals.archived' : 'goals.restored', { title }), undo);
       }),
-    removeContribution: (key: RecordKey) =>
-      run(async () => offerUndo(t('goals.stepDeleted'), await goals.removeContribution(key))),
+    removeContribution: (step: Stored<'contribution'>) =>
+      run(async () =>
+        offerUndo(
+          t('goals.stepDeleted', { amount: money.lira(step.amountMinor) }),
+          await goals.removeContribution(step)
+        )
+      ),
   };
 }

@@ -9,9 +9,18 @@ export const categories = {
   restore: 'Restore',
   archiveHint:
     'An archived category is not offered for new transactions; it stays on old ones and in reports.',
-  archived: 'Category archived.',
-  restored: 'Category restored.',
-  deleted: 'Category deleted.',
+  archived: 'Category archived: {{name}}',
+  restored: 'Category restored: {{name}}',
+  deleted: 'Category deleted: {{name}}',
+  mergeWith: 'Merge into another category',
+  mergeHint: 'Its transactions will count under the category you choose.',
+  mergeTitle: 'Merge the categories?',
+  mergeText:
+    '“{{name}}” leaves the lists. Its transactions, templates and budgets go to “{{target}}”.',
+  mergeSharedText:
+    '“{{name}}” leaves the lists of everyone in the household. Its transactions, templates and budgets go to “{{target}}”, and the household sees that name.',
+  merge: 'Merge',
+  merged: 'Categories merged: {{name}}, {{target}}',
   cardHint:
     'If you entered your card purchases one by one, do not add the statement too, or they count twice.',
 };

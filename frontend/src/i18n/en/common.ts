@@ -42,6 +42,10 @@ export const tabs = {
 export const more = {
   Templates: 'Templates',
   Reminders: 'Reminders',
+  Instalments: 'Instalment plans',
+  AtHand: 'Money at hand',
+  Cards: 'Cards',
+  Import: 'Import',
   Budgets: 'Budgets',
   Goals: 'Savings goals',
   Breakdown: 'Monthly breakdown',

@@ -113,6 +113,10 @@ export const ledger = {
   clearFilters: 'Clear filters',
   searchTitle: 'Search',
   searchHint: 'Note, category or amount',
+  searchWords: {
+    instalment: 'instalment instalments installment installments taksit',
+    refund: 'refund refunds iade',
+  },
   allMonths: 'All months',
   upTo: '{{month}} and earlier',
 };

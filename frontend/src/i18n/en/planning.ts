@@ -16,15 +16,15 @@ export const budgets = {
   scopeHint:
     'A personal budget counts personal expenses, and a household budget counts household ones.',
   carryTitle: 'Keep the same limits',
-  carryText_one: '{{month}} had {{count}} limit.',
-  carryText_other: '{{month}} had {{count}} limits.',
+  carryText_one: '{{month}} had {{count}} limit that this month lacks.',
+  carryText_other: '{{month}} had {{count}} limits that this month lacks.',
   carry: "Use the previous month's limits",
   carried: "The previous month's limits were added.",
   replaceTitle: 'Replace the limit?',
   replaceText:
     'This category already has a limit for the month. The amount you typed will take its place.',
   replace: 'Replace limit',
-  deleted: 'Budget deleted.',
+  deleted: 'Budget deleted: {{name}}',
 };
 
 export const goals = {
@@ -43,6 +43,7 @@ export const goals = {
   dueOn: 'Deadline: {{date}}',
   monthsLeft_one: 'Projected: {{count}} month',
   monthsLeft_other: 'Projected: {{count}} months',
+  overdue: 'Deadline passed: {{date}}',
   farOff: 'Projected: over 100 years',
   noPace: 'Projected: —',
   reached: 'Goal reached',
@@ -53,12 +54,13 @@ export const goals = {
   history: 'History',
   noSteps: 'As you contribute, you will see here what remains after each step.',
   deleteStep: 'Delete: {{title}}, {{amount}}',
-  stepDeleted: 'Contribution deleted.',
+  stepDeleted: 'Contribution deleted: {{amount}}',
+  editStep: 'Edit contribution',
   archiveTitle: 'Archive',
   archive: 'Archive',
   archiveHint: 'An archived goal takes no contributions and keeps its history.',
   restore: 'Restore',
-  archived: 'Goal archived.',
-  restored: 'Goal restored.',
-  deleted: 'The goal and its history were deleted.',
+  archived: 'Goal archived: {{title}}',
+  restored: 'Goal restored: {{title}}',
+  deleted: 'Goal and history deleted: {{title}}',
 };

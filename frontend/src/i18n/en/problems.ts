@@ -14,6 +14,10 @@ export const problems = {
     'After the paid instalments, this total leaves too little for the rest. Raise it or choose fewer instalments.',
   tooFewParts:
     'After the paid instalments, this number leaves none for what is still owed. Choose a higher number.',
+  futurePayment: 'A payment cannot be dated after today. Correct the date.',
+  alreadyPaid: 'This payment has already been entered.',
+  questionTooLarge:
+    'There are too many figures to send to the assistant. Merge the categories that you rarely use.',
   newerDatabase: 'Your records were saved by a newer version of Evcek. Update the app.',
   openElsewhere: 'Evcek is open in another tab. Close that tab and try again.',
 };

@@ -8,9 +8,18 @@ export const categories = {
   archive: 'Arşivle',
   restore: 'Arşivden çıkar',
   archiveHint: 'Arşivdeki kategori yeni işlemlerde seçilemez; eski işlemlerde ve raporlarda kalır.',
-  archived: 'Kategori arşivlendi.',
-  restored: 'Kategori arşivden çıkarıldı.',
-  deleted: 'Kategori silindi.',
+  archived: 'Kategori arşivlendi: {{name}}',
+  restored: 'Kategori arşivden çıkarıldı: {{name}}',
+  deleted: 'Kategori silindi: {{name}}',
+  mergeWith: 'Başka kategoriyle birleştir',
+  mergeHint: 'Bu kategorinin işlemleri, seçtiğiniz kategoride sayılır.',
+  mergeTitle: 'Kategoriler birleştirilsin mi?',
+  mergeText:
+    '“{{name}}” listelerden kalkar. İşlemleri, şablonları ve bütçeleri “{{target}}” kategorisine geçer.',
+  mergeSharedText:
+    '“{{name}}” hanedeki herkesin listelerinden kalkar. İşlemleri, şablonları ve bütçeleri “{{target}}” kategorisine geçer; bu adı hane de görür.',
+  merge: 'Birleştir',
+  merged: 'Kategoriler birleştirildi: {{name}}, {{target}}',
   cardHint:
     'Kart harcamalarınızı tek tek eklediyseniz ekstre ödemesini eklemeyin; yoksa iki kez sayılır.',
 } as const;

@@ -42,6 +42,10 @@ export const tabs = {
 export const more = {
   Templates: 'Şablonlar',
   Reminders: 'Hatırlatıcılar',
+  Instalments: 'Taksitler',
+  AtHand: 'Eldeki para',
+  Cards: 'Kartlar',
+  Import: 'İçe aktar',
   Budgets: 'Bütçeler',
   Goals: 'Birikim hedefleri',
   Breakdown: 'Aylık dağılım',

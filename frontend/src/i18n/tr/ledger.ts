@@ -112,6 +112,10 @@ export const ledger = {
   clearFilters: 'Filtreleri temizle',
   searchTitle: 'İşlem ara',
   searchHint: 'Açıklama, kategori veya tutar',
+  searchWords: {
+    instalment: 'taksit taksitler taksitli',
+    refund: 'iade iadeler',
+  },
   allMonths: 'Tüm aylar',
   upTo: '{{month}} ve öncesi',
 } as const;

@@ -14,6 +14,10 @@ export const problems = {
     'Bu toplam, ödenen taksitlerden sonra kalanlara yetmiyor. Tutarı artırın veya taksit sayısını azaltın.',
   tooFewParts:
     'Bu taksit sayısı, ödenen taksitlerden sonra kalan tutara yer bırakmıyor. Daha büyük bir sayı seçin.',
+  futurePayment: 'Ödeme tarihi bugünden sonra olamaz. Tarihi düzeltin.',
+  alreadyPaid: 'Bu ödeme zaten kaydedilmiş.',
+  questionTooLarge:
+    'Rakamlarınız asistana gönderilemeyecek kadar çok. Az kullandığınız kategorileri birleştirin.',
   newerDatabase:
     "Kayıtlarınız Evcek'in daha yeni bir sürümüyle kaydedilmiş. Uygulamayı güncelleyin.",
   openElsewhere: 'Evcek başka bir sekmede açık. O sekmeyi kapatıp tekrar deneyin.',

@@ -1,4 +1,3 @@
-import { addMonths } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
 import { ActionCard } from '../../components/ActionCard/ActionCard';
 import { MonthPicker } from '../../components/Calendar/MonthPicker';
@@ -24,7 +23,6 @@ export function BudgetsScreen() {
     icon: 'add',
     onPress: () => navigate('BudgetForm'),
   } as const;
-  const month = dates.month(addMonths(shown.period, -1));
 
   return (
     <Screen
@@ -36,11 +34,16 @@ export function BudgetsScreen() {
       <Loaded live={live}>
         {({ budgets, carriable }) => (
           <>
-            {carriable > 0 && (
+            {carriable.length > 0 && (
               <ActionCard
                 icon="copy"
                 title={t('budgets.carryTitle')}
-                detail={t('budgets.carryText', { month, count: carriable })}
+                detail={t('budgets.carryText', {
+                  month: [...new Set(carriable.map(({ period }) => dates.month(period)))].join(
+                    ', '
+                  ),
+                  count: carriable.length,
+                })}
                 action={{ label: t('budgets.carry'), onPress: carryOver }}
               />
             )}

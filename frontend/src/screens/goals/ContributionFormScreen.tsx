@@ -13,17 +13,20 @@ import { useMoney } from '../../hooks/useMoney';
 import type { RouteProps } from '../../navigation/routes';
 import type { TrackedGoal } from '../../services/goals/goalService';
 
-function Form({ goal }: { goal: TrackedGoal }) {
+function Form({ goal, id }: { goal: TrackedGoal; id?: string }) {
   const { t } = useTranslation();
   const today = useToday();
   const amount = useMoney().lira(goal.remainingMinor);
-  const form = useContributionForm(goal.id);
+  const form = useContributionForm(
+    goal.id,
+    goal.steps.find(step => step.id === id)
+  );
   const { control, submit } = form;
 
   return (
-    <FormScreen title={t('goals.contribute')} form={form}>
+    <FormScreen title={t(id ? 'goals.editStep' : 'goals.contribute')} form={form}>
       <AmountField
-        autoFocus
+        autoFocus={!id}
         control={control}
         name="amountMinor"
         label={t('common.amount')}
@@ -42,7 +45,7 @@ export function ContributionFormScreen({ route }: RouteProps<'ContributionForm'>
   const { t } = useTranslation();
   return (
     <LoadedRecord title={t('goals.contribute')} live={useGoal(route.params?.goalId)}>
-      {goal => <Form goal={goal} />}
+      {goal => <Form goal={goal} id={route.params?.id} />}
     </LoadedRecord>
   );
 }

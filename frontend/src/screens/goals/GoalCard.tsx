@@ -28,12 +28,12 @@ export function GoalCard({ goal }: { goal: TrackedGoal }) {
     reached: {
       label: t('goals.archive'),
       icon: 'archive-outline',
-      onPress: () => setArchived(id, true),
+      onPress: () => setArchived(goal, true),
     },
     archived: {
       label: t('goals.restore'),
       icon: 'arrow-undo-outline',
-      onPress: () => setArchived(id, false),
+      onPress: () => setArchived(goal, false),
     },
   };
 

@@ -10,11 +10,13 @@ import { useGoalActions } from '../../hooks/goals/useGoals';
 import { useMemberName } from '../../hooks/household/useMemberName';
 import { useDates } from '../../hooks/useDates';
 import { useMoney } from '../../hooks/useMoney';
+import { useNavigate } from '../../hooks/useNavigate';
 import type { TrackedGoal } from '../../services/goals/goalService';
 
 /** Each contribution, newest first, with what remained after it. */
 export function GoalHistory({ goal: { steps, scope } }: { goal: TrackedGoal }) {
   const { t } = useTranslation();
+  const navigate = useNavigate();
   const dates = useDates();
   const money = useMoney();
   const memberName = useMemberName();
@@ -30,6 +32,7 @@ export function GoalHistory({ goal: { steps, scope } }: { goal: TrackedGoal }) {
             <ListRow
               key={step.id}
               title={title}
+              onPress={() => navigate('ContributionForm', { goalId: step.goalId, id: step.id })}
               detail={scope === 'household' ? memberName(step.createdBy) : undefined}
               value={
                 <>

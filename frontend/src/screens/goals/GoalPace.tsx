@@ -39,9 +39,12 @@ export function GoalPace({ goal, children }: PropsWithChildren<{ goal: TrackedGo
         ) : (
           <Detail>{projection()}</Detail>
         )}
-        {goal.deadline !== null && (
-          <Detail>{t('goals.dueOn', { date: dates.short(goal.deadline) })}</Detail>
-        )}
+        {goal.deadline !== null &&
+          (!reached && goal.deadline < dates.today ? (
+            <Pill tone="expense" label={t('goals.overdue', { date: dates.short(goal.deadline) })} />
+          ) : (
+            <Detail>{t('goals.dueOn', { date: dates.short(goal.deadline) })}</Detail>
+          ))}
       </Row>
     </>
   );

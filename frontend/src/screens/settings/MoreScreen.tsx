@@ -19,6 +19,7 @@ const GROUPS = [
     ['Assistant', 'sparkles'],
   ],
   [
+    ['Import', 'download'],
     ['Household', 'people'],
     ['Categories', 'pricetags'],
     ['Settings', 'settings'],

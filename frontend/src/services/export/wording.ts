@@ -14,7 +14,9 @@ export async function loadWording(
   scope: ScopeFilter
 ) {
   const t = i18n.getFixedT(i18n.language);
-  const names = new Map((await categories.list()).map(({ id, name }) => [id, name]));
+  const names = new Map(
+    (await categories.list()).flatMap(({ ids, name }) => ids.map(id => [id, name] as const))
+  );
   return {
     t,
     dates: dateWords(t, clock.today()),

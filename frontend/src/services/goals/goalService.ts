@@ -4,11 +4,9 @@ import { findLive, selectLive, type Stored } from '../database/records';
 import type { Draft, RecordKey, RecordWriter } from '../database/recordWriter';
 import type { Sql } from '../database/sqlDriver';
 import { Problem } from '../problem';
+import { selectContributions } from './goalQueries';
 
 export type TrackedGoal = Stored<'goal'> & GoalProgress<Stored<'contribution'>>;
-
-const selectContributions = (sql: Sql, goalId: string) =>
-  selectLive(sql, 'contribution', "data ->> 'goalId' = ? ORDER BY stamp, seq", [goalId]);
 
 const track = async (sql: Sql, goal: Stored<'goal'>): Promise<TrackedGoal> => {
   const contributions = await selectContributions(sql, goal.id);
@@ -34,6 +32,7 @@ export function createGoalService({ database, clock, newId }: ServiceContext) {
       opening: true,
     };
     if (amountMinor === null) await writer.remove('contribution', row);
+    else if (held) await writer.patch('contribution', held, { amountMinor });
     else await writer.put('contribution', { ...row, amountMinor });
   }
 
@@ -55,21 +54,24 @@ export function createGoalService({ database, clock, newId }: ServiceContext) {
      * Contributions move with their goal. Another member's cannot leave the household, so such a
      * goal stays shared. `openingMinor` is left as it is unless given, and `null` clears it.
      */
-    save: (goal: Draft<'goal'>, openingMinor?: number | null) =>
+    save: (goal: Draft<'goal'>, openingMinor?: number | null, opened?: Stored<'goal'>) =>
       database.write(async writer => {
-        const { id, scope } = goal;
-        await writer.put('goal', goal);
+        if (opened) await writer.patch('goal', opened, goal);
+        else await writer.put('goal', goal);
+        const saved = await findLive(writer, 'goal', goal.id);
+        if (!saved) return;
+        const { id, scope } = saved;
         const strayed = (await selectContributions(writer, id)).filter(row => row.scope !== scope);
         await writer.putMany(
           'contribution',
           strayed.map(row => ({ ...row, scope }))
         );
-        if (openingMinor !== undefined) await setOpening(writer, goal, openingMinor);
+        if (openingMinor !== undefined) await setOpening(writer, saved, openingMinor);
       }),
 
     setArchived: (id: string, archived: boolean) =>
       database.writeUndoable(async writer =>
-        writer.put('goal', { ...(await requireGoal(writer, id)), archived })
+        writer.patch('goal', await requireGoal(writer, id), { archived })
       ),
 
     remove: (id: string) =>
@@ -83,6 +85,11 @@ export function createGoalService({ database, clock, newId }: ServiceContext) {
         const { scope } = await requireGoal(writer, contribution.goalId);
         await writer.put('contribution', { ...contribution, id: newId(), scope });
       }),
+
+    correctContribution: (
+      opened: Stored<'contribution'>,
+      { amountMinor, date }: Pick<Contribution, 'amountMinor' | 'date'>
+    ) => database.write(writer => writer.patch('contribution', opened, { amountMinor, date })),
 
     removeContribution: (key: RecordKey) =>
       database.writeUndoable(writer => writer.remove('contribution', key)),

@@ -1,7 +1,5 @@
 import {
-  foldText,
-  parseAmount,
-  type Period,
+  periodOf,
   type ScopeFilter,
   type TransactionStatus,
   type TransactionType,
@@ -10,9 +8,9 @@ import type { SqlValue } from '../database/sqlDriver';
 
 export interface LedgerFilter {
   scope?: ScopeFilter;
-  /** The first and last month, both included. */
-  from?: Period;
-  to?: Period;
+  /** The first and last month or day, both included. */
+  from?: string;
+  to?: string;
   /** Expenses come with the refunds that lower them. */
   type?: TransactionType;
   status?: TransactionStatus;
@@ -35,10 +33,23 @@ function join(operator: string, candidates: (Condition | false | '' | undefined)
 }
 
 export const allOf = (...parts: Parameters<typeof join>[1]) => join(' AND ', parts);
-const anyOf = (...parts: Parameters<typeof join>[1]) => join(' OR ', parts);
+export const anyOf = (...parts: Parameters<typeof join>[1]) => join(' OR ', parts);
+
+export const inCategories = (ids: readonly string[]) =>
+  ids.length > 0 && where(`categoryId IN (${ids.map(() => '?').join()})`, ...ids);
+
+const isDay = (limit = '') => limit !== periodOf(limit);
+
+/** Whether the filter asks for more than the month totals know. */
+export const needsRows = ({ from, to, cardId, propertyId }: LedgerFilter) =>
+  isDay(from) || isDay(to) || Boolean(cardId ?? propertyId);
 
 /** The filter as SQL over `ledger` (by `date`) or `monthTotals` (by `period`). */
-export const filterCondition = (filter: LedgerFilter, time: 'date' | 'period') =>
+export const filterCondition = (
+  filter: LedgerFilter,
+  time: 'date' | 'period',
+  categoryIds = filter.categoryId ? [filter.categoryId] : []
+) =>
   allOf(
     filter.from && where(`${time} >= ?`, filter.from),
     filter.to && where(`${time} <= ?`, `${filter.to}-31`),
@@ -49,27 +60,7 @@ export const filterCondition = (filter: LedgerFilter, time: 'date' | 'period') =
     // Written out, since SQLite picks the index of planned rows only for a literal.
     filter.status &&
       where(filter.status === 'planned' ? "status = 'planned'" : "status = 'realised'"),
-    filter.categoryId && where('categoryId = ?', filter.categoryId),
+    inCategories(categoryIds),
     filter.cardId && where('cardId = ?', filter.cardId),
     filter.propertyId && where('propertyId = ?', filter.propertyId)
   );
-
-/** Rows with every word in their note or category, or with that amount: "912" also finds 912,40. */
-export function searchCondition(text: string, categories: readonly { id: string; name: string }[]) {
-  const names = categories.map(({ id, name }) => ({ id, folded: foldText(name) }));
-  const words = foldText(text)
-    .split(' ')
-    .map(word => {
-      const ids = names.filter(({ folded }) => folded.includes(word)).map(({ id }) => id);
-      return anyOf(
-        where('instr(folded, ?)', word),
-        ids.length > 0 && where(`categoryId IN (${ids.map(() => '?').join()})`, ...ids)
-      );
-    });
-  const { value: minor } = parseAmount(text);
-  const anyKurus = /[.,]\d{1,2}(\D|$)/.test(text) ? 0 : 99;
-  return anyOf(
-    allOf(...words),
-    minor !== undefined && where('amountMinor BETWEEN ? AND ?', minor, minor + anyKurus)
-  );
-}

@@ -1,7 +1,15 @@
 import { type Day, type Flow, type Period, type Sum, totalsOf } from '@evcek/core';
+import { selectCategories, selectIdsOf } from '../categories/categoryQueries';
 import { selectLive, type Stored, type StoredColumns, toStored } from '../database/records';
 import type { Sql } from '../database/sqlDriver';
-import { allOf, type Condition, filterCondition, type LedgerFilter, where } from './ledgerFilter';
+import {
+  allOf,
+  type Condition,
+  filterCondition,
+  type LedgerFilter,
+  needsRows,
+  where,
+} from './ledgerFilter';
 
 const PAGE_SIZE = 50;
 
@@ -68,27 +76,50 @@ export async function selectRows(sql: Sql, condition: Condition): Promise<Ledger
   return found.map(toStored<'transaction'>);
 }
 
+/** The filter as a condition on a table, in which a category stands for all that count as it. */
+export async function conditionFor(
+  sql: Sql,
+  filter: LedgerFilter,
+  table: 'ledger' | 'monthTotals'
+) {
+  const { categoryId } = filter;
+  const categoryIds = categoryId ? await selectIdsOf(sql, categoryId) : undefined;
+  return filterCondition(filter, table === 'ledger' ? 'date' : 'period', categoryIds);
+}
+
+/** The end of a query for sums. It reads the month totals, unless the question is about single rows. */
+async function countedFrom(sql: Sql, filter: LedgerFilter, search?: Condition) {
+  const byRow = search ?? needsRows(filter);
+  const table = byRow ? 'ledger' : 'monthTotals';
+  const condition = allOf(await conditionFor(sql, filter, table), search);
+  const count = byRow ? 'COUNT(*)' : 'SUM(count)';
+  return { ...condition, sql: `${count} AS count FROM ${table} WHERE ${condition.sql}` };
+}
+
 /** One line for each month, type, status and category that has rows. */
-export function selectCategorySums(sql: Sql, filter: LedgerFilter) {
-  const condition = filterCondition(filter, 'period');
+export async function selectCategorySums(sql: Sql, filter: LedgerFilter) {
+  const source = await countedFrom(sql, filter);
+  const period = needsRows(filter) ? 'substr(date, 1, 7)' : 'period';
+  const renamed = (await selectCategories(sql)).flatMap(({ id, ids }) =>
+    ids.slice(1).map(other => [other, id])
+  );
+  const category =
+    renamed.length > 0
+      ? `CASE categoryId ${'WHEN ? THEN ? '.repeat(renamed.length)} ELSE categoryId END`
+      : 'categoryId';
   return sql.query<CategorySum>(
-    `SELECT period, ${FLOW} AS type, status, categoryId, SUM(${NET_AMOUNT}) AS amountMinor,
-       SUM(count) AS count
-     FROM monthTotals WHERE ${condition.sql} GROUP BY 1, 2, 3, 4`,
-    condition.values
+    `SELECT ${period} AS period, ${FLOW} AS type, status, ${category} AS categoryId,
+       SUM(${NET_AMOUNT}) AS amountMinor, ${source.sql} GROUP BY 1, 2, 3, 4`,
+    [...renamed.flat(), ...source.values]
   );
 }
 
-/** From the month totals, unless the question is about single rows. */
 export async function selectTotals(sql: Sql, filter: LedgerFilter, search?: Condition) {
-  const byRow = search ?? filter.cardId ?? filter.propertyId;
-  const condition = allOf(filterCondition(filter, byRow ? 'date' : 'period'), search);
-  const source = byRow ? 'COUNT(*) AS count FROM ledger' : 'SUM(count) AS count FROM monthTotals';
+  const source = await countedFrom(sql, filter, search);
   return totalsOf(
     await sql.query<Sum>(
-      `SELECT type, status, SUM(amountMinor) AS amountMinor, ${source}
-       WHERE ${condition.sql} GROUP BY type, status`,
-      condition.values
+      `SELECT type, status, SUM(amountMinor) AS amountMinor, ${source.sql} GROUP BY type, status`,
+      source.values
     )
   );
 }

@@ -2,14 +2,16 @@ import { type Flow, foldText } from '@evcek/core';
 import type { ServiceContext } from '../context';
 import type { Sql } from '../database/sqlDriver';
 import type { CategoryService } from '../categories/categoryService';
-import { allOf, filterCondition, type LedgerFilter, searchCondition, where } from './ledgerFilter';
+import { allOf, type LedgerFilter, where } from './ledgerFilter';
 import {
+  conditionFor,
   type LedgerRow,
   type PageRequest,
   selectCategorySums,
   selectPage,
   selectTotals,
 } from './ledgerQueries';
+import { searchCondition } from './searchCondition';
 
 const SUGGESTIONS = 3;
 
@@ -19,10 +21,13 @@ export interface LedgerSearch extends LedgerFilter {
 }
 
 /** Reads the ledger: totals from SQL, and rows a page at a time. */
-export function createLedgerService({ database }: ServiceContext, categories: CategoryService) {
+export function createLedgerService(
+  { database, i18n }: ServiceContext,
+  categories: CategoryService
+) {
   // Inside the read, so that Kalan, which a screen asks for first, keeps its place in the queue.
   const matching = async (sql: Sql, { text }: LedgerSearch) =>
-    text ? searchCondition(text, await categories.selectAll(sql)) : undefined;
+    text ? searchCondition(text, await categories.selectAll(sql), i18n.t) : undefined;
 
   return {
     totals: (filter: LedgerSearch) =>
@@ -30,7 +35,10 @@ export function createLedgerService({ database }: ServiceContext, categories: Ca
 
     page: (filter: LedgerSearch, request?: PageRequest) =>
       database.read(async sql => {
-        const condition = allOf(filterCondition(filter, 'date'), await matching(sql, filter));
+        const condition = allOf(
+          await conditionFor(sql, filter, 'ledger'),
+          await matching(sql, filter)
+        );
         return selectPage(sql, condition, request);
       }),
 

@@ -22,7 +22,6 @@ export type Entry = Pick<
   | 'cardId'
   | 'propertyId'
   | 'foreign'
-  | 'restOwed'
   | 'realisedAt'
 > & { scope: Scope };
 

@@ -2,7 +2,8 @@ const columnsOf = (row: string) => `
   ${row}.data ->> 'date', ${row}.seq, ${row}.scope, ${row}.data ->> 'type', ${row}.data ->> 'status',
   ${row}.data ->> 'categoryId', ${row}.data ->> 'amountMinor', ${row}.folded,
   ${row}.data ->> 'templateId', ${row}.data ->> 'reminderId', ${row}.data ->> 'billPeriod',
-  ${row}.data ->> '$.instalment.planId', ${row}.data ->> 'cardId', ${row}.data ->> 'propertyId'`;
+  ${row}.data ->> '$.instalment.planId', ${row}.data ->> 'cardId', ${row}.data ->> 'propertyId',
+  ${row}.data ->> 'partOf'`;
 
 const ENTER_LEDGER = `INSERT INTO ledger SELECT ${columnsOf('NEW')} WHERE NEW.data IS NOT NULL;`;
 
@@ -16,13 +17,14 @@ ALTER TABLE ledger ADD COLUMN billPeriod TEXT;
 ALTER TABLE ledger ADD COLUMN planId TEXT;
 ALTER TABLE ledger ADD COLUMN cardId TEXT;
 ALTER TABLE ledger ADD COLUMN propertyId TEXT;
+ALTER TABLE ledger ADD COLUMN partOf INTEGER;
 
 UPDATE ledger SET templateId = data ->> 'templateId', planId = data ->> '$.instalment.planId'
 FROM records WHERE records.seq = ledger.seq
   AND coalesce(data ->> 'templateId', data ->> 'instalment') IS NOT NULL;
 
-CREATE INDEX ledger_template ON ledger (templateId, billPeriod) WHERE templateId IS NOT NULL;
-CREATE INDEX ledger_reminder ON ledger (reminderId, billPeriod) WHERE reminderId IS NOT NULL;
+CREATE INDEX ledger_bill ON ledger (templateId, reminderId, billPeriod, status, partOf)
+  WHERE billPeriod IS NOT NULL;
 CREATE INDEX ledger_plan ON ledger (planId) WHERE planId IS NOT NULL;
 CREATE INDEX ledger_card ON ledger (cardId, date) WHERE cardId IS NOT NULL;
 CREATE INDEX ledger_property ON ledger (propertyId, date) WHERE propertyId IS NOT NULL;
