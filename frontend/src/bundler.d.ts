@@ -12,5 +12,7 @@ declare namespace NodeJS {
   interface ProcessEnv {
     EXPO_PUBLIC_API_URL?: string;
     EXPO_PUBLIC_API_PORT?: string;
+    EXPO_PUBLIC_OPERATOR_NAME?: string;
+    EXPO_PUBLIC_OPERATOR_CONTACT?: string;
   }
 }
