@@ -1,4 +1,4 @@
-import type { Day, Flow, Scope } from '@evcek/core';
+import type { Day, Flow, Period, Scope, TransactionType } from '@evcek/core';
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 import type { LedgerFilter } from '../services/ledger/ledgerFilter';
 
@@ -11,7 +11,16 @@ export const TAB_PATHS = {
 export type TabName = keyof typeof TAB_PATHS;
 
 interface StackParams {
-  TransactionForm: { id?: string; copyOf?: string; type?: Flow; date?: Day } | undefined;
+  TransactionForm:
+    | {
+        id?: string;
+        copyOf?: string;
+        type?: TransactionType;
+        date?: Day;
+        categoryId?: string;
+        propertyId?: string;
+      }
+    | undefined;
   Rows: LedgerFilter | undefined;
   Search: undefined;
   Estimate: undefined;
@@ -48,6 +57,11 @@ interface StackParams {
   ShareBooks: undefined;
   Unsent: undefined;
   Import: undefined;
+  Instalments: undefined;
+  InstalmentPlan: { id: string } | undefined;
+  InstalmentPlanForm: { id: string } | undefined;
+  Privacy: undefined;
+  Terms: undefined;
 }
 export type StackName = keyof StackParams;
 
@@ -89,6 +103,11 @@ export const STACK_PATHS: Record<StackName, string> = {
   ShareBooks: 'household/share',
   Unsent: 'unsent',
   Import: 'import',
+  Instalments: 'instalments',
+  InstalmentPlan: 'instalments/plan',
+  InstalmentPlanForm: 'instalments/plan/edit',
+  Privacy: 'privacy',
+  Terms: 'terms',
 };
 
 export type RouteParams = Pick<StackParams, StackName> & {

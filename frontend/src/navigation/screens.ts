@@ -22,10 +22,14 @@ import { HomeScreen } from '../screens/home/HomeScreen';
 import { HouseholdScreen } from '../screens/household/HouseholdScreen';
 import { ShareBooksScreen } from '../screens/household/ShareBooksScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
+import { InstalmentPlanFormScreen } from '../screens/instalments/InstalmentPlanFormScreen';
+import { InstalmentPlanScreen } from '../screens/instalments/InstalmentPlanScreen';
+import { InstalmentsScreen } from '../screens/instalments/InstalmentsScreen';
 import { RowsScreen } from '../screens/ledger/RowsScreen';
 import { SearchScreen } from '../screens/ledger/SearchScreen';
 import { TransactionFormScreen } from '../screens/ledger/TransactionFormScreen';
 import { TransactionsScreen } from '../screens/ledger/TransactionsScreen';
+import { PrivacyScreen, TermsScreen } from '../screens/legal/LegalPage';
 import { HoldingFormScreen } from '../screens/portfolio/HoldingFormScreen';
 import { NetWorthScreen } from '../screens/portfolio/NetWorthScreen';
 import { PortfolioScreen } from '../screens/portfolio/PortfolioScreen';
@@ -85,4 +89,9 @@ export const STACK_SCREENS: { [Name in StackName]: ComponentType<RouteProps<Name
   ShareBooks: ShareBooksScreen,
   Unsent: UnsentScreen,
   Import: ImportScreen,
+  Instalments: InstalmentsScreen,
+  InstalmentPlan: InstalmentPlanScreen,
+  InstalmentPlanForm: InstalmentPlanFormScreen,
+  Privacy: PrivacyScreen,
+  Terms: TermsScreen,
 };

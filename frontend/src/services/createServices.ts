@@ -12,7 +12,7 @@ import { createPaydayServices } from './payday';
 import { createPortfolioServices } from './portfolio';
 import { createPremiumService } from './premium/premiumService';
 import { createPropertyServices } from './property';
-import { createProfileService } from './session/profileService';
+import { createSignedInServices } from './session';
 import { createSyncServices } from './sync';
 
 const isJob = (service: object): service is BackgroundJob => 'start' in service;
@@ -39,7 +39,7 @@ export function createServices(context: ServiceContext) {
     ...createExportServices(context, books),
     assistant: createAssistantService(context, figures),
     premium: createPremiumService(context),
-    profile: createProfileService(context),
+    ...createSignedInServices(context, syncing.sync),
   };
 
   return {

@@ -1,6 +1,23 @@
 import Big from 'big.js';
-import type { ForeignAmount } from '../../model';
+import { type ForeignAmount, LIRA } from '../../model';
+import { parseAmount, writeDecimal } from '../../money';
+
+const SIGNS: Partial<Record<string, string>> = { USD: '$', EUR: '€', GBP: '£' };
+
+/** An amount in the chosen currency, which may be typed with that currency's code or sign. */
+export const parseAmountIn = (typed: string, currency: string) =>
+  parseAmount(
+    currency === LIRA
+      ? typed
+      : typed.replace(new RegExp(currency, 'i'), '').replace(SIGNS[currency] ?? '', '')
+  );
 
 /** The lira that foreign money came to, in kuruş. Half a kuruş rounds up. */
 export const liraOf = ({ amountMinor, rate }: Pick<ForeignAmount, 'amountMinor' | 'rate'>) =>
   new Big(amountMinor).times(rate).round(0, Big.roundHalfUp).toNumber();
+
+/** 1.200,00 USD */
+export const writeForeign = (
+  { amountMinor, currency }: Omit<ForeignAmount, 'rate'>,
+  write = writeDecimal
+) => `${write(new Big(amountMinor).div(100).toFixed(), 2)} ${currency}`;

@@ -52,7 +52,8 @@ export function AmountField<Values extends FieldValues, Saved>({
 
   const reading = minor === undefined || hidden ? '' : write(minor);
   const whole = hidden ? '…' : value.replace(/[^\d,]/g, '').replace(',', '.');
-  const error = field.error && problem ? t(`validation.amount.${problem}`, { whole }) : field.error;
+  const cause = unit && problem === 'foreignCurrency' ? 'otherCurrency' : problem;
+  const error = field.error && cause ? t(`validation.amount.${cause}`, { whole }) : field.error;
   const input = {
     ...props,
     ref,

@@ -1,4 +1,5 @@
 import { addDays, type Day } from '@evcek/core';
+import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { type FieldProps, useField } from '../../hooks/form/useField';
@@ -16,6 +17,8 @@ type DateFieldProps<Values extends FieldValues, Saved> = FieldProps<Values, Day 
   shortcuts?: readonly (number | null)[];
   latest?: Day;
   onChanged?: (day: Day) => void;
+  /** A further chip in the same row. */
+  children?: ReactNode;
 };
 
 export function DateField<Values extends FieldValues, Saved>({
@@ -23,6 +26,7 @@ export function DateField<Values extends FieldValues, Saved>({
   shortcuts = [0, -1],
   latest,
   onChanged,
+  children,
   ...props
 }: DateFieldProps<Values, Saved>) {
   const { t } = useTranslation();
@@ -57,6 +61,7 @@ export function DateField<Values extends FieldValues, Saved>({
           selected={picked !== undefined}
           onPress={sheet.open}
         />
+        {children}
       </Row>
       <ErrorText text={error} />
       {sheet.isOpen && (

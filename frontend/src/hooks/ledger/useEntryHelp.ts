@@ -2,7 +2,6 @@ import {
   flowOf,
   instalmentAmounts,
   isInScope,
-  parseAmount,
   periodOf,
   remainingOf,
   signedAmount,
@@ -13,26 +12,32 @@ import type { LedgerRow } from '../../services/ledger/ledgerQueries';
 import { useLive } from '../useLive';
 import { useScope } from '../useScope';
 import { useCategories } from '../categories/useCategories';
+import { typedMoneySchema } from './entrySchema';
 import { useTotals } from './useLedger';
 import type { TransactionForm } from './useTransactionForm';
 
 const SHORTEST_PREFIX = 2;
 
+/** The amount in lira, once what is typed can be read. */
+export const useTypedMoney = (control: TransactionForm['control']) =>
+  typedMoneySchema.safeParse(useWatch({ control })).data;
+
 /** What Kalan will be in the entry's month once it is saved. */
 export function useRemainingAfter({ control }: TransactionForm, row?: LedgerRow) {
-  const [type, typed, date, status, entryScope, instalments] = useWatch({
+  const [type, date, status, entryScope, firstNumber] = useWatch({
     control,
-    name: ['type', 'amountMinor', 'date', 'status', 'scope', 'instalments'],
+    name: ['type', 'date', 'status', 'scope', 'firstNumber'],
   });
   const period = periodOf(date);
   const scope = useScope().scope === 'all' ? 'all' : entryScope;
   const totals = useTotals({ scope, from: period, to: period }).data;
-  const total = parseAmount(typed).value;
-  if (!totals || total === undefined) return undefined;
+  const money = useTypedMoney(control);
+  if (!totals || !money) return undefined;
 
   const effect = (entry: Pick<Transaction, 'type' | 'amountMinor' | 'date' | 'status'>) =>
     entry.status === 'realised' && periodOf(entry.date) === period ? signedAmount(entry) : 0;
-  const amountMinor = instalmentAmounts(total, instalments).first;
+  const { first, each } = instalmentAmounts(money.amountMinor, money.instalments);
+  const amountMinor = firstNumber === 1 ? first : each;
   const replaced = row && isInScope(row, scope) ? effect(row) : 0;
   return remainingOf(totals) - replaced + effect({ type, amountMinor, date, status });
 }
@@ -49,7 +54,7 @@ export function useNoteSuggestions({ control, setValue }: TransactionForm, row?:
     suggestions: data.filter(earlier => earlier.note !== note),
     take({ note, categoryId }: LedgerRow) {
       setValue('note', note, { shouldDirty: true });
-      const usable = categories?.some(({ id, archived }) => id === categoryId && !archived);
+      const usable = categories?.some(({ ids, archived }) => ids.includes(categoryId) && !archived);
       if (usable) setValue('categoryId', categoryId, { shouldValidate: true });
     },
   };

@@ -27,9 +27,13 @@ export const useLedgerPages = (filter: LedgerSearch) =>
     ({ ledger }, after) => ledger.page(filter, { after })
   );
 
-/** A row as a form opens it, read once. With no id there is nothing to wait for. */
+/** A row as a form opens it, read once, with its category unless that is archived. */
 export const useTransaction = (id?: string) =>
-  useLive(['transaction', id], [], async ({ transactions }) => {
-    const row = id ? await transactions.find(id) : undefined;
-    return row === null ? null : { row };
+  useLive(['transaction', id], [], async ({ transactions, categories }) => {
+    const row = id ? await transactions.find(id) : null;
+    if (!row) return null;
+    const usable = (await categories.list()).find(
+      one => one.ids.includes(row.categoryId) && !one.archived
+    );
+    return { row, usableCategoryId: usable?.id };
   });

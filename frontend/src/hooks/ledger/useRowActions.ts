@@ -1,10 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/services';
+import { joinDetails } from '../../i18n/joinDetails';
 import type { LedgerRow } from '../../services/ledger/ledgerQueries';
 import type { Reach } from '../../services/ledger/transactionService';
 import { ask } from '../../stores/question';
 import { useAction } from '../useAction';
 import { usePayRow } from '../bills/usePayRow';
+import { useMoney } from '../useMoney';
+import { useNavigate } from '../useNavigate';
+import { useRowTitle } from './useRowTitle';
 
 /** Asks how far a change goes, where the row has instalments after it. */
 export function useAskReach() {
@@ -14,6 +18,7 @@ export function useAskReach() {
     const danger = change === 'delete';
     return ask({
       title: t(`instalments.reach.${change}`),
+      text: danger ? t('instalments.paidStay') : undefined,
       answers: [
         { value: 'one', label: t('instalments.onlyThis'), danger },
         { value: 'later', label: t('instalments.thisAndLater'), danger },
@@ -27,15 +32,24 @@ export function useRowActions() {
   const { transactions } = useServices();
   const { run, offerUndo } = useAction();
   const askReach = useAskReach();
+  const navigate = useNavigate();
+  const money = useMoney();
+  const titleOf = useRowTitle();
 
   return {
     tick: usePayRow(),
+
+    /** The row that a bank's total makes is changed through its statement. */
+    open: ({ id }: LedgerRow) => navigate('TransactionForm', { id }),
+
     remove: (row: LedgerRow, onRemoved?: () => void) =>
       run(async () => {
         const reach = await askReach(row, 'delete');
         if (!reach) return;
         offerUndo(
-          t(reach === 'one' ? 'ledger.deleted' : 'instalments.deleted'),
+          reach === 'one'
+            ? t('ledger.deleted', { what: joinDetails(titleOf(row), money.lira(row.amountMinor)) })
+            : t('instalments.deleted', { title: titleOf(row) }),
           await transactions.remove(row, reach)
         );
         onRemoved?.();

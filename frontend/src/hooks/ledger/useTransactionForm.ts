@@ -1,48 +1,38 @@
 import {
   type Day,
-  type Flow,
+  flowOf,
+  LIRA,
   periodOf,
-  scopeSchema,
   statusOn,
-  transactionSchema,
+  type TransactionType,
+  writeTypedDecimal,
 } from '@evcek/core';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { useServices } from '../../context/services';
 import type { LedgerRow } from '../../services/ledger/ledgerQueries';
 import { showToast } from '../../stores/toast';
-import { amountText, chosenCategory, typedAmount } from '../form/typedFields';
+import { amountText } from '../form/typedFields';
 import { useFormScreen } from '../form/useFormScreen';
 import { useDates } from '../useDates';
 import { usePeriod } from '../usePeriod';
 import { useScope } from '../useScope';
+import { entrySchema } from './entrySchema';
 import { useAskReach } from './useRowActions';
-
-const formSchema = transactionSchema
-  .pick({ type: true, date: true, status: true })
-  .extend({
-    amountMinor: typedAmount,
-    note: transactionSchema.shape.note.unwrap(),
-    categoryId: chosenCategory,
-    scope: scopeSchema,
-    instalments: z.int(),
-  })
-  .refine(({ amountMinor, instalments }) => amountMinor >= instalments, {
-    path: ['amountMinor'],
-    error: 'instalments.tooSmall',
-  });
 
 export interface FormSubject {
   /** The row being edited. */
   row?: LedgerRow;
-  /** The row that a new one is a copy of. */
+  /** The row that a new one is a copy or a refund of. */
   original?: LedgerRow;
-  type?: Flow;
+  type?: TransactionType;
   date?: Day;
+  /** What a new row starts with. */
+  categoryId?: string;
+  propertyId?: string;
 }
 
-export function useTransactionForm({ row, original, type = 'expense', ...subject }: FormSubject) {
+export function useTransactionForm({ row, original, ...subject }: FormSubject) {
   const { t } = useTranslation();
   const { transactions, instalments: plans } = useServices();
   const dates = useDates();
@@ -64,24 +54,31 @@ export function useTransactionForm({ row, original, type = 'expense', ...subject
   }
 
   const form = useFormScreen({
-    schema: formSchema,
+    schema: entrySchema,
     initial: {
-      type: source?.type ?? type,
-      amountMinor: amountText(source?.amountMinor),
-      categoryId: source?.categoryId ?? null,
+      type: subject.type ?? source?.type ?? 'expense',
+      amountMinor: amountText((source?.foreign ?? source)?.amountMinor),
+      currency: source?.foreign?.currency ?? LIRA,
+      rate: writeTypedDecimal(source?.foreign?.rate),
+      categoryId: row?.categoryId ?? subject.categoryId ?? null,
+      cardId: source?.cardId ?? null,
+      propertyId: source?.propertyId ?? subject.propertyId ?? null,
       note: source?.note ?? '',
       scope: source?.scope ?? formScope,
       date: firstDate,
       status: row?.status ?? statusOn(firstDate, dates.today),
       instalments: 1,
+      firstNumber: 1,
+      perPart: false,
+      autoPay: true,
     },
-    async save({ instalments, ...entry }) {
+    async save({ instalments, firstNumber, autoPay, ...entry }) {
       if (row) {
         const reach = await askReach(row, 'edit');
         if (!reach) return false;
         await transactions.update(row, entry, reach);
       } else if (instalments > 1) {
-        await plans.add(entry, { count: instalments });
+        await plans.add(entry, { count: instalments, firstNumber, autoPay });
       } else {
         await transactions.add([entry]);
       }
@@ -89,11 +86,18 @@ export function useTransactionForm({ row, original, type = 'expense', ...subject
     },
   });
 
+  function setInstalments(count: number) {
+    form.setValue('instalments', count, { shouldDirty: true });
+    if (form.getValues('firstNumber') > count) form.setValue('firstNumber', 1);
+  }
+
   return {
     ...form,
-    typeChanged() {
-      form.setValue('categoryId', null);
-      form.setValue('instalments', 1);
+    setInstalments,
+    /** An expense and its refund share their categories. */
+    typeChanged(type: TransactionType, before: TransactionType) {
+      if (flowOf(type) !== flowOf(before)) form.setValue('categoryId', null);
+      setInstalments(1);
     },
     statusChanged() {
       statusChosen.current = true;

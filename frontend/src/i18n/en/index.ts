@@ -8,6 +8,7 @@ export * from './common';
 export * from './export';
 export * from './household';
 export * from './import';
+export * from './instalments';
 export * from './ledger';
 export * from './legal';
 export * from './payday';

@@ -91,11 +91,15 @@ export const ledger = {
   duplicate: 'Duplicate',
   saveAsTemplate: 'Make it a template',
   savedIn: 'Transaction saved in {{month}}',
-  deleted: 'Transaction deleted.',
+  deleted: 'Transaction deleted. {{what}}',
+  addRefund: 'Add a refund',
+  belowZero: 'Below zero',
+  year: 'Year',
+  upcoming: '{{count}} dated later',
   tick: {
     income: 'Mark received',
     expense: 'Mark paid',
-    refund: 'Mark as received',
+    refund: 'Mark received',
   },
   changeAmount: 'Change amount',
   whenPaid: {
@@ -121,31 +125,43 @@ export const ledger = {
   upTo: '{{month}} and earlier',
 };
 
-export const instalments = {
-  label: 'Instalments',
-  amount: 'Amount of one instalment',
-  single: 'Single payment',
-  count_one: '{{count}} instalment',
-  count_other: '{{count}} instalments',
-  position: 'Instalment {{number}}/{{total}}',
-  hint: 'The total you typed is split over the months. The first instalment falls on the date you chose.',
-  tooSmall: 'This amount cannot be split that many ways. Choose fewer instalments.',
-  reach: {
-    edit: 'Which instalments should change?',
-    delete: 'Which instalments should be deleted?',
-  },
-  onlyThis: 'Only this one',
-  thisAndLater: 'This and later ones',
-  deleted: 'Instalments deleted.',
-};
-
 export const breakdown = {
   twelveMonths: '12 months',
   change: 'Against the month before',
   new: 'New',
+  changeSoFar: 'Against the same days a month before',
+  netRefund: 'Refunds exceed spending',
+  total: 'Total',
+  average: 'Monthly average',
+  averageOf_one: '{{count}} month with records',
+  averageOf_other: '{{count}} months with records',
   same: 'No change',
   empty: {
     income: 'No income was received in this month.',
     expense: 'No expenses were paid in this month.',
   },
+};
+
+export const foreign = {
+  currency: 'Currency',
+  lira: 'Turkish lira',
+  liraCode: 'TRY',
+  column: 'Foreign amount',
+  rate: 'Rate',
+  rateHint: 'How many lira is 1 {{currency}}?',
+  inLira: 'In lira: {{amount}}',
+};
+
+export const selection = {
+  start: 'Select transactions',
+  none: 'Select transactions',
+  count: '{{count}} selected',
+  all: 'Select all',
+  change: 'Change: {{field}}',
+  card: 'Card',
+  property: 'Property',
+  changed: '{{count}} changed. {{what}}',
+  someChanged: '{{count}} changed. {{what}}. It does not fit the other {{left}}.',
+  deleted_one: '{{count}} transaction deleted.',
+  deleted_other: '{{count}} transactions deleted.',
 };

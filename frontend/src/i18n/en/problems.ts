@@ -40,6 +40,7 @@ export const validation = {
     tooManyDecimals: 'Kuruş take at most two digits. Example: 12,50',
     notPositive: 'The amount must be above zero.',
     tooLarge: 'The amount can be at most ₺999.999.999,99.',
+    otherCurrency: 'You typed another currency than the chosen one. Choose it beside the amount.',
     foreignCurrency: 'This field takes no foreign currency. Type the amount in Turkish lira.',
   },
   date: {

@@ -91,7 +91,11 @@ export const ledger = {
   duplicate: 'Kopyasını oluştur',
   saveAsTemplate: 'Şablona dönüştür',
   savedIn: 'İşlem kaydedildi: {{month}}',
-  deleted: 'İşlem silindi.',
+  deleted: 'İşlem silindi. {{what}}',
+  addRefund: 'İade ekle',
+  belowZero: 'Ekside',
+  year: 'Yıl',
+  upcoming: 'İleri tarihli {{count}} işlem',
   tick: {
     income: 'Alındı olarak işaretle',
     expense: 'Ödendi olarak işaretle',
@@ -120,30 +124,41 @@ export const ledger = {
   upTo: '{{month}} ve öncesi',
 } as const;
 
-export const instalments = {
-  label: 'Taksit',
-  amount: 'Taksit tutarı',
-  single: 'Tek çekim',
-  count: '{{count}} taksit',
-  position: 'Taksit {{number}}/{{total}}',
-  hint: 'Yazdığınız toplam tutar aylara bölünür. İlk taksit, seçtiğiniz tarihe yazılır.',
-  tooSmall: 'Bu tutar bu kadar taksite bölünemez. Taksit sayısını azaltın.',
-  reach: {
-    edit: 'Hangi taksitler değişsin?',
-    delete: 'Hangi taksitler silinsin?',
-  },
-  onlyThis: 'Yalnızca bu taksit',
-  thisAndLater: 'Bu ve sonraki taksitler',
-  deleted: 'Taksitler silindi.',
-} as const;
-
 export const breakdown = {
   twelveMonths: '12 ay',
   change: 'Önceki aya göre',
   new: 'Yeni',
+  changeSoFar: 'Önceki ayın aynı günlerine göre',
+  netRefund: 'İade, harcamadan fazla',
+  total: 'Toplam',
+  average: 'Aylık ortalama',
+  averageOf: 'Kaydı olan {{count}} ay',
   same: 'Değişmedi',
   empty: {
     income: 'Bu ayda alınan gelir yok.',
     expense: 'Bu ayda ödenen gider yok.',
   },
+} as const;
+
+export const foreign = {
+  currency: 'Para birimi',
+  lira: 'Türk lirası',
+  liraCode: 'TL',
+  column: 'Döviz',
+  rate: 'Kur',
+  rateHint: '1 {{currency}} kaç lira?',
+  inLira: 'Lira karşılığı: {{amount}}',
+} as const;
+
+export const selection = {
+  start: 'İşlem seç',
+  none: 'İşlem seçin',
+  count: '{{count}} işlem seçildi',
+  all: 'Tümünü seç',
+  change: '{{field}} değiştir',
+  card: 'Kart',
+  property: 'Gayrimenkul',
+  changed: '{{count}} işlem değişti. {{what}}',
+  someChanged: '{{count}} işlem değişti. {{what}}. Buna uymayan {{left}} işlem olduğu gibi kaldı.',
+  deleted: '{{count}} işlem silindi.',
 } as const;

@@ -41,6 +41,8 @@ export const validation = {
     tooManyDecimals: 'Kuruş için en fazla iki rakam yazabilirsiniz. Örnek: 12,50',
     notPositive: 'Tutar sıfırdan büyük olmalı.',
     tooLarge: 'Tutar en fazla ₺999.999.999,99 olabilir.',
+    otherCurrency:
+      'Yazdığınız döviz, seçili para birimi değil. Tutarın yanından para birimini seçin.',
     foreignCurrency: 'Bu alana döviz girilemez. Tutarın Türk lirası karşılığını yazın.',
   },
   date: {

@@ -9,7 +9,7 @@ import { useNavigate } from '../../hooks/useNavigate';
 import type { TrackedBudget } from '../../services/budgets/budgetService';
 import type { Colour, Tone } from '../../styles/palette';
 import { usePalette } from '../../styles/theme';
-import { NamedAmount } from '../planning/NamedAmount';
+import { NamedAmount } from '../../components/Amount/NamedAmount';
 
 const LOOKS: Record<BudgetLevel, { tone: Tone; bar: Colour }> = {
   within: { tone: 'income', bar: 'income' },

@@ -8,7 +8,7 @@ import { useMoney } from '../../hooks/useMoney';
 import { useNavigate } from '../../hooks/useNavigate';
 import { joinDetails } from '../../i18n/joinDetails';
 import type { TrackedGoal } from '../../services/goals/goalService';
-import { NamedAmount } from '../planning/NamedAmount';
+import { NamedAmount } from '../../components/Amount/NamedAmount';
 import { GoalPace } from './GoalPace';
 
 export function GoalCard({ goal }: { goal: TrackedGoal }) {

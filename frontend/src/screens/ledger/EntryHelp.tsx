@@ -9,12 +9,12 @@ import { useMoney } from '../../hooks/useMoney';
 import { joinDetails } from '../../i18n/joinDetails';
 import type { LedgerRow } from '../../services/ledger/ledgerQueries';
 
-interface HelpProps {
+export interface EntryProps {
   form: TransactionForm;
   row?: LedgerRow;
 }
 
-export function RemainingAfter({ form, row }: HelpProps) {
+export function RemainingAfter({ form, row }: EntryProps) {
   const { t } = useTranslation();
   const money = useMoney();
   const minor = useRemainingAfter(form, row);
@@ -25,7 +25,7 @@ export function RemainingAfter({ form, row }: HelpProps) {
   );
 }
 
-export function NoteSuggestions({ form, row }: HelpProps) {
+export function NoteSuggestions({ form, row }: EntryProps) {
   const { categoryOf } = useCategories();
   const { suggestions, take } = useNoteSuggestions(form, row);
   if (suggestions.length === 0) return null;

@@ -1,7 +1,6 @@
-import { flowOf, MAX_NOTE_LENGTH } from '@evcek/core';
+import { flowOf, type Instalment, MAX_NOTE_LENGTH } from '@evcek/core';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AmountField } from '../../components/Form/AmountField';
 import { CategoryField } from '../../components/Form/CategoryField';
 import { ScopeField, SegmentField } from '../../components/Form/ChoiceFields';
 import { DateField } from '../../components/Form/DateField';
@@ -16,13 +15,13 @@ import { useTransaction } from '../../hooks/ledger/useLedger';
 import { useRowActions } from '../../hooks/ledger/useRowActions';
 import { type FormSubject, useTransactionForm } from '../../hooks/ledger/useTransactionForm';
 import { useTemplateActions } from '../../hooks/bills/useTemplates';
-import { useMoney } from '../../hooks/useMoney';
 import { useStack } from '../../hooks/useNavigate';
 import type { RouteProps } from '../../navigation/routes';
 import type { LedgerRow } from '../../services/ledger/ledgerQueries';
 import { AwaitedOffer } from '../bills/AwaitedOffer';
-import { NoteSuggestions, RemainingAfter } from './EntryHelp';
-import { InstalmentField } from './InstalmentField';
+import { InstalmentChip, PlanFields } from '../instalments/PlanFields';
+import { NoteSuggestions } from './EntryHelp';
+import { MoneyFields } from './MoneyFields';
 
 const STATUSES = ['realised', 'planned'] as const;
 
@@ -37,6 +36,13 @@ function Reuse({ row }: { row: LedgerRow }) {
         title={t('ledger.duplicate')}
         onPress={() => stack.replace('TransactionForm', { copyOf: row.id })}
       />
+      {row.type === 'expense' && row.status === 'realised' && (
+        <MenuRow
+          icon="return-down-back"
+          title={t('ledger.addRefund')}
+          onPress={() => stack.replace('TransactionForm', { copyOf: row.id, type: 'refund' })}
+        />
+      )}
       {templates.canDrawFrom(row) && (
         <MenuRow
           icon="repeat"
@@ -48,11 +54,25 @@ function Reuse({ row }: { row: LedgerRow }) {
   );
 }
 
+function PlanNotice({ planId, number, count }: Instalment['instalment']) {
+  const { t } = useTranslation();
+  const stack = useStack();
+  return (
+    <Notice
+      icon="layers"
+      text={t('instalments.position', { number, total: count })}
+      action={{
+        label: t('instalments.openPlan'),
+        onPress: () => stack.popTo('InstalmentPlan', { id: planId }),
+      }}
+    />
+  );
+}
+
 function Form(subject: FormSubject) {
   const { row } = subject;
   const { t } = useTranslation();
   const types = useTypeOptions();
-  const { masked } = useMoney();
   const { remove } = useRowActions();
   const form = useTransactionForm(subject);
   const { control } = form;
@@ -66,31 +86,26 @@ function Form(subject: FormSubject) {
       onDelete={row && (() => remove(row, form.close))}
     >
       {row?.instalment ? (
-        <Notice
-          icon="layers"
-          text={t('instalments.position', {
-            number: row.instalment.number,
-            total: row.instalment.count,
-          })}
-        />
+        <PlanNotice {...row.instalment} />
       ) : (
-        <SegmentField control={control} name="type" {...types} onChanged={form.typeChanged} />
+        <SegmentField
+          control={control}
+          name="type"
+          {...types}
+          onChanged={chosen => form.typeChanged(chosen, type)}
+        />
       )}
-      <AmountField
-        control={control}
-        name="amountMinor"
-        label={t(row?.instalment ? 'instalments.amount' : 'common.amount')}
-        autoFocus={!row || !masked}
-        onSubmitEditing={form.submit}
-        aside={<RemainingAfter form={form} row={row} />}
-      />
+      <MoneyFields form={form} row={row} />
       <CategoryField control={control} name="categoryId" type={flowOf(type)} />
       <DateField
         control={control}
         name="date"
         label={t('common.date')}
         onChanged={form.dateChanged}
-      />
+      >
+        {!row && <InstalmentChip form={form} />}
+      </DateField>
+      <PlanFields form={form} />
       <SegmentField
         control={control}
         name="status"
@@ -108,19 +123,21 @@ function Form(subject: FormSubject) {
         onSubmitEditing={form.submit}
       />
       <NoteSuggestions form={form} row={row} />
-      {row ? <Reuse row={row} /> : type === 'expense' && <InstalmentField form={form} />}
+      {row && <Reuse row={row} />}
     </FormScreen>
   );
 }
 
 export function TransactionFormScreen({ route }: RouteProps<'TransactionForm'>) {
   const { t } = useTranslation();
-  const { id, copyOf, type, date } = route.params ?? {};
+  const { id, copyOf, ...start } = route.params ?? {};
   const live = useTransaction(id ?? copyOf);
-  if (!id && !copyOf) return <Form type={type} date={date} />;
+  if (!id && !copyOf) return <Form {...start} />;
   return (
     <LoadedRecord title={t('ledger.edit')} live={live}>
-      {({ row }) => (id ? <Form row={row} /> : <Form original={row} />)}
+      {({ row, usableCategoryId }) =>
+        id ? <Form row={row} /> : <Form {...start} original={row} categoryId={usableCategoryId} />
+      }
     </LoadedRecord>
   );
 }

@@ -10,6 +10,7 @@ const GROUPS = [
   [
     ['Templates', 'repeat'],
     ['Reminders', 'notifications'],
+    ['Instalments', 'layers'],
     ['Budgets', 'speedometer'],
     ['Goals', 'flag'],
   ],

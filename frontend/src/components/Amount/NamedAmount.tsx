@@ -1,6 +1,6 @@
-import { Amount, type AmountProps } from '../../components/Amount/Amount';
-import { Row } from '../../components/ui/Layout';
-import { Detail } from '../../components/ui/Text';
+import { Amount, type AmountProps } from './Amount';
+import { Row } from '../ui/Layout';
+import { Detail } from '../ui/Text';
 
 /** "Harcanan ₺800,00": a small figure beside a bar. */
 export const NamedAmount = ({ label, ...amount }: AmountProps & { label: string }) => (
