@@ -7,8 +7,8 @@ const DECLINES = 'local-billing:declines';
 /** Grants or denies the entitlement from a stored flag. Nobody is charged. */
 export function createLocalBilling({ storage }: Pick<PortNeeds, 'storage'>): Billing {
   async function getEntitlement() {
-    const planId = await storage.getItem(BOUGHT);
-    return planId ? { receipt: `local:${planId}` } : null;
+    const order = await storage.getItem(BOUGHT);
+    return order ? { receipt: `local:${order}` } : null;
   }
 
   return {
@@ -21,7 +21,7 @@ export function createLocalBilling({ storage }: Pick<PortNeeds, 'storage'>): Bil
       ]),
     async purchase(planId) {
       if (await storage.getItem(DECLINES)) return null;
-      await storage.setItem(BOUGHT, planId);
+      await storage.setItem(BOUGHT, `${planId}:${Math.random().toString(36).slice(2)}`);
       return getEntitlement();
     },
   };

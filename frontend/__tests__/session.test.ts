@@ -154,7 +154,7 @@ test.each([
   await (await signInPhone(server, email)).api.call(accountRoutes.deleteMe, {});
   await signIn(app);
   expect(app.session.state.getState().phase).toBe('inherited');
-  await app.session.settleInheritance(keep);
+  await app.session.keepInherited(keep);
   await servicesOf(app).sync.now();
 
   const other = await signInPhone(server, email);

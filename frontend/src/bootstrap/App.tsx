@@ -11,6 +11,7 @@ import { QuestionHost } from '../components/Sheet/QuestionHost';
 import { ToastHost } from '../components/ToastHost/ToastHost';
 import { ThemeProvider } from '../components/ui/ThemeProvider';
 import { AppServicesContext } from '../context/services';
+import { DeletionPage } from '../screens/session/DeletionPage';
 import { themedStyles } from '../styles/theme';
 import { size } from '../styles/tokens';
 import { launch } from './launch';
@@ -36,7 +37,7 @@ export function App() {
               <ThemeProvider>
                 <View style={styles.column}>
                   <CrashGuard>
-                    <SessionGate />
+                    {launched.onDeletionPage ? <DeletionPage /> : <SessionGate />}
                     <QuestionHost />
                     <ToastHost />
                   </CrashGuard>

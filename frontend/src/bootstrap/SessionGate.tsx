@@ -7,6 +7,8 @@ import { AccountProvider } from '../context/services';
 import { useCovered, useLocked, useLockSettings, useSwitcherCover } from '../hooks/session/useLock';
 import { useSession } from '../hooks/session/useSession';
 import { Navigator } from '../navigation/Navigator';
+import { DeletingScreen } from '../screens/session/DeletingScreen';
+import { ErasedFileScreen } from '../screens/session/ErasedFileScreen';
 import { InheritedFileScreen } from '../screens/session/InheritedFileScreen';
 import { LockScreen } from '../screens/session/LockScreen';
 import { LockSetupScreen } from '../screens/session/LockSetupScreen';
@@ -58,6 +60,10 @@ export function SessionGate() {
       return <OpenFailedScreen error={state.error} />;
     case 'inherited':
       return <InheritedFileScreen />;
+    case 'erased':
+      return <ErasedFileScreen />;
+    case 'deleting':
+      return <DeletingScreen {...state} />;
     case 'open':
       return (
         <AccountProvider services={state.services}>

@@ -4,6 +4,7 @@ import { Manrope_700Bold } from '@expo-google-fonts/manrope/700Bold';
 import { Manrope_800ExtraBold } from '@expo-google-fonts/manrope/800ExtraBold';
 import Ionicons from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
 import { loadAsync } from 'expo-font';
+import { addressBar } from '../components/ui/addressBar';
 import { createI18n } from '../i18n';
 import { createClock } from '../services/clock';
 import { createAppServices } from '../services/createAppServices';
@@ -15,9 +16,12 @@ import { watchPresence } from '../services/device/presence';
 import { secrets } from '../services/device/secrets';
 import { speech } from '../services/device/speech';
 import { storage } from '../services/device/storage';
-import { loadPreferences, usePreferences } from '../stores/preferences';
+import { forgetScopes, loadPreferences, usePreferences } from '../stores/preferences';
 import { useView } from '../stores/view';
 import { apiAddress } from './apiAddress';
+
+/** The web build's page for deleting an account. It stands apart from any session. */
+const DELETION_PATH = 'delete-account';
 
 function maskByDefault() {
   if (usePreferences.getState().privacyDefault) useView.setState({ masked: true });
@@ -49,9 +53,13 @@ export async function launch() {
     secrets,
     biometrics,
   });
-  void app.session.open();
+  app.session.state.subscribe(({ phase }) => {
+    if (phase === 'signedOut') forgetScopes();
+  });
+  const onDeletionPage = addressBar.path() === DELETION_PATH;
+  if (!onDeletionPage) void app.session.open();
 
   // Without its fonts the app is plainer, but it works.
   await fonts.catch(console.warn);
-  return { app, i18n };
+  return { app, i18n, onDeletionPage };
 }

@@ -26,3 +26,6 @@ export function setPreferences(changes: Partial<Preferences>) {
   usePreferences.setState(changes);
   stored.write(usePreferences.getState()).catch(console.warn);
 }
+
+/** The scopes were one account's choice. Whoever signs in next must not share a row by accident. */
+export const forgetScopes = () => setPreferences({ viewScope: 'all', formScope: 'personal' });

@@ -11,6 +11,7 @@ import { Section } from '../ui/Section';
 import { type ChoiceProps, Segments } from '../ui/Segments';
 import { SwitchRow } from '../ui/SwitchRow';
 import { Detail } from '../ui/Text';
+import { NoHousehold } from './NoHousehold';
 
 type ChoiceFieldProps<Values extends FieldValues, Value, Saved> = FieldProps<
   Values,
@@ -92,7 +93,7 @@ export function ScopeField<Values extends FieldValues, Saved>({
 }: ScopeFieldProps<Values, Saved>) {
   const { t } = useTranslation();
   const account = useAccount();
-  if (!account.householdId) return null;
+  if (!account.householdId) return <NoHousehold<Values, Saved> {...props} />;
   if (record?.scope === 'household' && record.createdBy !== account.id)
     return <Detail>{t('scope.fixed')}</Detail>;
   return (

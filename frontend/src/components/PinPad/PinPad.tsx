@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useCovered } from '../../hooks/session/useLock';
 import { useAction } from '../../hooks/useAction';
 import { themedStyles } from '../../styles/theme';
 import { radius, size, space, type } from '../../styles/tokens';
 import type { Action } from '../ui/Button';
 import { Icon } from '../ui/Icon';
+import { KeyboardDigits } from '../ui/KeyboardDigits';
 import { Row, Stack } from '../ui/Layout';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
@@ -25,16 +27,21 @@ export function PinPad({ prompt, error, onEntered, extra }: PinPadProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { run } = useAction();
+  const covered = useCovered();
   const [pin, setPin] = useState('');
 
-  function press(digit: string) {
-    const longer = pin + digit;
-    setPin(longer.length < PIN_LENGTH ? longer : '');
-    if (longer.length === PIN_LENGTH) run(() => onEntered(longer));
+  function enter(digits: string) {
+    setPin(digits.length < PIN_LENGTH ? digits : '');
+    if (digits.length === PIN_LENGTH) run(() => onEntered(digits));
   }
 
   const digitKey = (digit: string) => (
-    <Tap key={digit} label={digit} onPress={() => press(digit)} style={[styles.key, styles.digit]}>
+    <Tap
+      key={digit}
+      label={digit}
+      onPress={() => enter(pin + digit)}
+      style={[styles.key, styles.digit]}
+    >
       <Text look="title">{digit}</Text>
     </Tap>
   );
@@ -46,6 +53,7 @@ export function PinPad({ prompt, error, onEntered, extra }: PinPadProps) {
 
   return (
     <Stack gap="s" style={styles.pad}>
+      {!covered && <KeyboardDigits value={pin} onChange={enter} />}
       <Text look="strong" align="center" aria-live="polite">
         {prompt}
       </Text>

@@ -1,10 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useHousehold } from '../../hooks/household/useHousehold';
-import { useSyncStatus, useWaitingWrites } from '../../hooks/household/useSyncStatus';
+import {
+  useFirstDownload,
+  useSyncStatus,
+  useWaitingWrites,
+} from '../../hooks/household/useSyncStatus';
 import { useUnsentCount } from '../../hooks/sync/useUnsent';
 import { useHasLasted } from '../../hooks/useHasLasted';
 import { useNavigate } from '../../hooks/useNavigate';
+import type { SyncTrouble } from '../../services/sync/syncService';
 import { space } from '../../styles/tokens';
 import { ProgressCard } from '../ProgressCard/ProgressCard';
 import { Card, RowsCard } from '../ui/Card';
@@ -14,25 +19,37 @@ import { Row, Stack } from '../ui/Layout';
 import { MenuRow } from '../ui/ListRow';
 import { Pill } from '../ui/Pill';
 import { Detail, Text } from '../ui/Text';
+import { HouseholdNews } from './HouseholdNews';
+
+const ICONS = {
+  offline: 'cloud-offline',
+  notDownloaded: 'cloud-offline',
+  storage: 'warning',
+  updateRequired: 'arrow-up-circle',
+  serverOutdated: 'server',
+  accountFull: 'archive',
+} as const;
 
 function Progress({ done }: { done: number }) {
   const { t } = useTranslation();
   return (useHasLasted() || done > 0) && <ProgressCard label={t('sync.progress')} done={done} />;
 }
 
-function Trouble({ trouble }: { trouble: 'offline' | 'storage' }) {
+function Trouble({ trouble }: { trouble: SyncTrouble }) {
   const { t } = useTranslation();
   const { count, retry } = useWaitingWrites();
+  const { complete } = useFirstDownload();
+  const cause = trouble === 'offline' && !complete ? 'notDownloaded' : trouble;
   return (
     <Card style={styles.snug}>
       <Row gap="m">
-        <IconCircle name={trouble === 'offline' ? 'cloud-offline' : 'warning'} tone="warning" />
+        <IconCircle name={ICONS[cause]} tone="warning" />
         <Stack grow>
           <Row wrap gap="xs">
-            <Text look="strong">{t(`sync.${trouble}`)}</Text>
+            <Text look="strong">{t(`sync.troubles.${cause}.title`)}</Text>
             {count > 0 && <Pill tone="warning" label={t('sync.waiting', { count })} />}
           </Row>
-          <Detail>{t(`sync.${trouble}Text`)}</Detail>
+          <Detail>{t(`sync.troubles.${cause}.text`)}</Detail>
         </Stack>
         <IconButton kind="bare" icon="refresh" label={t('sync.retry')} onPress={retry} />
       </Row>
@@ -51,6 +68,7 @@ export function SyncStrip() {
   return (
     <>
       {trouble ? <Trouble trouble={trouble} /> : progress !== null && <Progress done={progress} />}
+      <HouseholdNews />
       {(onHold || unsent > 0) && (
         <RowsCard>
           {onHold && (

@@ -1,2 +1,2 @@
 /** A phone has no addresses, and no link from outside opens a screen. */
-export const addressBar = { present: false, clear: (): void => undefined };
+export const addressBar = { present: false, path: () => '', clear: (): void => undefined };

@@ -1,5 +1,6 @@
-import { householdRoutes } from '@evcek/core';
+import { codeIn, INVITE_CODE_LENGTH, inviteCodeSchema } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { useServices } from '../../context/services';
 import { shareText } from '../../services/device/shareText';
 import { showToast } from '../../stores/toast';
@@ -12,10 +13,15 @@ import { useNavigate } from '../useNavigate';
 export const useHousehold = () =>
   useLive(['household'], ['household'], ({ household }) => household.current());
 
+const typedCode = z
+  .string()
+  .transform(text => codeIn(text, INVITE_CODE_LENGTH))
+  .pipe(inviteCodeSchema);
+
 export function useJoinForm() {
   const { household } = useServices();
   return useEntryForm({
-    schema: householdRoutes.join.body,
+    schema: z.object({ code: typedCode }),
     initial: { code: '' },
     save: ({ code }) => household.join(code),
   });
@@ -33,11 +39,7 @@ export function useHouseholdActions() {
     else navigate('Paywall', { reason: 'premiumRequired' });
   }
 
-  const ifSure = (
-    action: 'remove' | 'leave' | 'close' | 'giveUp',
-    work: () => Promise<void>,
-    name = ''
-  ) =>
+  const ifSure = (action: 'remove' | 'leave' | 'giveUp', work: () => Promise<void>, name = '') =>
     runIfSure(
       {
         title: t(`household.${action}Title`),
@@ -59,7 +61,6 @@ export function useHouseholdActions() {
       }),
     remove: (id: string, name: string) => ifSure('remove', () => household.removeMember(id), name),
     leave: () => ifSure('leave', household.leave),
-    close: () => ifSure('close', household.close),
     giveUpHold: () => ifSure('giveUp', household.giveUpHold),
   };
 }

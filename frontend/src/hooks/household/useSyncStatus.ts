@@ -5,6 +5,8 @@ import { useLive } from '../useLive';
 
 export const useSyncStatus = () => useStore(useServices().sync.status);
 
+export const useFirstDownload = () => useStore(useServices().firstDownload.state);
+
 /** The count of writes that the server has yet to get, and a way to try at once. */
 export function useWaitingWrites() {
   const { sync } = useServices();

@@ -1,27 +1,32 @@
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/services';
+import { confirm } from '../../stores/question';
 import { showToast } from '../../stores/toast';
 import { useAction } from '../useAction';
 import { useAccount } from './useAccount';
 import { useSession } from './useSession';
 
+const sentences = (...parts: (string | false)[]) => parts.filter(Boolean).join(' ');
+
 export function useAccountActions() {
   const { t } = useTranslation();
   const session = useSession();
-  const { profile } = useServices();
-  const { householdId } = useAccount();
-  const { runIfSure } = useAction();
+  const { profile, lastSync } = useServices();
+  const { householdId, isPremium } = useAccount();
+  const { run, runIfSure } = useAction();
 
   return {
     signOut: () =>
-      runIfSure(
-        {
+      run(async () => {
+        const count = await lastSync.sendWaiting();
+        const sure = await confirm({
           title: t('session.signOutTitle'),
-          text: t('session.signOutText'),
+          text: sentences(count > 0 && t('session.unsent', { count }), t('session.signOutText')),
           label: t('session.signOut'),
-        },
-        session.signOut
-      ),
+          danger: count > 0,
+        });
+        if (sure) await session.signOut();
+      }),
 
     signOutOthers: () =>
       runIfSure(
@@ -39,8 +44,12 @@ export function useAccountActions() {
     deleteAccount: () =>
       runIfSure(
         {
-          title: t('settings.deleteTitle'),
-          text: t(householdId ? 'settings.deleteInHousehold' : 'common.noWayBack'),
+          title: t('deletion.question'),
+          text: sentences(
+            householdId !== null && t('deletion.effects.household.text'),
+            isPremium && t('deletion.effects.subscription.text'),
+            t('common.noWayBack')
+          ),
           label: t('settings.deleteAccount'),
           danger: true,
         },

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { createContext, use, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useAppServices } from '../../context/services';
 import { coverInSwitcher } from '../../services/device/switcherCover';
@@ -19,11 +19,23 @@ export function useLocked() {
   return useLockSettings().on && !unlocked;
 }
 
+/** True inside the lock screen, which the lock does not cover. */
+export const PartOfLock = createContext(false);
+
 /** Also while the app is away, so that nothing shows for an instant before the lock on return. */
 export function useCovered() {
   const away = useStore(useAppServices().presence, ({ inFront }) => !inFront);
   const { on } = useLockSettings();
-  return useLocked() || (on && away);
+  const locked = useLocked();
+  return !use(PartOfLock) && (locked || (on && away));
+}
+
+export function useForgottenPin() {
+  const { session, presence } = useAppServices();
+  return {
+    connected: useStore(presence, ({ connected }) => connected),
+    signOut: () => void session.signOut('forgotPin'),
+  };
 }
 
 /** An effect, since Android forgets the cover whenever it makes the app's window anew. */

@@ -21,7 +21,10 @@ export const signIn = {
   sentAgain: 'A new code has been sent.',
   changeEmail: 'Change the address',
   causes: {
-    expired: 'Your session has ended. Sign in again.',
+    unauthorised: 'Your session has ended. Sign in again.',
+    sessionLapsed: 'Your session ended after long disuse. Sign in again; your records are safe.',
+    accountDeleted: 'Your account was deleted, so the records on this device have been erased too.',
+    reinstalled: 'Evcek was installed again on this device. Sign in to download your records.',
     wrongPins: 'The PIN was wrong 5 times. Sign in again; your records are safe.',
     forgotPin: 'Sign in to set a new PIN. Your records are safe.',
     deleted: 'Your account and data have been deleted.',
@@ -32,6 +35,13 @@ export const session = {
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
   signOutText: 'Your records are kept. You get no reminders until you sign in again.',
+  unsent_one:
+    '{{count}} record has not been sent, and is only on this device. It will be sent when you sign in here again.',
+  unsent_other:
+    '{{count}} records have not been sent, and are only on this device. They will be sent when you sign in here again.',
+  erasedTitle: 'The earlier records were erased',
+  erasedText:
+    'The earlier account with this address was deleted, so its records on this device have been erased too.',
   failedTitle: 'Your records could not be opened',
   failedText: 'Nothing has been deleted. Check that the device has free space and try again.',
   inheritedTitle: 'This device holds earlier records',
@@ -48,12 +58,18 @@ export const lock = {
   repeatPin: 'Enter the PIN again',
   mismatch: 'The two PINs differ. Choose it again.',
   enterPin: 'Enter your PIN',
+  enterCurrentPin: 'Enter your current PIN',
+  turnOff: 'Turn the lock off',
   wrongPin_one: 'Wrong PIN. You have {{count}} try left.',
   wrongPin_other: 'Wrong PIN. You have {{count}} tries left.',
   digitsEntered_one: '{{count}} digit entered',
   digitsEntered_other: '{{count}} digits entered',
   erase: 'Delete the last digit',
   forgotPin: 'I forgot my PIN',
+  forgotTitle: 'Sign out to set a new PIN?',
+  forgotText:
+    'To get back in you need a connection and the code that we e-mail you. Your records are kept.',
+  forgotOffline: 'You are offline. You will not be able to open the app until you reconnect.',
   changePin: 'Change the PIN',
   pinSaved: 'The PIN has been saved.',
   biometrics: {
@@ -76,7 +92,8 @@ export const settings = {
     en: 'English',
   },
   privacy: 'Privacy and security',
-  hideOnOpen: 'Hidden each time the app opens.',
+  hideAtStart: 'Hide amounts at start',
+  hideAtStartText: 'The eye shows or hides them at any time.',
   account: 'Account',
   export: 'Export data',
   signOutOthers: 'Sign out other devices',
@@ -85,9 +102,32 @@ export const settings = {
   signOutOthersConfirm: 'Sign them out',
   signedOutOthers: 'Other devices have been signed out.',
   deleteAccount: 'Delete account',
-  deleteTitle: 'Delete your account and all your data?',
-  deleteInHousehold:
-    "The transactions you added to the household and the holdings you shared go too; payments of others' templates and reminders stay. You cannot undo this.",
+};
+
+export const deletion = {
+  question: 'Delete your account and all your data?',
+  working: 'Deleting your account',
+  stalled:
+    'The server has not answered yet, and we are still trying. If you stop waiting, your account may not be deleted.',
+  stop: 'Stop waiting',
+  pageTitle: 'Delete your Evcek account',
+  pageText: 'You do not need the app. Prove your address with a code, then confirm.',
+  effects: {
+    erased: {
+      title: 'What is deleted?',
+      text: 'Your e-mail address, your name and all your personal records are deleted for good.',
+    },
+    household: {
+      title: 'What about the household?',
+      text: 'The transactions you added to the household and the holdings you shared go too. Shared bills and their payments, budgets and goals stay.',
+    },
+    subscription: {
+      title: 'What about a subscription?',
+      text: 'If you have a subscription, cancel it separately in your store account.',
+    },
+  },
+  next: 'Continue',
+  doneText: 'Devices that are signed in will erase their copy when they next connect.',
 };
 
 export const premium = {
@@ -97,6 +137,7 @@ export const premium = {
   restore: 'Restore purchases',
   nothingToRestore: 'No subscription was found to restore.',
   active: 'Premium is active.',
+  unconfirmed: 'Your payment went through. Premium starts by itself once the server is reached.',
   freePlan: 'You are on the free plan.',
   renewal:
     'The subscription renews at the end of each term. You can cancel at any time in your store account.',

@@ -32,8 +32,17 @@ export const household = {
   close: 'Close household',
   closeTitle: 'Close the household?',
   closeText: 'Its shared records become your personal ones.',
+  whichBudgets: 'These budgets have both a shared and a personal limit. Choose which stays.',
+  budgetClash: '{{category}}, {{month}}: shared {{shared}}, personal {{personal}}',
+  moreClashes_one: 'There is {{count}} more like these.',
+  moreClashes_other: 'There are {{count}} more like these.',
+  closeKeeping: {
+    household: 'Close, keeping the shared limits',
+    personal: 'Close, keeping the personal limits',
+  },
   onHold:
     'The server was restored from a backup. Your shared records are waiting on this device. Rejoin with a new invite code to sync them.',
+  savesAsPersonal: 'You are no longer in the household. What you typed will be saved as personal.',
   giveUp: 'Stop waiting',
   giveUpTitle: 'Take the shared records off this device?',
   giveUpText: 'Those that you added move to the list of records that were not sent.',
@@ -54,14 +63,65 @@ export const shareBooks = {
 };
 
 export const sync = {
-  offline: 'Offline',
-  offlineText: 'Your records are on this device, and will sync when the connection returns.',
-  storage: 'Sync has stopped',
-  storageText: 'Incoming records could not be saved. Check the free space on this device.',
+  troubles: {
+    offline: {
+      title: 'Offline',
+      text: 'Your records are on this device, and will sync when the connection returns.',
+    },
+    notDownloaded: {
+      title: 'Not downloaded yet',
+      text: 'The server cannot be reached. Your records will download when it can; until then the figures are incomplete.',
+    },
+    storage: {
+      title: 'Sync has stopped',
+      text: 'Incoming records could not be saved. Check the free space on this device.',
+    },
+    updateRequired: {
+      title: 'Update needed',
+      text: 'Update Evcek to keep syncing. What you add waits on this device.',
+    },
+    serverOutdated: {
+      title: 'The server is not updated yet',
+      text: 'What you add waits on this device, and is sent once the server is updated.',
+    },
+    accountFull: {
+      title: 'Your account is full',
+      text: 'New records are waiting on this device. To make room, create a backup and delete old records.',
+    },
+  },
+  awaitingDownload:
+    'Your records will appear here once downloaded. You can add transactions meanwhile.',
   waiting_one: '{{count}} record waiting',
   waiting_other: '{{count}} records waiting',
   retry: 'Sync now',
   progress: 'Syncing your records',
   rejoin: 'Rejoin your household',
   rejoinText: 'Your shared records are waiting to sync.',
+};
+
+export const news = {
+  removed: {
+    title: 'You are no longer in the household',
+    text: 'You were removed, or left on another device. The shared records stay with the household and have left your totals. Your personal records are kept.',
+  },
+  closed: {
+    title: 'Your household was closed',
+    text: 'Its shared records have become your personal ones.',
+  },
+  owner: {
+    title: "You are now the household's owner",
+    text: 'Manage members and invites under More > Household.',
+  },
+  premiumEnded: {
+    title: 'Premium has ended',
+    text: 'You are on the free plan. Your templates and other records are kept.',
+  },
+  memberDeleted: '{{name}} deleted their account',
+  someoneDeleted: 'A former member deleted their account',
+  erasedTransactions_one: '{{count}} shared transaction that they added was erased.',
+  erasedTransactions_other: '{{count}} shared transactions that they added were erased.',
+  erasedHoldings_one: '{{count}} holding that they shared was erased.',
+  erasedHoldings_other: '{{count}} holdings that they shared were erased.',
+  whatStays: 'Shared bills, your payments, budgets and goals are kept.',
+  dismiss: 'Got it',
 };

@@ -21,7 +21,11 @@ export const signIn = {
   sentAgain: 'Yeni kod gönderildi.',
   changeEmail: 'Adresi değiştir',
   causes: {
-    expired: 'Oturumunuz sona erdi. Yeniden giriş yapın.',
+    unauthorised: 'Oturumunuz sona erdi. Yeniden giriş yapın.',
+    sessionLapsed:
+      'Oturumunuz uzun süre kullanılmadığı için kapandı. Yeniden giriş yapın; kayıtlarınız yerinde duruyor.',
+    accountDeleted: 'Hesabınız silindiği için bu cihazdaki kayıtlar da silindi.',
+    reinstalled: 'Evcek bu cihaza yeniden kuruldu. Kayıtlarınızı indirmek için giriş yapın.',
     wrongPins: 'PIN 5 kez hatalı girildi. Yeniden giriş yapın; kayıtlarınız yerinde duruyor.',
     forgotPin: 'Yeni bir PIN belirlemek için giriş yapın. Kayıtlarınız yerinde duruyor.',
     deleted: 'Hesabınız ve verileriniz silindi.',
@@ -32,6 +36,10 @@ export const session = {
   signOut: 'Çıkış yap',
   signOutTitle: 'Çıkış yapılsın mı?',
   signOutText: 'Kayıtlarınız silinmez. Yeniden giriş yapana kadar hatırlatma almazsınız.',
+  unsent:
+    '{{count}} kayıt henüz gönderilemedi ve yalnızca bu cihazda duruyor. Burada yeniden giriş yaptığınızda gönderilecek.',
+  erasedTitle: 'Eski kayıtlar silindi',
+  erasedText: 'Bu adresle açılmış önceki hesap silindiği için bu cihazdaki kayıtları da silindi.',
   failedTitle: 'Kayıtlarınız açılamadı',
   failedText: 'Hiçbir kayıt silinmedi. Cihazınızda boş yer olduğunu kontrol edip tekrar deneyin.',
   inheritedTitle: 'Bu cihazda eski kayıtlar var',
@@ -48,10 +56,16 @@ export const lock = {
   repeatPin: "PIN'i tekrar girin",
   mismatch: 'İki PIN aynı değil. Yeniden belirleyin.',
   enterPin: "PIN'inizi girin",
+  enterCurrentPin: "Şu anki PIN'inizi girin",
+  turnOff: 'Kilidi kapat',
   wrongPin: 'PIN hatalı. {{count}} deneme hakkınız kaldı.',
   digitsEntered: '{{count}} rakam girildi',
   erase: 'Son rakamı sil',
   forgotPin: "PIN'imi unuttum",
+  forgotTitle: 'Yeni PIN için çıkış yapılsın mı?',
+  forgotText:
+    'Yeniden girmek için internet bağlantısı ve e-postanıza gelecek kod gerekir. Kayıtlarınız silinmez.',
+  forgotOffline: 'Şu an çevrimdışısınız. Bağlantı gelene kadar uygulamayı açamazsınız.',
   changePin: "PIN'i değiştir",
   pinSaved: 'PIN kaydedildi.',
   biometrics: {
@@ -74,7 +88,8 @@ export const settings = {
     en: 'English',
   },
   privacy: 'Gizlilik ve güvenlik',
-  hideOnOpen: 'Her açılışta gizli başlar.',
+  hideAtStart: 'Açılışta tutarları gizle',
+  hideAtStartText: 'Göz simgesiyle her an gösterip gizleyebilirsiniz.',
   account: 'Hesap',
   export: 'Verileri dışa aktar',
   signOutOthers: 'Diğer cihazlardaki oturumları kapat',
@@ -83,9 +98,32 @@ export const settings = {
   signOutOthersConfirm: 'Oturumları kapat',
   signedOutOthers: 'Diğer cihazlardaki oturumlar kapatıldı.',
   deleteAccount: 'Hesabı sil',
-  deleteTitle: 'Hesabınız ve tüm verileriniz silinsin mi?',
-  deleteInHousehold:
-    'Haneye eklediğiniz işlemler ve paylaştığınız varlıklar da silinir; başkalarının şablon ve hatırlatıcılarına ait ödemeler hanede kalır. Bunu geri alamazsınız.',
+} as const;
+
+export const deletion = {
+  question: 'Hesabınız ve tüm verileriniz silinsin mi?',
+  working: 'Hesabınız siliniyor',
+  stalled:
+    'Sunucudan henüz yanıt gelmedi, denemeyi sürdürüyoruz. Beklemeyi bırakırsanız hesabınız silinmemiş olabilir.',
+  stop: 'Beklemeyi bırak',
+  pageTitle: 'Evcek hesabınızı silin',
+  pageText: 'Uygulama gerekmez. Adresinizi bir kodla doğrulayıp silmeyi onaylarsınız.',
+  effects: {
+    erased: {
+      title: 'Neler silinir?',
+      text: 'E-posta adresiniz, adınız ve tüm kişisel kayıtlarınız kalıcı olarak silinir.',
+    },
+    household: {
+      title: 'Hanede ne olur?',
+      text: 'Haneye eklediğiniz işlemler ve paylaştığınız varlıklar da silinir. Ortak faturalar ve ödemeleri, bütçeler ve hedefler hanede kalır.',
+    },
+    subscription: {
+      title: 'Abonelik ne olur?',
+      text: 'Aboneliğiniz varsa mağaza hesabınızdan ayrıca iptal edin.',
+    },
+  },
+  next: 'Devam et',
+  doneText: 'Oturumu açık cihazlarınız kendi kopyasını ilk bağlantıda silecek.',
 } as const;
 
 export const premium = {
@@ -95,6 +133,7 @@ export const premium = {
   restore: 'Satın alımları geri yükle',
   nothingToRestore: 'Geri yüklenecek bir abonelik bulunamadı.',
   active: 'Premium aboneliğiniz aktif.',
+  unconfirmed: 'Ödemeniz alındı. Sunucuya ulaşılınca Premium kendiliğinden açılacak.',
   freePlan: 'Ücretsiz planı kullanıyorsunuz.',
   renewal:
     'Abonelik, dönem sonunda kendiliğinden yenilenir. Mağaza hesabınızdan istediğiniz zaman iptal edebilirsiniz.',

@@ -31,8 +31,16 @@ export const household = {
   close: 'Haneyi kapat',
   closeTitle: 'Hane kapatılsın mı?',
   closeText: 'Ortak kayıtlar kişisel kayıtlarınıza taşınır.',
+  whichBudgets: 'Şu bütçelerin hem ortak hem kişisel limiti var. Hangisinin kalacağını seçin.',
+  budgetClash: '{{category}}, {{month}}: ortak {{shared}}, kişisel {{personal}}',
+  moreClashes: 'Bunlar gibi {{count}} bütçe daha var.',
+  closeKeeping: {
+    household: 'Kapat, ortak limitler kalsın',
+    personal: 'Kapat, kişisel limitler kalsın',
+  },
   onHold:
     'Sunucu yedekten geri yüklendi. Ortak kayıtlarınız bu cihazda bekliyor. Eşitlemek için yeni bir davet koduyla haneye katılın.',
+  savesAsPersonal: 'Artık hanenin üyesi değilsiniz. Yazdıklarınız kişisel olarak kaydedilecek.',
   giveUp: 'Beklemeyi bırak',
   giveUpTitle: 'Ortak kayıtlar bu cihazdan kaldırılsın mı?',
   giveUpText: 'Sizin ekledikleriniz, gönderilemeyen kayıtlar listesine taşınır.',
@@ -52,13 +60,62 @@ export const shareBooks = {
 } as const;
 
 export const sync = {
-  offline: 'Çevrimdışı',
-  offlineText: 'Kayıtlarınız bu cihazda duruyor, bağlantı gelince eşitlenecek.',
-  storage: 'Eşitleme durdu',
-  storageText: 'Gelen kayıtlar cihaza yazılamadı. Boş alanınızı kontrol edin.',
+  troubles: {
+    offline: {
+      title: 'Çevrimdışı',
+      text: 'Kayıtlarınız bu cihazda duruyor, bağlantı gelince eşitlenecek.',
+    },
+    notDownloaded: {
+      title: 'Kayıtlarınız henüz indirilmedi',
+      text: 'Sunucuya ulaşılamıyor. Bağlantı gelince indirilecek; o zamana kadar rakamlar eksik kalır.',
+    },
+    storage: {
+      title: 'Eşitleme durdu',
+      text: 'Gelen kayıtlar cihaza yazılamadı. Boş alanınızı kontrol edin.',
+    },
+    updateRequired: {
+      title: 'Güncelleme gerekli',
+      text: "Eşitlemeyi sürdürmek için Evcek'i güncelleyin. Eklediğiniz kayıtlar bu cihazda bekler.",
+    },
+    serverOutdated: {
+      title: 'Sunucu henüz güncellenmedi',
+      text: 'Eklediğiniz kayıtlar bu cihazda bekler, sunucu güncellenince gönderilir.',
+    },
+    accountFull: {
+      title: 'Hesabınızda yer kalmadı',
+      text: 'Yeni kayıtlar bu cihazda bekliyor. Yer açmak için yedek oluşturup eski kayıtları silin.',
+    },
+  },
+  awaitingDownload:
+    'Kayıtlarınız indirilince burada görünecek. Bu sırada yeni işlem ekleyebilirsiniz.',
   waiting: '{{count}} kayıt bekliyor',
   retry: 'Şimdi eşitle',
   progress: 'Kayıtlarınız eşitleniyor',
   rejoin: 'Haneye yeniden katılın',
   rejoinText: 'Ortak kayıtlarınız eşitlenmeyi bekliyor.',
+} as const;
+
+export const news = {
+  removed: {
+    title: 'Artık hanenin üyesi değilsiniz',
+    text: 'Haneden çıkarıldınız veya başka bir cihazdan ayrıldınız. Ortak kayıtlar hanede kaldı ve toplamlarınızdan çıktı. Kişisel kayıtlarınız duruyor.',
+  },
+  closed: {
+    title: 'Haneniz kapatıldı',
+    text: 'Ortak kayıtlar kişisel kayıtlarınıza taşındı.',
+  },
+  owner: {
+    title: 'Hanenin yöneticisi artık sizsiniz',
+    text: 'Üyeleri ve davetleri Diğer > Hane ekranından yönetebilirsiniz.',
+  },
+  premiumEnded: {
+    title: 'Premium sona erdi',
+    text: 'Ücretsiz plana geçtiniz. Şablonlarınız ve diğer kayıtlarınız duruyor.',
+  },
+  memberDeleted: '{{name}} hesabını sildi',
+  someoneDeleted: 'Eski bir üye hesabını sildi',
+  erasedTransactions: 'Eklediği {{count}} ortak işlem silindi.',
+  erasedHoldings: 'Paylaştığı {{count}} varlık silindi.',
+  whatStays: 'Ortak faturalar, sizin ödemeleriniz, bütçeler ve hedefler duruyor.',
+  dismiss: 'Anladım',
 } as const;

@@ -6,6 +6,7 @@ import { Button } from '../../components/ui/Button';
 import { RowsCard } from '../../components/ui/Card';
 import { ListRow, MenuRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
+import { useCloseHousehold } from '../../hooks/household/useCloseHousehold';
 import { useHousehold, useHouseholdActions } from '../../hooks/household/useHousehold';
 import { useAccount } from '../../hooks/session/useAccount';
 import { useNavigate } from '../../hooks/useNavigate';
@@ -16,7 +17,8 @@ import { CreateCard, JoinCard } from './WaysIn';
 function Inside({ household }: { household: Household }) {
   const { t } = useTranslation();
   const navigate = useNavigate();
-  const { leave, close } = useHouseholdActions();
+  const { leave } = useHouseholdActions();
+  const close = useCloseHousehold();
   const owns = household.ownerId === useAccount().id;
   return (
     <>

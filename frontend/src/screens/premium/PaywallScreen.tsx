@@ -10,9 +10,10 @@ import { Notice } from '../../components/ui/Notice';
 import { Section } from '../../components/ui/Section';
 import { Detail, Text } from '../../components/ui/Text';
 import { useAccount } from '../../hooks/session/useAccount';
-import { useGoBack } from '../../hooks/useNavigate';
-import { usePlans, usePurchase } from '../../hooks/usePremium';
+import { useNavigate } from '../../hooks/useNavigate';
+import { useLeaveOnPremium, usePlans, usePurchase } from '../../hooks/usePremium';
 import type { RouteProps } from '../../navigation/routes';
+import { LegalLinks } from '../legal/LegalLinks';
 
 const BENEFITS = [
   ['household', 'people'],
@@ -24,13 +25,17 @@ const BENEFITS = [
 export function PaywallScreen({ route }: RouteProps<'Paywall'>) {
   const { t } = useTranslation();
   const { isPremium } = useAccount();
+  const navigate = useNavigate();
   const plans = usePlans();
-  const { purchase, restore, busy } = usePurchase(useGoBack());
+  const { purchase, restore, busy, unconfirmed } = usePurchase();
+  useLeaveOnPremium();
   const [pickedId, setPickedId] = useState<string>();
   const planId = pickedId ?? plans.data?.[0]?.id;
   const reason = route.params?.reason;
 
-  const footer = !isPremium && planId && (
+  const forSale = !isPremium && !unconfirmed;
+
+  const footer = forSale && planId && (
     <>
       <Button label={t('premium.upgrade')} busy={busy} onPress={() => purchase(planId)} />
       <Button kind="plain" label={t('premium.restore')} onPress={restore} />
@@ -39,17 +44,17 @@ export function PaywallScreen({ route }: RouteProps<'Paywall'>) {
 
   return (
     <Screen title={t('premium.title')} footer={footer}>
-      {isPremium ? (
-        <Notice tone="income" text={t('premium.active')} />
-      ) : (
+      {forSale ? (
         reason && <Notice tone="warning" text={t(`problems.${reason}`)} />
+      ) : (
+        <Notice tone="income" text={t(isPremium ? 'premium.active' : 'premium.unconfirmed')} />
       )}
       <RowsCard>
         {BENEFITS.map(([name, icon]) => (
           <ListRow key={name} icon={icon} tone="warning" title={t(`premium.benefits.${name}`)} />
         ))}
       </RowsCard>
-      {!isPremium && (
+      {forSale && (
         <Loaded live={plans}>
           {offered =>
             offered ? (
@@ -75,6 +80,7 @@ export function PaywallScreen({ route }: RouteProps<'Paywall'>) {
           }
         </Loaded>
       )}
+      <LegalLinks onOpen={navigate} />
     </Screen>
   );
 }

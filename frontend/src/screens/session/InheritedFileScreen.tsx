@@ -6,7 +6,7 @@ import { useAction } from '../../hooks/useAction';
 
 export function InheritedFileScreen() {
   const { t } = useTranslation();
-  const { settleInheritance } = useSession();
+  const { keepInherited } = useSession();
   const { run, runIfSure, busy } = useAction();
 
   const erase = () =>
@@ -17,7 +17,7 @@ export function InheritedFileScreen() {
         label: t('common.delete'),
         danger: true,
       },
-      () => settleInheritance(false)
+      () => keepInherited(false)
     );
 
   return (
@@ -25,7 +25,7 @@ export function InheritedFileScreen() {
       <Button
         label={t('session.keep')}
         busy={busy}
-        onPress={() => run(() => settleInheritance(true))}
+        onPress={() => run(() => keepInherited(true))}
       />
       <Button kind="plain" label={t('session.startEmpty')} onPress={erase} />
     </BarePage>

@@ -1,18 +1,26 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SubmitButton } from '../../components/Form/FormScreen';
-import { TextField } from '../../components/Form/TextField';
 import { BarePage } from '../../components/Screen/BarePage';
+import { addressBar } from '../../components/ui/addressBar';
 import { Button } from '../../components/ui/Button';
 import { RowsCard } from '../../components/ui/Card';
+import { Stack } from '../../components/ui/Layout';
 import { ListRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
 import { Detail } from '../../components/ui/Text';
-import { useCodeForm, useEmailForm } from '../../hooks/session/useSignIn';
+import { LEGAL_DOCUMENTS, type LegalDocument } from '../../hooks/legal/useLegalText';
+import { useSession } from '../../hooks/session/useSession';
 import { useBackButton } from '../../hooks/useBackButton';
+import { STACK_PATHS } from '../../navigation/routes';
 import type { SignOutCause } from '../../services/session/sessionService';
+import { LegalLinks } from '../legal/LegalLinks';
+import { LegalPage } from '../legal/LegalPage';
+import { LanguagePicker } from '../settings/LanguagePicker';
+import { MailedCode } from './MailedCode';
 
-function Welcome({ cause, onContinue }: { cause?: SignOutCause; onContinue: () => void }) {
+type Step = 'welcome' | 'code' | LegalDocument;
+
+function Welcome({ cause, goTo }: { cause?: SignOutCause; goTo: (step: Step) => void }) {
   const { t } = useTranslation();
   return (
     <BarePage title={t('common.appName')} text={t('signIn.tagline')}>
@@ -33,73 +41,36 @@ function Welcome({ cause, onContinue }: { cause?: SignOutCause; onContinue: () =
           <ListRow icon="home" title={t('signIn.wealthTitle')} detail={t('signIn.wealthText')} />
         </RowsCard>
       )}
-      <Button icon="mail-outline" label={t('signIn.withEmail')} onPress={onContinue} />
-      <Detail align="center">{t('signIn.storage')}</Detail>
+      <Button icon="mail-outline" label={t('signIn.withEmail')} onPress={() => goTo('code')} />
+      <Stack>
+        <Detail align="center">{t('signIn.storage')}</Detail>
+        <LegalLinks onOpen={goTo} />
+        <LanguagePicker />
+      </Stack>
     </BarePage>
   );
 }
 
-interface StepProps {
-  email: string;
-  onBack: () => void;
-}
-
-function EmailStep({ email, onBack, onSent }: StepProps & { onSent: (email: string) => void }) {
-  const { t } = useTranslation();
-  const form = useEmailForm(email, onSent);
+function LegalStep({ document, onBack }: { document: LegalDocument; onBack: () => void }) {
   useBackButton(onBack);
-  return (
-    <BarePage title={t('signIn.emailTitle')} text={t('signIn.emailText')}>
-      <TextField
-        control={form.control}
-        name="email"
-        label={t('signIn.email')}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoFocus
-        onSubmitEditing={form.submit}
-      />
-      <SubmitButton form={form} label={t('signIn.sendCode')} />
-      <Button kind="plain" label={t('common.cancel')} onPress={onBack} />
-    </BarePage>
-  );
+  return <LegalPage document={document} onBack={onBack} />;
 }
 
-function CodeStep({ email, onBack }: StepProps) {
+/** The stores link to the legal pages by their addresses, which must open with no account. */
+const firstStep = (): Step =>
+  LEGAL_DOCUMENTS.find(document => STACK_PATHS[document] === addressBar.path()) ?? 'welcome';
+
+export function SignInScreen({ cause, email = '' }: { cause?: SignOutCause; email?: string }) {
   const { t } = useTranslation();
-  const { form, sendAgain } = useCodeForm(email);
-  useBackButton(onBack);
-  return (
-    <BarePage title={t('signIn.codeTitle')} text={t('signIn.codeText', { email })}>
-      <TextField
-        control={form.control}
-        name="code"
-        label={t('signIn.code')}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        autoFocus
-        onSubmitEditing={form.submit}
-      />
-      <SubmitButton form={form} label={t('signIn.enter')} />
-      <Button kind="outline" label={t('signIn.sendAgain')} onPress={sendAgain} />
-      <Button kind="plain" label={t('signIn.changeEmail')} onPress={onBack} />
-    </BarePage>
-  );
-}
+  const { signIn } = useSession();
+  const [step, setStep] = useState(firstStep);
 
-export function SignInScreen(props: { cause?: SignOutCause; email?: string }) {
-  const [step, setStep] = useState<'welcome' | 'email' | 'code'>('welcome');
-  const [email, setEmail] = useState(props.email ?? '');
-
-  function awaitCode(sentTo: string) {
-    setEmail(sentTo);
-    setStep('code');
+  function goBack() {
+    if (step !== 'code') addressBar.clear();
+    setStep('welcome');
   }
 
-  if (step === 'code') return <CodeStep email={email} onBack={() => setStep('email')} />;
-  if (step === 'email')
-    return <EmailStep email={email} onBack={() => setStep('welcome')} onSent={awaitCode} />;
-  return <Welcome cause={props.cause} onContinue={() => setStep('email')} />;
+  if (step === 'welcome') return <Welcome cause={cause} goTo={setStep} />;
+  if (step !== 'code') return <LegalStep document={step} onBack={goBack} />;
+  return <MailedCode email={email} label={t('signIn.enter')} onCode={signIn} onBack={goBack} />;
 }

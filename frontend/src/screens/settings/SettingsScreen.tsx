@@ -1,15 +1,14 @@
-import { localeSchema } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen/Screen';
 import { RowsCard } from '../../components/ui/Card';
 import { ListRow, MenuRow } from '../../components/ui/ListRow';
 import { Section } from '../../components/ui/Section';
-import { Segments } from '../../components/ui/Segments';
+import { LEGAL_DOCUMENTS } from '../../hooks/legal/useLegalText';
 import { useAccount } from '../../hooks/session/useAccount';
 import { useAccountActions } from '../../hooks/session/useAccountActions';
 import { useNavigate } from '../../hooks/useNavigate';
 import { usePurchase } from '../../hooks/usePremium';
-import { setPreferences, usePreferences } from '../../stores/preferences';
+import { LanguagePicker } from './LanguagePicker';
 import { PrivacySettings } from './PrivacySettings';
 
 export function SettingsScreen() {
@@ -18,7 +17,6 @@ export function SettingsScreen() {
   const { displayName, email, isPremium } = useAccount();
   const { signOutOthers, deleteAccount } = useAccountActions();
   const { restore } = usePurchase();
-  const { locale } = usePreferences();
 
   return (
     <Screen title={t('more.Settings')} subtitle={email}>
@@ -31,15 +29,7 @@ export function SettingsScreen() {
         />
       </RowsCard>
       <Section title={t('settings.language')}>
-        <Segments
-          label={t('settings.language')}
-          options={localeSchema.options.map(value => ({
-            value,
-            label: t(`settings.languages.${value}`),
-          }))}
-          value={locale}
-          onChange={chosen => setPreferences({ locale: chosen })}
-        />
+        <LanguagePicker />
       </Section>
       <PrivacySettings />
       <Section title={t('premium.subscription')}>
@@ -74,6 +64,16 @@ export function SettingsScreen() {
           />
         </RowsCard>
       </Section>
+      <RowsCard>
+        {LEGAL_DOCUMENTS.map(document => (
+          <MenuRow
+            key={document}
+            icon={document === 'Privacy' ? 'shield-checkmark' : 'document-text'}
+            title={t(`legal.titles.${document}`)}
+            onPress={() => navigate(document)}
+          />
+        ))}
+      </RowsCard>
     </Screen>
   );
 }

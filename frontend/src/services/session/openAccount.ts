@@ -9,6 +9,13 @@ import type { SqlDriver } from '../database/sqlDriver';
 
 export type AccountNeeds = Omit<ServiceContext, 'database' | 'user'>;
 
+/** A file that cannot be read is not new, and `openAccount` reports what is wrong with it. */
+export const isNewFile = (driver: SqlDriver) =>
+  driver.query('SELECT 1 FROM sqlite_schema LIMIT 1').then(
+    tables => tables.length === 0,
+    () => false
+  );
+
 /** Migrates an account's file and builds its services over it. Nothing runs until `start`. */
 export async function openAccount(driver: SqlDriver, record: User, needs: AccountNeeds) {
   let owner: string | null;
@@ -27,8 +34,8 @@ export async function openAccount(driver: SqlDriver, record: User, needs: Accoun
   return {
     services,
     database,
-    /** The file was left by an earlier account with the same address, since deleted. */
-    inherited: owner !== null && owner !== record.id,
+    /** Set if the file was left by an earlier account with the same address. */
+    formerOwner: owner === record.id ? null : owner,
   };
 }
 

@@ -1,45 +1,63 @@
-import { accountRoutes, localeSchema } from '@evcek/core';
 import { createStore } from 'zustand/vanilla';
-import { createApi } from '../api/api';
 import type { Services } from '../createServices';
 import type { SqlFiles } from '../database/sqlDriver';
 import type { Hashing } from '../device/types';
+import { isProblem, Problem } from '../problem';
 import { createQueue } from '../taskQueue';
+import type { AccountGateway } from './accountGateway';
 import type { Credentials, CredentialStore } from './credentials';
-import { type AccountNeeds, type OpenAccount, openAccount } from './openAccount';
+import { keepTrying } from './keepTrying';
+import { type AccountNeeds, isNewFile, type OpenAccount, openAccount } from './openAccount';
 
-export type SignOutCause = 'expired' | 'wrongPins' | 'forgotPin' | 'deleted';
+/** The first three are the server's reasons for refusing a token. */
+export type SignOutCause =
+  | 'unauthorised'
+  | 'sessionLapsed'
+  | 'accountDeleted'
+  | 'deleted'
+  | 'wrongPins'
+  | 'forgotPin'
+  | 'reinstalled';
+
+/** After these the device keeps neither the account's file nor its address. */
+const ERASING: readonly SignOutCause[] = ['accountDeleted', 'deleted', 'reinstalled'];
 
 export type SessionState =
   | { phase: 'opening' }
   | { phase: 'signedOut'; cause?: SignOutCause; email?: string }
   | { phase: 'failed'; error: unknown }
   | { phase: 'inherited' }
+  /** The file of a deleted account with the same address has just been erased. */
+  | { phase: 'erased' }
+  /** `stalled` once a try has gone unanswered. `stop` returns to the account, if it is still there. */
+  | { phase: 'deleting'; stalled: boolean; stop: () => void }
   | { phase: 'open'; services: Services };
 
 export interface SessionNeeds extends Omit<AccountNeeds, 'api' | 'newId'> {
-  apiUrl: string;
   files: SqlFiles;
   hashing: Hashing;
 }
 
 /** Signs in and out, and opens and closes the account's file. Signing out never drops its rows. */
 export function createSessionService(
-  { apiUrl, files, hashing, ...needs }: SessionNeeds,
-  credentials: CredentialStore
+  { files, hashing, ...needs }: SessionNeeds,
+  credentials: CredentialStore,
+  gateway: AccountGateway
 ) {
   const state = createStore<SessionState>(() => ({ phase: 'opening' }));
   const show = (next: SessionState) => state.setState(next, true);
-  const apiFor = (token?: string, onUnauthorised?: () => void) =>
-    createApi({ baseUrl: apiUrl, token, onUnauthorised });
   const enqueue = createQueue();
+  const { presence } = needs.device;
   let account: OpenAccount | undefined;
   let stopJobs: (() => void) | undefined;
+  /** Whether this launch has a reason to make a file: it signed in, or erased the one there was. */
+  let expectsNewFile = false;
 
   const fileOf = async ({ user }: Credentials) =>
     `evcek-${(await hashing.sha256(user.email)).slice(0, 24)}.db`;
 
-  function run({ services }: OpenAccount) {
+  async function run({ services }: OpenAccount) {
+    await services.firstDownload.check();
     const stopCaching = services.user.subscribe(user => void credentials.change({ user }));
     const stop = services.start();
     stopJobs = () => {
@@ -49,20 +67,32 @@ export function createSessionService(
     show({ phase: 'open', services });
   }
 
+  async function openFile(current: Credentials) {
+    const driver = await files.open(await fileOf(current));
+    // The iOS keychain outlives the app, so a session without its file is an earlier install's.
+    if (!expectsNewFile && (await isNewFile(driver))) {
+      await driver.close();
+      return signOut('reinstalled');
+    }
+    const api = gateway.apiFor(current, cause => {
+      // A late refusal must not end a newer session.
+      void enqueue(async () => current.token === credentials.current()?.token && end(cause));
+    });
+    account = await openAccount(driver, current.user, { ...needs, api, newId: hashing.newId });
+    if (!account.formerOwner) return run(account);
+    if (!(await gateway.wasDeleted(account.formerOwner))) return show({ phase: 'inherited' });
+    await eraseFile(current);
+    show({ phase: 'erased' });
+  }
+
   async function open() {
     try {
       await credentials.load();
       const current = credentials.current();
-      if (!current) {
-        show({ phase: 'signedOut' });
-        return;
-      }
-      const api = apiFor(current.token, () => void enqueue(() => end('expired', current.token)));
-      const driver = await files.open(await fileOf(current));
-      account = await openAccount(driver, current.user, { ...needs, api, newId: hashing.newId });
-      if (account.inherited) show({ phase: 'inherited' });
-      else run(account);
+      if (current) await openFile(current);
+      else show({ phase: 'signedOut' });
     } catch (error) {
+      await close();
       show({ phase: 'failed', error });
     }
   }
@@ -75,64 +105,83 @@ export function createSessionService(
     account = stopJobs = undefined;
   }
 
-  /** With a `token`, only if that is still the session: a late 401 must not end a newer one. */
-  async function end(cause?: SignOutCause, token?: string) {
-    const current = credentials.current();
-    if (token && token !== current?.token) return;
+  async function eraseFile(current: Credentials) {
     await close();
+    expectsNewFile = true;
+    await files.erase(await fileOf(current));
+  }
+
+  async function end(cause?: SignOutCause) {
+    const current = credentials.current();
+    const erasing = cause !== undefined && ERASING.includes(cause);
     try {
+      // The file goes first: while the session is kept, the next launch finishes what a kill left.
+      await (current && erasing ? eraseFile(current) : close());
       await credentials.replace(null);
-      if (current && cause === 'deleted') await files.erase(await fileOf(current));
     } finally {
-      const returning = cause && cause !== 'deleted';
-      show({ phase: 'signedOut', cause, email: returning ? current?.user.email : undefined });
+      const email = cause && !erasing ? current?.user.email : undefined;
+      show({ phase: 'signedOut', cause, email });
     }
+  }
+
+  async function signOut(cause?: SignOutCause) {
+    const current = credentials.current();
+    await end(cause);
+    if (current) gateway.closeSession(current);
+  }
+
+  /** With no answer the account may be gone or not, so the request is repeated until there is one. */
+  async function deleteAccount() {
+    const current = credentials.current();
+    if (!current) return;
+    if (!presence.getState().connected) throw new Problem('offline');
+    const stopper = new AbortController();
+    const stop = () => stopper.abort();
+    let cause: SignOutCause | undefined;
+
+    async function attempt(session: Credentials) {
+      try {
+        await gateway.deleteAccount(session, stopper.signal);
+        cause = 'deleted';
+      } catch (error) {
+        if (isProblem(error, 'unauthorised', 'sessionLapsed')) cause = 'unauthorised';
+        else show({ phase: 'deleting', stalled: true, stop });
+      }
+      return cause !== undefined;
+    }
+
+    await close();
+    show({ phase: 'deleting', stalled: false, stop });
+    await keepTrying(() => attempt(current), presence, stopper.signal);
+    await (cause ? end(cause) : open());
   }
 
   return {
     state,
     open: () => enqueue(open),
-
-    requestCode: (email: string) =>
-      apiFor().call(accountRoutes.requestCode, {
-        body: { email, locale: localeSchema.parse(needs.i18n.language) },
-      }),
+    requestCode: gateway.requestCode,
 
     async signIn(email: string, code: string) {
-      const body = await apiFor().call(accountRoutes.verifyCode, { body: { email, code } });
-      const session = await apiFor().call(accountRoutes.openSession, { body });
+      const session = await gateway.openSession(email, code);
+      expectsNewFile = true;
       await credentials.replace({ ...session, lock: null, lockOffered: false });
       await enqueue(open);
     },
 
-    signOut: (cause?: SignOutCause) =>
-      enqueue(async () => {
-        const api = apiFor(credentials.current()?.token);
-        await end(cause);
-        // The server is told if it can be reached. The phone has forgotten the token either way.
-        api.call(accountRoutes.closeSession, {}).catch(() => undefined);
-      }),
-
-    /** One turn, so that the 401 which a running sync then meets cannot leave the file behind. */
-    deleteAccount: () =>
-      enqueue(async () => {
-        await apiFor(credentials.current()?.token).call(accountRoutes.deleteMe, {});
-        await end('deleted');
-      }),
+    signOut: (cause?: SignOutCause) => enqueue(() => signOut(cause)),
+    deleteAccount: () => enqueue(deleteAccount),
 
     /** Answers whether the rows that an earlier account left on this phone are to be kept. */
-    settleInheritance: (keep: boolean) =>
+    keepInherited: (keep: boolean) =>
       enqueue(async () => {
         const current = credentials.current();
         if (!account || !current) return;
         if (keep) {
           await account.services.sync.adoptFile();
-          run(account);
-          return;
+          return run(account);
         }
-        await close();
         try {
-          await files.erase(await fileOf(current));
+          await eraseFile(current);
         } finally {
           await open();
         }
