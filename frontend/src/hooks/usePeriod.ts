@@ -1,4 +1,4 @@
-import { type Period, periodOf } from '@evcek/core';
+import { firstDayOf, type Period, periodOf } from '@evcek/core';
 import { useEffect } from 'react';
 import { useAppServices } from '../context/services';
 import { useView } from '../stores/view';
@@ -12,6 +12,12 @@ export function usePeriod() {
     period: useView(view => view.period) ?? current,
     onChange: (period: Period) => useView.setState({ period: period === current ? null : period }),
   };
+}
+
+/** The date that a new entry in this month starts with. */
+export function useDayIn(period: Period) {
+  const today = useToday();
+  return period === periodOf(today) ? today : firstDayOf(period);
 }
 
 /**

@@ -15,6 +15,8 @@ interface Figure extends Pick<AmountProps, 'minor' | 'signed' | 'colour' | 'test
 
 interface HeroCardProps {
   main: Figure;
+  /** A word on what is wrong with the figure. It turns the card red. */
+  alarm?: string;
   /** The line under the figure, in the `onHero` colour. */
   note?: ReactNode;
   onNotePress?: () => void;
@@ -39,6 +41,7 @@ function Part({
 
 export function HeroCard({
   main: { label, onPress, ...amount },
+  alarm,
   note,
   onNotePress,
   halves,
@@ -47,12 +50,22 @@ export function HeroCard({
   return (
     <View style={styles.shadow}>
       <View style={styles.card}>
-        <View style={styles.sky}>
+        <View style={[styles.sky, alarm !== undefined && styles.alarmed]}>
           <Part onPress={onPress}>
-            <Text look="heading" colour="onHero">
-              {label}
-            </Text>
-            <Amount look="hero" colour="onHero" {...amount} />
+            <Row spread>
+              <Text look="heading" colour="onHero">
+                {label}
+              </Text>
+              {alarm !== undefined && (
+                <Row gap="xs">
+                  <Icon name="alert-circle" colour="expense" size={18} />
+                  <Text look="label" colour="expense">
+                    {alarm}
+                  </Text>
+                </Row>
+              )}
+            </Row>
+            <Amount look="hero" colour={alarm ? 'expense' : 'onHero'} {...amount} />
           </Part>
           {note ? (
             <Part onPress={onNotePress} style={onNotePress && styles.noteTarget}>
@@ -89,6 +102,7 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.hero,
     boxShadow: `0 -${space.xs}px 0 ${palette.gold}`,
   },
+  alarmed: { backgroundColor: palette.expenseTint },
   noteTarget: { marginVertical: -space.m, paddingVertical: space.m },
   halves: {
     flexDirection: 'row',

@@ -1,14 +1,15 @@
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLedgerPages } from '../../hooks/ledger/useLedger';
 import { useRowActions } from '../../hooks/ledger/useRowActions';
+import { isEditable, type Selection } from '../../hooks/ledger/useSelection';
 import { useDates } from '../../hooks/useDates';
 import { useDeferredRead } from '../../hooks/useLive';
 import type { LedgerSearch } from '../../services/ledger/ledgerService';
 import { space } from '../../styles/tokens';
 import { Amount } from '../Amount/Amount';
 import { Loaded } from '../Loaded/Loaded';
-import { TransactionRow } from '../PaymentRow/TransactionRow';
+import { TransactionRow, type TransactionRowProps } from '../PaymentRow/TransactionRow';
 import { PageList } from '../Screen/PageList';
 import { CardSlice } from '../ui/Card';
 import { Stack } from '../ui/Layout';
@@ -27,36 +28,49 @@ function DayHeading({ item }: { item: DayItem & { kind: 'day' } }) {
   );
 }
 
-function SwipedRow({ item: { row, first, last } }: { item: DayItem & { kind: 'row' } }) {
+function ListedRow(props: TransactionRowProps) {
+  const { row, selected } = props;
   const { remove } = useRowActions();
+  const selecting = selected !== undefined;
+  if (!isEditable(row)) return <TransactionRow row={row} disabled={selecting} />;
+  if (selecting) return <TransactionRow {...props} />;
   return (
-    <CardSlice first={first} last={last}>
-      <SwipeAway onSwiped={() => remove(row)}>
-        {dragging => <TransactionRow row={row} disabled={dragging} />}
-      </SwipeAway>
-    </CardSlice>
+    <SwipeAway onSwiped={() => remove(row)}>
+      {dragging => <TransactionRow {...props} disabled={dragging} />}
+    </SwipeAway>
   );
 }
 
 const keyOf = (item: DayItem) => item.key;
 const kindOf = (item: DayItem) => item.kind;
-const renderItem = ({ item }: { item: DayItem }) =>
-  item.kind === 'day' ? <DayHeading item={item} /> : <SwipedRow item={item} />;
 
-interface LedgerListProps {
+export interface LedgerListProps {
   filter: LedgerSearch;
   /** Scrolls away with the rows. */
   top: ReactNode;
   empty: ReactNode;
+  selection?: Selection;
 }
 
 /** The rows that match a filter, newest first and grouped by day. */
-export function LedgerList({ filter, top, empty }: LedgerListProps) {
+export function LedgerList({ filter, top, empty, selection }: LedgerListProps) {
   const live = useDeferredRead(useLedgerPages(filter));
+  const { picked, toggle } = selection ?? {};
   const { data: pages, hasMore } = live;
   const items = useMemo(
     () => dayItems(pages?.flatMap(page => page.rows) ?? [], hasMore),
     [pages, hasMore]
+  );
+  const renderItem = useCallback(
+    ({ item }: { item: DayItem }) =>
+      item.kind === 'day' ? (
+        <DayHeading item={item} />
+      ) : (
+        <CardSlice first={item.first} last={item.last}>
+          <ListedRow row={item.row} selected={picked?.has(item.row.id)} onSelect={toggle} />
+        </CardSlice>
+      ),
+    [picked, toggle]
   );
   return (
     <PageList

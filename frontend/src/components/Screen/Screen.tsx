@@ -54,7 +54,7 @@ export function Screen({ footer, ownScroll = false, children, ...band }: ScreenP
             enabled={!ownScroll}
             offset={{ opened: inset }}
             onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
-            style={styles.footer}
+            style={[styles.footer, isTab && styles.abovePlus]}
           >
             {footer}
           </KeyboardStickyView>
@@ -73,4 +73,5 @@ const useStyles = themedStyles(palette => ({
     paddingBottom: space.l,
     backgroundColor: palette.page,
   },
+  abovePlus: { paddingBottom: space.xl + space.xs },
 }));

@@ -1,6 +1,7 @@
 import { remainingOf, type Totals } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useMoney } from '../../hooks/useMoney';
 import { space } from '../../styles/tokens';
 import { Amount, type AmountProps } from '../Amount/Amount';
 import { Detail } from '../ui/Text';
@@ -19,6 +20,8 @@ interface TotalsStripProps {
 export function TotalsStrip({ totals, netLabel, testID }: TotalsStripProps) {
   const { t } = useTranslation();
   const [received, paid] = [totals?.income.realised, totals?.expense.realised];
+  const net = totals && remainingOf(totals);
+  const { masked } = useMoney();
   const stacked = Math.max(received ?? 0, paid ?? 0) >= STACK_FROM_MINOR;
 
   const figure = (label: string, amount: AmountProps, last = false) => (
@@ -34,7 +37,7 @@ export function TotalsStrip({ totals, netLabel, testID }: TotalsStripProps) {
       {figure(t('ledger.paid'), { minor: paid, colour: 'expense' })}
       {figure(
         netLabel ?? t('ledger.remaining'),
-        { minor: totals && remainingOf(totals), testID },
+        { minor: net, testID, colour: !masked && (net ?? 0) < 0 ? 'expense' : undefined },
         true
       )}
     </View>

@@ -13,7 +13,7 @@ interface ProgressBarProps {
 
 export function ProgressBar({ label, part, whole, fill }: ProgressBarProps) {
   const styles = useStyles();
-  const percent = whole > 0 ? Math.min(100, (part * 100) / whole) : 0;
+  const percent = whole > 0 && part > 0 ? Math.min(100, (part * 100) / whole) : 0;
   return (
     <View
       accessible={Boolean(label)}

@@ -27,6 +27,9 @@ export const useLedgerPages = (filter: LedgerSearch) =>
     ({ ledger }, after) => ledger.page(filter, { after })
   );
 
+export const useLedgerYears = () =>
+  useLive(['years'], ['transaction'], ({ ledger }) => ledger.years()).data ?? [];
+
 /** A row as a form opens it, read once, with its category unless that is archived. */
 export const useTransaction = (id?: string) =>
   useLive(['transaction', id], [], async ({ transactions, categories }) => {

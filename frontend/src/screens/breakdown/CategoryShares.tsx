@@ -1,4 +1,4 @@
-import { type Flow, type Period, writePercent } from '@evcek/core';
+import type { Flow, Period } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Amount } from '../../components/Amount/Amount';
@@ -12,7 +12,9 @@ import { Section } from '../../components/ui/Section';
 import { Detail } from '../../components/ui/Text';
 import { type CategoryShare, useCategoryShares } from '../../hooks/breakdown/useBreakdown';
 import { useCategories } from '../../hooks/categories/useCategories';
+import { useMoney } from '../../hooks/useMoney';
 import { useNavigate } from '../../hooks/useNavigate';
+import { useDayIn } from '../../hooks/usePeriod';
 import { space } from '../../styles/tokens';
 
 function Change({
@@ -23,13 +25,14 @@ function Change({
   type: Flow;
 }) {
   const { t } = useTranslation();
+  const { percent } = useMoney();
   const change = amountMinor - previousMinor;
   if (previousMinor === 0) return <Detail>{t('breakdown.new')}</Detail>;
   if (change === 0) return <Detail>{t('breakdown.same')}</Detail>;
   const welcome = type === 'income' ? change > 0 : change < 0;
   return (
     <Detail colour={welcome ? 'income' : 'expense'}>
-      {writePercent(change, previousMinor, { signed: true })}
+      {percent(change, Math.abs(previousMinor), { signed: true })}
     </Detail>
   );
 }
@@ -37,12 +40,14 @@ function Change({
 export function CategoryShares({ period, type }: { period: Period; type: Flow }) {
   const { t } = useTranslation();
   const navigate = useNavigate();
+  const { percent } = useMoney();
+  const date = useDayIn(period);
   const colourAt = useSliceColour();
   const { categoryOf } = useCategories();
 
   return (
     <Loaded live={useCategoryShares(period, type)}>
-      {({ shares, totalMinor }) =>
+      {({ shares, totalMinor, wholeMinor, inProgress }) =>
         shares.length === 0 ? (
           <EmptyState
             icon="stats-chart"
@@ -50,19 +55,24 @@ export function CategoryShares({ period, type }: { period: Period; type: Flow })
             action={{
               label: t(`ledger.addFlow.${type}`),
               icon: 'add',
-              onPress: () => navigate('TransactionForm', { type }),
+              onPress: () => navigate('TransactionForm', { type, date }),
             }}
           />
         ) : (
           <>
             <Card>
               <Doughnut
-                values={shares.map(share => share.amountMinor)}
+                values={shares.map(share => share.amountMinor).filter(minor => minor > 0)}
                 label={t(`figures.${type}.realised`)}
                 totalMinor={totalMinor}
               />
             </Card>
-            <Section title={t('categories.title')} aside={<Detail>{t('breakdown.change')}</Detail>}>
+            <Section
+              title={t('categories.title')}
+              aside={
+                <Detail>{t(inProgress ? 'breakdown.changeSoFar' : 'breakdown.change')}</Detail>
+              }
+            >
               <RowsCard>
                 {shares.map((share, place) => {
                   const { categoryId, amountMinor } = share;
@@ -72,7 +82,11 @@ export function CategoryShares({ period, type }: { period: Period; type: Flow })
                       <ListRow
                         icon={icon}
                         title={name}
-                        detail={writePercent(amountMinor, totalMinor)}
+                        detail={
+                          amountMinor < 0
+                            ? t('breakdown.netRefund')
+                            : percent(amountMinor, wholeMinor)
+                        }
                         value={
                           <>
                             <Amount minor={amountMinor} />
@@ -90,7 +104,7 @@ export function CategoryShares({ period, type }: { period: Period; type: Flow })
                         }
                       />
                       <View style={styles.bar}>
-                        <ProgressBar part={amountMinor} whole={totalMinor} fill={colourAt(place)} />
+                        <ProgressBar part={amountMinor} whole={wholeMinor} fill={colourAt(place)} />
                       </View>
                     </View>
                   );

@@ -50,6 +50,9 @@ export function MonthFigures({ period }: { period: Period }) {
           testID: remainingId,
           onPress: rowsOf({ status: 'realised' }),
         }}
+        alarm={
+          totals && remainingOf(totals) < 0 && !money.masked ? t('ledger.belowZero') : undefined
+        }
         note={
           estimate !== null && (
             <>

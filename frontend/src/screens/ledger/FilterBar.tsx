@@ -1,16 +1,17 @@
-import { scopeSchema, transactionStatusSchema } from '@evcek/core';
+import { flowOf, scopeSchema, transactionStatusSchema, type TransactionType } from '@evcek/core';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OptionSheet } from '../../components/Sheet/OptionSheet';
 import { Chip } from '../../components/ui/Chip';
 import { Row } from '../../components/ui/Layout';
 import type { ChoiceProps } from '../../components/ui/Segments';
 import { useCategories } from '../../hooks/categories/useCategories';
-import { useFlowOptions } from '../../hooks/ledger/useFlowOptions';
+import { useTypeOptions } from '../../hooks/ledger/useFlowOptions';
 import { useScope } from '../../hooks/useScope';
 import { useSheet } from '../../hooks/useSheet';
 import type { LedgerFilter } from '../../services/ledger/ledgerFilter';
 
-function FilterChip<Value>({ options, ...choice }: ChoiceProps<Value | undefined>) {
+export function FilterChip<Value>({ options, ...choice }: ChoiceProps<Value | undefined>) {
   const { t } = useTranslation();
   const sheet = useSheet();
   const chosen = options.find(option => option.value === choice.value)?.label;
@@ -37,28 +38,33 @@ function FilterChip<Value>({ options, ...choice }: ChoiceProps<Value | undefined
 
 export type Narrowing = Pick<LedgerFilter, 'type' | 'categoryId' | 'status'>;
 
-interface FilterBarProps {
+interface FilterBarProps extends PropsWithChildren {
   value: Narrowing;
   onChange: (value: Narrowing) => void;
 }
 
-export function FilterBar({ value, onChange }: FilterBarProps) {
+export function FilterBar({ value, onChange, children }: FilterBarProps) {
   const { t } = useTranslation();
   const { inHousehold, scope, setScope } = useScope();
-  const categories = (useCategories().data ?? []).filter(
-    ({ type }) => !value.type || type === value.type
-  );
+  const all = useCategories().data ?? [];
+  const categoriesOf = (type?: TransactionType) =>
+    all.filter(one => !type || one.type === flowOf(type));
+
+  function chooseType(type?: TransactionType) {
+    const category = categoriesOf(type).find(({ id }) => id === value.categoryId);
+    onChange({ ...value, type, categoryId: category?.id });
+  }
 
   return (
     <Row wrap gap="xs">
-      <FilterChip
-        {...useFlowOptions()}
-        value={value.type}
-        onChange={type => onChange({ status: value.status, type })}
-      />
+      <FilterChip {...useTypeOptions()} value={value.type} onChange={chooseType} />
       <FilterChip
         label={t('ledger.category')}
-        options={categories.map(({ id, name, icon }) => ({ value: id, label: name, icon }))}
+        options={categoriesOf(value.type).map(({ id, name, icon }) => ({
+          value: id,
+          label: name,
+          icon,
+        }))}
         value={value.categoryId}
         onChange={categoryId => onChange({ ...value, categoryId })}
       />
@@ -79,6 +85,7 @@ export function FilterBar({ value, onChange }: FilterBarProps) {
           onChange={chosen => setScope(chosen ?? 'all')}
         />
       )}
+      {children}
     </Row>
   );
 }

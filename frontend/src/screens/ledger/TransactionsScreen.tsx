@@ -1,30 +1,29 @@
-import { firstDayOf, type Period, periodOf } from '@evcek/core';
+import type { Period } from '@evcek/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MonthPicker } from '../../components/Calendar/MonthPicker';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
-import { LedgerList } from '../../components/LedgerList/LedgerList';
 import { PremiumBanner } from '../../components/PremiumBanner/PremiumBanner';
-import { PrivacyButton } from '../../components/PrivacyButton/PrivacyButton';
-import { Screen } from '../../components/Screen/Screen';
 import { SyncStrip } from '../../components/SyncStrip/SyncStrip';
 import { TotalsStrip } from '../../components/TotalsStrip/TotalsStrip';
-import { Card } from '../../components/ui/Card';
+import { Card, RowsCard } from '../../components/ui/Card';
+import { Icon } from '../../components/ui/Icon';
 import { IconButton } from '../../components/ui/IconButton';
+import { ListRow } from '../../components/ui/ListRow';
 import { useMonthFilter, useTotals } from '../../hooks/ledger/useLedger';
 import { useFirstSteps } from '../../hooks/ledger/useFirstSteps';
-import { useToday } from '../../hooks/useDates';
+import { useUpcoming } from '../../hooks/ledger/useUpcoming';
 import { useFigureId } from '../../hooks/useFigureId';
 import { useNavigate } from '../../hooks/useNavigate';
-import { usePeriod } from '../../hooks/usePeriod';
+import { useDayIn, usePeriod } from '../../hooks/usePeriod';
 import { FilterBar, type Narrowing } from './FilterBar';
+import { LedgerScreen } from './LedgerScreen';
 import { MatchSummary } from './MatchSummary';
 
 function EmptyMonth({ period }: { period: Period }) {
   const { t } = useTranslation();
   const navigate = useNavigate();
-  const today = useToday();
-  const date = period === periodOf(today) ? today : firstDayOf(period);
+  const date = useDayIn(period);
   const type = useFirstSteps().steps.includes('income') ? 'income' : 'expense';
   return (
     <EmptyState
@@ -49,48 +48,59 @@ export function TransactionsScreen() {
   const [narrowing, setNarrowing] = useState<Narrowing>({});
   const narrowed = Object.values(narrowing).some(Boolean);
   const filter = { ...month, ...narrowing };
+  const upcoming = useUpcoming(month, narrowed ? 0 : totals?.count);
 
   return (
-    <Screen
-      ownScroll
+    <LedgerScreen
       title={t('tabs.Transactions')}
       actions={
+        <IconButton
+          icon="search-outline"
+          label={t('common.search')}
+          onPress={() => navigate('Search')}
+        />
+      }
+      filter={upcoming.folded ? { ...filter, to: upcoming.today } : filter}
+      top={
         <>
-          <IconButton
-            icon="search-outline"
-            label={t('common.search')}
-            onPress={() => navigate('Search')}
-          />
-          <PrivacyButton />
+          <SyncStrip />
+          <MonthPicker {...shown} />
+          <Card>
+            <TotalsStrip totals={totals} testID={remainingId} />
+          </Card>
+          <FilterBar value={narrowing} onChange={setNarrowing} />
+          {narrowed && <MatchSummary filter={filter} />}
+          <PremiumBanner />
+          {upcoming.count > 0 && (
+            <RowsCard>
+              <ListRow
+                icon="calendar"
+                title={t('ledger.upcoming', { count: upcoming.count })}
+                aria-expanded={!upcoming.folded}
+                mark={
+                  <Icon
+                    name={upcoming.folded ? 'chevron-down' : 'chevron-up'}
+                    colour="muted"
+                    size={18}
+                  />
+                }
+                onPress={upcoming.toggle}
+              />
+            </RowsCard>
+          )}
         </>
       }
-    >
-      <LedgerList
-        filter={filter}
-        top={
-          <>
-            <SyncStrip />
-            <MonthPicker {...shown} />
-            <Card>
-              <TotalsStrip totals={totals} testID={remainingId} />
-            </Card>
-            <FilterBar value={narrowing} onChange={setNarrowing} />
-            {narrowed && <MatchSummary filter={filter} />}
-            <PremiumBanner />
-          </>
-        }
-        empty={
-          narrowed ? (
-            <EmptyState
-              icon="search"
-              text={t('ledger.noMatch')}
-              action={{ label: t('ledger.clearFilters'), onPress: () => setNarrowing({}) }}
-            />
-          ) : (
-            <EmptyMonth period={shown.period} />
-          )
-        }
-      />
-    </Screen>
+      empty={
+        narrowed ? (
+          <EmptyState
+            icon="search"
+            text={t('ledger.noMatch')}
+            action={{ label: t('ledger.clearFilters'), onPress: () => setNarrowing({}) }}
+          />
+        ) : (
+          <EmptyMonth period={shown.period} />
+        )
+      }
+    />
   );
 }

@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 import type { ServiceContext } from '../context';
 import type { CategoryService } from '../categories/categoryService';
 import type { LedgerRow } from '../ledger/ledgerQueries';
+import { selectLinkNames } from './exportQueries';
 import { ledgerInSteps, type OnProgress } from './steps';
 import { fileName, loadWording, type Wording } from './wording';
 
@@ -13,9 +14,12 @@ const STARTS_A_FORMULA = /^[=+\-@\t\r]/;
 const csvLines = (records: unknown[][]) =>
   `${Papa.unparse(records, { delimiter: ';', escapeFormulae: STARTS_A_FORMULA })}\r\n`;
 
-type Column = [heading: string, cell: (row: LedgerRow) => string | null];
+type Column = [heading: string, cell: (row: LedgerRow) => string | null | undefined];
 
-const columnsIn = ({ t, ...words }: Wording): Column[] => [
+const columnsIn = (
+  { t, ...words }: Wording,
+  nameOf: (id?: string) => string | undefined
+): Column[] => [
   [t('common.date'), row => words.dates.numeric(row.date)],
   [t('ledger.type'), row => words.flows[row.type]],
   [t('ledger.category'), row => words.category(row.categoryId)],
@@ -24,6 +28,9 @@ const columnsIn = ({ t, ...words }: Wording): Column[] => [
   [t('ledger.status'), row => words.statuses[row.type][row.status]],
   [t('scope.label'), row => words.scopes[row.scope]],
   [t('instalments.label'), words.instalment],
+  [t('selection.card'), row => nameOf(row.cardId)],
+  [t('selection.property'), row => nameOf(row.propertyId)],
+  [t('foreign.column'), words.foreign],
 ];
 
 export function createCsvService(context: ServiceContext, categories: CategoryService) {
@@ -32,7 +39,7 @@ export function createCsvService(context: ServiceContext, categories: CategorySe
     /** Hands over every transaction in the scope, oldest first. */
     async share(scope: ScopeFilter, onProgress?: OnProgress) {
       const words = await loadWording(context, categories, scope);
-      const columns = columnsIn(words);
+      const columns = columnsIn(words, await database.read(selectLinkNames));
       const name = fileName(words.t('tabs.Transactions'), clock.today(), words.scopeName);
       const file = device.documents.createFile(name, 'csv');
 

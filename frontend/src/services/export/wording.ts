@@ -1,4 +1,11 @@
-import { foldText, type ScopeFilter, type Transaction } from '@evcek/core';
+import {
+  foldText,
+  type ScopeFilter,
+  type Transaction,
+  writeDecimal,
+  writeForeign,
+} from '@evcek/core';
+import { numbersOf } from '../../i18n';
 import { dateWords } from '../../i18n/dateWords';
 import type { ServiceContext } from '../context';
 import type { CategoryService } from '../categories/categoryService';
@@ -20,12 +27,15 @@ export async function loadWording(
   return {
     t,
     dates: dateWords(t, clock.today()),
+    percent: numbersOf(i18n).percent,
     flows: t('flow', { returnObjects: true }),
     statuses: t('status', { returnObjects: true }),
     scopes: t('scope', { returnObjects: true }),
     /** Only a household's figures need to say whose they are. */
     scopeName: user.getState().householdId ? t(`scope.${scope}`) : undefined,
     category: (id: string) => names.get(id) ?? t('categories.unknown'),
+    foreign: ({ foreign }: Transaction) =>
+      foreign && `${writeForeign(foreign)} × ${writeDecimal(foreign.rate, 2)}`,
     instalment: ({ instalment }: Transaction) =>
       instalment &&
       t('instalments.position', { number: instalment.number, total: instalment.count }),

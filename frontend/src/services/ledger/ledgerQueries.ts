@@ -128,3 +128,15 @@ export async function selectTotals(sql: Sql, filter: LedgerFilter, search?: Cond
 export const selectSeries = (sql: Sql, firstId: string) =>
   // ";" is the character after ":".
   selectLive(sql, 'transaction', 'id >= ? AND id < ?', [firstId, firstId.replace(/:[^:]*$/, ';')]);
+
+/** The years that have rows, latest first. */
+export async function selectYears(sql: Sql) {
+  const found = await sql.query<{ year: string }>(
+    'SELECT DISTINCT substr(period, 1, 4) AS year FROM monthTotals ORDER BY year DESC'
+  );
+  return found.map(({ year }) => Number(year));
+}
+
+/** The latest rows of a type in whose note a word starts with this folded text. */
+export const selectNotesLike = (sql: Sql, type: Flow, start: string) =>
+  selectPage(sql, where("type = ? AND instr(' ' || folded, ?)", type, ` ${start}`));

@@ -2,14 +2,17 @@ import { type Flow, foldText } from '@evcek/core';
 import type { ServiceContext } from '../context';
 import type { Sql } from '../database/sqlDriver';
 import type { CategoryService } from '../categories/categoryService';
-import { allOf, type LedgerFilter, where } from './ledgerFilter';
+import { allOf, type LedgerFilter } from './ledgerFilter';
 import {
   conditionFor,
   type LedgerRow,
   type PageRequest,
   selectCategorySums,
+  selectNotesLike,
   selectPage,
+  selectRows,
   selectTotals,
+  selectYears,
 } from './ledgerQueries';
 import { searchCondition } from './searchCondition';
 
@@ -28,28 +31,29 @@ export function createLedgerService(
   // Inside the read, so that Kalan, which a screen asks for first, keeps its place in the queue.
   const matching = async (sql: Sql, { text }: LedgerSearch) =>
     text ? searchCondition(text, await categories.selectAll(sql), i18n.t) : undefined;
+  const rowCondition = async (sql: Sql, filter: LedgerSearch) =>
+    allOf(await conditionFor(sql, filter, 'ledger'), await matching(sql, filter));
 
   return {
     totals: (filter: LedgerSearch) =>
       database.read(async sql => selectTotals(sql, filter, await matching(sql, filter))),
 
     page: (filter: LedgerSearch, request?: PageRequest) =>
-      database.read(async sql => {
-        const condition = allOf(
-          await conditionFor(sql, filter, 'ledger'),
-          await matching(sql, filter)
-        );
-        return selectPage(sql, condition, request);
-      }),
+      database.read(async sql => selectPage(sql, await rowCondition(sql, filter), request)),
+
+    all: (filter: LedgerSearch) =>
+      database.read(async sql => selectRows(sql, await rowCondition(sql, filter))),
 
     categorySums: (filter: LedgerFilter) => database.read(sql => selectCategorySums(sql, filter)),
 
+    years: () => database.read(selectYears),
+
     /** The latest rows with different notes in which a word starts with what has been typed. */
     async suggestNotes(typed: string, type: Flow): Promise<LedgerRow[]> {
-      const condition = where("type = ? AND instr(' ' || folded, ?)", type, ` ${foldText(typed)}`);
-      const { rows } = await database.read(sql => selectPage(sql, condition));
+      const { rows } = await database.read(sql => selectNotesLike(sql, type, foldText(typed)));
       return rows
-        .filter((row, index) => rows.findIndex(({ note }) => note === row.note) === index)
+        .filter(row => !row.statementPeriod)
+        .filter((row, index, all) => all.findIndex(({ note }) => note === row.note) === index)
         .slice(0, SUGGESTIONS);
     },
   };

@@ -9,6 +9,7 @@ import type { Patch } from '../database/recordWriter';
 import { selectPlan } from '../instalments/instalmentQueries';
 import type { LedgerRow } from './ledgerQueries';
 import type { AwaitedEntry } from '../bills/outlookService';
+import { type RowChange, selectFitTest } from './rowChange';
 
 /** What a person types about one transaction. */
 export type Entry = Pick<
@@ -43,7 +44,7 @@ const withoutAutoPay = ([row, values]: Patch<'transaction'>): Patch<'transaction
 ];
 
 /** Writes the ledger. */
-export function createTransactionService({ database, clock, newId }: ServiceContext) {
+export function createTransactionService({ database, clock, newId, user }: ServiceContext) {
   return {
     find: (id: string) => database.read(sql => findLive(sql, 'transaction', id)),
 
@@ -92,6 +93,23 @@ export function createTransactionService({ database, clock, newId }: ServiceCont
         const keepsNote = note === '' || (scope === 'personal' && row.scope === 'household');
         await writer.put('transaction', { ...row, ...entry, note: keepsNote ? row.note : note });
       }),
+
+    /** Changes the rows that the change fits, and counts them. */
+    async changeMany(rows: readonly LedgerRow[], change: RowChange) {
+      let count = 0;
+      const undo = await database.writeUndoable(async writer => {
+        const fitting = rows.filter(await selectFitTest(writer, change, user.getState().id));
+        count = fitting.length;
+        await writer.patchMany(
+          'transaction',
+          fitting.map(row => [row, change])
+        );
+      });
+      return { count, undo };
+    },
+
+    removeMany: (rows: readonly LedgerRow[]) =>
+      database.writeUndoable(writer => writer.removeMany('transaction', rows)),
 
     remove: (row: LedgerRow, reach: Reach = 'one') =>
       database.writeUndoable(async writer => {

@@ -8,7 +8,6 @@ import {
   type Totals,
   totalsOf,
   writeLira,
-  writePercent,
 } from '@evcek/core';
 import { joinDetails } from '../../../i18n/joinDetails';
 import type { CategorySum, LedgerRow } from '../../ledger/ledgerQueries';
@@ -23,7 +22,7 @@ export function summary({ t }: Wording, totals: Totals) {
     return markup`
       <div>
         ${t(`figures.${type}.realised`)}<b class="${type}">${writeLira(realised)}</b>
-        ${planned > 0 && markup`<small>${t(`figures.${type}.planned`)} ${writeLira(planned)}</small>`}
+        ${planned !== 0 && markup`<small>${t(`figures.${type}.planned`)} ${writeLira(planned)}</small>`}
       </div>`;
   });
   return markup`
@@ -59,7 +58,7 @@ export function monthsTable({ t, dates }: Wording, periods: Period[], sums: Cate
 }
 
 /** Realised sums by category, largest first. */
-export function categoryTable({ t, category }: Wording, type: Flow, sums: CategorySum[]) {
+export function categoryTable({ t, category, percent }: Wording, type: Flow, sums: CategorySum[]) {
   const realised = sums.filter(sum => sum.type === type && sum.status === 'realised');
   if (realised.length === 0) return null;
 
@@ -73,16 +72,18 @@ export function categoryTable({ t, category }: Wording, type: Flow, sums: Catego
   const lines = [...new Set(realised.map(sum => sum.categoryId))]
     .map(id => lineOf(category(id), inCategory(id)))
     .sort((a, b) => b.minor - a.minor);
+  // A category with more refunds than spending has no share.
+  const whole = sumOf(lines, line => Math.max(0, line.minor));
   const bar = (minor: number) =>
-    markup`<div><div class="${type}" style="width: ${(minor * 100) / total.minor}%"></div></div>`;
+    markup`<div><div class="${type}" style="width: ${(minor * 100) / whole}%"></div></div>`;
 
   const table = tableOf<typeof total>(t(`reports.categories.${type}`), [
     { heading: t('ledger.category'), look: 'name', cell: line => line.name },
-    { heading: '', look: 'bar', cell: line => line !== total && bar(line.minor) },
+    { heading: '', look: 'bar', cell: line => line !== total && line.minor > 0 && bar(line.minor) },
     {
       heading: t('reports.share'),
       look: 'figure',
-      cell: line => writePercent(line.minor, total.minor),
+      cell: line => line.minor > 0 && percent(line === total ? whole : line.minor, whole),
     },
     { heading: t('reports.count'), look: 'figure', cell: line => line.count },
     {
@@ -102,7 +103,13 @@ export function transactionTable({ t, ...words }: Wording, mixesScopes: boolean)
     {
       heading: t('ledger.note'),
       look: 'wide',
-      cell: row => joinDetails(row.note, words.instalment(row)),
+      cell: row =>
+        joinDetails(
+          row.type === 'refund' && words.flows.refund,
+          row.note,
+          words.instalment(row),
+          words.foreign(row)
+        ),
     },
     mixesScopes && {
       heading: t('scope.label'),

@@ -22,7 +22,7 @@ body { font: 500 12px/1.4 Manrope, sans-serif; color: ${ink.text}; -webkit-text-
 /* Manrope's ligatures would turn a note's "->" or "<3" into a picture. */
 body { font-variant-ligatures: none; text-rendering: geometricPrecision; }
 b, th, h1, h2, dd, .total { font-weight: 700; }
-.income { color: ${ink.income}; }
+.income, .refund { color: ${ink.income}; }
 .expense { color: ${ink.expense}; }
 
 header { display: flex; align-items: center; gap: 12px; padding-bottom: 14px; border-bottom: 3px solid ${ink.gold}; }

@@ -1,0 +1,77 @@
+import { flowOf, scopeSchema } from '@evcek/core';
+import { useTranslation } from 'react-i18next';
+import { OptionSheet } from '../../components/Sheet/OptionSheet';
+import { Chip } from '../../components/ui/Chip';
+import { Row } from '../../components/ui/Layout';
+import type { ChoiceProps } from '../../components/ui/Segments';
+import { useCategories } from '../../hooks/categories/useCategories';
+import type { Selection } from '../../hooks/ledger/useSelection';
+import { useScope } from '../../hooks/useScope';
+import { useSheet } from '../../hooks/useSheet';
+import type { RowChange } from '../../services/ledger/rowChange';
+
+interface ChangeChipProps extends Pick<ChoiceProps<RowChange>, 'label' | 'options'> {
+  selection: Selection;
+}
+
+/** It shows only where there is something to choose between. */
+function ChangeChip({ selection, label, options }: ChangeChipProps) {
+  const { t } = useTranslation();
+  const sheet = useSheet();
+  if (options.length < 2) return null;
+  const nameOf = (change: RowChange) => options.find(({ value }) => value === change)?.label ?? '';
+  return (
+    <>
+      <Chip
+        kind="menu"
+        label={label}
+        spokenLabel={t('selection.change', { field: label })}
+        onPress={sheet.open}
+      />
+      {sheet.isOpen && (
+        <OptionSheet<RowChange>
+          label={label}
+          options={options}
+          value={{}}
+          onChange={change => selection.change(change, `${label}: ${nameOf(change)}`)}
+          onClose={sheet.close}
+        />
+      )}
+    </>
+  );
+}
+
+/** What can be done to the selected rows. */
+export function SelectionBar({ selection }: { selection: Selection }) {
+  const { t } = useTranslation();
+  const flows = new Set(selection.rows.map(row => flowOf(row.type)));
+  const categories = (useCategories().data ?? []).filter(
+    ({ type, archived }) => flows.has(type) && !archived
+  );
+  const scopes = useScope().inHousehold ? scopeSchema.options : [];
+
+  return (
+    <Row wrap gap="xs">
+      <ChangeChip
+        selection={selection}
+        label={t('ledger.category')}
+        options={categories.map(({ id, name, icon }) => ({
+          value: { categoryId: id },
+          label: name,
+          icon,
+        }))}
+      />
+      <ChangeChip
+        selection={selection}
+        label={t('scope.label')}
+        options={scopes.map(scope => ({ value: { scope }, label: t(`scope.${scope}`) }))}
+      />
+      <Chip
+        kind="button"
+        icon="trash-outline"
+        label={t('common.delete')}
+        onPress={selection.remove}
+      />
+    </Row>
+  );
+}
