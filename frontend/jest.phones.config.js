@@ -1,5 +1,5 @@
 /** These ship JSX or ES modules, so they are transformed along with React Native's own packages. */
-const UNCOMPILED = '@ui-kitten|@shopify|gifted-charts-core';
+const UNCOMPILED = '@exodus|@ui-kitten|@shopify|gifted-charts-core';
 
 // The app's screens, rendered as each phone platform would render them.
 module.exports = {

@@ -30,7 +30,7 @@ export const importRules = [
   layer(['{frontend,backend,adapters}/src/**/*.{ts,tsx}']),
   layer(
     ['core/src/**/*.ts'],
-    modules('^(?!\\.|zod$|luxon$|big\\.js$)', 'core is pure: no I/O and no UI.')
+    modules('^(?!\\.|zod$|luxon$|big\\.js$|@noble/hashes/)', 'core is pure: no I/O and no UI.')
   ),
 
   layer(

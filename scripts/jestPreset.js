@@ -2,6 +2,8 @@
 module.exports = {
   testEnvironment: 'node',
   testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
+  // This one ships only ES modules.
+  transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes/)'],
   transform: {
     '\\.m?[jt]s$': [
       'babel-jest',
@@ -9,6 +11,7 @@ module.exports = {
         configFile: false,
         presets: ['@babel/preset-typescript'],
         plugins: [
+          '@babel/plugin-transform-dynamic-import',
           '@babel/plugin-transform-export-namespace-from',
           '@babel/plugin-transform-modules-commonjs',
         ],

@@ -1,0 +1,3 @@
+import { parseWorkbook } from './workbook';
+
+self.onmessage = ({ data }: MessageEvent<Uint8Array>) => self.postMessage(parseWorkbook(data));
