@@ -23,15 +23,15 @@ const withoutLiraMark = (text: string) =>
     ? text.replace(LEADING_LIRA, '$1')
     : text.replace(TRAILING_LIRA, '').trimEnd();
 
-/** Reads a typed or pasted lira amount as kuruş. Nothing is rounded and nothing is guessed. */
-export function parseAmount(typed: string): Reading<number, AmountProblem> {
+function readLira(typed: string, leastMinor: number): Reading<number, AmountProblem> {
   const text = withoutLiraMark(typed.replace(/[\u00a0\u202f]/g, ' ').trim());
   if (text === '') return { problem: 'empty' };
   if (FOREIGN.test(text)) return { problem: 'foreignCurrency' };
 
   const { value: number, problem } = splitTypedNumber(text.replace(SIGN, ''));
   if (problem === 'notANumber') return { problem };
-  if (/^[-−]/.test(text)) return { problem: 'notPositive' };
+  const negative = /^[-−]/.test(text);
+  if (negative && leastMinor >= 0) return { problem: 'notPositive' };
   if (problem) return { problem };
 
   const { whole, decimals, doubtfulMark } = number;
@@ -39,6 +39,16 @@ export function parseAmount(typed: string): Reading<number, AmountProblem> {
   if (!doubtfulMark && decimals.length > 2) return { problem: 'tooManyDecimals' };
 
   const minor = Number(doubtfulMark ? `${whole}${decimals}00` : whole + decimals.padEnd(2, '0'));
-  if (minor === 0) return { problem: 'notPositive' };
-  return minor > MAX_AMOUNT_MINOR ? { problem: 'tooLarge' } : { value: minor };
+  if (minor < leastMinor) return { problem: 'notPositive' };
+  if (minor > MAX_AMOUNT_MINOR) return { problem: 'tooLarge' };
+  return { value: negative && minor > 0 ? -minor : minor };
 }
+
+/** Reads a typed or pasted lira amount as kuruş. Nothing is rounded and nothing is guessed. */
+export const parseAmount = (typed: string) => readLira(typed, 1);
+
+/** The same for a debt, which may be zero. */
+export const parseDebt = (typed: string) => readLira(typed, 0);
+
+/** The same for what someone has, which may also be below zero. */
+export const parseSignedAmount = (typed: string) => readLira(typed, -MAX_AMOUNT_MINOR);

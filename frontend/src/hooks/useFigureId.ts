@@ -1,5 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 
+type FigureId =
+  | 'remaining'
+  | 'month-estimate'
+  | 'at-hand'
+  | 'daily-allowance'
+  | 'net-worth'
+  | 'net-yield'
+  | 'real-gain';
+
 /** The `testID` of a key figure. Several screens show each one, and only the front one names it. */
-export const useFigureId = (id: 'remaining' | 'month-estimate' | 'net-worth') =>
-  useIsFocused() ? id : undefined;
+export const useFigureId = (id: FigureId) => (useIsFocused() ? id : undefined);

@@ -1,0 +1,62 @@
+import {
+  addMonths,
+  type Author,
+  type Day,
+  endOf,
+  type Period,
+  type StatementCorrection,
+  statementIds,
+  statementPeriodOn,
+} from '@evcek/core';
+import type { RecordWriter } from '../database/recordWriter';
+import type { StoredBook } from './cardQueries';
+import { openingPeriodOf, requireBook, type StatementKey } from './statements';
+
+export type Corrections = Omit<StatementCorrection, keyof StatementKey>;
+
+/** Sets the fields that are given. `undefined` takes a correction back. */
+export async function correctStatement(
+  writer: RecordWriter,
+  { cardId, period }: StatementKey,
+  values: Corrections
+) {
+  const { card, corrections } = await requireBook(writer, cardId);
+  const held = corrections.find(correction => correction.period === period);
+  if (held) return writer.patch('statement', held, values);
+  const id = statementIds.correction(cardId, period);
+  return writer.put('statement', { ...values, id, scope: card.scope, cardId, period });
+}
+
+/**
+ * The statement that a payment on a day goes to: the last to have closed by then, which took on all
+ * earlier debt, unless a later one is `chosen`.
+ */
+export const periodPaidOn = (book: StoredBook, date: Day, chosen: Period = '') =>
+  [chosen, openingPeriodOf(book) ?? ''].reduce(
+    (latest, period) => (period > latest ? period : latest),
+    addMonths(statementPeriodOn(book, date), -1)
+  );
+
+export interface StatementPayment {
+  id: string;
+  cardId: string;
+  period?: Period;
+  amountMinor: number;
+  date: Day;
+}
+
+/** Like a row, a payment dated before today had moved the money by the end of its day. */
+export async function payStatement(
+  writer: RecordWriter,
+  payment: StatementPayment,
+  { userId, moment }: Author
+) {
+  const book = await requireBook(writer, payment.cardId);
+  await writer.put('cardPayment', {
+    ...payment,
+    scope: book.card.scope,
+    period: periodPaidOn(book, payment.date, payment.period),
+    realisedAt: moment < endOf(payment.date) ? moment : endOf(payment.date),
+    realisedBy: userId,
+  });
+}
