@@ -3,5 +3,5 @@ import type { RatesService } from '../service/ratesService';
 import type { Serve } from './serve';
 
 export function ratesController(serve: Serve, rates: RatesService) {
-  serve(rateRoutes.read, ({ query }) => rates.read(query.symbols.map(({ symbol }) => symbol)));
+  serve(rateRoutes.read, ({ query }) => rates.read(query.symbols));
 }

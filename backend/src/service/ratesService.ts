@@ -1,45 +1,55 @@
-import { comparePlain, type Rate } from '@evcek/core';
-import type { PriceFeed } from '../gateway/priceFeeds';
+import {
+  comparePlain,
+  fitsUnclassedPrice,
+  type Listing,
+  type Rate,
+  rateKey,
+  tickerClassSchema,
+} from '@evcek/core';
+import type { Feed } from '../gateway/feeds/feed';
 import type { ServerContext } from './context';
+import { pacedFeed } from './pacedFeed';
 
-/** A feed's last good prices. However many ask, the feed itself is read once in its cache time. */
-function cached(feed: PriceFeed, now: () => Date) {
+/** A feed's prices by key: those of its latest reading, and the last good one of each. */
+function cached(feed: Feed<Rate>, now: () => Date) {
   const lastGood = new Map<string, Rate>();
-  /** The prices of the latest reading, which is none if that failed. */
-  let current = Promise.resolve(new Map<string, Rate>());
-  let triedAt = -Infinity;
+  return pacedFeed(feed, now, rates => {
+    const current = new Map(rates.map(rate => [rateKey(rate), rate]));
+    for (const [key, rate] of current) lastGood.set(key, rate);
+    return { current, lastGood };
+  });
+}
 
-  async function readAgain() {
-    const rates = await feed.read(now()).catch((error: unknown) => {
-      console.warn(`Price feed "${feed.name}" failed. ${String(error)}`);
-      return [];
-    });
-    for (const rate of rates) lastGood.set(rate.symbol, rate);
-    return new Map(rates.map(rate => [rate.symbol, rate]));
-  }
-
-  return async () => {
-    if (Math.abs(now().getTime() - triedAt) >= feed.cacheSeconds * 1000) {
-      triedAt = now().getTime();
-      current = readAgain();
-    }
-    return { current: await current, lastGood };
-  };
+/** A listing's own key, and then those that can stand in where the feed or the request names no class. */
+function keysFor(listing: Listing) {
+  const { symbol } = listing;
+  if (listing.assetClass)
+    return [rateKey(listing), ...(fitsUnclassedPrice(listing) ? [symbol] : [])];
+  const classed = tickerClassSchema.options.map(assetClass => ({ symbol, assetClass }));
+  return [symbol, ...classed.filter(fitsUnclassedPrice).map(rateKey)];
 }
 
 export function createRatesService({ priceFeeds, now }: ServerContext) {
   const readers = priceFeeds.map(feed => cached(feed, now));
 
   return {
-    /** From the first feed that has the symbol now, or else the newest that any of them had. */
-    async read(symbols: readonly string[]): Promise<Rate[]> {
+    /** Each price carries the class that it was asked with. */
+    async read(listings: readonly Listing[]): Promise<Rate[]> {
       const feeds = await Promise.all(readers.map(read => read()));
-      return [...new Set(symbols)].flatMap(symbol => {
-        const fresh = feeds.flatMap(({ current }) => current.get(symbol) ?? []);
+
+      /** From the first feed that has it now, or else the newest that any of them had. */
+      function bestUnder(key: string) {
+        const fresh = feeds.flatMap(({ current }) => current.get(key) ?? []);
         const older = feeds
-          .flatMap(({ lastGood }) => lastGood.get(symbol) ?? [])
+          .flatMap(({ lastGood }) => lastGood.get(key) ?? [])
           .sort((a, b) => comparePlain(b.fetchedAt, a.fetchedAt));
         return fresh[0] ?? older[0] ?? [];
+      }
+
+      const unique = new Map(listings.map(listing => [rateKey(listing), listing]));
+      return [...unique.values()].flatMap(listing => {
+        const [rate] = keysFor(listing).flatMap(bestUnder);
+        return rate ? { ...rate, assetClass: listing.assetClass } : [];
       });
     },
   };

@@ -69,6 +69,8 @@ export const en: typeof tr = {
     stock: 'Stocks',
     fund: 'Funds',
     crypto: 'Crypto',
+    deposit: 'Lira savings',
+    other: 'Other assets',
   },
 
   suggest: {

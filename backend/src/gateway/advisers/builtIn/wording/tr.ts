@@ -75,6 +75,8 @@ export const tr = {
     stock: 'Hisse senedi',
     fund: 'Fon',
     crypto: 'Kripto para',
+    deposit: 'Mevduat',
+    other: 'Diğer varlık',
   },
 
   suggest: {

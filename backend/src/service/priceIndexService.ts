@@ -1,0 +1,77 @@
+import {
+  comparePlain,
+  FIRST_SERVED_INDEX_MONTH,
+  type IndexMonth,
+  monthsBetween,
+  periodOf,
+} from '@evcek/core';
+import { type IndexFeed, indexMonthFrom, periodIn } from '../gateway/feeds/indexFeed';
+import type { createPriceIndexRepository } from '../repository/priceIndexRepository';
+import { pacedFeed } from './pacedFeed';
+
+const LAST_BEFORE_SERVED: IndexMonth = { period: '2025-12', index: '110.39' };
+/** Wide of any month since 2003. A figure outside it is a typing slip, or on another base. */
+const MONTHLY_FACTOR = { least: 0.95, most: 1.25 };
+
+export function createPriceIndexService({
+  store,
+  now,
+  indexFeed,
+}: {
+  store: { priceIndex: ReturnType<typeof createPriceIndexRepository> };
+  now: () => Date;
+  indexFeed?: IndexFeed;
+}) {
+  /** A wrong figure would reach every user as a wrong legal cap, so each is checked first. */
+  async function checkAndSave(month: IndexMonth, source: { typed: boolean }) {
+    const { period, index } = month;
+    if (period >= periodOf(now().toISOString())) throw new Error(`${period} is not over yet.`);
+    const earlier =
+      (await store.priceIndex.all()).findLast(one => one.period < period) ?? LAST_BEFORE_SERVED;
+    const factor =
+      (Number(index) / Number(earlier.index)) ** (1 / monthsBetween(earlier.period, period));
+    if (factor < MONTHLY_FACTOR.least || factor > MONTHLY_FACTOR.most) {
+      throw new Error(
+        `${index} for ${period} is too far from ${earlier.index} for ${earlier.period}. Give the general index on the base 2025=100.`
+      );
+    }
+    await store.priceIndex.save(month, source);
+  }
+
+  const readFeed =
+    indexFeed &&
+    pacedFeed(indexFeed, now, async months => {
+      const served = months
+        .filter(({ period }) => period >= FIRST_SERVED_INDEX_MONTH)
+        .sort((a, b) => comparePlain(a.period, b.period));
+      for (const month of served) await checkAndSave(month, { typed: false });
+    });
+
+  return {
+    async read() {
+      await readFeed?.();
+      return store.priceIndex.all();
+    },
+
+    /** For the operator's command, so it takes text and says what was done. */
+    async add(period: string, index: string) {
+      const month = indexMonthFrom(period, index);
+      if (!month || month.period < FIRST_SERVED_INDEX_MONTH) {
+        throw new Error(
+          `Give a month from ${FIRST_SERVED_INDEX_MONTH} on and its index, such as 2026-11 143.20.`
+        );
+      }
+      await checkAndSave(month, { typed: true });
+      return `The index for ${month.period} is ${month.index}.`;
+    },
+
+    async remove(period: string) {
+      if (!(await store.priceIndex.remove(periodIn(period) ?? period))) {
+        throw new Error(`The server holds no index for ${period}.`);
+      }
+      return `The index for ${period} is removed.`;
+    },
+  };
+}
+
+export type PriceIndexService = ReturnType<typeof createPriceIndexService>;
