@@ -15,7 +15,16 @@ export const LIRA = 'TRY';
 export const MAX_VALUATIONS = 600;
 export const MAX_SHARE_PARTS = 999_999_999_999;
 
-export const assetClassSchema = z.enum(['property', 'gold', 'fx', 'stock', 'fund', 'crypto']);
+export const assetClassSchema = z.enum([
+  'property',
+  'gold',
+  'fx',
+  'stock',
+  'fund',
+  'crypto',
+  'deposit',
+  'other',
+]);
 export type AssetClass = z.infer<typeof assetClassSchema>;
 
 export const symbolSchema = z.string().regex(/^[A-Z\d][A-Z\d.-]{0,14}$/);
@@ -39,24 +48,38 @@ export type Area = z.infer<typeof areaSchema>;
 export const valuationSchema = z.object({ date: daySchema, valueMinor: amountSchema });
 export type Valuation = z.infer<typeof valuationSchema>;
 
+export const LINKED_AMOUNTS = ['share', 'whole'] as const;
+
+const shareChangeSchema = z.object({ date: daySchema, share: shareSchema });
+
+/** Oldest first, one a day at most. */
+const datedList = <Item extends z.ZodType<{ date: string }>>(item: Item) =>
+  z
+    .array(item)
+    .max(MAX_VALUATIONS)
+    .refine(all => new Set(all.map(({ date }) => date)).size === all.length)
+    .overwrite(all => [...all].sort((a, b) => comparePlain(a.date, b.date)));
+
 /** Every amount in it is for the whole property, whatever the owner's share. */
 export const propertySchema = z.object({
   assetClass: z.literal('property'),
   name: requiredTextSchema(MAX_TITLE_LENGTH),
   kind: propertyKindSchema,
+  /** The share first held. Each change holds from its date. */
   share: shareSchema.default(WHOLE_SHARE),
+  shareChanges: datedList(shareChangeSchema).optional(),
   area: areaSchema.nullable().default(null),
   purchaseMinor: amountSchema.nullable().default(null),
   purchaseDate: daySchema.nullable().default(null),
   note: textSchema(MAX_NOTE_LENGTH).default(''),
-  /** Oldest first, one a day at most. */
-  valuations: z
-    .array(valuationSchema)
-    .max(MAX_VALUATIONS)
-    .refine(all => new Set(all.map(({ date }) => date)).size === all.length)
-    .overwrite(all => [...all].sort((a, b) => comparePlain(a.date, b.date)))
-    .pipe(z.tuple([valuationSchema], valuationSchema)),
+  valuations: datedList(valuationSchema).pipe(z.tuple([valuationSchema], valuationSchema)),
   sale: valuationSchema.nullable().default(null),
+  /** It is left out of the chart's days before this one, though it was valued earlier. */
+  countedFrom: daySchema.optional(),
+  /** The day it was put away. It is in no list from then on, and stays in the chart's past. */
+  removedOn: daySchema.optional(),
+  /** Whether the amounts of its rows and bills are the owner's part or the whole property's. */
+  linkedAmounts: z.enum(LINKED_AMOUNTS).optional(),
 });
 export type Property = z.infer<typeof propertySchema>;
 
@@ -76,19 +99,25 @@ export type GoldForm = z.infer<typeof goldFormSchema>;
 const counted = z.object({
   quantity: decimalSchema,
   avgCost: decimalSchema.nullable().default(null),
-  /** Of the average cost, and of a fund's price. */
+  /** Of the average cost. */
   currency: currencySchema.default(LIRA),
+  /** A unit price that the user typed. */
+  manualPrice: decimalSchema.optional(),
+  /** Of the typed price. A format 1 fund has none, and its price is in the cost's currency. */
+  priceCurrency: currencySchema.optional(),
+  /** When the price, or a deposit's balance, was typed. */
+  pricedOn: daySchema.optional(),
 });
 
-/** A holding that is a quantity at a unit price. */
+/** Its symbol is a name that the user gave it. */
+const named = counted.extend({ symbol: requiredTextSchema(MAX_TITLE_LENGTH) });
+
+/** A quantity at a unit price. A deposit is a quantity of lira, and `other` is one of a thing. */
 export const positionSchema = z.discriminatedUnion('assetClass', [
   counted.extend({ assetClass: z.enum(['fx', 'stock', 'crypto']), symbol: symbolSchema }),
   counted.extend({ assetClass: z.literal('gold'), symbol: goldFormSchema }),
-  counted.extend({
-    assetClass: z.literal('fund'),
-    symbol: requiredTextSchema(MAX_TITLE_LENGTH),
-    manualPrice: decimalSchema,
-  }),
+  named.extend({ assetClass: z.enum(['fund', 'other']), manualPrice: decimalSchema }),
+  named.extend({ assetClass: z.literal('deposit') }),
 ]);
 export type Position = z.infer<typeof positionSchema>;
 export type PositionClass = Position['assetClass'];
@@ -96,14 +125,4 @@ export type PositionClass = Position['assetClass'];
 export const holdingSchema = z.discriminatedUnion('assetClass', [propertySchema, positionSchema]);
 export type Holding = z.infer<typeof holdingSchema>;
 
-/** Kuruş as digits, since a total may pass what a JSON number holds exactly. */
-const totalSchema = z.string().regex(/^\d{1,70}$/);
-
-export const snapshotSchema = z.object({
-  date: daySchema,
-  totalMinor: totalSchema,
-  withoutPropertyMinor: totalSchema,
-  /** How many holdings had no price, and so are missing from both figures. */
-  unpriced: z.int().min(0).default(0),
-});
-export type Snapshot = z.infer<typeof snapshotSchema>;
+export * from './snapshot';

@@ -1,18 +1,11 @@
 import { addDays, daysBetween } from '../../calendar';
 import type { Day, Property, Snapshot } from '../../model';
 import { sumOf } from '../../money';
-import { firstCountedDay, propertyValueOn } from './property';
+import { propertyValueOn } from './property';
+import type { PropertyEvent } from './propertyPast';
 
 /** About one for every four points of a phone's width. Two months still show every day. */
 const MOST_STEPS = 62;
-
-/** A property starting or ceasing to count, which is neither a gain nor a loss. */
-export interface PropertyEvent {
-  type: 'added' | 'sold';
-  date: Day;
-  name: string;
-  stepMinor: number;
-}
 
 export interface WorthPoint {
   date: Day;
@@ -20,27 +13,9 @@ export interface WorthPoint {
   /** Where the line is drawn: above the value for as long as a missing price would pull it down. */
   levelMinor: bigint;
   unpriced: number;
+  /** The snapshot's running sum of what was added. A day stored by 1.0 has none. */
+  addedMinor: bigint | null;
   events: PropertyEvent[];
-}
-
-/** Those after `first` and up to `last`. */
-export function propertyEvents(properties: readonly Property[], first: Day, last: Day) {
-  return properties
-    .flatMap((property): PropertyEvent[] => {
-      const { name, sale } = property;
-      const date = firstCountedDay(property);
-      if (sale && sale.date <= date) return [];
-      const added = {
-        type: 'added',
-        date,
-        name,
-        stepMinor: propertyValueOn(property, date),
-      } as const;
-      if (!sale) return [added];
-      const stepMinor = -propertyValueOn(property, addDays(sale.date, -1));
-      return [added, { type: 'sold', date: sale.date, name, stepMinor }];
-    })
-    .filter(({ date }) => date > first && date <= last);
 }
 
 /** Evenly spread days from `first` up to, but without, `last`. */
@@ -62,7 +37,7 @@ interface History {
 export function worthPoints({ snapshots, properties, events }: History): WorthPoint[] {
   let missingMinor = 0n;
   return snapshots.map((snapshot, index) => {
-    const { date, unpriced } = snapshot;
+    const { date, unpriced, addedMinor } = snapshot;
     const restMinor = BigInt(snapshot.withoutPropertyMinor);
     const before = snapshots[index - 1];
     if (before && before.unpriced !== unpriced) {
@@ -78,19 +53,22 @@ export function worthPoints({ snapshots, properties, events }: History): WorthPo
       valueMinor,
       levelMinor: valueMinor + missingMinor,
       unpriced,
+      addedMinor: addedMinor === undefined ? null : BigInt(addedMinor),
       events: events.filter(event => event.date === date),
     };
   });
 }
 
-/** What property that came or went after the first point added to the total. */
-export const stepsOver = (points: readonly WorthPoint[]) =>
-  BigInt(sumOf(points.slice(1), ({ events }) => sumOf(events, event => event.stepMinor)));
-
-/** From the first point to the last, less property that came or went. `null` if they do not compare. */
-export function changeOver(points: readonly WorthPoint[]): bigint | null {
-  const [first, ...later] = points;
+/**
+ * From the first point to the last. Its parts are what was added or removed, and the rest, which
+ * prices and valuations made. They are unknown where the first day was stored by 1.0.
+ */
+export function changeOver([first, ...later]: readonly WorthPoint[]) {
   const last = later.at(-1);
-  if (!first || last?.unpriced !== first.unpriced) return null;
-  return last.valueMinor - first.valueMinor - stepsOver(points);
+  if (!first || !last) return null;
+  const differenceMinor = last.valueMinor - first.valueMinor;
+  if (first.addedMinor === null || last.addedMinor === null) return { differenceMinor };
+  const stepsMinor = sumOf(later, ({ events }) => sumOf(events, event => event.stepMinor));
+  const addedMinor = last.addedMinor - first.addedMinor + BigInt(stepsMinor);
+  return { differenceMinor, parts: { addedMinor, valueMinor: differenceMinor - addedMinor } };
 }

@@ -3,3 +3,5 @@ export * from './netWorth';
 export * from './parse';
 export * from './position';
 export * from './property';
+export * from './propertyPast';
+export * from './snapshot';

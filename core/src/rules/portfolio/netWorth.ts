@@ -1,6 +1,6 @@
-import { assetClassSchema, type Day, type Holding, type Snapshot } from '../../model';
-import { positionValue, type RateTable } from './position';
-import { propertyFigures } from './property';
+import { assetClassSchema, type Holding } from '../../model';
+import { positionValue, ratesBehind, type RateTable } from './position';
+import { leavingDay, propertyFigures } from './property';
 
 export interface Valued<Held extends Holding> {
   holding: Held;
@@ -8,8 +8,9 @@ export interface Valued<Held extends Holding> {
   valueMinor: bigint | null;
 }
 
-export const isSold = (holding: Holding) =>
-  holding.assetClass === 'property' && holding.sale !== null;
+/** Sold or put away. */
+export const isGone = (holding: Holding) =>
+  holding.assetClass === 'property' && leavingDay(holding) !== undefined;
 
 const valueOf = (holding: Holding, rates: RateTable) =>
   holding.assetClass === 'property'
@@ -25,10 +26,17 @@ export const valueHoldings = <Held extends Holding>(holdings: readonly Held[], r
 const totalOf = (rows: readonly Valued<Holding>[]) =>
   rows.reduce((total, { valueMinor }) => total + (valueMinor ?? 0n), 0n);
 
+/** The time of the oldest market price that the holdings' values rest on. */
+export function oldestPriceTime(holdings: readonly Holding[], rates: RateTable) {
+  const positions = holdings.filter(holding => holding.assetClass !== 'property');
+  const times = ratesBehind(positions, rates).map(rate => Date.parse(rate.fetchedAt));
+  return times.length > 0 ? Math.min(...times) : null;
+}
+
 /** The one sum behind Home, Portfolio, the chart and the assistant: that of the rows shown. */
 export function netWorthOf<Held extends Holding>(holdings: readonly Held[], rates: RateTable) {
   const counted = valueHoldings(
-    holdings.filter(holding => !isSold(holding)),
+    holdings.filter(holding => !isGone(holding)),
     rates
   );
   const classes = assetClassSchema.options.flatMap(assetClass => {
@@ -43,14 +51,8 @@ export function netWorthOf<Held extends Holding>(holdings: readonly Held[], rate
     propertyMinor,
     withoutPropertyMinor: totalMinor - propertyMinor,
     unpriced: counted.filter(({ valueMinor }) => valueMinor === null).length,
+    pricedAt: oldestPriceTime(holdings, rates),
   };
 }
 
 export type NetWorth = ReturnType<typeof netWorthOf>;
-
-export const snapshotOf = (worth: NetWorth, date: Day): Snapshot => ({
-  date,
-  totalMinor: String(worth.totalMinor),
-  withoutPropertyMinor: String(worth.withoutPropertyMinor),
-  unpriced: worth.unpriced,
-});

@@ -62,11 +62,23 @@ function readPositive(text: string, dotGroups: boolean): DecimalReading {
 export const isWeighed = (assetClass: PositionClass, symbol: string) =>
   assetClass === 'gold' && symbol.startsWith('carat');
 
-/** Gold and crypto are often held to three places, so there "2.500" could be either and is refused. */
-export function parseQuantity(typed: string, assetClass: PositionClass, symbol: string) {
-  const units = isWeighed(assetClass, symbol) ? WEIGHT_UNITS : [...COUNT_UNITS, ...marksOf(symbol)];
-  return readPositive(withoutUnit(typed, units), assetClass !== 'gold' && assetClass !== 'crypto');
+/** Grams and crypto are often held to three places, so there "2.500" could be either reading. */
+export function parseQuantity(
+  typed: string,
+  assetClass: PositionClass,
+  symbol: string
+): Reading<Decimal, DecimalProblem | 'notWhole'> {
+  if (isWeighed(assetClass, symbol)) return readPositive(withoutUnit(typed, WEIGHT_UNITS), false);
+  const units = [...COUNT_UNITS, ...marksOf(symbol)];
+  const reading = readPositive(withoutUnit(typed, units), assetClass !== 'crypto');
+  return assetClass === 'gold' && reading.value?.includes('.') ? { problem: 'notWhole' } : reading;
 }
+
+/** The two things that an ambiguous "7.500" can mean, each written so that it reads one way. */
+export const readingsOf = (typed: string) => ({
+  grouped: typed.replace(/\.(\d{3})/, '$1').trim(),
+  decimal: typed.replace(/\.(\d{3})/, (_, places) => `,${places}`.replace(/,?0+$/, '')).trim(),
+});
 
 export const parseUnitPrice = (typed: string, currency: string) =>
   readPositive(withoutUnit(typed, marksOf(currency)), false);

@@ -1,7 +1,14 @@
 import Big from 'big.js';
 import { addMonthsToDay } from '../../calendar';
-import { type Day, MAX_AMOUNT_MINOR, type Property, type Share, type Valuation } from '../../model';
-import type { AmountProblem } from '../../money';
+import {
+  type Day,
+  LAST_DAY,
+  MAX_AMOUNT_MINOR,
+  type Property,
+  type Share,
+  type Valuation,
+} from '../../model';
+import { type AmountProblem, sumOf } from '../../money';
 import type { Reading } from '../../reading';
 import { comparePlain } from '../../text';
 import { roundedQuotient } from './rounding';
@@ -16,30 +23,82 @@ export const writeShare = ({ owned, of }: Share) => `${owned}/${of}`;
 export const shareOf = (wholeMinor: number, { owned, of }: Share) =>
   Number(roundedQuotient(new Big(wholeMinor).times(owned), of));
 
-const lastUpTo = (valuations: readonly Valuation[], day: Day) =>
-  valuations.filter(({ date }) => date <= day).at(-1);
+const lastUpTo = <Item extends { date: Day }>(items: readonly Item[], day: Day) =>
+  items.filter(({ date }) => date <= day).at(-1);
 
 export const latestValuation = ({ valuations }: Property) => valuations.at(-1) ?? valuations[0];
 
-export const needsValuation = (property: Property, today: Day) =>
-  !property.sale && addMonthsToDay(latestValuation(property).date, FRESH_MONTHS) < today;
+/** The whole property's value by the valuation in force on a day, or else by the first. */
+export const wholeValueOn = ({ valuations }: Property, day: Day) =>
+  (lastUpTo(valuations, day) ?? valuations[0]).valueMinor;
+
+export const shareOn = ({ share, shareChanges = [] }: Property, day: Day) =>
+  lastUpTo(shareChanges, day)?.share ?? share;
+
+export const currentShare = (property: Property) => shareOn(property, LAST_DAY);
+
+/** Each change of share, with the share that it replaced. */
+export const shareStepsOf = ({ share, shareChanges = [] }: Property) =>
+  shareChanges.map((change, index) => ({
+    ...change,
+    before: shareChanges[index - 1]?.share ?? share,
+  }));
+
+/** The fields that give a new share from a day on or, with no day, correct the current one. */
+export function withShare({ shareChanges = [] }: Property, share: Share, from?: Day) {
+  const date = from ?? shareChanges.at(-1)?.date;
+  if (!date) return { share };
+  return { shareChanges: [...shareChanges.filter(change => change.date < date), { date, share }] };
+}
 
 /** A property counts once it is both valued and owned. An appraisal may precede the purchase. */
-export const firstCountedDay = ({ valuations: [first], purchaseDate }: Property) =>
-  purchaseDate && purchaseDate > first.date ? purchaseDate : first.date;
+export const firstCountedDay = ({ valuations: [first], purchaseDate, countedFrom }: Property) =>
+  [purchaseDate, countedFrom].reduce<Day>(
+    (last, day) => (day && day > last ? day : last),
+    first.date
+  );
+
+/** The first day on which it no longer counts: that of its sale, or else of being put away. */
+export const leavingDay = ({ sale, removedOn }: Property) => sale?.date ?? removedOn;
+
+export const needsValuation = (property: Property, today: Day) =>
+  !leavingDay(property) && addMonthsToDay(latestValuation(property).date, FRESH_MONTHS) < today;
 
 /** What the owner's share added to net worth on a day. */
 export function propertyValueOn(property: Property, day: Day): number {
-  if (day < firstCountedDay(property) || (property.sale && day >= property.sale.date)) return 0;
-  return shareOf(lastUpTo(property.valuations, day)?.valueMinor ?? 0, property.share);
+  const left = leavingDay(property);
+  if (day < firstCountedDay(property) || (left && day >= left)) return 0;
+  return shareOf(wholeValueOn(property, day), shareOn(property, day));
+}
+
+/**
+ * What the current share cost, and when. The first part is at the purchase price, or else at the
+ * first valuation. A part gained later is at that day's value, and one given up takes its cost away.
+ */
+export function outlaysOf(property: Property): Valuation[] {
+  const { purchaseDate, purchaseMinor, valuations } = property;
+  const first = {
+    date: purchaseDate ?? valuations[0].date,
+    valueMinor: shareOf(purchaseMinor ?? valuations[0].valueMinor, property.share),
+  };
+  return shareStepsOf(property).reduce(
+    (outlays, { date, share, before }) => {
+      const wholeMinor = wholeValueOn(property, date);
+      const kept = { owned: shareOf(wholeMinor, share), of: shareOf(wholeMinor, before) };
+      return kept.owned >= kept.of
+        ? [...outlays, { date, valueMinor: kept.owned - kept.of }]
+        : outlays.map(outlay => ({ ...outlay, valueMinor: shareOf(outlay.valueMinor, kept) }));
+    },
+    [first]
+  );
 }
 
 /** Where a property stands: at its latest valuation, or at its price once sold. */
 export function propertyFigures(property: Property) {
-  const { share, area, purchaseMinor, valuations, sale } = property;
+  const { area, sale } = property;
   const wholeMinor = (sale ?? latestValuation(property)).valueMinor;
-  const shareMinor = shareOf(wholeMinor, share);
-  const basisMinor = shareOf(purchaseMinor ?? valuations[0].valueMinor, share);
+  const shareMinor = shareOf(wholeMinor, currentShare(property));
+  const basisMinor = sumOf(outlaysOf(property), outlay => outlay.valueMinor);
   const squareMetres = area && new Big(area.size).times(SQUARE_METRES[area.unit]);
   return {
     wholeMinor,
@@ -64,10 +123,16 @@ export function milestonesOf({ purchaseDate, purchaseMinor, valuations, sale }: 
   return all.sort((a, b) => comparePlain(a.date, b.date));
 }
 
-/** What a value typed for `day` is compared with: the valuation before it, or else the nearest. */
-export function valuationToCompare({ valuations }: Property, day: Day, correcting?: Day) {
-  const others = valuations.filter(({ date }) => date !== correcting);
-  return lastUpTo(others, day) ?? others[0] ?? valuations[0];
+/** What a value typed for `day` is compared with: the valuation before it, or else the purchase. */
+export function priceToCompare(property: Property, day: Day, correcting?: Day) {
+  const { valuations, purchaseDate, purchaseMinor } = property;
+  const earlier = lastUpTo(
+    valuations.filter(({ date }) => date !== correcting),
+    day
+  );
+  if (earlier) return { ...earlier, type: 'valuation' } as const;
+  if (!purchaseMinor || (purchaseDate && purchaseDate > day)) return undefined;
+  return { type: 'purchase', date: purchaseDate, valueMinor: purchaseMinor } as const;
 }
 
 /** Ten times or a tenth is more often a slipped zero than a real change. */

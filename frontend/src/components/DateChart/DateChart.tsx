@@ -1,6 +1,7 @@
 import { type Day, daysBetween, type Minor } from '@evcek/core';
 import { useMemo, useState } from 'react';
-import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useDates } from '../../hooks/useDates';
 import { useMoney } from '../../hooks/useMoney';
 import { joinDetails } from '../../i18n/joinDetails';
@@ -15,6 +16,8 @@ import { axisTicks, nearestIndex, placesBetween, placesByDate } from './scale';
 /** Over a longer stretch the ends are named by month. */
 const DAYS_NAMED_SINGLY = 200;
 const AXIS_PLACES = 3;
+/** Under the 8 points after which Android's scroll view claims a touch. */
+const DRAG_STARTS_AT = 6;
 const STEPS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export interface DatedPoint extends Pick<Spot, 'dot' | 'dashed'> {
@@ -60,13 +63,19 @@ export function DateChart({ label, points }: DateChartProps) {
   if (!start || !end || !point) return null;
 
   const choose = (next: number) => setChosen({ index: next, date: points[next]?.date });
-  const follow = ({ nativeEvent }: GestureResponderEvent) =>
+  const follow = (touch: { x: number }) =>
     choose(
       nearestIndex(
         spots.map(({ x }) => x),
-        nativeEvent.locationX
+        touch.x
       )
     );
+  // A native gesture keeps a sideways drag when the finger strays. An upright one scrolls the page.
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-DRAG_STARTS_AT, DRAG_STARTS_AT])
+    .onBegin(follow)
+    .onUpdate(follow);
   const nameOf =
     daysBetween(start.date, end.date) > DAYS_NAMED_SINGLY ? dates.shortMonth : dates.short;
 
@@ -85,33 +94,32 @@ export function DateChart({ label, points }: DateChartProps) {
           ))}
         </View>
         <Stack grow>
-          <View
-            accessible
-            role="slider"
-            aria-label={label}
-            aria-valuemin={0}
-            aria-valuemax={last}
-            aria-valuenow={index}
-            aria-valuetext={joinDetails(
-              dates.long(point.date),
-              money.lira(point.valueMinor),
-              point.note
-            )}
-            accessibilityActions={STEPS}
-            onAccessibilityAction={({ nativeEvent }) =>
-              choose(nativeEvent.actionName === 'increment' ? index + 1 : Math.max(0, index - 1))
-            }
-            onStartShouldSetResponder={() => true}
-            onResponderGrant={follow}
-            onResponderMove={follow}
-            onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-          >
-            <View aria-hidden style={[styles.frame, styles.drawing]}>
-              {width > 0 && (
-                <Plot spots={spots} width={width} rules={ticks.length} chosen={index} />
+          <GestureDetector gesture={drag} touchAction="pan-y">
+            <View
+              accessible
+              role="slider"
+              aria-label={label}
+              aria-valuemin={0}
+              aria-valuemax={last}
+              aria-valuenow={index}
+              aria-valuetext={joinDetails(
+                dates.long(point.date),
+                money.lira(point.valueMinor),
+                point.note
               )}
+              accessibilityActions={STEPS}
+              onAccessibilityAction={({ nativeEvent }) =>
+                choose(nativeEvent.actionName === 'increment' ? index + 1 : Math.max(0, index - 1))
+              }
+              onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+            >
+              <View aria-hidden style={[styles.frame, styles.drawing]}>
+                {width > 0 && (
+                  <Plot spots={spots} width={width} rules={ticks.length} chosen={index} />
+                )}
+              </View>
             </View>
-          </View>
+          </GestureDetector>
           <Row spread aria-hidden style={start.date === end.date && styles.centred}>
             <Detail look="tab">{nameOf(start.date)}</Detail>
             {start.date !== end.date && <Detail look="tab">{nameOf(end.date)}</Detail>}

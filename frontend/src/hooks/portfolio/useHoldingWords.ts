@@ -9,13 +9,11 @@ import {
   type Minor,
   type Position,
   type PositionClass,
-  positionCost,
-  positionValue,
+  positionGain,
   type RateTable,
   type Share,
   shareOf,
   writeDecimal,
-  writePercent,
   writeShare,
 } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
@@ -36,18 +34,19 @@ export function useHoldingWords() {
   }
 
   function name(assetClass: PositionClass, symbol: string): string {
-    if (assetClass === 'fund') return symbol;
     if (assetClass === 'gold') return t(`goldForms.${goldFormSchema.parse(symbol)}`);
-    if (assetClass !== 'fx') return TICKER_NAMES[assetClass][symbol] ?? symbol;
-    const listed = CURRENCIES.find(code => code === symbol);
+    if (assetClass === 'stock' || assetClass === 'crypto') {
+      return TICKER_NAMES[assetClass][symbol] ?? symbol;
+    }
+    const listed = assetClass === 'fx' && CURRENCIES.find(code => code === symbol);
     return listed ? t(`currencies.${listed}`) : symbol;
   }
 
   /** "Kâr %12,5" or "Değer kaybı %3,0". */
   const gain = (of: 'holding' | 'property', gainMinor: Minor, basisMinor: Minor): string =>
     gainMinor < 0
-      ? t(`returns.loss.${of}`, { percent: writePercent(-gainMinor, basisMinor) })
-      : t(`returns.gain.${of}`, { percent: writePercent(gainMinor, basisMinor) });
+      ? t(`returns.loss.${of}`, { percent: money.percent(-gainMinor, basisMinor) })
+      : t(`returns.gain.${of}`, { percent: money.percent(gainMinor, basisMinor) });
 
   /** A unit price, which may have more places than an amount. */
   function price(decimal: Decimal, currency = LIRA) {
@@ -71,17 +70,19 @@ export function useHoldingWords() {
         ? t('property.shareValue', { amount: money.lira(shareOf(wholeMinor, share)) })
         : undefined,
 
-    /** Nothing where there is no cost or no price. */
+    /** In the cost's currency. Nothing where there is no cost or no price. */
     positionGain(position: Position, rates: RateTable) {
-      const [valueMinor, costMinor] = [
-        positionValue(position, rates),
-        positionCost(position, rates),
-      ];
-      if (valueMinor === null || costMinor === null) return undefined;
-      const { currency } = position;
-      const minor = valueMinor - costMinor;
+      const figures = positionGain(position, rates);
+      if (!figures) return undefined;
+      const { currency, costMinor, gainMinor: minor } = figures;
       const label = gain('holding', minor, costMinor);
-      return { minor, label: currency === LIRA ? label : `${label} (${currency})` };
+      const amount = money.lira(minor, { signed: true });
+      if (currency === LIRA) return { minor, label, amount };
+      return {
+        minor,
+        label: `${label} (${currency})`,
+        amount: money.masked ? amount : `${amount.replace('₺', '')} ${currency}`,
+      };
     },
   };
 }

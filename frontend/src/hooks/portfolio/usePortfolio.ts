@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useServices } from '../../context/services';
-import type { ShownHolding } from '../../services/portfolio/portfolioService';
+import type { ShownHolding, ShownProperty } from '../../services/portfolio/portfolioQueries';
 import { showToast } from '../../stores/toast';
 import { useAction } from '../useAction';
 import { useDates } from '../useDates';
 import { useLive } from '../useLive';
 
-export type ShownProperty = Extract<ShownHolding, { assetClass: 'property' }>;
+export type { ShownProperty };
 export type ShownPosition = Exclude<ShownHolding, ShownProperty>;
 
 /** Home, Portfolio and Net worth share this one read, so they cannot disagree. */

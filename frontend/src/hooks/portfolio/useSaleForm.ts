@@ -1,26 +1,31 @@
-import { daySchema, latestValuation, parseAmount } from '@evcek/core';
+import { type Day, daySchema, latestValuation, parseAmount, type Property } from '@evcek/core';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useServices } from '../../context/services';
 import { amountText, typedAmount } from '../form/typedFields';
 import { useFormScreen } from '../form/useFormScreen';
+import { useOpened } from '../form/useOpened';
 import { useAction } from '../useAction';
 import { useToday } from '../useDates';
+import { useCorrection } from './useCorrection';
 import type { ShownProperty } from './usePortfolio';
 import { useValueCheck } from './useValueCheck';
 
-export function useSaleForm(property: ShownProperty) {
+export function useSaleForm(shown: ShownProperty) {
   const { t } = useTranslation();
-  const { holdings } = useServices();
-  const { offerUndo } = useAction();
+  const { run, offerUndo } = useAction();
+  const attempt = useCorrection();
   const checkValue = useValueCheck();
   const today = useToday();
-  const { id, purchaseDate, valuations } = property;
-  const saleDay = daySchema.refine(
-    day => day >= (purchaseDate ?? valuations[0].date),
-    purchaseDate ? 'sale.beforePurchase' : 'sale.beforeValuation'
-  );
+  const property = useOpened(shown);
+  const notBefore = (earliest?: Day | null) => (day: Day) =>
+    !earliest || day >= earliest || day === property.sale?.date;
+  const saleDay = daySchema
+    .refine(notBefore(property.purchaseDate), 'sale.beforePurchase')
+    .refine(notBefore(latestValuation(property).date), 'sale.beforeValuation')
+    .refine(notBefore(property.shareChanges?.at(-1)?.date), 'sale.beforeShareChange');
+  const write = (values: Partial<Property>, text: string) =>
+    attempt(async writes => offerUndo(text, await writes.edit(property, values)));
 
   const form = useFormScreen({
     schema: z.object({ valueMinor: typedAmount, date: daySchema.nullable().pipe(saleDay) }),
@@ -30,7 +35,7 @@ export function useSaleForm(property: ShownProperty) {
     },
     async save(sale) {
       if (!(await checkValue(sale.valueMinor, latestValuation(property).valueMinor))) return false;
-      offerUndo(t('sale.saved'), await holdings.editProperty(id, { sale }));
+      return write({ sale }, t('sale.saved'));
     },
   });
 
@@ -38,6 +43,8 @@ export function useSaleForm(property: ShownProperty) {
     form,
     valueMinor: parseAmount(useWatch({ control: form.control, name: 'valueMinor' })).value,
     cancelSale: () =>
-      form.closeAfter(() => holdings.editProperty(id, { sale: null }), t('sale.cancelled')),
+      run(async () => {
+        if (await write({ sale: null, removedOn: undefined }, t('sale.cancelled'))) form.close();
+      }),
   };
 }

@@ -10,6 +10,9 @@ export const RANGES = [
   { name: 'all', months: null },
 ] as const;
 
+export const useFirstChartDay = () =>
+  useLive(['firstChartDay'], ['snapshot'], ({ portfolio }) => portfolio.firstDay()).data;
+
 /** The chart's points for the last `months`, or for all time. */
 export function useWorthHistory(months: number | null, withProperty: boolean) {
   const today = useToday();

@@ -5,6 +5,8 @@ export const assetClasses = {
   stock: 'Stocks',
   fund: 'Funds',
   crypto: 'Crypto',
+  deposit: 'Lira savings',
+  other: 'Another asset',
 };
 
 export const portfolio = {
@@ -19,6 +21,7 @@ export const portfolio = {
   unpriced_one: '{{count}} holding has no price and is left out of the total.',
   unpriced_other: '{{count}} holdings have no price and are left out of the total.',
   sold: 'Sold',
+  since: { today: 'today', yesterday: 'since yesterday', days: 'last {{days}} days' },
   others: 'Shared in the household',
   notCounted: 'Not in the total',
   shared: 'Shared',
@@ -37,11 +40,18 @@ export const netWorth = {
   range: 'Range',
   ranges: { month: '1 mo', halfYear: '6 mo', year: '1 yr', fiveYears: '5 yr', all: 'All' },
   change: 'Change in this range',
-  changeNote: 'Property added or sold is not counted',
-  difference: 'Difference in the total',
-  differenceNote: 'With property added or sold',
+  noParts: 'An older version recorded the first day, so only the difference is known',
+  valueChange: 'Change in value',
+  valueChangeNote: 'Prices and valuations',
+  added: 'Added and removed',
+  addedNote: 'Bought, sold or deleted',
   onePoint: 'The chart gains a point on each day that you open the app.',
-  events: { added: 'Added to the total', sold: 'Sold' },
+  events: {
+    added: 'Added to the total',
+    shareChanged: 'Share changed',
+    sold: 'Sold',
+    removed: 'Left the total',
+  },
   unpriced_one: 'This figure lacks {{count}} holding that had no price.',
   unpriced_other: 'This figure lacks {{count}} holdings that had no price.',
   split: 'By asset class',
@@ -50,7 +60,7 @@ export const netWorth = {
 export const holding = {
   add: 'Add a holding',
   edit: 'Edit holding',
-  deleted: 'Holding deleted.',
+  deleted: 'Holding deleted: {{name}}',
   type: 'Type',
   symbol: {
     fx: 'Currency held',
@@ -58,7 +68,16 @@ export const holding = {
     stock: 'Symbol',
     fund: 'Fund name or code',
     crypto: 'Symbol',
+    deposit: 'Name',
+    other: 'Name',
   },
+  examples: {
+    fund: 'Example: Money market fund',
+    deposit: 'Example: Time deposit',
+    other: 'Example: Car, pension plan',
+  },
+  amount: { deposit: 'Amount', other: 'Estimated value' },
+  amountHint: 'You keep this figure current. Portfolio shows it with the day you typed it.',
   choose: 'Choose',
   symbolMissing: 'Choose from the list, or type the symbol.',
   searchHint: 'If it is not listed, type its symbol.',
@@ -72,6 +91,8 @@ export const holding = {
   unit: 'Unit: {{unit}}',
   unitPrice: 'Unit price',
   manualPriceHint: "You update a fund's price here yourself.",
+  typedPriceHint: 'Optional. It is used for as long as there is no market price.',
+  priceCurrency: 'Currency of the price',
   avgCost: 'Average cost',
   avgCostHint: 'Optional. What you paid for one unit.',
   costCurrency: 'Currency of the cost',
@@ -117,7 +138,7 @@ export const currencies = {
 export const property = {
   add: 'Add a property',
   edit: 'Edit property',
-  deleted: 'Property deleted.',
+  deleted: 'Property deleted: {{name}}',
   namePlaceholder: 'For example: Our flat',
   kinds: {
     house: 'House',
@@ -150,6 +171,12 @@ export const property = {
   shareIs: 'Share\u00a0{{share}}',
   shareHint: 'As on the title deed: 1/2, 3/16. Leave it empty if you own it all.',
   shareValue: 'Your share: {{amount}}',
+  shareEdit: {
+    question: 'Why is the share changing?',
+    change: 'It changed from a date',
+    correction: 'A correction: it was wrong',
+    date: 'Date of the change',
+  },
   shareProblems: {
     notAFraction: 'The share could not be read. Write a fraction of whole numbers, such as 1/2.',
     outOfRange: 'The first number must be above zero and no more than the second, as in 3/16.',
@@ -185,6 +212,7 @@ export const valuation = {
   compared: 'Recorded value',
   replaces: 'This date already has a valuation. Saving replaces it.',
   backdated: "There is a later valuation, so today's value stays as it is.",
+  noEarlier: 'There is no value before this date. Type an amount instead of a percent.',
   tooMany: 'At most 600 valuations can be kept. Delete an old one first.',
   surprising: 'Is this value right?',
   surprisingText: 'They differ tenfold or more. Recorded: {{earlier}}. You typed: {{typed}}.',
@@ -195,21 +223,59 @@ export const sale = {
   mark: 'Mark as sold',
   edit: 'Edit the sale',
   date: 'Sale date',
-  hint: 'It leaves the total from the sale date, and its history is kept. You can add the money you received as a holding of its own.',
+  hint: 'It leaves the total from the sale date, and its history is kept. You can add the money you received as lira savings.',
   soldOn: 'Sold on {{date}}. It is not in net worth.',
   saved: 'Sale saved.',
   cancel: 'Cancel the sale',
   cancelled: 'Sale cancelled.',
   beforePurchase: 'The sale cannot be before the purchase.',
-  beforeValuation: 'The sale cannot be before the first valuation. Enter the purchase date first.',
+  beforeValuation:
+    "The sale cannot be before the latest valuation. Correct that valuation's date first.",
+  beforeShareChange: 'The sale cannot be before the last change of share.',
+};
+
+export const putAway = {
+  action: 'Put away',
+  hint: 'Its past stays in the chart',
+  done: 'Put away: {{name}}',
+  since: 'Put away on {{date}}. It is not in net worth.',
+  list: 'Put away',
+  show: 'Show what was put away',
+  restore: 'Put back in the list',
+  restored: 'Put back: {{name}}',
+};
+
+export const correction = {
+  edit: {
+    title: 'Correct the past?',
+    text: 'This changes the net worth chart from {{date}}.',
+    correct: 'Correct the past',
+  },
+  add: {
+    title: 'When should it start in the chart?',
+    text: 'Its valuation is dated in the past. Adding it to the past raises the chart from {{date}}.',
+    keep: 'From today',
+    correct: 'Add it to the past too',
+  },
+  delete: {
+    title: 'Why is this property being deleted?',
+    text: 'If it is no longer yours, it leaves the total today and its past stays. If it was a mistake, it also leaves the chart from {{date}}.',
+    keep: 'It is no longer mine',
+    correct: 'I entered it by mistake',
+  },
+  deleteSold: {
+    title: 'Why is this property being deleted?',
+    text: 'If you put it away, its past stays. If it was a mistake, it also leaves the chart from {{date}}.',
+    keep: 'Put away',
+    correct: 'I entered it by mistake',
+  },
 };
 
 export const decimalProblems = {
   empty: 'Fill in this field.',
   notANumber: 'This could not be read as a number. Leave out letters and signs, as in 12,5.',
   badGrouping: 'A dot, comma or space is in the wrong place. Example: 1.234,5',
-  ambiguous:
-    'This could be {{grouped}} or {{decimal}}. Remove the dot for the first, or use a comma for the second.',
+  ambiguous: 'This could be {{grouped}} or {{decimal}}. Choose the one you mean.',
   tooManyDecimals: 'Use at most 8 decimal places.',
   notPositive: 'Enter a number above zero.',
   tooLarge: 'Use at most 10 digits before the decimal mark.',

@@ -5,6 +5,8 @@ export const assetClasses = {
   stock: 'Hisse senedi',
   fund: 'Fon',
   crypto: 'Kripto para',
+  deposit: 'Mevduat',
+  other: 'Diğer varlık',
 } as const;
 
 export const portfolio = {
@@ -17,6 +19,7 @@ export const portfolio = {
   pricing: 'Fiyat alınıyor',
   noPrice: 'Fiyat alınamadı',
   unpriced: 'Fiyatı alınamayan {{count}} varlık toplama dahil edilmedi.',
+  since: { today: 'bugün', yesterday: 'dünden beri', days: 'son {{days}} günde' },
   sold: 'Satılanlar',
   others: 'Hanede paylaşılanlar',
   notCounted: 'Toplama dahil değil',
@@ -36,11 +39,18 @@ export const netWorth = {
   range: 'Dönem',
   ranges: { month: '1 ay', halfYear: '6 ay', year: '1 yıl', fiveYears: '5 yıl', all: 'Tümü' },
   change: 'Bu dönemdeki değişim',
-  changeNote: 'Eklenen ve satılan gayrimenkuller sayılmaz',
-  difference: 'Toplamdaki fark',
-  differenceNote: 'Eklenen ve satılan gayrimenkullerle birlikte',
+  noParts: 'Dönemin ilk günü eski sürümle kaydedildiği için yalnızca fark gösterilir',
+  valueChange: 'Değer değişimi',
+  valueChangeNote: 'Fiyatlar ve değerlemeler',
+  added: 'Eklenen ve çıkan',
+  addedNote: 'Alınan, satılan, silinen',
   onePoint: 'Uygulamayı açtığınız her gün grafiğe bir nokta eklenir.',
-  events: { added: 'Toplama eklendi', sold: 'Satıldı' },
+  events: {
+    added: 'Toplama eklendi',
+    shareChanged: 'Hisse değişti',
+    sold: 'Satıldı',
+    removed: 'Toplamdan çıktı',
+  },
   unpriced: 'Bu tutarda fiyatı alınamayan {{count}} varlık eksik.',
   split: 'Varlık dağılımı',
 } as const;
@@ -48,7 +58,7 @@ export const netWorth = {
 export const holding = {
   add: 'Varlık ekle',
   edit: 'Varlığı düzenle',
-  deleted: 'Varlık silindi.',
+  deleted: 'Varlık silindi: {{name}}',
   type: 'Tür',
   symbol: {
     fx: 'Para birimi',
@@ -56,7 +66,16 @@ export const holding = {
     stock: 'Sembol',
     fund: 'Fon adı veya kodu',
     crypto: 'Sembol',
+    deposit: 'Ad',
+    other: 'Ad',
   },
+  examples: {
+    fund: 'Örnek: Para piyasası fonu',
+    deposit: 'Örnek: Vadeli hesap',
+    other: 'Örnek: Araba, BES',
+  },
+  amount: { deposit: 'Tutar', other: 'Tahmini değer' },
+  amountHint: 'Tutarı siz güncellersiniz. Portföyde, yazdığınız günün tarihiyle görünür.',
   choose: 'Seçin',
   symbolMissing: 'Listeden seçin veya sembolü yazın.',
   searchHint: 'Listede yoksa sembolünü yazın.',
@@ -70,6 +89,8 @@ export const holding = {
   unit: 'Birim: {{unit}}',
   unitPrice: 'Birim fiyat',
   manualPriceHint: 'Fon fiyatını buradan siz güncellersiniz.',
+  typedPriceHint: 'İsteğe bağlı. Piyasa fiyatı alınamadığı sürece bu fiyat kullanılır.',
+  priceCurrency: 'Fiyatın para birimi',
   avgCost: 'Ortalama maliyet',
   avgCostHint: 'İsteğe bağlı. Bir birim için ödediğiniz fiyat.',
   costCurrency: 'Maliyetin para birimi',
@@ -115,7 +136,7 @@ export const currencies = {
 export const property = {
   add: 'Gayrimenkul ekle',
   edit: 'Gayrimenkulü düzenle',
-  deleted: 'Gayrimenkul silindi.',
+  deleted: 'Gayrimenkul silindi: {{name}}',
   namePlaceholder: 'Örnek: Oturduğumuz daire',
   kinds: { house: 'Konut', plot: 'Arsa', field: 'Tarla', commercial: 'İş yeri', other: 'Diğer' },
   whole: {
@@ -142,6 +163,12 @@ export const property = {
   shareIs: 'Hisse\u00a0{{share}}',
   shareHint: 'Tapudaki gibi yazın: 1/2, 3/16. Tamamı sizinse boş bırakın.',
   shareValue: 'Hisseniz: {{amount}}',
+  shareEdit: {
+    question: 'Hisse neden değişiyor?',
+    change: 'Bir tarihten itibaren değişti',
+    correction: 'Düzeltme: yanlış girmiştim',
+    date: 'Değişiklik tarihi',
+  },
   shareProblems: {
     notAFraction: 'Hisse okunamadı. İki tam sayıyla, kesir olarak yazın. Örnek: 1/2',
     outOfRange: 'İlk sayı sıfırdan büyük olmalı ve ikinciyi geçmemeli. Örnek: 3/16',
@@ -177,6 +204,7 @@ export const valuation = {
   compared: 'Kayıtlı değer',
   replaces: 'Bu tarihte bir değerleme var. Kaydettiğinizde yerini yenisi alır.',
   backdated: 'Daha yeni bir değerleme olduğu için bugünkü değer değişmez.',
+  noEarlier: 'Bu tarihten önce bir değer yok. Yüzde yerine tutar yazın.',
   tooMany: 'En fazla 600 değerleme saklanabilir. Önce eskilerden birini silin.',
   surprising: 'Bu değer doğru mu?',
   surprisingText: 'Arada en az on kat fark var. Kayıtlı değer: {{earlier}}. Yazdığınız: {{typed}}.',
@@ -187,21 +215,59 @@ export const sale = {
   mark: 'Satıldı olarak işaretle',
   edit: 'Satışı düzenle',
   date: 'Satış tarihi',
-  hint: 'Satış tarihinden itibaren toplama girmez, geçmişi saklanır. Aldığınız parayı portföye ayrı bir varlık olarak ekleyebilirsiniz.',
+  hint: 'Satış tarihinden itibaren toplama girmez, geçmişi saklanır. Aldığınız parayı portföye Mevduat olarak ekleyebilirsiniz.',
   soldOn: 'Satıldı: {{date}}. Toplam varlığa dahil değil.',
   saved: 'Satış kaydedildi.',
   cancel: 'Satışı iptal et',
   cancelled: 'Satış iptal edildi.',
   beforePurchase: 'Satış tarihi alış tarihinden önce olamaz.',
-  beforeValuation: 'Satış tarihi ilk değerlemeden önce olamaz. Önce alış tarihini girin.',
+  beforeValuation:
+    'Satış tarihi son değerlemeden önce olamaz. Önce o değerlemenin tarihini düzeltin.',
+  beforeShareChange: 'Satış tarihi son hisse değişikliğinden önce olamaz.',
+} as const;
+
+export const putAway = {
+  action: 'Listeden kaldır',
+  hint: 'Grafikteki geçmişi değişmez',
+  done: 'Listeden kaldırıldı: {{name}}',
+  since: 'Listeden kaldırıldı: {{date}}. Toplam varlığa dahil değil.',
+  list: 'Kaldırılanlar',
+  show: 'Kaldırılanları göster',
+  restore: 'Listeye geri koy',
+  restored: 'Listeye geri kondu: {{name}}',
+} as const;
+
+export const correction = {
+  edit: {
+    title: 'Geçmiş düzeltilsin mi?',
+    text: 'Bu kayıt, toplam varlık grafiğinin geçmişini değiştirir. Değişecek ilk gün: {{date}}',
+    correct: 'Geçmişi düzelt',
+  },
+  add: {
+    title: 'Grafikte ne zaman başlasın?',
+    text: 'Değerleme tarihi geçmişte. Geçmişe de eklerseniz grafiğin eski günleri yükselir. Değişecek ilk gün: {{date}}',
+    keep: 'Bugünden itibaren',
+    correct: 'Geçmişe de ekle',
+  },
+  delete: {
+    title: 'Bu gayrimenkul neden siliniyor?',
+    text: 'Artık sizin değilse bugün toplamdan çıkar, geçmişi kalır. Yanlışlıkla girdiyseniz grafiğin geçmişinden de silinir. Grafikteki ilk günü: {{date}}',
+    keep: 'Artık benim değil',
+    correct: 'Yanlışlıkla girmiştim',
+  },
+  deleteSold: {
+    title: 'Bu gayrimenkul neden siliniyor?',
+    text: 'Listeden kaldırırsanız geçmişi kalır. Yanlışlıkla girdiyseniz grafiğin geçmişinden de silinir. Grafikteki ilk günü: {{date}}',
+    keep: 'Listeden kaldır',
+    correct: 'Yanlışlıkla girmiştim',
+  },
 } as const;
 
 export const decimalProblems = {
   empty: 'Bu alanı doldurun.',
   notANumber: 'Sayı olarak okunamadı. Harf ve simge kullanmadan yazın. Örnek: 12,5',
   badGrouping: 'Nokta, virgül veya boşluk yanlış yerde. Örnek: 1.234,5',
-  ambiguous:
-    'Bu sayı iki türlü okunabilir: {{grouped}} veya {{decimal}}. İlki için noktayı silin, ikincisi için virgül kullanın.',
+  ambiguous: 'Bu sayı iki türlü okunabilir: {{grouped}} veya {{decimal}}. Doğru olanı seçin.',
   tooManyDecimals: 'Virgülden sonra en fazla 8 rakam yazabilirsiniz.',
   notPositive: 'Sıfırdan büyük bir sayı yazın.',
   tooLarge: 'Virgülden önce en fazla 10 rakam yazabilirsiniz.',

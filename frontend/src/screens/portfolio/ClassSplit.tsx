@@ -1,4 +1,4 @@
-import { type NetWorth, writePercent } from '@evcek/core';
+import type { NetWorth } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
 import { Amount } from '../../components/Amount/Amount';
 import { Doughnut, useSliceColour } from '../../components/Doughnut/Doughnut';
@@ -7,9 +7,11 @@ import { Row, Stack } from '../../components/ui/Layout';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Section } from '../../components/ui/Section';
 import { Detail, Text } from '../../components/ui/Text';
+import { useMoney } from '../../hooks/useMoney';
 
 export function ClassSplit({ worth: { classes, totalMinor } }: { worth: NetWorth }) {
   const { t } = useTranslation();
+  const { percent } = useMoney();
   const colourAt = useSliceColour();
   const slices = classes
     .filter(({ valueMinor }) => valueMinor > 0n)
@@ -30,7 +32,7 @@ export function ClassSplit({ worth: { classes, totalMinor } }: { worth: NetWorth
               <Row spread>
                 <Row>
                   <Text look="strong">{t(`assetClasses.${assetClass}`)}</Text>
-                  <Detail>{writePercent(valueMinor, totalMinor)}</Detail>
+                  <Detail>{percent(valueMinor, totalMinor)}</Detail>
                 </Row>
                 <Amount minor={valueMinor} />
               </Row>

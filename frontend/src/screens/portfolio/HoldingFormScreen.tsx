@@ -1,39 +1,53 @@
-import { goldFormSchema, MAX_TITLE_LENGTH, parseQuantity, parseUnitPrice } from '@evcek/core';
+import { goldFormSchema, MAX_TITLE_LENGTH } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
-import { ChipField, SegmentField } from '../../components/Form/ChoiceFields';
+import { AmountField } from '../../components/Form/AmountField';
+import { ChipField } from '../../components/Form/ChoiceFields';
 import { FormScreen } from '../../components/Form/FormScreen';
 import { TextField } from '../../components/Form/TextField';
 import { LoadedRecord } from '../../components/Loaded/LoadedRecord';
 import { Detail } from '../../components/ui/Text';
-import { COST_CURRENCIES } from '../../constants/symbols';
-import { useHoldingForm } from '../../hooks/portfolio/useHoldingForm';
+import { type HoldingForm, useHoldingForm } from '../../hooks/portfolio/useHoldingForm';
 import { useHoldingWords } from '../../hooks/portfolio/useHoldingWords';
 import { type ShownPosition, usePosition } from '../../hooks/portfolio/usePortfolio';
-import { useMoney } from '../../hooks/useMoney';
 import type { RouteProps } from '../../navigation/routes';
-import { DecimalField } from './DecimalField';
 import { CLASS_ICONS } from './icons';
-import { PositionPreview } from './PositionPreview';
+import { QuantityFields } from './QuantityFields';
 import { SharingField } from './SharingField';
 import { SymbolPicker } from './SymbolPicker';
 
-const CLASSES = ['fx', 'gold', 'stock', 'fund', 'crypto'] as const;
+const CLASSES = ['fx', 'gold', 'deposit', 'stock', 'fund', 'crypto', 'other'] as const;
+
+function SymbolField({ form: { control }, typed: { assetClass } }: HoldingForm) {
+  const { t } = useTranslation();
+  const words = useHoldingWords();
+  const field = { control, name: 'symbol', label: t(`holding.symbol.${assetClass}`) } as const;
+  if (assetClass === 'fx' || assetClass === 'stock' || assetClass === 'crypto') {
+    return <SymbolPicker {...field} assetClass={assetClass} />;
+  }
+  if (assetClass !== 'gold') {
+    const placeholder = t(`holding.examples.${assetClass}`);
+    return <TextField {...field} placeholder={placeholder} limit={MAX_TITLE_LENGTH} />;
+  }
+  return (
+    <>
+      <ChipField
+        {...field}
+        options={goldFormSchema.options.map((value: string) => ({
+          value,
+          label: words.name('gold', value),
+        }))}
+      />
+      <Detail>{t('holding.goldNote')}</Detail>
+    </>
+  );
+}
 
 function Form({ held }: { held?: ShownPosition }) {
   const { t } = useTranslation();
-  const money = useMoney();
-  const words = useHoldingWords();
-  const { form, typed, draft, resetSymbol, remove } = useHoldingForm(held);
+  const entry = useHoldingForm(held);
+  const { form, typed, resetSymbol, remove } = entry;
   const { control } = form;
-  const { assetClass, currency } = typed;
-  const symbol = { control, name: 'symbol', label: t(`holding.symbol.${assetClass}`) } as const;
-  const unit = words.unit(assetClass, typed.symbol);
-  const quantity = parseQuantity(typed.quantity, assetClass, typed.symbol).value;
-
-  function priceReading(text: string) {
-    const price = parseUnitPrice(text, currency).value;
-    return price && `${words.price(price, currency)} / ${unit}`;
-  }
+  const { assetClass } = typed;
 
   return (
     <FormScreen title={t(held ? 'holding.edit' : 'holding.add')} form={form} onDelete={remove}>
@@ -50,49 +64,15 @@ function Form({ held }: { held?: ShownPosition }) {
           onChanged={resetSymbol}
         />
       )}
-      {assetClass === 'fund' && <TextField {...symbol} limit={MAX_TITLE_LENGTH} />}
-      {assetClass === 'gold' && (
+      <SymbolField {...entry} />
+      {assetClass === 'deposit' || assetClass === 'other' ? (
         <>
-          <ChipField
-            {...symbol}
-            options={goldFormSchema.options.map((value: string) => ({
-              value,
-              label: words.name('gold', value),
-            }))}
-          />
-          <Detail>{t('holding.goldNote')}</Detail>
+          <AmountField control={control} name="amount" label={t(`holding.amount.${assetClass}`)} />
+          <Detail>{t('holding.amountHint')}</Detail>
         </>
+      ) : (
+        <QuantityFields {...entry} held={held} />
       )}
-      {assetClass !== 'fund' && assetClass !== 'gold' && (
-        <SymbolPicker {...symbol} assetClass={assetClass} />
-      )}
-      <DecimalField
-        control={control}
-        name="quantity"
-        label={t('holding.quantity')}
-        hint={quantity ? `${money.quantity(quantity)} ${unit}` : t('holding.unit', { unit })}
-      />
-      {assetClass === 'fund' && (
-        <DecimalField
-          control={control}
-          name="manualPrice"
-          label={t('holding.unitPrice')}
-          hint={priceReading(typed.manualPrice) ?? t('holding.manualPriceHint')}
-        />
-      )}
-      <DecimalField
-        control={control}
-        name="avgCost"
-        label={t('holding.avgCost')}
-        hint={priceReading(typed.avgCost) ?? t('holding.avgCostHint')}
-      />
-      <SegmentField
-        control={control}
-        name="currency"
-        label={t('holding.costCurrency')}
-        options={COST_CURRENCIES.map(value => ({ value, label: value }))}
-      />
-      {draft && <PositionPreview position={draft} />}
       <SharingField control={control} name="shared" />
     </FormScreen>
   );

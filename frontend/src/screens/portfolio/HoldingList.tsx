@@ -1,19 +1,23 @@
-import { type Valued, writePercent } from '@evcek/core';
+import type { Valued } from '@evcek/core';
 import type { FlashListProps } from '@shopify/flash-list';
-import type { TFunction } from 'i18next';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PageList } from '../../components/Screen/PageList';
+import { Button } from '../../components/ui/Button';
 import { CardSlice } from '../../components/ui/Card';
 import { Section } from '../../components/ui/Section';
 import { Detail } from '../../components/ui/Text';
+import { useMoney } from '../../hooks/useMoney';
 import { joinDetails } from '../../i18n/joinDetails';
-import type { Overview, ShownHolding } from '../../services/portfolio/portfolioService';
+import type { ShownHolding } from '../../services/portfolio/portfolioQueries';
+import type { Overview } from '../../services/portfolio/portfolioService';
 import { space } from '../../styles/tokens';
+import { YieldComparison } from '../property/YieldComparison';
 import { HoldingRow } from './HoldingRow';
 
 type Item =
+  | { type: 'yields'; key: string }
   | { type: 'heading'; key: string; aside: string }
   | { type: 'row'; key: string; row: Valued<ShownHolding>; first: boolean; last: boolean };
 
@@ -28,35 +32,51 @@ function group(title: string, aside: string, rows: readonly Valued<ShownHolding>
   return items.length > 0 ? [{ type: 'heading', key: title, aside }, ...items] : [];
 }
 
-const itemsOf = ({ classes, totalMinor, others, sold }: Overview, t: TFunction) => [
-  ...classes.flatMap(({ assetClass, valueMinor, rows }) =>
-    group(
-      t(`assetClasses.${assetClass}`),
-      joinDetails(
-        assetClass === 'gold' && t('holding.metalValue'),
-        valueMinor > 0n && writePercent(valueMinor, totalMinor)
-      ),
-      rows
-    )
-  ),
-  ...group(t('portfolio.others'), t('portfolio.notCounted'), others),
-  ...group(t('portfolio.sold'), t('portfolio.notCounted'), sold),
-];
+const YIELDS: Item = { type: 'yields', key: 'yields' };
 
 type HoldingListProps = Partial<FlashListProps<Item>> & { overview?: Overview };
 
-/** Holdings by class, then what does not count: other members' and those sold. */
+/** Holdings by class, then what does not count: other members', those sold and those put away. */
 export function HoldingList({ overview, ...list }: HoldingListProps) {
   const { t } = useTranslation();
-  const items = useMemo(() => (overview ? itemsOf(overview, t) : []), [overview, t]);
+  const { percent } = useMoney();
+  const [showsPutAway, setShowsPutAway] = useState(false);
+  const items = useMemo(() => {
+    if (!overview) return [];
+    const { classes, totalMinor, others, sold, putAway } = overview;
+    return [
+      ...classes.flatMap(({ assetClass, valueMinor, rows }) => [
+        ...group(
+          t(`assetClasses.${assetClass}`),
+          joinDetails(
+            assetClass === 'gold' && t('holding.metalValue'),
+            valueMinor > 0n && percent(valueMinor, totalMinor)
+          ),
+          rows
+        ),
+        ...(assetClass === 'property' ? [YIELDS] : []),
+      ]),
+      ...group(t('portfolio.others'), t('portfolio.notCounted'), others),
+      ...group(t('portfolio.sold'), t('portfolio.notCounted'), sold),
+      ...group(t('putAway.list'), t('portfolio.notCounted'), showsPutAway ? putAway : []),
+    ];
+  }, [overview, showsPutAway, percent, t]);
+
   return (
     <PageList
       {...list}
       data={items}
       keyExtractor={item => item.key}
       getItemType={item => item.type}
+      ListFooterComponent={
+        overview?.putAway.length && !showsPutAway ? (
+          <Button kind="plain" label={t('putAway.show')} onPress={() => setShowsPutAway(true)} />
+        ) : null
+      }
       renderItem={({ item }) =>
-        item.type === 'heading' ? (
+        item.type === 'yields' ? (
+          <YieldComparison />
+        ) : item.type === 'heading' ? (
           <View style={styles.heading}>
             <Section title={item.key} aside={<Detail>{item.aside}</Detail>} />
           </View>

@@ -1,10 +1,16 @@
 import {
+  currentShare,
+  dayAt,
+  daysBetween,
   isWeighed,
   latestValuation,
+  leavingDay,
   needsValuation,
   positionValue,
+  rateKey,
   ratesBehind,
   unitPrice,
+  usesTypedPrice,
   type Valued,
 } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +29,8 @@ import { useDates } from '../../hooks/useDates';
 import { useMoney } from '../../hooks/useMoney';
 import { useNavigate } from '../../hooks/useNavigate';
 import { joinDetails } from '../../i18n/joinDetails';
-import type { Overview, ShownHolding } from '../../services/portfolio/portfolioService';
+import type { ShownHolding } from '../../services/portfolio/portfolioQueries';
+import type { Overview } from '../../services/portfolio/portfolioService';
 import { Change } from './Change';
 import { CLASS_ICONS, KIND_ICONS } from './icons';
 
@@ -38,23 +45,24 @@ function PropertyRow({ holding, valueMinor, sharing }: RowProps<ShownProperty>) 
   const navigate = useNavigate();
   const dates = useDates();
   const words = useHoldingWords();
-  const { id, kind, share, sale, scope } = holding;
+  const { id, kind, scope } = holding;
+  const left = leavingDay(holding);
   return (
     <ListRow
       icon={KIND_ICONS[kind]}
       title={holding.name}
       detail={joinDetails(
         t(`property.kinds.${kind}`),
-        words.share(share) || words.area(holding.area),
+        words.share(currentShare(holding)) || words.area(holding.area),
         sharing
       )}
       value={
         <>
-          <Amount minor={valueMinor ?? undefined} colour={sale ? 'muted' : 'text'} />
+          <Amount minor={valueMinor ?? undefined} colour={left ? 'muted' : 'text'} />
           {scope === 'personal' && needsValuation(holding, dates.today) ? (
             <Pill tone="warning" label={t('valuation.add')} />
           ) : (
-            <Detail>{dates.relative((sale ?? latestValuation(holding)).date)}</Detail>
+            <Detail>{dates.relative(left ?? latestValuation(holding).date)}</Detail>
           )}
         </>
       }
@@ -72,6 +80,27 @@ function NoPrice() {
   );
 }
 
+/** When its figure was typed, or else how its price has moved and since when. */
+function PriceNote({ holding, valueMinor, rates }: RowProps<ShownPosition>) {
+  const { t } = useTranslation();
+  const dates = useDates();
+  if (holding.assetClass === 'deposit' || usesTypedPrice(holding, rates.latest)) {
+    return holding.pricedOn ? <Detail>{dates.relative(holding.pricedOn)}</Detail> : null;
+  }
+  const [quote] = ratesBehind([holding], rates.latest);
+  const earlier = quote && rates.previous[rateKey(quote)];
+  const earlierMinor = positionValue(holding, rates.earlier);
+  if (!earlier || earlierMinor === null || valueMinor === null) return null;
+  const days = daysBetween(dayAt(Date.parse(earlier.fetchedAt)), dates.today);
+  const since = days > 1 ? 'days' : days === 1 ? 'yesterday' : 'today';
+  return (
+    <>
+      <Change from={earlierMinor} to={valueMinor} />
+      <Detail look="tab">{t(`portfolio.since.${since}`, { days })}</Detail>
+    </>
+  );
+}
+
 function PositionRow({ holding, valueMinor, rates, sharing }: RowProps<ShownPosition>) {
   const navigate = useNavigate();
   const money = useMoney();
@@ -79,10 +108,9 @@ function PositionRow({ holding, valueMinor, rates, sharing }: RowProps<ShownPosi
   const { id, assetClass, symbol, scope } = holding;
   const price = unitPrice(holding, rates.latest);
   const quantity = `${money.quantity(holding.quantity)} ${words.unit(assetClass, symbol)}`;
-  const isQuoted = ratesBehind([holding], rates.latest).length > 0;
-  const earlierMinor = isQuoted ? positionValue(holding, rates.earlier) : null;
+  const isCounted = assetClass !== 'deposit' && assetClass !== 'other';
   const lines = [
-    price ? `${quantity} × ${words.price(price)}` : quantity,
+    isCounted && (price ? `${quantity} × ${words.price(price)}` : quantity),
     joinDetails(words.positionGain(holding, rates.latest)?.label, sharing),
   ];
   return (
@@ -98,7 +126,7 @@ function PositionRow({ holding, valueMinor, rates, sharing }: RowProps<ShownPosi
         ) : (
           <>
             <Amount minor={valueMinor} />
-            {earlierMinor !== null && <Change from={earlierMinor} to={valueMinor} />}
+            <PriceNote holding={holding} valueMinor={valueMinor} rates={rates} />
           </>
         )
       }

@@ -4,6 +4,7 @@ import { Loaded } from '../../components/Loaded/Loaded';
 import { PrivacyButton } from '../../components/PrivacyButton/PrivacyButton';
 import { Screen } from '../../components/Screen/Screen';
 import { usePortfolio, useRatesTime } from '../../hooks/portfolio/usePortfolio';
+import { useFirstChartDay } from '../../hooks/portfolio/useWorthHistory';
 import { useNavigate } from '../../hooks/useNavigate';
 import { ClassSplit } from './ClassSplit';
 import { WorthHero } from './WorthHero';
@@ -13,12 +14,13 @@ export function NetWorthScreen() {
   const { t } = useTranslation();
   const navigate = useNavigate();
   const live = usePortfolio();
+  const firstDay = useFirstChartDay();
   return (
     <Screen title={t('netWorth.title')} subtitle={useRatesTime()} actions={<PrivacyButton />}>
       <WorthHero overview={live.data} />
       <Loaded live={live}>
         {overview =>
-          overview.classes.length + overview.sold.length === 0 ? (
+          overview.classes.length + overview.sold.length === 0 && firstDay === null ? (
             <EmptyState
               icon="trending-up"
               text={t('portfolio.empty')}
@@ -30,7 +32,7 @@ export function NetWorthScreen() {
             />
           ) : (
             <>
-              <WorthHistory hasProperty={overview.propertyMinor > 0n || overview.sold.length > 0} />
+              <WorthHistory hasProperty={overview.everHadProperty} />
               <ClassSplit worth={overview} />
             </>
           )

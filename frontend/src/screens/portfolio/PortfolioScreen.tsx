@@ -5,6 +5,7 @@ import { Loaded } from '../../components/Loaded/Loaded';
 import { PremiumBanner } from '../../components/PremiumBanner/PremiumBanner';
 import { PrivacyButton } from '../../components/PrivacyButton/PrivacyButton';
 import { Screen } from '../../components/Screen/Screen';
+import { Downloaded } from '../../components/SyncStrip/Downloaded';
 import { Button } from '../../components/ui/Button';
 import { IconButton } from '../../components/ui/IconButton';
 import { Row, Stack } from '../../components/ui/Layout';
@@ -38,28 +39,34 @@ export function PortfolioScreen() {
         </>
       }
     >
-      <HoldingList
-        overview={live.data}
-        refreshing={busy}
-        onRefresh={refresh}
-        ListHeaderComponent={
-          <Stack gap="m">
-            <WorthHero overview={live.data} onPress={() => navigate('NetWorth')} />
-            <Row wrap>
-              <Button {...add} label={t('holding.add')} onPress={() => navigate('HoldingForm')} />
-              <Button {...add} label={t('property.add')} onPress={() => navigate('PropertyForm')} />
-            </Row>
-            <PremiumBanner />
-          </Stack>
-        }
-        ListEmptyComponent={
-          <Stack style={styles.below}>
-            <Loaded live={live}>
-              {() => <EmptyState icon="pie-chart" text={t('portfolio.empty')} />}
-            </Loaded>
-          </Stack>
-        }
-      />
+      <Downloaded>
+        <HoldingList
+          overview={live.data}
+          refreshing={busy}
+          onRefresh={refresh}
+          ListHeaderComponent={
+            <Stack gap="m">
+              <WorthHero overview={live.data} onPress={() => navigate('NetWorth')} />
+              <Row wrap>
+                <Button {...add} label={t('holding.add')} onPress={() => navigate('HoldingForm')} />
+                <Button
+                  {...add}
+                  label={t('property.add')}
+                  onPress={() => navigate('PropertyForm')}
+                />
+              </Row>
+              <PremiumBanner />
+            </Stack>
+          }
+          ListEmptyComponent={
+            <Stack style={styles.below}>
+              <Loaded live={live}>
+                {() => <EmptyState icon="pie-chart" text={t('portfolio.empty')} />}
+              </Loaded>
+            </Stack>
+          }
+        />
+      </Downloaded>
     </Screen>
   );
 }

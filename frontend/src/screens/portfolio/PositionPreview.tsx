@@ -1,17 +1,16 @@
-import { type Position, positionValue, unitPrice } from '@evcek/core';
+import { type Position, positionValue, type RateTable, unitPrice } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
 import { Amount } from '../../components/Amount/Amount';
 import { RowsCard } from '../../components/ui/Card';
+import { FitText } from '../../components/ui/FitText';
 import { ListRow } from '../../components/ui/ListRow';
 import { useHoldingWords } from '../../hooks/portfolio/useHoldingWords';
-import { usePortfolio } from '../../hooks/portfolio/usePortfolio';
 import { colourOfChange } from './Change';
 
 /** What the holding in the form is worth and has gained, where its price is already known. */
-export function PositionPreview({ position }: { position: Position }) {
+export function PositionPreview({ position, rates }: { position: Position; rates: RateTable }) {
   const { t } = useTranslation();
   const words = useHoldingWords();
-  const rates = usePortfolio().data?.rates.latest ?? {};
   const valueMinor = positionValue(position, rates);
   const price = unitPrice(position, rates);
   if (valueMinor === null || price === null) return null;
@@ -26,7 +25,11 @@ export function PositionPreview({ position }: { position: Position }) {
       {gain && (
         <ListRow
           title={gain.label}
-          value={<Amount signed minor={gain.minor} colour={colourOfChange(gain.minor)} />}
+          value={
+            <FitText look="strong" colour={colourOfChange(gain.minor)}>
+              {gain.amount}
+            </FitText>
+          }
         />
       )}
     </RowsCard>

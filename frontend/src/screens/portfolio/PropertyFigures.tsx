@@ -1,14 +1,15 @@
-import { type Property, propertyFigures } from '@evcek/core';
+import { currentShare, type Property, propertyFigures } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
 import { Amount } from '../../components/Amount/Amount';
 import { HeroCard } from '../../components/HeroCard/HeroCard';
 import { RowsCard } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
 import { Section } from '../../components/ui/Section';
-import { Detail, Text } from '../../components/ui/Text';
+import { Text } from '../../components/ui/Text';
 import { extentOf, useHoldingWords } from '../../hooks/portfolio/useHoldingWords';
 import { useDates } from '../../hooks/useDates';
 import { useMoney } from '../../hooks/useMoney';
+import { RealGain } from '../property/RealGain';
 import { colourOfChange } from './Change';
 
 export function PropertyHero({ property }: { property: Property }) {
@@ -17,7 +18,7 @@ export function PropertyHero({ property }: { property: Property }) {
   const words = useHoldingWords();
   const { purchaseMinor, valuations, sale } = property;
   const { wholeMinor, shareMinor, basisMinor, gainMinor } = propertyFigures(property);
-  const extent = extentOf(property.share);
+  const extent = extentOf(currentShare(property));
   const hasGain = purchaseMinor !== null || sale !== null || valuations.length > 1;
   const basis = {
     label: t(`property.${extent}.${purchaseMinor ? 'cost' : 'firstValue'}`),
@@ -43,7 +44,7 @@ export function PropertyHero({ property }: { property: Property }) {
         }
         halves={hasGain ? [basis, gain] : undefined}
       />
-      {hasGain && <Detail align="center">{t('property.inflation')}</Detail>}
+      {hasGain && <RealGain property={property} />}
     </>
   );
 }
@@ -52,7 +53,7 @@ export function PropertyHero({ property }: { property: Property }) {
 export function PropertyFacts({ property }: { property: Property }) {
   const { t } = useTranslation();
   const dates = useDates();
-  const { purchaseMinor, purchaseDate, note, share } = property;
+  const { purchaseMinor, purchaseDate, note } = property;
   const { perSquareMetreMinor } = propertyFigures(property);
   const rows = [
     perSquareMetreMinor !== null && {
@@ -61,7 +62,7 @@ export function PropertyFacts({ property }: { property: Property }) {
     },
     purchaseMinor !== null &&
       !purchaseDate && {
-        title: t(`property.${extentOf(share)}.purchasePrice`),
+        title: t(`property.${extentOf(currentShare(property))}.purchasePrice`),
         value: <Amount minor={purchaseMinor} />,
       },
     purchaseDate !== null &&

@@ -1,15 +1,24 @@
-import { areaSchema, MAX_NOTE_LENGTH, MAX_TITLE_LENGTH, propertyKindSchema } from '@evcek/core';
+import {
+  areaSchema,
+  LINKED_AMOUNTS,
+  MAX_NOTE_LENGTH,
+  MAX_TITLE_LENGTH,
+  NEW_LIRA_DAY,
+  propertyKindSchema,
+} from '@evcek/core';
 import { useTranslation } from 'react-i18next';
 import { AmountField } from '../../components/Form/AmountField';
 import { ChipField, SegmentField } from '../../components/Form/ChoiceFields';
 import { DateField } from '../../components/Form/DateField';
 import { FormScreen } from '../../components/Form/FormScreen';
 import { TextField } from '../../components/Form/TextField';
+import { Notice } from '../../components/ui/Notice';
 import { Section } from '../../components/ui/Section';
+import type { Option } from '../../components/ui/Segments';
 import { Detail } from '../../components/ui/Text';
 import { extentOf, useHoldingWords } from '../../hooks/portfolio/useHoldingWords';
 import type { ShownProperty } from '../../hooks/portfolio/usePortfolio';
-import { usePropertyForm } from '../../hooks/portfolio/usePropertyForm';
+import { SHARE_EDITS, usePropertyForm } from '../../hooks/portfolio/usePropertyForm';
 import { useToday } from '../../hooks/useDates';
 import type { RouteProps } from '../../navigation/routes';
 import { DecimalField } from './DecimalField';
@@ -20,7 +29,8 @@ function Form({ held }: { held?: ShownProperty }) {
   const { t } = useTranslation();
   const today = useToday();
   const words = useHoldingWords();
-  const { form, valueMinor, share, area, suggestAreaUnit, remove } = usePropertyForm(held);
+  const { form, typed, valueMinor, share, asksAboutShare, area, suggestAreaUnit, remove } =
+    usePropertyForm(held);
   const { control } = form;
   const extent = extentOf(share);
   const shareValue = words.shareValue(valueMinor, share);
@@ -51,6 +61,34 @@ function Form({ held }: { held?: ShownProperty }) {
         keyboardType="numbers-and-punctuation"
         autoCorrect={false}
       />
+      {asksAboutShare && (
+        <ChipField
+          control={control}
+          name="shareIs"
+          label={t('property.shareEdit.question')}
+          options={SHARE_EDITS.map(value => ({ value, label: t(`property.shareEdit.${value}`) }))}
+        />
+      )}
+      {asksAboutShare && typed.shareIs === 'change' && (
+        <DateField
+          control={control}
+          name="date"
+          label={t('property.shareEdit.date')}
+          shortcuts={[0]}
+          latest={today}
+        />
+      )}
+      {typed.linkedAmounts && extent === 'part' && (
+        <ChipField
+          control={control}
+          name="linkedAmounts"
+          label={t('earnings.extent.label')}
+          options={LINKED_AMOUNTS.map((value): Option<typeof value | undefined> => ({
+            value,
+            label: t(`earnings.extent.${value}`),
+          }))}
+        />
+      )}
       <ChipField
         control={control}
         name="kind"
@@ -75,7 +113,8 @@ function Form({ held }: { held?: ShownProperty }) {
           control={control}
           name="area.size"
           label={t('property.area')}
-          hint={words.area(area)}
+          hint={words.area(area.value)}
+          problem={area.problem}
         />
         <SegmentField
           control={control}
@@ -100,6 +139,9 @@ function Form({ held }: { held?: ShownProperty }) {
         shortcuts={[null]}
         latest={today}
       />
+      {typed.purchaseDate && typed.purchaseDate < NEW_LIRA_DAY && (
+        <Notice text={t('inflation.oldLira')} />
+      )}
       <TextField
         control={control}
         name="note"

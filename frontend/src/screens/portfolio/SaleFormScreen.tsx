@@ -1,3 +1,4 @@
+import { currentShare } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
 import { AmountField } from '../../components/Form/AmountField';
 import { DateField } from '../../components/Form/DateField';
@@ -17,7 +18,8 @@ function Form({ property }: { property: ShownProperty }) {
   const today = useToday();
   const words = useHoldingWords();
   const { form, valueMinor, cancelSale } = useSaleForm(property);
-  const { share, sale } = property;
+  const { sale } = property;
+  const share = currentShare(property);
   return (
     <FormScreen title={t(sale ? 'sale.edit' : 'sale.mark')} form={form}>
       <AmountField

@@ -1,4 +1,4 @@
-import type { Day } from '@evcek/core';
+import { currentShare, type Day } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
 import { Amount } from '../../components/Amount/Amount';
 import { AmountField } from '../../components/Form/AmountField';
@@ -23,6 +23,7 @@ function Form({ property, day }: { property: ShownProperty; day?: Day }) {
   const words = useHoldingWords();
   const { form, corrected, compared, valueMinor, ...entry } = useValuationForm(property, day);
   const { control } = form;
+  const share = currentShare(property);
 
   return (
     <FormScreen
@@ -38,28 +39,42 @@ function Form({ property, day }: { property: ShownProperty; day?: Day }) {
         onChanged={() => form.clearErrors()}
       />
       {entry.byPercent ? (
-        <DecimalField control={control} name="percent" label={t('valuation.percent')} autoFocus />
+        <DecimalField
+          control={control}
+          name="percent"
+          label={t('valuation.percent')}
+          problem={entry.percentProblem}
+          autoFocus
+        />
       ) : (
         <AmountField
           control={control}
           name="amount"
-          label={t(`property.${extentOf(property.share)}.estimate`)}
+          label={t(`property.${extentOf(share)}.estimate`)}
           autoFocus={!corrected}
         />
       )}
       <RowsCard>
-        <ListRow
-          title={t('valuation.compared')}
-          detail={dates.long(compared.date)}
-          value={<Amount minor={compared.valueMinor} colour="muted" />}
-        />
+        {compared && (
+          <ListRow
+            title={t(
+              compared.type === 'purchase'
+                ? `property.${extentOf(share)}.purchasePrice`
+                : 'valuation.compared'
+            )}
+            detail={compared.date ? dates.long(compared.date) : undefined}
+            value={<Amount minor={compared.valueMinor} colour="muted" />}
+          />
+        )}
         <ListRow
           title={t('valuation.newValue')}
-          detail={words.shareValue(valueMinor, property.share) ?? property.name}
+          detail={words.shareValue(valueMinor, share) ?? property.name}
           value={
             <>
               <Amount minor={valueMinor} />
-              {valueMinor !== undefined && <Change from={compared.valueMinor} to={valueMinor} />}
+              {compared && valueMinor !== undefined && (
+                <Change from={compared.valueMinor} to={valueMinor} />
+              )}
             </>
           }
         />

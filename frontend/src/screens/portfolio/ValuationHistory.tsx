@@ -1,4 +1,4 @@
-import { isWhole, type Milestone, milestonesOf } from '@evcek/core';
+import { currentShare, isWhole, type Milestone, milestonesOf } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
 import { Amount } from '../../components/Amount/Amount';
 import { DateChart } from '../../components/DateChart/DateChart';
@@ -16,7 +16,7 @@ export function ValuationHistory({ property }: { property: ShownProperty }) {
   const { t } = useTranslation();
   const navigate = useNavigate();
   const dates = useDates();
-  const { id, scope, share } = property;
+  const { id, scope } = property;
   const milestones = milestonesOf(property);
 
   function correct({ type, date }: Milestone) {
@@ -47,7 +47,7 @@ export function ValuationHistory({ property }: { property: ShownProperty }) {
   return (
     <Section
       title={t('valuation.list')}
-      aside={!isWhole(share) && <Detail>{t('property.ofWhole')}</Detail>}
+      aside={!isWhole(currentShare(property)) && <Detail>{t('property.ofWhole')}</Detail>}
     >
       {milestones.length > 1 && (
         <DateChart

@@ -1,4 +1,4 @@
-import { changeOver, stepsOver, type WorthPoint } from '@evcek/core';
+import { changeOver, type WorthPoint } from '@evcek/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Amount } from '../../components/Amount/Amount';
@@ -17,8 +17,7 @@ import { colourOfChange } from './Change';
 function Points({ points }: { points: WorthPoint[] }) {
   const { t } = useTranslation();
   const dates = useDates();
-  const changeMinor = changeOver(points);
-  const stepsMinor = stepsOver(points);
+  const change = changeOver(points);
   const allEvents = points.flatMap(point => point.events);
   const drawn = points.map(({ unpriced, events, ...point }, index): DatedPoint => {
     // A long run with a price missing is dashed throughout, and ringed only where it begins and ends.
@@ -39,18 +38,31 @@ function Points({ points }: { points: WorthPoint[] }) {
       <DateChart label={t('netWorth.chart')} points={drawn} />
       {points.length === 1 && <Notice text={t('netWorth.onePoint')} />}
       <RowsCard>
-        {changeMinor !== null && (
+        {change && (
           <ListRow
             title={t('netWorth.change')}
-            detail={allEvents.length > 0 ? t('netWorth.changeNote') : undefined}
-            value={<Amount signed minor={changeMinor} colour={colourOfChange(changeMinor)} />}
+            detail={change.parts ? undefined : t('netWorth.noParts')}
+            value={<Amount signed look="figure" minor={change.differenceMinor} />}
           />
         )}
-        {changeMinor !== null && stepsMinor !== 0n && (
+        {change?.parts && (
           <ListRow
-            title={t('netWorth.difference')}
-            detail={t('netWorth.differenceNote')}
-            value={<Amount signed minor={changeMinor + stepsMinor} />}
+            title={t('netWorth.valueChange')}
+            detail={t('netWorth.valueChangeNote')}
+            value={
+              <Amount
+                signed
+                minor={change.parts.valueMinor}
+                colour={colourOfChange(change.parts.valueMinor)}
+              />
+            }
+          />
+        )}
+        {change?.parts && (
+          <ListRow
+            title={t('netWorth.added')}
+            detail={t('netWorth.addedNote')}
+            value={<Amount signed minor={change.parts.addedMinor} />}
           />
         )}
         {allEvents.reverse().map(({ type, name, date, stepMinor }, index) => (

@@ -8,6 +8,8 @@ export const CLASS_ICONS: Record<AssetClass, IconName> = {
   stock: 'trending-up',
   fund: 'layers',
   crypto: 'logo-bitcoin',
+  deposit: 'wallet',
+  other: 'cube',
 };
 
 export const KIND_ICONS: Record<PropertyKind, IconName> = {

@@ -1,28 +1,16 @@
-import { isSold, netWorthOf, ratesBehind, valueHoldings } from '@evcek/core';
+import { isGone, netWorthOf, oldestPriceTime, ratesBehind, valueHoldings } from '@evcek/core';
 import type { ServiceContext } from '../context';
-import { selectLive, type Stored } from '../database/records';
 import type { Sql } from '../database/sqlDriver';
+import { findShown, firstSnapshot, selectOwnHoldings, selectShown } from './portfolioQueries';
 import { rateCache, type RateService } from './rateService';
 import { alignCopies } from './sharedCopies';
-import { type HistoryRange, readHistory, readOwnWorth, recordSnapshot } from './snapshots';
-
-/** With the `household` scope it is another member's, and can only be read. */
-export type ShownHolding = Stored<'holding'> & { shared: boolean };
-
-/** Folds the user's own published copies into the holdings that they are copies of. */
-function toShown(rows: readonly Stored<'holding'>[], userId: string): ShownHolding[] {
-  const isOwnCopy = (row: Stored<'holding'>) =>
-    row.scope === 'household' && row.createdBy === userId;
-  const sharedIds = new Set(rows.filter(isOwnCopy).map(({ id }) => id));
-  return rows
-    .filter(row => !isOwnCopy(row))
-    .map(row => ({ ...row, shared: sharedIds.has(row.id) }));
-}
+import { type HistoryRange, readHistory, recordSnapshot } from './snapshots';
 
 async function readOverview(sql: Sql, userId: string) {
-  const holdings = toShown(await selectLive(sql, 'holding'), userId);
+  const holdings = await selectShown(sql, userId);
   const own = holdings.filter(({ scope }) => scope === 'personal');
-  const others = holdings.filter(holding => holding.scope === 'household' && !isSold(holding));
+  const properties = own.filter(holding => holding.assetClass === 'property');
+  const others = holdings.filter(holding => holding.scope === 'household' && !isGone(holding));
   const { latest, previous } = await rateCache.read(sql);
   const used = ratesBehind(
     holdings.filter(holding => holding.assetClass !== 'property'),
@@ -30,14 +18,23 @@ async function readOverview(sql: Sql, userId: string) {
   );
   return {
     ...netWorthOf(own, latest),
-    sold: valueHoldings(own.filter(isSold), latest),
+    everHadProperty: properties.length > 0,
+    sold: valueHoldings(
+      properties.filter(({ sale, removedOn }) => sale && !removedOn),
+      latest
+    ),
+    putAway: valueHoldings(
+      properties.filter(({ removedOn }) => removedOn),
+      latest
+    ),
     others: valueHoldings(others, latest),
     rates: {
       latest,
-      /** As they were before the last refresh. */
+      previous,
+      /** As they were before each one's last change of day. */
       earlier: { ...latest, ...previous },
-      /** When the oldest price in use was fetched. */
-      asOf: used.length > 0 ? Math.min(...used.map(rate => Date.parse(rate.fetchedAt))) : null,
+      /** The time of the oldest price on show, other members' holdings included. */
+      asOf: oldestPriceTime(holdings, latest),
       sample: used.some(rate => rate.sample),
     },
   };
@@ -59,15 +56,15 @@ export function createPortfolioService(
   return {
     keepCurrent,
     /** The user's own, in total and by class. */
-    netWorth: () => database.read(async sql => (await readOwnWorth(sql)).worth),
+    netWorth: () =>
+      database.read(async sql =>
+        netWorthOf(await selectOwnHoldings(sql), (await rateCache.read(sql)).latest)
+      ),
     overview: () => database.read(sql => readOverview(sql, user.getState().id)),
     history: (range: HistoryRange) => database.read(sql => readHistory(sql, range)),
-
-    find: (id: string) =>
-      database.read(async sql => {
-        const copies = await selectLive(sql, 'holding', 'id = ? ORDER BY scope DESC', [id]);
-        return toShown(copies, user.getState().id)[0] ?? null;
-      }),
+    /** The chart's first day. */
+    firstDay: () => database.read(async sql => (await firstSnapshot(sql))?.date ?? null),
+    find: (id: string) => database.read(sql => findShown(sql, id, user.getState().id)),
 
     start() {
       const stopper = new AbortController();

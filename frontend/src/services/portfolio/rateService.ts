@@ -1,10 +1,16 @@
 import {
+  dayAt,
+  type Decimal,
+  type Listing,
+  liraPriceOf,
+  listingsOf,
   MAX_RATE_SYMBOLS,
   type Rate,
   RATE_REFRESH_SECONDS,
+  rateKey,
+  rateKeysNeeded,
   rateRoutes,
   rateSchema,
-  symbolsNeeded,
 } from '@evcek/core';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
@@ -18,6 +24,17 @@ import { coalesce } from '../taskQueue';
 /** Gold and crypto are quoted in it, so asking for it at once saves a second call. */
 const DOLLAR = 'USD';
 
+/** How long a form waits for a rate before it offers the cached one. */
+const FORM_WAIT_MS = 3000;
+
+/** Waits until the work has ended, well or badly, or the time is up. */
+const within = (ms: number, work: Promise<unknown>) =>
+  new Promise<void>(resolve => {
+    const timer = setTimeout(resolve, ms);
+    const end = () => resolve(clearTimeout(timer));
+    work.then(end, end);
+  });
+
 const tableSchema = z.record(z.string(), rateSchema);
 
 /** In the account's own file, since its symbols tell what the user holds. */
@@ -25,7 +42,7 @@ export const rateCache = defineFact(
   'rates',
   z.object({
     latest: tableSchema,
-    /** Each symbol's price before its latest one. */
+    /** Each symbol's last price of an earlier day or, until it has one, its first price. */
     previous: tableSchema,
     refreshedAt: z.number(),
     /** The symbols asked for since then, whether or not they had a price. */
@@ -35,20 +52,26 @@ export const rateCache = defineFact(
 );
 type RateCache = Awaited<ReturnType<typeof rateCache.read>>;
 
+const dayOf = (rate: Rate) => dayAt(Date.parse(rate.fetchedAt));
+
 /** A symbol that the answer leaves out keeps its last price. */
 function withAnswer(cache: RateCache, answer: readonly Rate[]) {
   const latest = { ...cache.latest };
   const previous = { ...cache.previous };
   for (const rate of answer) {
-    const held = latest[rate.symbol];
-    if (held && !shallow(held, rate)) previous[rate.symbol] = held;
-    latest[rate.symbol] = rate;
+    const key = rateKey(rate);
+    const held = latest[key];
+    const isBaseline = held && (previous[key] ? dayOf(held) < dayOf(rate) : !shallow(held, rate));
+    if (isBaseline) previous[key] = held;
+    latest[key] = rate;
   }
   return { latest, previous };
 }
 
 export function createRateService({ database, api, clock }: ServiceContext) {
   const status = createStore(() => ({ refreshing: false, failed: false }));
+  /** Currencies that an entry was typed in. They are fetched along with the holdings' prices. */
+  const wanted = new Map<string, Listing>();
 
   /** Each symbol is asked for at most once a minute, so a new holding need not wait for its price. */
   async function readDue(sql: Sql) {
@@ -58,7 +81,9 @@ export function createRateService({ database, api, clock }: ServiceContext) {
     const positions = (await selectLive(sql, 'holding')).filter(
       one => one.assetClass !== 'property'
     );
-    const needed = new Set(symbolsNeeded(positions, cache.latest));
+    const needed = new Set(
+      rateKeysNeeded([...wanted.values(), ...positions.flatMap(listingsOf)], cache.latest)
+    );
     if (needed.size > 0) needed.add(DOLLAR);
     for (const symbol of cache.asked) needed.delete(symbol);
     return { cache, symbols: [...needed].slice(0, MAX_RATE_SYMBOLS) };
@@ -99,6 +124,21 @@ export function createRateService({ database, api, clock }: ServiceContext) {
     status,
     /** Says whether anything was due. Calls that wait behind a slow one share a turn. */
     refresh: (signal?: AbortSignal) => nextFetch(signal),
+
+    /** The lira that one unit costs: today's cached rate, or else the server's, or else the last known. */
+    async liraRate(symbol: string): Promise<Decimal | null> {
+      const cached = async () => (await database.read(sql => rateCache.read(sql))).latest;
+      const held = (await cached())[symbol];
+      if (!held || dayOf(held) < clock.today()) {
+        wanted.set(symbol, { symbol });
+        await within(FORM_WAIT_MS, nextFetch(undefined));
+      }
+      return (
+        liraPriceOf({ symbol }, await cached())
+          ?.round(8)
+          .toFixed() ?? null
+      );
+    },
   };
 }
 

@@ -1,18 +1,16 @@
 /** A holding is shared for as long as the household has a live copy of it under the same id. */
-import { type KindInput, scopeSchema } from '@evcek/core';
+import { scopeSchema } from '@evcek/core';
 import { findLive, heldCopies, selectRaw } from '../database/records';
 import type { RecordWriter } from '../database/recordWriter';
 
-export async function saveWithCopy(
-  writer: RecordWriter,
-  holding: KindInput['holding'] & { id: string },
-  shared?: boolean
-) {
-  const copy = { ...holding, scope: 'household' } as const;
-  await writer.put('holding', { ...holding, scope: 'personal' });
-  if (shared ?? (await findLive(writer, 'holding', copy.id, copy.scope))) {
-    await writer.put('holding', copy);
-  } else await writer.remove('holding', copy);
+/** Makes, updates or removes the copy after a write. Leaving `shared` out keeps it as it is. */
+export async function updateCopy(writer: RecordWriter, id: string, shared?: boolean) {
+  const own = await findLive(writer, 'holding', id, 'personal');
+  const copy = await findLive(writer, 'holding', id, 'household');
+  if (!own || !(shared ?? copy)) return writer.remove('holding', { id, scope: 'household' });
+  if (!copy) return writer.put('holding', { ...own, scope: 'household' });
+  const cleared = Object.fromEntries(Object.keys(copy).map(field => [field, undefined]));
+  return writer.patch('holding', copy, { ...cleared, ...own, scope: 'household' });
 }
 
 export const removeWithCopy = (writer: RecordWriter, id: string) =>

@@ -1,4 +1,9 @@
 import type { ServiceContext } from '../context';
 import type { LedgerServices } from '../ledger';
+import { createIndexService } from './indexService';
+import { createPropertyService } from './propertyService';
 
-export const createPropertyServices = (_context: ServiceContext, _books: LedgerServices) => ({});
+export const createPropertyServices = (context: ServiceContext, _books?: LedgerServices) => ({
+  priceIndex: createIndexService(context),
+  properties: createPropertyService(context),
+});
