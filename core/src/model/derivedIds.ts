@@ -4,5 +4,6 @@ import type { Day, Period } from './fields';
 export const derivedIds = {
   templateRow: (templateId: string, period: Period) => `template:${templateId}:${period}`,
   reminderRow: (reminderId: string, dueDate: Day) => `reminder:${reminderId}:${dueDate}`,
+  skip: (billId: string, period: Period, through = period) => `${billId}:${period}:${through}`,
   budget: (categoryId: string, period: Period) => `${period}:${categoryId}`,
 };

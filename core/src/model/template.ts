@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { billTermsShape } from './bill';
 import { amountSchema, flowSchema, idSchema, MAX_TITLE_LENGTH, requiredTextSchema } from './fields';
 
 export const FREE_TEMPLATE_LIMIT = 5;
@@ -10,7 +11,6 @@ export const templateSchema = z.object({
   dayOfMonth: z.int().min(1).max(31),
   title: requiredTextSchema(MAX_TITLE_LENGTH),
   active: z.boolean().default(true),
-  cardId: idSchema.optional(),
-  propertyId: idSchema.optional(),
+  ...billTermsShape,
 });
 export type Template = z.infer<typeof templateSchema>;

@@ -1,1 +1,4 @@
+export * from './bill';
+export * from './changes';
+export * from './occurrences';
 export * from './recurring';

@@ -1,61 +1,67 @@
-import { periodOf } from '@evcek/core';
+import { parseAmount, periodOf } from '@evcek/core';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../context/services';
 import { joinDetails } from '../../i18n/joinDetails';
-import type { AwaitedEntry } from '../../services/bills/outlookService';
+import { BILL_TABLES } from '../../services/bills/billQueries';
+import type { Expected } from '../../services/bills/expected';
+import { entryAsPayment, mayBeEntry } from '../../services/bills/offer';
 import { ask } from '../../stores/question';
+import { useCategories } from '../categories/useCategories';
 import { amountText } from '../form/typedFields';
+import type { TransactionForm } from '../ledger/useTransactionForm';
 import { useAction } from '../useAction';
+import { useDates } from '../useDates';
 import { useLive } from '../useLive';
 import { useMoney } from '../useMoney';
-import { useCategories } from '../categories/useCategories';
-import { PAYMENT_TABLES } from './useOutlook';
-import { usePaidToast } from './usePayRow';
-import type { TransactionForm } from '../ledger/useTransactionForm';
+import { usePay } from './usePayRow';
 
-/** Offers to settle what the month expects in a new entry's category, so that a salary counts once. */
+const MOST_OFFERED = 8;
+
+/** Offers to pay what the month expects in a new entry's category, so that a salary counts once. */
 export function useAwaitedOffer(form: TransactionForm) {
   const { t } = useTranslation();
-  const { transactions } = useServices();
   const money = useMoney();
+  const dates = useDates();
   const { categoryOf } = useCategories();
   const { run } = useAction();
-  const announcePaid = usePaidToast();
-  const [type, categoryId, date, status] = useWatch({
+  const pay = usePay();
+  const [type, categoryId, date, status, instalments, typed] = useWatch({
     control: form.control,
-    name: ['type', 'categoryId', 'date', 'status'],
+    name: ['type', 'categoryId', 'date', 'status', 'instalments', 'amountMinor'],
   });
   const period = periodOf(date);
   const { data = [] } = useLive(
     ['awaited', categoryId, period],
-    PAYMENT_TABLES,
+    BILL_TABLES,
     async ({ outlook }) => (categoryId ? outlook.awaited(period, categoryId) : [])
   );
-  if (!categoryId || status === 'planned' || data.length === 0) return null;
+  const entry = { type, status, instalments, amountMinor: parseAmount(typed).value };
+  const offered = data.filter(item => mayBeEntry(item, entry)).slice(0, MOST_OFFERED);
+  if (!categoryId || offered.length === 0) return null;
 
-  const only = data.length === 1 ? data[0] : undefined;
-  const nameOf = ({ note, amountMinor, scope }: AwaitedEntry) =>
+  const only = offered.length === 1 ? offered[0] : undefined;
+  const nameOf = ({ title, amountMinor, scope, row, ...item }: Expected) =>
     joinDetails(
-      note || categoryOf(categoryId).name,
+      title || categoryOf(categoryId).name,
+      row?.instalment &&
+        t('instalments.position', { number: row.instalment.number, total: row.instalment.count }),
+      item.date < period && dates.month(periodOf(item.date)),
       amountMinor !== null && money.lira(amountMinor),
       scope === 'household' && t('scope.household')
     );
 
-  async function settle() {
-    const answers = data.map(value => ({ value, label: nameOf(value) }));
-    const chosen = only ?? (await ask({ title: t('ledger.whichAwaited'), answers }));
+  async function accept() {
+    const answers = offered.map(value => ({ value, label: nameOf(value) }));
+    const chosen = only ?? (await ask({ title: t('bills.whichAwaited'), answers }));
     if (!chosen) return;
-    if (form.getValues('amountMinor') === '')
-      form.setValue('amountMinor', amountText(chosen.amountMinor));
-    await form.handleSubmit(async entry => {
-      announcePaid({ ...entry, id: chosen.id }, await transactions.enterAs(chosen, entry));
-      form.close();
+    if (typed === '') form.setValue('amountMinor', amountText(chosen.amountMinor));
+    await form.handleSubmit(async values => {
+      if (await pay(chosen, entryAsPayment(values, chosen))) form.close();
     })();
   }
 
   return {
-    text: only ? t('ledger.awaitedOne', { name: nameOf(only) }) : t('ledger.awaitedSeveral'),
-    action: { label: t(`ledger.tick.${type}`), onPress: () => run(settle) },
+    text: only ? t('bills.awaitedOne', { name: nameOf(only) }) : t('bills.awaitedSeveral'),
+    action: { label: t(`ledger.tick.${type}`), onPress: () => run(accept) },
   };
 }

@@ -1,31 +1,30 @@
-import type { Period } from '@evcek/core';
+import type { Flow, Period } from '@evcek/core';
+import { BILL_TABLES } from '../../services/bills/billQueries';
 import { useToday } from '../useDates';
-import { useLive, useDeferredRead } from '../useLive';
+import { useDeferredRead, useLive } from '../useLive';
 import { useScope } from '../useScope';
-
-export const PAYMENT_TABLES = ['transaction', 'template', 'reminder'] as const;
 
 export function useEstimate(period: Period) {
   const { scope } = useScope();
-  return useLive(['estimate', period, scope, useToday()], PAYMENT_TABLES, ({ outlook }) =>
+  return useLive(['estimate', period, scope, useToday()], BILL_TABLES, ({ outlook }) =>
     outlook.estimate(period, scope)
   );
 }
 
-export function useDuePayments(period: Period, limit: number) {
+/** Due payments, or expected income. */
+export function useDueLines(type: Flow, period: Period, limit: number) {
   const { scope } = useScope();
   return useDeferredRead(
-    useLive(['due', period, scope, limit, useToday()], PAYMENT_TABLES, ({ outlook }) =>
-      outlook.duePayments(period, scope, limit)
+    useLive(['due', type, period, scope, limit, useToday()], BILL_TABLES, ({ outlook }) =>
+      outlook[type === 'income' ? 'expectedIncome' : 'duePayments'](period, scope, limit)
     )
   );
 }
 
-export function useExpectedIncome(period: Period, limit: number) {
+export function useWaitingTemplates(period: Period) {
   const { scope } = useScope();
-  return useDeferredRead(
-    useLive(['expected', period, scope, limit, useToday()], ['transaction'], ({ outlook }) =>
-      outlook.expectedIncome(period, scope, limit)
-    )
+  const live = useLive(['waiting', period, scope, useToday()], BILL_TABLES, ({ outlook }) =>
+    outlook.waitingTemplates(period, scope)
   );
+  return live.data ?? [];
 }

@@ -1,57 +1,84 @@
-import { paymentDate } from '@evcek/core';
+import { addMonthsToDay, paymentDate } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/services';
-import type { Undo } from '../../services/database/database';
-import type { LedgerRow } from '../../services/ledger/ledgerQueries';
-import { pausePayments } from '../../stores/paymentPause';
-import { ask } from '../../stores/question';
+import { joinDetails } from '../../i18n/joinDetails';
+import type { Expected } from '../../services/bills/expected';
+import type { Payable, Payment } from '../../services/bills/payments';
+import { ask, confirm } from '../../stores/question';
+import { useCategories } from '../categories/useCategories';
 import { useAction } from '../useAction';
 import { useDates } from '../useDates';
 import { useMoney } from '../useMoney';
 import { useStack } from '../useNavigate';
+import { useAskRest } from './useConfirmPayment';
 
-/** The date that a tick gives. For a payment due in an earlier month, the user is asked. */
-export function usePaymentDate() {
+/** Pays, after asking about a payment far ahead or short of what is due. `false` if the user backs out. */
+export function usePay() {
   const { t } = useTranslation();
+  const { bills } = useServices();
+  const { categoryOf } = useCategories();
   const dates = useDates();
-  return async ({ type, date }: Pick<LedgerRow, 'type' | 'date'>) =>
-    paymentDate(date, dates.today) ??
-    ask({
-      title: t(`ledger.whenPaid.${type}`),
-      text: t('ledger.whenPaidText'),
-      answers: [
-        { value: dates.today, label: t('calendar.today') },
-        { value: date, label: t('ledger.onPlannedDate', { date: dates.long(date) }) },
-      ],
-    });
-}
-
-/** The toast after a tick. It offers a change of amount, since a bill is rarely what was planned. */
-export function usePaidToast() {
-  const { t } = useTranslation();
   const money = useMoney();
   const stack = useStack();
+  const askRest = useAskRest();
   const { offerUndo } = useAction();
-  return (
-    { id, type, amountMinor }: Pick<LedgerRow, 'id' | 'type' | 'amountMinor'>,
-    undo: Undo
-  ) => {
-    pausePayments();
-    offerUndo(`${t(`status.${type}.realised`)}: ${money.lira(amountMinor)}`, undo, [
-      { label: t('ledger.changeAmount'), onPress: () => stack.push('TransactionForm', { id }) },
+
+  const confirmAhead = ({ occurrence, date, title, type }: Expected) =>
+    !occurrence ||
+    date <= addMonthsToDay(dates.today, 1) ||
+    confirm({
+      title: t('bills.aheadTitle'),
+      text: joinDetails(title, dates.long(date)),
+      label: t(`ledger.tick.${type}`),
+    });
+
+  return async (item: Expected, payment: Payment & { amountMinor: number }) => {
+    if (!(await confirmAhead(item))) return false;
+    const restOwed = await askRest(item.occurrence?.owedMinor ?? 0, payment.amountMinor);
+    if (restOwed === null) return false;
+
+    const { id, undo } = await bills.pay(item, { ...payment, restOwed });
+    const state = restOwed ? t(`bills.partPaid.${item.type}`) : t(`status.${item.type}.realised`);
+    const name = item.title || categoryOf(item.categoryId ?? '').name;
+    // A bill is rarely what was planned, so the toast offers another amount.
+    offerUndo(joinDetails(`${state}: ${money.lira(payment.amountMinor)}`, name), undo, [
+      { label: t('bills.changeAmount'), onPress: () => stack.push('TransactionForm', { id }) },
     ]);
+    return true;
   };
 }
 
-/** What the tick on a planned row does. */
+/** What a tick does, on a planned row or on a bill that has none. */
 export function usePayRow() {
-  const { transactions } = useServices();
-  const paymentDateOf = usePaymentDate();
+  const { t } = useTranslation();
+  const { bills } = useServices();
+  const dates = useDates();
+  const stack = useStack();
+  const pay = usePay();
   const { run } = useAction();
-  const announcePaid = usePaidToast();
-  return (row: LedgerRow) =>
+
+  /** For a payment due in an earlier month, the user decides which month it counts in. */
+  const dateOf = async ({ type, date }: Expected) =>
+    paymentDate(date, dates.today) ??
+    ask({
+      title: t(`bills.whenPaid.${type}`),
+      text: t('bills.whenPaidText'),
+      answers: [
+        { value: dates.today, label: t('calendar.today') },
+        { value: date, label: t('bills.onPlannedDate', { date: dates.long(date) }) },
+      ],
+    });
+
+  return (ticked: Payable) =>
     run(async () => {
-      const date = await paymentDateOf(row);
-      if (date) announcePaid(row, await transactions.pay(row.id, { date }));
+      const item = await bills.findExpected(ticked);
+      if (!item) return;
+      const { amountMinor, categoryId, occurrence } = item;
+      if (amountMinor && categoryId) {
+        const date = await dateOf(item);
+        if (date) await pay(item, { amountMinor, date });
+      } else if (occurrence) {
+        stack.navigate('ReminderPayment', { id: occurrence.bill.id, period: occurrence.period });
+      }
     });
 }

@@ -1,35 +1,32 @@
-import { daySchema } from '@evcek/core';
+import { daySchema, nextDueOf, occurrenceIn, type Period } from '@evcek/core';
 import { z } from 'zod';
-import { useServices } from '../../context/services';
-import type { Occurrence } from '../../services/bills/occurrences';
+import { type Expected, expectedOccurrence } from '../../services/bills/expected';
+import { fallbackCategory } from '../../services/bills/payments';
 import { amountText, chosenCategory, typedAmount } from '../form/typedFields';
 import { useFormScreen } from '../form/useFormScreen';
-import { usePaidToast } from './usePayRow';
 import { useToday } from '../useDates';
 import { useLive } from '../useLive';
+import { usePay } from './usePayRow';
 
-/** The occurrence that `paymentId` pays, or else the reminder's next. */
-export const useOccurrence = (reminderId?: string, paymentId?: string) =>
-  useLive(['occurrence', reminderId, paymentId], [], async ({ reminders }) => {
-    const next = (await reminders.list()).find(({ id }) => id === reminderId)?.next;
-    return next ? { ...next, paymentId: paymentId ?? next.paymentId } : null;
+/** What a bill owes for a month, or else for its oldest unpaid one. */
+export function usePaymentSubject(id?: string, period?: Period) {
+  const today = useToday();
+  return useLive(['payment', id, period], [], async ({ bills }) => {
+    const bill = await bills.find({ templateId: id, reminderId: id });
+    const occurrence = bill && (period ? occurrenceIn(bill, period) : nextDueOf(bill, today));
+    return occurrence ? expectedOccurrence(occurrence) : null;
   });
+}
 
-export function usePaymentForm(occurrence: Occurrence) {
-  const { reminders } = useServices();
-  const announcePaid = usePaidToast();
+export function usePaymentForm(item: Expected) {
+  const pay = usePay();
   return useFormScreen({
     schema: z.object({ amountMinor: typedAmount, categoryId: chosenCategory, date: daySchema }),
     initial: {
-      amountMinor: amountText(occurrence.amountMinor),
-      categoryId: occurrence.categoryId ?? 'bills',
+      amountMinor: amountText(item.amountMinor),
+      categoryId: item.categoryId ?? fallbackCategory(item),
       date: useToday(),
     },
-    async save(payment) {
-      announcePaid(
-        { ...payment, id: occurrence.paymentId, type: 'expense' },
-        await reminders.markPaid(occurrence, payment)
-      );
-    },
+    save: payment => pay(item, payment),
   });
 }

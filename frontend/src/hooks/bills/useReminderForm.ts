@@ -1,29 +1,43 @@
-import { addMonths, type Day, dayIn, periodOf, reminderSchema, scopeSchema } from '@evcek/core';
+import {
+  type Bill,
+  type Day,
+  dueDateIn,
+  nextDueOf,
+  periodOf,
+  reminderSchema,
+  shownDueDate,
+  unpaidOf,
+} from '@evcek/core';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/services';
-import type { MonthTemplate } from '../../services/bills/templateService';
-import type { ListedReminder } from '../../services/bills/reminderService';
+import { inheritedTerms } from '../../services/bills/links';
 import { amountText, optionalTypedAmount } from '../form/typedFields';
 import { useFormScreen } from '../form/useFormScreen';
+import { useOpened } from '../form/useOpened';
 import { useToday } from '../useDates';
 import { useLive } from '../useLive';
 import { useScope } from '../useScope';
+import { initialTerms, storedTerms, termsSchema } from './billTerms';
 
-const { categoryId, linkedTemplateId } = reminderSchema.shape;
-const formSchema = reminderSchema.omit({ anchorDay: true }).extend({
-  amountMinor: optionalTypedAmount,
-  categoryId: categoryId.unwrap(),
-  linkedTemplateId: linkedTemplateId.unwrap(),
-  scope: scopeSchema,
-});
+const formSchema = reminderSchema
+  .pick({ title: true, dueDate: true, repeat: true, leadDays: true })
+  .extend({
+    ...termsSchema.shape,
+    amountMinor: optionalTypedAmount,
+    categoryId: reminderSchema.shape.categoryId.unwrap(),
+    templateId: reminderSchema.shape.linkedTemplateId.unwrap(),
+  })
+  .refine(({ autoPay, amountMinor, templateId }) => !autoPay || amountMinor || templateId, {
+    path: ['amountMinor'],
+    error: 'bills.autoPayNeedsAmount',
+  });
 
 export interface ReminderSubject {
-  reminder?: ListedReminder;
-  /** The template that a new reminder is made for. */
-  template?: MonthTemplate;
-  /** Expense templates that have no other reminder. */
-  linkable: MonthTemplate[];
+  /** The reminder's bill, or that of the template that a new reminder is made for. */
+  bill?: Bill;
+  /** Templates of the same type that have no other reminder. */
+  linkable: Bill[];
 }
 
 /** By its own id or by its template's, which may have no reminder yet. */
@@ -32,69 +46,103 @@ export function useReminderSubject(id?: string, templateId?: string) {
   return useLive(
     ['reminder', id, templateId],
     ['template'],
-    async (services): Promise<ReminderSubject | null> => {
-      const all = await services.reminders.list();
-      const reminder = all.find(one => one.id === id || one.linkedTemplateId === templateId);
-      const taken = all.filter(other => other !== reminder).map(other => other.linkedTemplateId);
-      const linkable = (await services.templates.list(period)).filter(
-        one => one.type === 'expense' && !taken.includes(one.id)
-      );
-      return id && !reminder
-        ? null
-        : { reminder, linkable, template: linkable.find(one => one.id === templateId) };
+    async ({ bills, templates }): Promise<ReminderSubject | null> => {
+      const bill = (await bills.find({ reminderId: id, templateId })) ?? undefined;
+      const linkable = (await templates.list(period))
+        .map(({ occurrence }) => occurrence.bill)
+        .filter(({ type }) => type === (bill?.type ?? 'expense'))
+        .filter(({ reminderId }) => !reminderId || reminderId === bill?.reminderId);
+      return id && !bill ? null : { bill, linkable };
     }
   );
 }
 
-function valuesFrom(template: MonthTemplate, today: Day) {
-  const thisMonth = dayIn(periodOf(today), template.dayOfMonth);
-  return {
-    title: template.title,
-    amountMinor: amountText(template.amountMinor),
-    categoryId: template.categoryId,
-    dueDate:
-      thisMonth >= today ? thisMonth : dayIn(addMonths(periodOf(today), 1), template.dayOfMonth),
-    repeat: 'monthly' as const,
-    linkedTemplateId: template.id,
-  };
+/** A new reminder starts at what its template has waiting in the ledger, or else at its next day. */
+function valuesFrom(template: Bill, today: Day) {
+  const next = unpaidOf(template, today).find(one => !one.notAdded || one.date >= today);
+  return { title: template.title, dueDate: dueDateIn(template, next?.period ?? periodOf(today)) };
 }
 
-export function useReminderForm({ reminder, template, linkable }: ReminderSubject) {
+export function useReminderForm({ linkable, ...subject }: ReminderSubject) {
   const { t } = useTranslation();
   const { reminders, notices, newId } = useServices();
   const today = useToday();
   const { formScope } = useScope();
+  const bill = useOpened(subject.bill);
+  const reminder = bill?.reminder && { ...bill.reminder, ...inheritedTerms(bill) };
+  const shownDate = useOpened(reminder && shownDueDate(bill, reminder, today));
 
   const form = useFormScreen({
     schema: formSchema,
     initial: {
+      ...initialTerms(bill ?? { scope: formScope }),
       title: reminder?.title ?? '',
-      amountMinor: amountText(reminder?.amountMinor),
-      categoryId: reminder?.categoryId ?? null,
-      dueDate: reminder?.next?.date ?? reminder?.dueDate ?? today,
+      amountMinor: amountText(bill?.amountMinor),
+      categoryId: bill?.categoryId ?? null,
+      dueDate: shownDate ?? today,
       repeat: reminder?.repeat ?? 'monthly',
       leadDays: reminder?.leadDays ?? 1,
-      linkedTemplateId: reminder?.linkedTemplateId ?? null,
-      scope: reminder?.scope ?? formScope,
-      ...(template && !reminder && valuesFrom(template, today)),
+      templateId: bill?.template?.id ?? null,
+      ...(bill && !reminder && valuesFrom(bill, today)),
     },
-    async save(values) {
-      await reminders.save({ ...values, id: reminder?.id ?? newId() });
+    async save({
+      title,
+      dueDate,
+      repeat,
+      leadDays,
+      templateId,
+      amountMinor,
+      categoryId,
+      ...terms
+    }) {
+      // A linked reminder's terms are its template's.
+      const own = !templateId && { amountMinor, categoryId, ...storedTerms(terms, today, bill) };
+      const values = { title, repeat, leadDays, ...own };
+      if (reminder) {
+        const changes = {
+          ...values,
+          ...(dueDate !== shownDate && { dueDate }),
+          ...(templateId !== (bill.template?.id ?? null) && { linkedTemplateId: templateId }),
+        };
+        const from = terms.backdated ? nextDueOf(bill, today)?.period : undefined;
+        await reminders.update(reminder, changes, from);
+      } else {
+        const { scope, type } = linkable.find(({ id }) => id === templateId) ?? {
+          ...bill,
+          ...terms,
+        };
+        await reminders.save({
+          id: newId(),
+          scope,
+          type,
+          dueDate,
+          linkedTemplateId: templateId,
+          ...values,
+        });
+      }
       await notices.askPermission().catch(console.warn);
     },
   });
-  const linkedId = useWatch({ control: form.control, name: 'linkedTemplateId' });
+  const linkedId = useWatch({ control: form.control, name: 'templateId' });
 
   return {
     form,
     linked: linkable.find(({ id }) => id === linkedId),
-    link(id: string | null) {
-      const chosen = linkable.find(one => one.id === id);
-      const values = form.getValues();
-      const filled = chosen && values.title === '' ? valuesFrom(chosen, today) : {};
-      form.reset({ ...values, ...filled, linkedTemplateId: id }, { keepDefaultValues: true });
+    link(templateId: string | null) {
+      const chosen = linkable.find(({ id }) => id === templateId);
+      const set = { shouldDirty: true };
+      form.setValue('templateId', templateId, set);
+      if (!chosen || reminder) return;
+      const { title, dueDate } = valuesFrom(chosen, today);
+      if (form.getValues('title') === '') form.setValue('title', title, set);
+      if (form.getValues('dueDate') === today) form.setValue('dueDate', dueDate, set);
     },
     remove:
-      reminder && (() => form.closeAfter(() => reminders.remove(reminder), t('reminders.deleted'))),
+      reminder &&
+      (() =>
+        form.closeAfter(
+          () => reminders.remove(reminder),
+          t('reminders.deleted', { name: reminder.title })
+        )),
   };
 }

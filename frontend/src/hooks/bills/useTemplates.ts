@@ -1,28 +1,18 @@
-import { isInScope, type Period, periodOf } from '@evcek/core';
+import type { Period } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/services';
 import type { LedgerRow } from '../../services/ledger/ledgerQueries';
-import { canBecomeTemplate, isWaiting } from '../../services/bills/templateService';
+import { BILL_TABLES } from '../../services/bills/billQueries';
+import { canBecomeTemplate } from '../../services/bills/templateService';
 import { showToast } from '../../stores/toast';
 import { useAccount } from '../session/useAccount';
 import { useAction } from '../useAction';
 import { useDates } from '../useDates';
 import { useLive } from '../useLive';
 import { useStack } from '../useNavigate';
-import { useScope } from '../useScope';
 
 export const useTemplates = (period: Period) =>
-  useLive(['templates', period], ['template', 'transaction'], ({ templates }) =>
-    templates.list(period)
-  );
-
-/** The active templates in the scope on show that were never added to a month still ahead or under way. */
-export function useWaitingTemplates(period: Period) {
-  const { scope } = useScope();
-  const templates = useTemplates(period).data ?? [];
-  if (period < periodOf(useDates().today)) return [];
-  return templates.filter(one => isWaiting(one) && isInScope(one, scope));
-}
+  useLive(['templates', period], BILL_TABLES, ({ templates }) => templates.list(period));
 
 export function useTemplateActions() {
   const { t } = useTranslation();

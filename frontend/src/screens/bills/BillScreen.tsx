@@ -1,7 +1,138 @@
+import {
+  amountIn,
+  type Bill,
+  isUnpaid,
+  type Occurrence,
+  occurrencesOf,
+  periodOf,
+} from '@evcek/core';
 import { useTranslation } from 'react-i18next';
+import { Amount } from '../../components/Amount/Amount';
+import { HeroCard } from '../../components/HeroCard/HeroCard';
+import { LoadedRecord } from '../../components/Loaded/LoadedRecord';
 import { Screen } from '../../components/Screen/Screen';
+import { Button } from '../../components/ui/Button';
+import { IconButton } from '../../components/ui/IconButton';
+import { ListRow } from '../../components/ui/ListRow';
+import { Notice } from '../../components/ui/Notice';
+import { Text } from '../../components/ui/Text';
+import { useBill, useSkipActions } from '../../hooks/bills/useBill';
+import { useBillWords } from '../../hooks/bills/useBillWords';
+import { useDates } from '../../hooks/useDates';
+import { useNavigate } from '../../hooks/useNavigate';
+import { joinDetails } from '../../i18n/joinDetails';
+import type { RouteProps } from '../../navigation/routes';
+import { foldArrears } from '../../services/bills/arrears';
+import { expectedOccurrence } from '../../services/bills/expected';
+import type { LedgerRow } from '../../services/ledger/ledgerQueries';
+import { ExpectedRow } from './DueRows';
+import { SectionList } from './SectionList';
+import { StatePill } from './StatePill';
 
-export function BillScreen() {
+function PaidRow({ occurrence, row }: { occurrence: Occurrence; row: LedgerRow }) {
   const { t } = useTranslation();
-  return <Screen title={t('reminders.title')} />;
+  const navigate = useNavigate();
+  const dates = useDates();
+  return (
+    <ListRow
+      title={dates.month(occurrence.period)}
+      detail={joinDetails(dates.long(row.date), row.autoPay && t('bills.autoPay'))}
+      value={
+        <>
+          <Amount minor={row.amountMinor} />
+          {occurrence.state !== 'skipped' && <StatePill occurrence={occurrence} />}
+        </>
+      }
+      onPress={() => navigate('TransactionForm', { id: row.id })}
+    />
+  );
+}
+
+function SkippedRow({ occurrence }: { occurrence: Occurrence }) {
+  const month = useDates().month(occurrence.period);
+  const { label, onPress } = useSkipActions().unskip(occurrence);
+  return (
+    <ListRow
+      title={month}
+      value={<StatePill occurrence={occurrence} />}
+      control={<IconButton icon="arrow-undo" label={`${label}: ${month}`} onPress={onPress} />}
+    />
+  );
+}
+
+const historyRows = (occurrence: Occurrence) => [
+  ...(occurrence.state === 'skipped'
+    ? [<SkippedRow key={occurrence.period} occurrence={occurrence} />]
+    : []),
+  ...occurrence.payments.map(row => <PaidRow key={row.id} occurrence={occurrence} row={row} />),
+];
+
+function Page({ bill }: { bill: Bill }) {
+  const { t } = useTranslation();
+  const navigate = useNavigate();
+  const { today } = useDates();
+  const words = useBillWords();
+  const { skip } = useSkipActions();
+  const occurrences = occurrencesOf(bill, today);
+  const owed = bill.active ? occurrences.filter(isUnpaid) : [];
+  const [next] = owed;
+  const listed = owed.filter(one => one === next || one.row || one.period <= periodOf(today));
+  const lines = foldArrears(listed.map(expectedOccurrence), today);
+  const history = occurrences.reverse().flatMap(historyRows);
+
+  const due = lines.flatMap(item => [
+    <ExpectedRow
+      key={item.id}
+      item={item}
+      onPress={() => navigate('ReminderPayment', { id: bill.id, period: item.billPeriod })}
+    />,
+    ...(item.occurrence && !item.arrears
+      ? [<Button key={`skip ${item.id}`} kind="plain" {...skip(item.occurrence)} />]
+      : []),
+  ]);
+
+  return (
+    <Screen
+      ownScroll
+      title={words.title(bill)}
+      actions={
+        <IconButton
+          icon="pencil"
+          label={t('common.edit')}
+          onPress={() => navigate(bill.template ? 'TemplateForm' : 'ReminderForm', { id: bill.id })}
+        />
+      }
+    >
+      <SectionList
+        sections={[
+          { title: t(`bills.due.${bill.type}`), text: t('bills.dueHint'), rows: due },
+          {
+            title: t('bills.history'),
+            rows:
+              history.length > 0
+                ? history
+                : [<Notice key="none" icon="time" text={t('bills.noHistory')} />],
+          },
+        ]}
+      >
+        <HeroCard
+          main={{
+            label: t(bill.active ? 'common.amount' : 'bills.paused'),
+            minor: amountIn(bill, periodOf(today)) ?? undefined,
+          }}
+          note={words.terms(bill) && <Text colour="onHero">{words.terms(bill)}</Text>}
+        />
+      </SectionList>
+    </Screen>
+  );
+}
+
+/** One bill: what it still owes, and its past payments. */
+export function BillScreen({ route }: RouteProps<'Bill'>) {
+  const { t } = useTranslation();
+  return (
+    <LoadedRecord title={t('bills.history')} live={useBill(route.params?.id)}>
+      {bill => <Page bill={bill} />}
+    </LoadedRecord>
+  );
 }

@@ -1,38 +1,68 @@
+import { type Bill, sumOf } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
-import { useMarkPaid } from '../../hooks/bills/useReminders';
-import { useDates } from '../../hooks/useDates';
-import { useNavigate } from '../../hooks/useNavigate';
-import { joinDetails } from '../../i18n/joinDetails';
-import type { DuePayment } from '../../services/bills/outlookService';
-import type { Occurrence } from '../../services/bills/occurrences';
+import { View } from 'react-native';
 import { Amount } from '../../components/Amount/Amount';
 import { PaymentRow } from '../../components/PaymentRow/PaymentRow';
 import { TransactionRow } from '../../components/PaymentRow/TransactionRow';
+import { Button } from '../../components/ui/Button';
+import { useSkipActions } from '../../hooks/bills/useBill';
+import { useBillWords } from '../../hooks/bills/useBillWords';
+import { usePayRow } from '../../hooks/bills/usePayRow';
+import { useDates } from '../../hooks/useDates';
+import { useNavigate } from '../../hooks/useNavigate';
+import { joinDetails } from '../../i18n/joinDetails';
+import type { DueLine } from '../../services/bills/arrears';
 
-export function ReminderRow({ occurrence }: { occurrence: Occurrence }) {
+interface ExpectedRowProps {
+  item: DueLine;
+  /** In place of opening the bill's page. */
+  onPress?: () => void;
+}
+
+function BillRow({ item, bill, onPress }: ExpectedRowProps & { bill: Bill }) {
   const { t } = useTranslation();
   const navigate = useNavigate();
   const dates = useDates();
-  const markPaid = useMarkPaid();
-  const { reminder, date, amountMinor } = occurrence;
+  const words = useBillWords();
+  const tick = usePayRow();
+  const { skipAll } = useSkipActions();
+  const { type, date, occurrence, arrears } = item;
+  const owedMinor = sumOf(arrears ?? [item], ({ amountMinor }) => amountMinor ?? 0);
   return (
-    <PaymentRow
-      due
-      type="expense"
-      date={date}
-      icon="notifications"
-      title={reminder.title}
-      detail={joinDetails(dates.due(date), reminder.scope === 'household' && t('scope.household'))}
-      amount={amountMinor !== null && <Amount minor={amountMinor} />}
-      onTick={() => markPaid(occurrence)}
-      onPress={() => navigate('ReminderForm', { id: reminder.id })}
-    />
+    <View>
+      <PaymentRow
+        due
+        type={type}
+        date={date}
+        icon={words.icon(bill)}
+        title={words.title(bill)}
+        detail={joinDetails(
+          arrears ? t('bills.monthsLate', { count: arrears.length }) : dates.due(date),
+          !arrears && occurrence?.state === 'partPaid' && t(`bills.partPaid.${type}`),
+          occurrence?.paysItself && t('bills.autoPay'),
+          words.belongsTo(bill)
+        )}
+        amount={owedMinor > 0 && <Amount minor={owedMinor} />}
+        onTick={() => tick(item)}
+        onPress={onPress ?? (() => navigate('Bill', { id: bill.id }))}
+      />
+      {arrears && (
+        <Button
+          kind="plain"
+          {...skipAll(
+            bill,
+            arrears.flatMap(({ billPeriod }) => billPeriod ?? [])
+          )}
+        />
+      )}
+    </View>
   );
 }
 
-export const DueRow = ({ payment }: { payment: DuePayment }) =>
-  payment.row ? (
-    <TransactionRow due row={payment.row} />
-  ) : (
-    <ReminderRow occurrence={payment.occurrence} />
-  );
+/** Something expected, with its tick. On folded arrears the tick pays the oldest month. */
+export function ExpectedRow({ item, onPress }: ExpectedRowProps) {
+  if (item.row && !item.arrears) return <TransactionRow due row={item.row} />;
+  return item.occurrence && <BillRow item={item} bill={item.occurrence.bill} onPress={onPress} />;
+}
+
+export const DueRow = ({ line }: { line: DueLine }) => <ExpectedRow item={line} />;

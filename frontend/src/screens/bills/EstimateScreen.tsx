@@ -4,13 +4,11 @@ import { Amount } from '../../components/Amount/Amount';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { HeroCard } from '../../components/HeroCard/HeroCard';
 import { Loaded } from '../../components/Loaded/Loaded';
-import { ReminderRow } from './DueRows';
 import { PrivacyButton } from '../../components/PrivacyButton/PrivacyButton';
 import { Screen } from '../../components/Screen/Screen';
 import { RowsCard } from '../../components/ui/Card';
 import { MenuRow } from '../../components/ui/ListRow';
-import { Section } from '../../components/ui/Section';
-import { Detail, Text } from '../../components/ui/Text';
+import { Text } from '../../components/ui/Text';
 import { useEstimate } from '../../hooks/bills/useOutlook';
 import { useDates } from '../../hooks/useDates';
 import { useFigureId } from '../../hooks/useFigureId';
@@ -18,16 +16,17 @@ import { useNavigate } from '../../hooks/useNavigate';
 import { usePeriod } from '../../hooks/usePeriod';
 import { useScope } from '../../hooks/useScope';
 import { joinDetails } from '../../i18n/joinDetails';
-import type { Estimate } from '../../services/bills/outlookService';
-import type { Occurrence } from '../../services/bills/occurrences';
+import type { DueLine } from '../../services/bills/arrears';
+import type { Estimate } from '../../services/bills/estimate';
+import { ExpectedRow } from './DueRows';
+import { SectionList } from './SectionList';
 
 interface SumProps {
   estimate: Estimate;
   period: Period;
 }
 
-const reminderRows = (occurrences: Occurrence[]) =>
-  occurrences.map(occurrence => <ReminderRow key={occurrence.paymentId} occurrence={occurrence} />);
+const dueRows = (lines: DueLine[]) => lines.map(line => <ExpectedRow key={line.id} item={line} />);
 
 function Lines({ estimate: { lines }, period }: SumProps) {
   const { t } = useTranslation();
@@ -43,9 +42,7 @@ function Lines({ estimate: { lines }, period }: SumProps) {
   return (
     <RowsCard>
       {line('remaining', () => navigate('Rows', { ...month, status: 'realised' }))}
-      {line('expectedIncome', () =>
-        navigate('Rows', { ...month, type: 'income', status: 'planned' })
-      )}
+      {line('expectedIncome', () => navigate('DuePayments', { type: 'income' }))}
       {line('plannedExpenses', () =>
         navigate('Rows', { ...month, type: 'expense', status: 'planned' })
       )}
@@ -54,54 +51,53 @@ function Lines({ estimate: { lines }, period }: SumProps) {
           navigate('Rows', { to: addMonths(period, -1), type: 'expense', status: 'planned' })
         )}
       {lines.reminders !== 0 && line('reminders', () => navigate('Reminders'))}
+      {lines.otherBills !== 0 && line('otherBills', () => navigate('DuePayments'))}
       {lines.templates !== 0 && line('templates', () => navigate('Templates'))}
     </RowsCard>
   );
 }
 
-/** What the lines hold that is not in the ledger yet, and what was left out. */
-function Particulars({ estimate: { reminders, templates, uncounted }, period }: SumProps) {
+/** The sum, then what it holds that is not in the ledger yet, and what it leaves out. */
+function Sum({ estimate, period }: SumProps) {
   const { t } = useTranslation();
   const navigate = useNavigate();
+  const testID = useFigureId('month-estimate');
+  const label = joinDetails(useDates().month(period), useScope().scopeName);
+  const { overdueIncomeMinor, reminders } = estimate.uncounted;
+
+  const templates = estimate.templates.map(({ id, title, type, amountMinor, templateId }) => (
+    <MenuRow
+      key={id}
+      title={title}
+      value={<Amount signed minor={signedAmount({ type, amountMinor: amountMinor ?? 0 })} />}
+      onPress={() => navigate('TemplateForm', { id: templateId ?? undefined })}
+    />
+  ));
+  const overdueIncome = (
+    <MenuRow
+      key="income"
+      title={t('estimate.overdueIncome')}
+      value={<Amount minor={overdueIncomeMinor} />}
+      onPress={() => navigate('DuePayments', { type: 'income' })}
+    />
+  );
+  const uncounted = [...(overdueIncomeMinor > 0 ? [overdueIncome] : []), ...dueRows(reminders)];
+
   return (
-    <>
-      {reminders.length > 0 && (
-        <Section title={t('estimate.lines.reminders')}>
-          <RowsCard>{reminderRows(reminders)}</RowsCard>
-        </Section>
-      )}
-      {templates.length > 0 && (
-        <Section title={t('estimate.lines.templates')}>
-          <RowsCard>
-            {templates.map(template => (
-              <MenuRow
-                key={template.id}
-                title={template.title}
-                value={<Amount signed minor={signedAmount(template)} />}
-                onPress={() => navigate('TemplateForm', { id: template.id })}
-              />
-            ))}
-          </RowsCard>
-        </Section>
-      )}
-      {(uncounted.overdueIncomeMinor > 0 || uncounted.reminders.length > 0) && (
-        <Section title={t('estimate.uncounted')}>
-          <Detail>{t('estimate.uncountedText')}</Detail>
-          <RowsCard>
-            {uncounted.overdueIncomeMinor > 0 && (
-              <MenuRow
-                title={t('estimate.overdueIncome')}
-                value={<Amount minor={uncounted.overdueIncomeMinor} />}
-                onPress={() =>
-                  navigate('Rows', { to: addMonths(period, -1), type: 'income', status: 'planned' })
-                }
-              />
-            )}
-            {reminderRows(uncounted.reminders)}
-          </RowsCard>
-        </Section>
-      )}
-    </>
+    <SectionList
+      sections={[
+        { title: t('estimate.lines.reminders'), rows: dueRows(estimate.reminders) },
+        { title: t('estimate.lines.otherBills'), rows: dueRows(estimate.otherBills) },
+        { title: t('estimate.lines.templates'), rows: templates },
+        { title: t('estimate.uncounted'), text: t('estimate.uncountedText'), rows: uncounted },
+      ]}
+    >
+      <HeroCard
+        main={{ label, minor: estimate.totalMinor, testID }}
+        note={<Text colour="onHero">{t('estimate.meaning')}</Text>}
+      />
+      <Lines estimate={estimate} period={period} />
+    </SectionList>
   );
 }
 
@@ -109,21 +105,12 @@ export function EstimateScreen() {
   const { t } = useTranslation();
   const { period } = usePeriod();
   const live = useEstimate(period);
-  const testID = useFigureId('month-estimate');
-  const month = joinDetails(useDates().month(period), useScope().scopeName);
   return (
-    <Screen title={t('estimate.title')} actions={<PrivacyButton />}>
+    <Screen ownScroll={!!live.data} title={t('estimate.title')} actions={<PrivacyButton />}>
       <Loaded live={live}>
         {estimate =>
           estimate ? (
-            <>
-              <HeroCard
-                main={{ label: month, minor: estimate.totalMinor, testID }}
-                note={<Text colour="onHero">{t('estimate.meaning')}</Text>}
-              />
-              <Lines estimate={estimate} period={period} />
-              <Particulars estimate={estimate} period={period} />
-            </>
+            <Sum estimate={estimate} period={period} />
           ) : (
             <EmptyState icon="calendar" text={t('estimate.pastMonth')} />
           )

@@ -1,9 +1,10 @@
-import { MAX_LEAD_DAYS, MAX_TITLE_LENGTH, reminderSchema } from '@evcek/core';
+import { type Bill, MAX_LEAD_DAYS, MAX_TITLE_LENGTH, reminderSchema } from '@evcek/core';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Amount } from '../../components/Amount/Amount';
 import { AmountField } from '../../components/Form/AmountField';
 import { CategoryField } from '../../components/Form/CategoryField';
-import { ChipField, ScopeField, SegmentField } from '../../components/Form/ChoiceFields';
+import { ChipField } from '../../components/Form/ChoiceFields';
 import { DateField } from '../../components/Form/DateField';
 import { FormScreen } from '../../components/Form/FormScreen';
 import { TextField } from '../../components/Form/TextField';
@@ -11,7 +12,7 @@ import { LoadedRecord } from '../../components/Loaded/LoadedRecord';
 import { OptionSheet } from '../../components/Sheet/OptionSheet';
 import { RowsCard } from '../../components/ui/Card';
 import { MenuRow } from '../../components/ui/ListRow';
-import { Section } from '../../components/ui/Section';
+import { Notice } from '../../components/ui/Notice';
 import { Detail } from '../../components/ui/Text';
 import {
   type ReminderSubject,
@@ -20,13 +21,13 @@ import {
 } from '../../hooks/bills/useReminderForm';
 import { useSheet } from '../../hooks/useSheet';
 import type { RouteProps } from '../../navigation/routes';
-import type { MonthTemplate } from '../../services/bills/templateService';
+import { AmountStart, TermFields } from './TermFields';
 
 const LEAD_DAYS = Array.from({ length: MAX_LEAD_DAYS + 1 }, (_, days) => days);
 
 interface TemplateLinkProps {
-  linkable: MonthTemplate[];
-  linked?: MonthTemplate;
+  linkable: Bill[];
+  linked?: Bill;
   onChange: (id: string | null) => void;
 }
 
@@ -44,7 +45,7 @@ function TemplateLink({ linkable, linked, onChange }: TemplateLinkProps) {
           icon="repeat"
           title={t('reminders.template')}
           detail={linked?.title ?? t('common.none')}
-          value={linked && <Amount minor={linked.amountMinor} />}
+          value={linked && <Amount minor={linked.amountMinor ?? undefined} />}
           onPress={sheet.open}
         />
       </RowsCard>
@@ -64,36 +65,59 @@ function TemplateLink({ linkable, linked, onChange }: TemplateLinkProps) {
 }
 
 function Form(subject: ReminderSubject) {
-  const { reminder, linkable } = subject;
+  const { bill, linkable } = subject;
+  const reminder = bill?.reminder;
   const { t } = useTranslation();
   const { form, linked, link, remove } = useReminderForm(subject);
   const { control } = form;
+  const [repeat, ownScope] = useWatch({ control, name: ['repeat', 'scope'] });
+  const scope = linked?.scope ?? ownScope;
+  const moves = reminder && scope !== reminder.scope;
 
   return (
-    <FormScreen
-      title={t(reminder ? 'reminders.edit' : 'reminders.add')}
-      form={form}
-      onDelete={remove}
-    >
-      {!linked && (
-        <AmountField
+    <FormProvider {...form}>
+      <FormScreen
+        title={t(reminder ? 'reminders.edit' : 'reminders.add')}
+        form={form}
+        warning={
+          moves && (
+            <Notice
+              tone="warning"
+              icon="people"
+              text={t(scope === 'household' ? 'reminders.shared' : 'reminders.unshared', {
+                name: reminder.title,
+              })}
+            />
+          )
+        }
+        onDelete={remove}
+      >
+        {!linked && (
+          <AmountField
+            control={control}
+            name="amountMinor"
+            label={t('common.amount')}
+            autoFocus={!reminder}
+            aside={<Detail>{t('common.optional')}</Detail>}
+          />
+        )}
+        {!linked && <AmountStart bill={reminder && bill} />}
+        <TextField
           control={control}
-          name="amountMinor"
-          label={t('common.amount')}
-          autoFocus={!reminder}
-          aside={<Detail>{t('common.optional')}</Detail>}
+          name="title"
+          label={t('common.name')}
+          limit={MAX_TITLE_LENGTH}
         />
-      )}
-      <TextField control={control} name="title" label={t('common.name')} limit={MAX_TITLE_LENGTH} />
-      {linkable.length > 0 && <TemplateLink linkable={linkable} linked={linked} onChange={link} />}
-      <DateField
-        control={control}
-        name="dueDate"
-        label={t('reminders.dueDate')}
-        shortcuts={[0, 1]}
-      />
-      <Section title={t('reminders.repeat')}>
-        <SegmentField
+        {linkable.length > 0 && (
+          <TemplateLink linkable={linkable} linked={linked} onChange={link} />
+        )}
+        <DateField
+          control={control}
+          name="dueDate"
+          label={t('reminders.dueDate')}
+          shortcuts={[0, 1]}
+        />
+        <ChipField
           control={control}
           name="repeat"
           label={t('reminders.repeat')}
@@ -102,24 +126,29 @@ function Form(subject: ReminderSubject) {
             label: t(`reminders.repeats.${value}`),
           }))}
         />
-      </Section>
-      <ChipField
-        control={control}
-        name="leadDays"
-        label={t('reminders.lead')}
-        options={LEAD_DAYS.map(count => ({
-          value: count,
-          label: count === 0 ? t('reminders.sameDay') : t('reminders.daysBefore', { count }),
-        }))}
-      />
-      <Detail>{t('reminders.leadHint')}</Detail>
-      {!linked && (
-        <>
-          <CategoryField optional control={control} name="categoryId" type="expense" />
-          <ScopeField control={control} name="scope" record={reminder} />
-        </>
-      )}
-    </FormScreen>
+        <ChipField
+          control={control}
+          name="leadDays"
+          label={t('reminders.lead')}
+          options={LEAD_DAYS.map(count => ({
+            value: count,
+            label: count === 0 ? t('reminders.sameDay') : t('reminders.daysBefore', { count }),
+          }))}
+        />
+        <Detail>{t('reminders.leadHint')}</Detail>
+        {!linked && (
+          <>
+            <CategoryField
+              optional
+              control={control}
+              name="categoryId"
+              type={bill?.type ?? 'expense'}
+            />
+            <TermFields bill={reminder && bill} repeats={repeat !== 'none'} />
+          </>
+        )}
+      </FormScreen>
+    </FormProvider>
   );
 }
 

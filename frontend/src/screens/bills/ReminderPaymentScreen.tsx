@@ -1,3 +1,4 @@
+import { flowOf } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
 import { AmountField } from '../../components/Form/AmountField';
 import { CategoryField } from '../../components/Form/CategoryField';
@@ -5,35 +6,44 @@ import { DateField } from '../../components/Form/DateField';
 import { FormScreen } from '../../components/Form/FormScreen';
 import { LoadedRecord } from '../../components/Loaded/LoadedRecord';
 import { Notice } from '../../components/ui/Notice';
-import { useOccurrence, usePaymentForm } from '../../hooks/bills/usePaymentForm';
+import { usePaymentForm, usePaymentSubject } from '../../hooks/bills/usePaymentForm';
+import { useDates } from '../../hooks/useDates';
+import { joinDetails } from '../../i18n/joinDetails';
 import type { RouteProps } from '../../navigation/routes';
-import type { Occurrence } from '../../services/bills/occurrences';
+import type { Expected } from '../../services/bills/expected';
 
-function Form({ occurrence }: { occurrence: Occurrence }) {
+function Form({ item }: { item: Expected }) {
   const { t } = useTranslation();
-  const form = usePaymentForm(occurrence);
+  const dates = useDates();
+  const type = flowOf(item.type);
+  const form = usePaymentForm(item);
   return (
-    <FormScreen title={occurrence.reminder.title} form={form}>
-      <Notice text={t('reminders.paymentHint')} />
+    <FormScreen title={item.title} form={form}>
+      <Notice
+        text={joinDetails(
+          item.billPeriod && dates.month(item.billPeriod),
+          t(`bills.paymentHint.${type}`)
+        )}
+      />
       <AmountField
         control={form.control}
         name="amountMinor"
         label={t('common.amount')}
-        autoFocus={occurrence.amountMinor === null}
+        autoFocus={item.amountMinor === null}
       />
-      <CategoryField control={form.control} name="categoryId" type="expense" />
-      <DateField control={form.control} name="date" label={t('common.date')} />
+      <CategoryField control={form.control} name="categoryId" type={type} />
+      <DateField control={form.control} name="date" label={t('common.date')} latest={dates.today} />
     </FormScreen>
   );
 }
 
-/** Asks for what a reminder lacks before it can become an expense. */
+/** Pays one month of a bill with an amount, a category or a date of the user's own. */
 export function ReminderPaymentScreen({ route }: RouteProps<'ReminderPayment'>) {
   const { t } = useTranslation();
-  const live = useOccurrence(route.params?.id, route.params?.paymentId);
+  const live = usePaymentSubject(route.params?.id, route.params?.period);
   return (
     <LoadedRecord title={t('ledger.tick.expense')} live={live}>
-      {occurrence => <Form occurrence={occurrence} />}
+      {item => <Form item={item} />}
     </LoadedRecord>
   );
 }

@@ -1,27 +1,31 @@
 import { useTranslation } from 'react-i18next';
-import { ActionCard } from '../../components/ActionCard/ActionCard';
 import { Amount } from '../../components/Amount/Amount';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
-import { Loaded } from '../../components/Loaded/Loaded';
-import { DuePill } from '../../components/PaymentRow/PaymentRow';
 import { PrivacyButton } from '../../components/PrivacyButton/PrivacyButton';
 import { Screen } from '../../components/Screen/Screen';
 import { Button } from '../../components/ui/Button';
+import { Row } from '../../components/ui/Layout';
 import { Notice } from '../../components/ui/Notice';
 import { Pill } from '../../components/ui/Pill';
 import { Detail } from '../../components/ui/Text';
-import { useCategories } from '../../hooks/categories/useCategories';
-import { useMarkPaid, useNoticePermission, useReminders } from '../../hooks/bills/useReminders';
+import { useSkipActions } from '../../hooks/bills/useBill';
+import { usePayRow } from '../../hooks/bills/usePayRow';
+import { useNoticePermission, useReminders } from '../../hooks/bills/useReminders';
 import { useDates } from '../../hooks/useDates';
 import { useNavigate } from '../../hooks/useNavigate';
 import { joinDetails } from '../../i18n/joinDetails';
+import { expectedOccurrence } from '../../services/bills/expected';
 import type { ListedReminder } from '../../services/bills/reminderService';
-import { usePaymentPause } from '../../stores/paymentPause';
+import { BillCard } from './BillCard';
+import { CardList } from './CardList';
+import { StatePill } from './StatePill';
 
-function PermissionBanner() {
+function PermissionBanner({
+  permission,
+  ask,
+  openSettings,
+}: ReturnType<typeof useNoticePermission>) {
   const { t } = useTranslation();
-  const { permission, ask, openSettings } = useNoticePermission();
-  if (!permission || permission === 'granted') return null;
   if (permission === 'unsupported')
     return <Notice icon="notifications-off" text={t('reminders.noNotices')} />;
   const action =
@@ -37,49 +41,45 @@ function ReminderCard({ reminder }: { reminder: ListedReminder }) {
   const { t } = useTranslation();
   const navigate = useNavigate();
   const dates = useDates();
-  const markPaid = useMarkPaid();
-  const { paused } = usePaymentPause();
-  const { categoryOf } = useCategories();
-  const { id, title, repeat, next } = reminder;
-  const { amountMinor, categoryId } = next ?? reminder;
+  const tick = usePayRow();
+  const { skip, unskip } = useSkipActions();
+  const { id, title, bill, next, current, skipped } = reminder;
+  const shown = next ?? (bill.repeat === 'none' ? current : undefined);
+  const amountMinor = next ? next.owedMinor : bill.amountMinor;
 
   return (
-    <ActionCard
-      icon={categoryId ? categoryOf(categoryId).icon : 'notifications'}
+    <BillCard
+      bill={bill}
       title={title}
-      detail={joinDetails(
-        repeat !== 'none' && t(`reminders.repeats.${repeat}`),
-        reminder.scope === 'household' && t('scope.household')
-      )}
-      value={
-        <>
-          {amountMinor !== null && <Amount minor={amountMinor} />}
-          {next ? (
-            <DuePill type="expense" date={next.date} />
-          ) : (
-            <Pill tone="income" label={t('status.expense.realised')} />
-          )}
-        </>
+      amount={amountMinor !== null && <Amount minor={amountMinor} />}
+      state={
+        shown ? <StatePill occurrence={shown} /> : <Pill tone="accent" label={t('bills.ended')} />
       }
-      onPress={() => navigate('ReminderForm', { id })}
+      skips={[next && skip(next), skipped && unskip(skipped)]}
       action={
-        next
-          ? {
-              label: t('ledger.tick.expense'),
-              icon: 'checkmark',
-              disabled: paused,
-              onPress: () => markPaid(next),
-            }
-          : undefined
+        next && {
+          label: t(`ledger.tick.${bill.type}`),
+          icon: 'checkmark',
+          onPress: () => tick(expectedOccurrence(next)),
+        }
       }
+      onEdit={() => navigate('ReminderForm', { id })}
     >
-      <Detail>
-        {joinDetails(
-          t('reminders.dueOn', { date: dates.long(next?.date ?? reminder.dueDate) }),
-          next && dates.distance(next.date)
-        )}
-      </Detail>
-    </ActionCard>
+      {bill.active && shown && (
+        <Detail>
+          {joinDetails(
+            t(`reminders.dueOn.${bill.type}`, { date: dates.long(shown.date) }),
+            next && dates.distance(next.date)
+          )}
+        </Detail>
+      )}
+      {bill.active && current && current.period !== shown?.period && (
+        <Row>
+          <Detail>{dates.month(current.period)}</Detail>
+          <StatePill occurrence={current} />
+        </Row>
+      )}
+    </BillCard>
   );
 }
 
@@ -87,28 +87,27 @@ export function RemindersScreen() {
   const { t } = useTranslation();
   const navigate = useNavigate();
   const live = useReminders();
+  const notices = useNoticePermission();
   const add = {
     label: t('reminders.add'),
     icon: 'add',
     onPress: () => navigate('ReminderForm'),
   } as const;
-  const any = Boolean(live.data?.length);
   return (
     <Screen
+      ownScroll
       title={t('reminders.title')}
       actions={<PrivacyButton />}
-      footer={any && <Button {...add} />}
+      footer={Boolean(live.data?.length) && <Button {...add} />}
     >
-      <PermissionBanner />
-      <Loaded live={live}>
-        {reminders =>
-          any ? (
-            reminders.map(reminder => <ReminderCard key={reminder.id} reminder={reminder} />)
-          ) : (
-            <EmptyState icon="notifications" text={t('reminders.empty')} action={add} />
-          )
+      <CardList
+        live={live}
+        header={
+          (notices.permission ?? 'granted') === 'granted' ? null : <PermissionBanner {...notices} />
         }
-      </Loaded>
+        empty={<EmptyState icon="notifications" text={t('reminders.empty')} action={add} />}
+        card={reminder => <ReminderCard reminder={reminder} />}
+      />
     </Screen>
   );
 }

@@ -1,49 +1,51 @@
-import { signedAmount } from '@evcek/core';
+import { fallsIn, isUnpaid, signedAmount } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
-import { ActionCard } from '../../components/ActionCard/ActionCard';
 import { Amount } from '../../components/Amount/Amount';
 import { MonthPicker } from '../../components/Calendar/MonthPicker';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
-import { Loaded } from '../../components/Loaded/Loaded';
 import { Screen } from '../../components/Screen/Screen';
 import { Button } from '../../components/ui/Button';
 import { IconButton } from '../../components/ui/IconButton';
 import { Pill } from '../../components/ui/Pill';
-import { useCategories } from '../../hooks/categories/useCategories';
+import { useSkipActions } from '../../hooks/bills/useBill';
 import { useTemplateActions, useTemplates } from '../../hooks/bills/useTemplates';
+import { useToday } from '../../hooks/useDates';
 import { useNavigate } from '../../hooks/useNavigate';
 import { usePeriod } from '../../hooks/usePeriod';
-import { joinDetails } from '../../i18n/joinDetails';
-import type { MonthTemplate } from '../../services/bills/templateService';
+import { lacksRow, type MonthTemplate } from '../../services/bills/templateService';
+import { BillCard } from './BillCard';
+import { CardList } from './CardList';
+import { StatePill } from './StatePill';
 
 function TemplateCard({ template, onAdd }: { template: MonthTemplate; onAdd: () => void }) {
   const { t } = useTranslation();
   const navigate = useNavigate();
-  const { id, type, title, active, row } = template;
-  const category = useCategories().categoryOf(template.categoryId);
+  const today = useToday();
+  const { id, type, title, active, occurrence } = template;
+  const { bill, period, state, row, notAdded } = occurrence;
+  const { skip, unskip } = useSkipActions(period);
+  const isOwed = state !== 'due' || !!row || fallsIn(bill, period);
+
   return (
-    <ActionCard
-      icon={category.icon}
-      tone={type}
+    <BillCard
+      bill={bill}
       title={title}
-      detail={joinDetails(
-        t('templates.day', { day: template.dayOfMonth }),
-        template.scope === 'household' && t('scope.household')
-      )}
-      value={
-        <>
-          <Amount signed minor={signedAmount(template)} colour={active ? type : 'muted'} />
-          {active ? (
-            row === 'added' && <Pill tone="income" label={t('templates.added')} />
-          ) : (
-            <Pill tone="accent" label={t('templates.paused')} />
-          )}
-        </>
+      amount={<Amount signed minor={signedAmount(template)} colour={active ? type : 'muted'} />}
+      state={
+        row && row.date >= today ? (
+          <Pill tone="income" label={t('templates.added')} />
+        ) : (
+          isOwed && (!notAdded || state === 'skipped') && <StatePill occurrence={occurrence} />
+        )
       }
-      onPress={() => navigate('TemplateForm', { id })}
+      skips={[
+        isOwed && isUnpaid(occurrence) && skip(occurrence),
+        state === 'skipped' && unskip(occurrence),
+      ]}
       action={
-        active ? { label: t('templates.addToMonth'), icon: 'add', onPress: onAdd } : undefined
+        lacksRow(occurrence) && { label: t('templates.addToMonth'), icon: 'add', onPress: onAdd }
       }
+      onEdit={() => navigate('TemplateForm', { id })}
     />
   );
 }
@@ -58,28 +60,21 @@ export function TemplatesScreen() {
 
   return (
     <Screen
+      ownScroll
       title={t('more.Templates')}
       actions={any && <IconButton kind="gold" {...add} />}
       footer={
         any && <Button label={t('templates.applyAll')} onPress={() => addToMonth(shown.period)} />
       }
     >
-      {any && <MonthPicker {...shown} />}
-      <Loaded live={live}>
-        {templates =>
-          any ? (
-            templates.map(template => (
-              <TemplateCard
-                key={template.id}
-                template={template}
-                onAdd={() => addToMonth(shown.period, [template.id])}
-              />
-            ))
-          ) : (
-            <EmptyState icon="repeat" text={t('templates.empty')} action={add} />
-          )
-        }
-      </Loaded>
+      <CardList
+        live={live}
+        header={any ? <MonthPicker {...shown} /> : null}
+        empty={<EmptyState icon="repeat" text={t('templates.empty')} action={add} />}
+        card={template => (
+          <TemplateCard template={template} onAdd={() => addToMonth(shown.period, [template.id])} />
+        )}
+      />
     </Screen>
   );
 }

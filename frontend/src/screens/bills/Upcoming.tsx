@@ -1,15 +1,13 @@
-import { type Period, periodOf } from '@evcek/core';
+import type { Period } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
 import { LoadFailure } from '../../components/Loaded/Loaded';
-import { DueRow } from './DueRows';
-import { TransactionRow } from '../../components/PaymentRow/TransactionRow';
 import { RowsCard } from '../../components/ui/Card';
 import { Notice } from '../../components/ui/Notice';
 import { Section } from '../../components/ui/Section';
-import { useDuePayments, useExpectedIncome } from '../../hooks/bills/useOutlook';
-import { useTemplateActions, useWaitingTemplates } from '../../hooks/bills/useTemplates';
-import { useToday } from '../../hooks/useDates';
+import { useDueLines, useWaitingTemplates } from '../../hooks/bills/useOutlook';
+import { useTemplateActions } from '../../hooks/bills/useTemplates';
 import { useNavigate } from '../../hooks/useNavigate';
+import { DueRow } from './DueRows';
 
 const SHOWN = 3;
 
@@ -20,7 +18,7 @@ interface UpcomingProps {
 export function TemplateOffer({ period }: UpcomingProps) {
   const { t } = useTranslation();
   const { addToMonth } = useTemplateActions();
-  const ids = useWaitingTemplates(period).map(({ id }) => id);
+  const ids = useWaitingTemplates(period);
   if (ids.length === 0) return null;
   return (
     <Notice
@@ -34,19 +32,19 @@ export function TemplateOffer({ period }: UpcomingProps) {
 export function NextPayments({ period }: UpcomingProps) {
   const { t } = useTranslation();
   const navigate = useNavigate();
-  const live = useDuePayments(period, SHOWN);
+  const live = useDueLines('expense', period, SHOWN);
   return (
     <Section
-      title={t('home.due')}
+      title={t('bills.due.expense')}
       link={{ label: t('common.all'), onPress: () => navigate('DuePayments') }}
     >
       {live.error && <LoadFailure {...live} />}
       {live.data?.length === 0 ? (
-        <Notice icon="checkmark-circle" text={t('home.nothingDue')} />
+        <Notice icon="checkmark-circle" text={t('bills.nothingDue.expense')} />
       ) : (
         <RowsCard>
           {live.data?.map(payment => (
-            <DueRow key={payment.id} payment={payment} />
+            <DueRow key={payment.id} line={payment} />
           ))}
         </RowsCard>
       )}
@@ -57,20 +55,19 @@ export function NextPayments({ period }: UpcomingProps) {
 export function ExpectedIncome({ period }: UpcomingProps) {
   const { t } = useTranslation();
   const navigate = useNavigate();
-  const rows = useExpectedIncome(period, SHOWN).data;
-  const months = period === periodOf(useToday()) ? { to: period } : { from: period, to: period };
+  const rows = useDueLines('income', period, SHOWN).data;
   if (!rows?.length) return null;
   return (
     <Section
-      title={t('figures.income.planned')}
+      title={t('bills.due.income')}
       link={{
         label: t('common.all'),
-        onPress: () => navigate('Rows', { ...months, type: 'income', status: 'planned' }),
+        onPress: () => navigate('DuePayments', { type: 'income' }),
       }}
     >
       <RowsCard>
         {rows.map(row => (
-          <TransactionRow due key={row.id} row={row} />
+          <DueRow key={row.id} line={row} />
         ))}
       </RowsCard>
     </Section>

@@ -1,11 +1,14 @@
-import { addDays, localTimeOn } from '@evcek/core';
+import { addDays, localTimeOn, periodOf, unpaidOf } from '@evcek/core';
 import { z } from 'zod';
 import { dateWords } from '../../i18n/dateWords';
 import type { ServiceContext } from '../context';
+import type { Sql } from '../database/sqlDriver';
 import type { ReminderNotice } from '../ports';
 import { storedValue } from '../storedValue';
 import { createQueue } from '../taskQueue';
-import { allUnpaidOccurrences } from './occurrences';
+import { BILL_TABLES } from './billQueries';
+import { byDate } from './expected';
+import { type CachedBills, keepRunning } from './watchBills';
 
 const RING_HOUR = 9;
 const DAYS_AHEAD = 400;
@@ -20,7 +23,8 @@ const noticeSchema = z.object({
 });
 
 /** Keeps the phone's scheduled notifications equal to the unpaid reminders. */
-export function createNoticeService({ database, clock, device, ports, i18n }: ServiceContext) {
+export function createNoticeService(context: ServiceContext, bills: CachedBills) {
+  const { database, clock, device, ports, i18n } = context;
   const { notifier } = ports;
   /** What the notifier has been given. */
   const scheduled = storedValue(device.storage, 'notices', z.array(noticeSchema));
@@ -29,31 +33,50 @@ export function createNoticeService({ database, clock, device, ports, i18n }: Se
   let trusted = false;
   const isAhead = (at: Date) => at.getTime() > clock.now();
 
-  async function wantedNotices(before: ReminderNotice[]): Promise<ReminderNotice[]> {
-    if ((await notifier.permission()) !== 'granted') return [];
+  /** What rings, soonest first. */
+  async function selectDue(sql: Sql) {
     const today = clock.today();
-    const unpaid = await database.read(sql =>
-      allUnpaidOccurrences(sql, addDays(today, DAYS_AHEAD))
-    );
-    return unpaid
-      .filter(({ date }) => date >= today)
-      .map(({ reminder, date }) => {
-        const id = `${reminder.id}:${date}`;
-        const onTime = localTimeOn(addDays(date, -reminder.leadDays), RING_HOUR);
-        // One whose time has come is left alone, since Android may ring late. One entered too late
-        // for its lead time rings on the due date.
-        const late = before.find(notice => notice.id === id)?.at ?? localTimeOn(date, RING_HOUR);
-        const body = i18n.t('reminders.dueOn', { date: dateWords(i18n.t, today).long(date) });
-        return { id, title: reminder.title, body, at: isAhead(onTime) ? onTime : late };
+    const through = periodOf(addDays(today, DAYS_AHEAD));
+    return (await bills(sql))
+      .flatMap(bill => {
+        if (!bill.reminder) return [];
+        const { id, title, leadDays } = bill.reminder;
+        return unpaidOf(bill, today, through)
+          .filter(({ notAdded }) => !notAdded)
+          .map(({ date }) => ({ id, title, leadDays, date, type: bill.type }));
       })
-      .sort((a, b) => a.at.getTime() - b.at.getTime())
+      .filter(({ date }) => date >= today)
+      .sort(byDate)
       .slice(0, MOST_NOTICES);
+  }
+
+  async function wantedNotices(before: ReminderNotice[]): Promise<ReminderNotice[]> {
+    const due = await database.read(selectDue);
+    if (due.length === 0 || (await notifier.permission()) !== 'granted') return [];
+    const dates = dateWords(i18n.t, clock.today());
+    return (
+      due
+        .flatMap(({ id, title, leadDays, date, type }) => {
+          const body = i18n.t(`reminders.dueOn.${type}`, { date: dates.long(date) });
+          // Android drops a notification while the phone is off, so the due day has one too.
+          return [...new Set([leadDays, 0])].map(days => {
+            const at = localTimeOn(date, RING_HOUR);
+            at.setDate(at.getDate() - days);
+            return { id: `${id}:${date}:${days}`, title, body, at };
+          });
+        })
+        // One whose time has come is not cancelled, since Android may ring late.
+        .filter(({ id, at }) => isAhead(at) || before.some(notice => notice.id === id))
+        .sort((a, b) => a.at.getTime() - b.at.getTime())
+        .slice(0, MOST_NOTICES)
+    );
   }
 
   const scheduleOnly = (choose: typeof wantedNotices) =>
     enqueue(async () => {
       const before = (await scheduled.read()) ?? [];
       const after = await choose(before);
+      if (trusted && JSON.stringify(after) === JSON.stringify(before)) return;
       for (const { id } of before)
         if (!after.some(notice => notice.id === id)) await notifier.cancel(id);
 
@@ -82,16 +105,11 @@ export function createNoticeService({ database, clock, device, ports, i18n }: Se
 
     start() {
       const follow = () => void reschedule().catch(console.warn);
-      follow();
       i18n.on('languageChanged', follow);
-      const unwatch = database.watch(['reminder', 'transaction'], follow);
-      const unsubscribe = device.presence.subscribe(({ inFront }) => {
-        if (inFront) follow();
-      });
+      const stop = keepRunning(context, BILL_TABLES, reschedule);
       return () => {
         i18n.off('languageChanged', follow);
-        unwatch();
-        unsubscribe();
+        stop();
       };
     },
   };

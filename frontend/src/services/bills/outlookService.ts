@@ -1,156 +1,92 @@
 import {
-  addMonths,
-  comparePlain,
-  type Day,
-  derivedIds,
-  isInScope,
+  type Bill,
+  type Flow,
+  LAST_DAY,
   lastDayOf,
   type Period,
   periodOf,
-  remainingOf,
-  rowFromTemplate,
   type ScopeFilter,
-  signedAmount,
-  sumOf,
 } from '@evcek/core';
+import { selectMainIds } from '../categories/categoryQueries';
 import type { ServiceContext } from '../context';
 import type { Sql } from '../database/sqlDriver';
-import { allUnpaidOccurrences, expenseFor, type Occurrence } from './occurrences';
-import { filterCondition, type LedgerFilter } from '../ledger/ledgerFilter';
-import { type LedgerRow, selectPage, selectTotals } from '../ledger/ledgerQueries';
-import { isWaiting, type MonthTemplate, selectMonthTemplates } from './templateService';
+import type { LedgerRow } from '../ledger/ledgerQueries';
+import { type DueLine, foldArrears } from './arrears';
+import { selectEstimate } from './estimate';
+import { billsOutlook, byDate, expectedOccurrence, matches, selectPlanned } from './expected';
+import type { CachedBills } from './watchBills';
 
-/** A planned expense, or an unpaid reminder that has no row in the ledger yet. */
-export type DuePayment = { id: string; date: Day } & (
-  { row: LedgerRow; occurrence?: undefined } | { row?: undefined; occurrence: Occurrence }
-);
-
-const MOST_AWAITED = 8;
-
-export type AwaitedEntry = Pick<LedgerRow, 'id' | 'scope' | 'type' | 'note' | 'templateId'> & {
-  amountMinor: number | null;
-};
-
-export interface Estimate {
-  /** Signed, and adding up to `totalMinor`. */
-  lines: Record<
-    | 'remaining'
-    | 'expectedIncome'
-    | 'plannedExpenses'
-    | 'overdueExpenses'
-    | 'reminders'
-    | 'templates',
-    number
-  >;
-  totalMinor: number;
-  reminders: Occurrence[];
-  templates: MonthTemplate[];
-  uncounted: { overdueIncomeMinor: number; reminders: Occurrence[] };
-}
+/** @deprecated Use `Expected`. */
+export type AwaitedEntry = Pick<LedgerRow, 'id' | 'scope' | 'type' | 'note' | 'templateId'>;
 
 /** What is still to come: due payments, expected income and the month-end estimate. */
-export function createOutlookService({ database, clock }: ServiceContext) {
-  const isCurrent = (period: Period) => period === periodOf(clock.today());
-  /** The current month also carries whatever is overdue from earlier ones. */
-  const startOf = (period: Period) => (isCurrent(period) ? undefined : period);
+export function createOutlookService({ database, clock }: ServiceContext, bills: CachedBills) {
+  const outlookOf = async (sql: Sql, period: Period) =>
+    billsOutlook(await bills(sql), clock.today(), period);
 
-  async function plannedRows(sql: Sql, filter: LedgerFilter, size: number) {
-    const planned = filterCondition({ ...filter, status: 'planned' }, 'date');
-    return (await selectPage(sql, planned, { size, oldestFirst: true })).rows;
-  }
+  /**
+   * By date, so overdue first. The current month also has what is overdue from earlier ones, and
+   * its payments run on into later ones.
+   */
+  async function dueLines(sql: Sql, type: Flow, period: Period, scope: ScopeFilter, limit: number) {
+    const isCurrent = period === periodOf(clock.today());
+    const monthEnd = lastDayOf(period);
+    const through = isCurrent && type === 'expense' ? LAST_DAY : monthEnd;
+    const filter = { scope, type, through, from: isCurrent ? undefined : period };
+    const outlook = await outlookOf(sql, period);
 
-  async function remindersWithNoRow(
-    sql: Sql,
-    period: Period,
-    { scope = 'all', from = '', to }: LedgerFilter
-  ) {
-    return (await allUnpaidOccurrences(sql, lastDayOf(period)))
-      .filter(({ row, reminder }) => !row && isInScope(reminder, scope))
-      .filter(({ date }) => date >= from && (!to || periodOf(date) <= to))
-      .sort((a, b) => comparePlain(a.date, b.date));
-  }
-
-  /** A template whose reminder is among the `unpaid` is that same payment, so it is left out. */
-  async function templatesWithNoRow(sql: Sql, period: Period, unpaid: Occurrence[]) {
-    const reminded = new Set(unpaid.map(({ paymentId }) => paymentId));
-    return (await selectMonthTemplates(sql, period)).filter(
-      template => isWaiting(template) && !reminded.has(derivedIds.templateRow(template.id, period))
+    const nextDue = new Map<Bill | undefined, Period>();
+    for (const { bill, notAdded, period: month } of outlook.unpaid)
+      if (!notAdded && !nextDue.has(bill)) nextDue.set(bill, month);
+    const withNoRow = outlook.withNoRow.filter(
+      item =>
+        !item.occurrence?.notAdded &&
+        matches(item, filter) &&
+        (item.date <= monthEnd || nextDue.get(item.occurrence?.bill) === item.billPeriod)
     );
+    const rows = await selectPlanned(sql, outlook, filter, limit);
+    return foldArrears([...rows, ...withNoRow].sort(byDate), clock.today()).slice(0, limit);
   }
 
   return {
-    /** By date, so overdue first. From the current month it looks on past the month's end. */
-    duePayments: (period: Period, scope: ScopeFilter, limit: number) =>
-      database.read(async (sql): Promise<DuePayment[]> => {
-        const filter = { scope, from: startOf(period), to: startOf(period) };
-        const rows = await plannedRows(sql, { ...filter, type: 'expense' }, limit);
-        const reminders = await remindersWithNoRow(sql, period, filter);
-        return [
-          ...rows.map(row => ({ id: row.id, date: row.date, row })),
-          ...reminders.map(occurrence => ({
-            id: occurrence.paymentId,
-            date: occurrence.date,
-            occurrence,
-          })),
-        ]
-          .sort((a, b) => comparePlain(a.date, b.date))
-          .slice(0, limit);
-      }),
+    duePayments: (period: Period, scope: ScopeFilter, limit: number): Promise<DueLine[]> =>
+      database.read(sql => dueLines(sql, 'expense', period, scope, limit)),
 
     expectedIncome: (period: Period, scope: ScopeFilter, limit: number) =>
-      database.read(sql =>
-        plannedRows(sql, { scope, type: 'income', from: startOf(period), to: period }, limit)
+      database.read(sql => dueLines(sql, 'income', period, scope, limit)),
+
+    /** The ids of the templates that a month expects and has no row for. */
+    waitingTemplates: (period: Period, scope: ScopeFilter) =>
+      database.read(async sql =>
+        (await outlookOf(sql, period)).withNoRow
+          .filter(item => matches(item, { scope, from: period, through: lastDayOf(period) }))
+          .flatMap(({ occurrence }) => (occurrence?.notAdded ? occurrence.bill.id : []))
       ),
 
-    /** What a month still expects in a category, whether or not it has a row yet. */
+    /** What a new entry may be: what its month expects in its category, or a bill's oldest arrear. */
     awaited: (period: Period, categoryId: string) =>
-      database.read(async (sql): Promise<AwaitedEntry[]> => {
-        const month = { from: period, to: period };
-        const inCategory = (one: { categoryId: string | null }) => one.categoryId === categoryId;
-        const unpaid = (await remindersWithNoRow(sql, period, month)).filter(inCategory);
-        const templates = (await templatesWithNoRow(sql, period, unpaid)).filter(inCategory);
+      database.read(async sql => {
+        const outlook = await outlookOf(sql, period);
+        const mainIdOf = await selectMainIds(sql);
+        const month = { from: period, through: lastDayOf(period) };
+        const oldest = outlook.unpaid.filter(
+          (one, index, all) => one.date < period && one.bill !== all[index - 1]?.bill
+        );
         return [
-          ...(await plannedRows(sql, { ...month, categoryId }, MOST_AWAITED)),
-          ...unpaid.map(one => ({ ...expenseFor(one), amountMinor: one.amountMinor })),
-          ...templates.map(one => ({ ...rowFromTemplate(one, period), scope: one.scope })),
-        ];
+          ...oldest.map(expectedOccurrence),
+          ...(await selectPlanned(sql, outlook, month)),
+          ...outlook.withNoRow.filter(item => matches(item, month)),
+        ]
+          .filter(item => item.categoryId && mainIdOf(item.categoryId) === mainIdOf(categoryId))
+          .sort(byDate);
       }),
 
     /** `null` for a month that is over. */
     estimate: (period: Period, scope: ScopeFilter) =>
-      database.read(async (sql): Promise<Estimate | null> => {
-        if (period < periodOf(clock.today())) return null;
-        const month = await selectTotals(sql, { scope, from: period, to: period });
-        const overdue = isCurrent(period)
-          ? await selectTotals(sql, { scope, status: 'planned', to: addMonths(period, -1) })
-          : null;
-        const unpaid = await remindersWithNoRow(sql, period, {
-          scope,
-          from: startOf(period),
-          to: period,
-        });
-        const templates = (await templatesWithNoRow(sql, period, unpaid)).filter(template =>
-          isInScope(template, scope)
-        );
-
-        const lines = {
-          remaining: remainingOf(month),
-          expectedIncome: month.income.planned,
-          plannedExpenses: -month.expense.planned,
-          overdueExpenses: -(overdue?.expense.planned ?? 0),
-          reminders: -sumOf(unpaid, ({ amountMinor }) => amountMinor ?? 0),
-          templates: sumOf(templates, signedAmount),
-        };
-        return {
-          lines,
-          totalMinor: sumOf(Object.values(lines), line => line),
-          reminders: unpaid.filter(({ amountMinor }) => amountMinor !== null),
-          templates,
-          uncounted: {
-            overdueIncomeMinor: overdue?.income.planned ?? 0,
-            reminders: unpaid.filter(({ amountMinor }) => amountMinor === null),
-          },
-        };
+      database.read(async sql => {
+        const today = clock.today();
+        if (period < periodOf(today)) return null;
+        return selectEstimate(sql, await outlookOf(sql, period), { period, scope, today });
       }),
   };
 }

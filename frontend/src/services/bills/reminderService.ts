@@ -1,87 +1,71 @@
 import {
+  type Bill,
   comparePlain,
   compareTurkish,
-  type Day,
-  dayIn,
-  dayOfMonthOf,
+  firstPeriodOf,
+  isUnpaid,
   LAST_DAY,
+  type Occurrence,
+  occurrenceIn,
+  occurrencesOf,
+  type Period,
   periodOf,
-  type Reminder,
 } from '@evcek/core';
 import type { ServiceContext } from '../context';
-import { findLive, selectLive, type Stored } from '../database/records';
-import type { RecordKey } from '../database/recordWriter';
-import { Problem } from '../problem';
-import { advanced, handOverPayment } from './dueDates';
-import { expenseFor, type Occurrence, unpaidOccurrences } from './occurrences';
+import type { Stored } from '../database/records';
+import type { Draft, RecordKey } from '../database/recordWriter';
+import { findBill, selectBills } from './billQueries';
+import { addReminder, changeReminder, type ReminderValues } from './billWrites';
+import { shareHistory } from './links';
 
 export interface ListedReminder extends Stored<'reminder'> {
-  /** `null` once a reminder that does not repeat has been paid. */
+  bill: Bill;
+  /** The oldest unpaid occurrence. `null` once the last one is paid or skipped. */
   next: Occurrence | null;
+  /** This month's occurrence, or a one-off's only one. */
+  current?: Occurrence;
+  /** The latest month from this one on that was skipped. */
+  skipped?: Occurrence;
 }
 
-export interface Payment {
-  amountMinor: number;
-  categoryId: string;
-  /** Today, unless given. */
-  date?: Day;
-}
+export function createReminderService(context: ServiceContext) {
+  const { database, clock } = context;
 
-export function createReminderService({ database, clock }: ServiceContext) {
+  function listed(bill: Bill): ListedReminder[] {
+    if (!bill.reminder) return [];
+    const month = periodOf(clock.today());
+    const owed = occurrencesOf(bill, clock.today()).filter(({ notAdded }) => !notAdded);
+    const next = owed.find(isUnpaid) ?? null;
+    const current =
+      bill.repeat === 'none'
+        ? occurrenceIn(bill, firstPeriodOf(bill.reminder))
+        : owed.find(({ period }) => period === month);
+    const skipped = owed.filter(one => one.state === 'skipped' && one.period >= month).at(-1);
+    return [{ ...bill.reminder, bill, next, current, skipped }];
+  }
+
   return {
-    /** Soonest first, with the paid ones last. */
+    /** Soonest first, with the paused and the finished last. */
     list: () =>
       database.read(async sql => {
-        const listed: ListedReminder[] = [];
-        for (const reminder of await selectLive(sql, 'reminder')) {
-          const [next = null] = await unpaidOccurrences(sql, reminder);
-          listed.push({ ...reminder, next });
-        }
-        const due = ({ next }: ListedReminder) => next?.date ?? LAST_DAY;
-        return listed.sort(
-          (a, b) => comparePlain(due(a), due(b)) || compareTurkish(a.title, b.title)
-        );
+        const due = ({ bill, next }: ListedReminder) =>
+          bill.active && next ? next.date : LAST_DAY;
+        return (await selectBills(sql, periodOf(clock.today())))
+          .flatMap(listed)
+          .sort((a, b) => comparePlain(due(a), due(b)) || compareTurkish(a.title, b.title));
       }),
 
-    save: (draft: Omit<Reminder, 'anchorDay'> & RecordKey) =>
-      database.write(async writer => {
-        const before = await findLive(writer, 'reminder', draft.id);
+    save: (draft: Draft<'reminder'>) =>
+      database.write(writer => addReminder(writer, draft, context)),
 
-        const template = draft.linkedTemplateId
-          ? await findLive(writer, 'template', draft.linkedTemplateId)
-          : null;
-        if (before && template && !before.linkedTemplateId)
-          await handOverPayment(writer, before, template.id);
-        // A reminder or a template for the 31st keeps that day while the form shows 28 February.
-        const anchorDay =
-          [before?.anchorDay, template?.dayOfMonth].find(
-            day => day && dayIn(periodOf(draft.dueDate), day) === draft.dueDate
-          ) ?? dayOfMonthOf(draft.dueDate);
-        await writer.put('reminder', {
-          ...draft,
-          anchorDay,
-          scope: template?.scope ?? draft.scope,
-        });
-      }),
+    update: (opened: Stored<'reminder'>, values: ReminderValues, from?: Period) =>
+      database.write(writer => changeReminder(writer, opened, values, context, from)),
 
-    remove: (key: RecordKey) => database.writeUndoable(writer => writer.remove('reminder', key)),
-
-    /** Enters the expense as paid, and moves the reminder to its next unpaid date. */
-    markPaid: (occurrence: Pick<Occurrence, 'reminder' | 'paymentId'>, payment: Payment) =>
+    remove: (key: RecordKey) =>
       database.writeUndoable(async writer => {
-        const reminder = await findLive(writer, 'reminder', occurrence.reminder.id);
-        if (!reminder) throw new Problem('recordGone');
-        const row = await findLive(writer, 'transaction', occurrence.paymentId);
-        if (row?.status === 'realised') return;
-        await writer.put('transaction', {
-          ...expenseFor({ ...occurrence, reminder }),
-          ...row,
-          date: clock.today(),
-          ...payment,
-          status: 'realised',
-        });
-        const next = await advanced(writer, reminder);
-        if (next) await writer.put('reminder', next);
+        const bill = await findBill(writer, { reminderId: key.id });
+        if (bill) await shareHistory(writer, bill);
+        await writer.remove('reminder', bill?.reminder ?? key);
       }),
   };
 }

@@ -1,103 +1,84 @@
 import {
   compareTurkish,
-  derivedIds,
-  FREE_TEMPLATE_LIMIT,
+  fallsIn,
+  type Occurrence,
+  occurrenceIn,
   type Period,
   periodOf,
-  rowFromTemplate,
-  scopeSchema,
 } from '@evcek/core';
 import type { ServiceContext } from '../context';
-import { findLive, heldCopies, selectLive, type Stored } from '../database/records';
-import type { Draft, RecordKey, RecordWriter } from '../database/recordWriter';
+import { findLive, type Stored } from '../database/records';
+import type { Draft, RecordKey } from '../database/recordWriter';
 import type { Sql } from '../database/sqlDriver';
-import { Problem } from '../problem';
-import { followTemplate } from './dueDates';
-import { selectSeries } from '../ledger/ledgerQueries';
+import type { LedgerRow } from '../ledger/ledgerQueries';
+import { findBill, selectBills } from './billQueries';
+import { addTemplate, changeTemplate, mayBeActive, type TemplateValues } from './billWrites';
+import { leaveTemplate } from './links';
+import { newRows } from './payments';
+import { unskip } from './skips';
 
 export interface MonthTemplate extends Stored<'template'> {
-  /** What became of its row for the month, in either space. */
-  row: 'added' | 'deleted' | 'neverAdded';
+  occurrence: Occurrence;
 }
 
-/** Still expected in the month, though it has no row there. */
-export const isWaiting = ({ active, row }: MonthTemplate) => active && row === 'neverAdded';
+/** The month could take a row from the template, and has none. It may have been skipped. */
+export const lacksRow = ({ bill, period, row, state, paidMinor }: Occurrence) =>
+  bill.active && fallsIn(bill, period) && !row && state !== 'paid' && paidMinor === 0;
 
-export async function selectMonthTemplates(sql: Sql, period: Period): Promise<MonthTemplate[]> {
-  const templates = await selectLive(sql, 'template');
-  const rowId = ({ id }: RecordKey) => derivedIds.templateRow(id, period);
-  const held = await heldCopies(sql, 'transaction', templates.map(rowId));
-  return templates
+async function selectMonthTemplates(sql: Sql, period: Period): Promise<MonthTemplate[]> {
+  return (await selectBills(sql, period))
     .sort((a, b) => a.dayOfMonth - b.dayOfMonth || compareTurkish(a.title, b.title))
-    .map(template => {
-      const copies = scopeSchema.options.flatMap(scope => held(rowId(template), scope) ?? []);
-      if (copies.length === 0) return { ...template, row: 'neverAdded' };
-      return { ...template, row: copies.some(copy => copy.data) ? 'added' : 'deleted' };
-    });
+    .flatMap(bill =>
+      bill.template ? { ...bill.template, occurrence: occurrenceIn(bill, period) } : []
+    );
 }
 
-/** A row with a derived id already stands for something, and another member's row is theirs. */
-export const canBecomeTemplate = (row: Stored<'transaction'>, userId: string) =>
-  !row.id.includes(':') && (row.scope === 'personal' || row.createdBy === userId);
+/** A row of a bill or a plan already stands for something, and another member's row is theirs. */
+export const canBecomeTemplate = (row: LedgerRow, userId: string) =>
+  !row.billPeriod &&
+  !row.instalment &&
+  row.type !== 'refund' &&
+  (row.scope === 'personal' || row.createdBy === userId);
 
-export function createTemplateService({ database, user, clock }: ServiceContext) {
-  /** One that is already active stays so, even above the limit after premium has ended. */
-  async function mayBeActive(sql: Sql, id?: string) {
-    if (user.getState().isPremium) return true;
-    const active = await selectLive(sql, 'template', "data ->> 'active'");
-    return active.length < FREE_TEMPLATE_LIMIT || active.some(template => template.id === id);
-  }
-
-  /** Makes the transaction that a template was drawn from its row for that month, so it counts once. */
-  async function adopt(
-    writer: RecordWriter,
-    row: Stored<'transaction'>,
-    { id: templateId, scope }: RecordKey
-  ) {
-    const id = derivedIds.templateRow(templateId, periodOf(row.date));
-    await writer.put('transaction', { ...row, templateId, id, scope });
-    await writer.remove('transaction', row);
-  }
-
-  /** The household would otherwise expect this month's payment a second time. */
-  async function shareRows(writer: RecordWriter, templateId: string) {
-    const rows = await selectSeries(
-      writer,
-      derivedIds.templateRow(templateId, periodOf(clock.today()))
-    );
-    await writer.putMany(
-      'transaction',
-      rows
-        .filter(row => row.scope === 'personal')
-        .map(row => ({ ...row, scope: 'household' as const }))
-    );
-  }
-
+export function createTemplateService(context: ServiceContext) {
+  const { database } = context;
   return {
     list: (period: Period) => database.read(sql => selectMonthTemplates(sql, period)),
     find: (id: string) => database.read(sql => findLive(sql, 'template', id)),
-    hasRoom: () => database.read(sql => mayBeActive(sql)),
+    hasRoom: () => database.read(sql => mayBeActive(sql, context)),
 
-    save: (template: Draft<'template'> & { active: boolean }, drawnFrom?: Stored<'transaction'>) =>
+    /** Adds a template. A transaction that it was drawn from becomes its row for that month. */
+    save: (draft: Draft<'template'>, drawnFrom?: LedgerRow) =>
       database.write(async writer => {
-        const { id, scope, active } = template;
-        if (active && !(await mayBeActive(writer, id))) throw new Problem('templateLimit');
-        const before = await findLive(writer, 'template', id);
-        await writer.put('template', template);
-        if (drawnFrom) await adopt(writer, drawnFrom, template);
-        if (before)
-          await followTemplate(writer, { before, after: template, userId: user.getState().id });
-        if (scope === 'household' && before?.scope === 'personal') await shareRows(writer, id);
+        await addTemplate(writer, draft, context);
+        if (!drawnFrom) return;
+        await writer.patch('transaction', drawnFrom, {
+          templateId: draft.id,
+          billPeriod: periodOf(drawnFrom.date),
+          scope: draft.scope,
+        });
       }),
 
-    remove: (key: RecordKey) => database.writeUndoable(writer => writer.remove('template', key)),
+    update: (opened: Stored<'template'>, values: TemplateValues, from?: Period) =>
+      database.write(writer => changeTemplate(writer, opened, values, context, from)),
 
-    /** Adds the given templates, or else all active ones, where the month lacks them. Counts them. */
+    remove: (key: RecordKey) =>
+      database.writeUndoable(async writer => {
+        const bill = await findBill(writer, { templateId: key.id });
+        if (bill) await leaveTemplate(writer, bill);
+        await writer.remove('template', bill?.template ?? key);
+      }),
+
+    /** Adds the templates that the month lacks, and counts them. Naming one takes its skip back. */
     addToMonth: (period: Period, ids?: readonly string[]) =>
       database.write(async writer => {
-        const rows = (await selectMonthTemplates(writer, period))
-          .filter(({ id, active, row }) => row !== 'added' && (ids ? ids.includes(id) : active))
-          .map(template => ({ ...rowFromTemplate(template, period), scope: template.scope }));
+        const lacking = (await selectMonthTemplates(writer, period))
+          .filter(({ id, occurrence }) => (ids ? ids.includes(id) : occurrence.state === 'due'))
+          .map(({ occurrence }) => occurrence)
+          .filter(lacksRow);
+        for (const { bill, state } of lacking)
+          if (state === 'skipped') await unskip(writer, bill, period);
+        const rows = await newRows(writer, lacking, context);
         await writer.putMany('transaction', rows, { automatic: true });
         return rows.length;
       }),

@@ -1,0 +1,50 @@
+import { type Bill, type Occurrence, type Period, periodOf } from '@evcek/core';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../context/services';
+import { joinDetails } from '../../i18n/joinDetails';
+import { BILL_TABLES } from '../../services/bills/billQueries';
+import { useAction } from '../useAction';
+import { useDates } from '../useDates';
+import { useLive } from '../useLive';
+
+/** By the id of either half. */
+export const useBill = (id?: string) =>
+  useLive(['bill', id], BILL_TABLES, ({ bills }) => bills.find({ templateId: id, reminderId: id }));
+
+/** The buttons that skip a bill's months and take a skip back. */
+export function useSkipActions(shown?: Period) {
+  const { t } = useTranslation();
+  const { bills } = useServices();
+  const dates = useDates();
+  const { run, offerUndo } = useAction();
+
+  const skipMonths = (bill: Bill, periods: Period[], months: string) => () =>
+    run(async () => {
+      const undo = await bills.skip(bill, periods);
+      offerUndo(`${t('bills.skipped')}: ${joinDetails(bill.title, months)}`, undo);
+    });
+
+  return {
+    skip: ({ bill, period }: Occurrence) => ({
+      label:
+        period === (shown ?? periodOf(dates.today))
+          ? t('bills.skip')
+          : t('bills.skipMonth', { month: dates.monthName(period) }),
+      onPress: skipMonths(bill, [period], dates.month(period)),
+    }),
+
+    skipAll: (bill: Bill, periods: Period[]) => ({
+      label: t('bills.skipAll'),
+      onPress: skipMonths(bill, periods, t('bills.months', { count: periods.length })),
+    }),
+
+    unskip: ({ bill, period }: Occurrence) => ({
+      label: t('bills.unskip'),
+      onPress: () =>
+        run(async () => {
+          const name = joinDetails(bill.title, dates.month(period));
+          offerUndo(t('bills.dueAgain', { name }), await bills.unskip(bill, period));
+        }),
+    }),
+  };
+}

@@ -1,0 +1,115 @@
+/** Brings a bill's rows, skips and other half in step after it has changed. */
+import {
+  addMonths,
+  type Bill,
+  type BillLink,
+  type Day,
+  dueDateIn,
+  fallsIn,
+  firstDayOf,
+  firstPeriodOf,
+  followBill,
+  isUnpaid,
+  occurrencesOf,
+  type Period,
+  periodOf,
+  type Scope,
+} from '@evcek/core';
+import type { Patch, RecordWriter } from '../database/recordWriter';
+import { findBill } from './billQueries';
+import type { BillContext } from './payments';
+import { skipOccurrences, skipOf } from './skips';
+
+/** The first month that a bill's reminder still owes. */
+function firstOwed(bill: Bill, today: Day) {
+  const { reminder } = bill;
+  return occurrencesOf(bill, today).find(
+    one =>
+      reminder &&
+      isUnpaid(one) &&
+      one.period >= firstPeriodOf(reminder) &&
+      fallsIn(bill, one.period)
+  )?.period;
+}
+
+/** What goes with a bill to the other space: its history from `from`, or from an earlier unpaid month. */
+export function movingHistory(bill: Bill, today: Day, from = periodOf(today)) {
+  const [start = from] = [from, firstOwed(bill, today)].sort();
+  return {
+    start,
+    rows: bill.rows.filter(({ billPeriod = '' }) => billPeriod >= start),
+    skips: bill.skips.filter(({ period, through = period }) => through >= start),
+  };
+}
+
+/** The other space cannot see the earlier payments, so the bill starts at its first unpaid month. */
+export async function moveBill(
+  writer: RecordWriter,
+  bill: Bill,
+  scope: Scope,
+  { clock }: BillContext,
+  from?: Period
+) {
+  const { template, reminder, autoPayFrom } = bill;
+  const { start, rows, skips } = movingHistory(bill, clock.today(), from);
+  const terms = {
+    scope,
+    ...(autoPayFrom && autoPayFrom < start && { autoPayFrom: firstDayOf(start) }),
+  };
+  if (template) await writer.patch('template', template, terms);
+  if (reminder) await writer.patch('reminder', reminder, template ? { scope } : terms);
+
+  if (reminder && reminder.repeat !== 'none') {
+    const first = firstOwed(bill, clock.today()) ?? addMonths(bill.lastPeriod ?? start, 1);
+    const schedule = { dueDate: dueDateIn(bill, first), anchorDay: bill.dayOfMonth };
+    await writer.patch('reminder', reminder, schedule);
+  } else if (reminder && firstPeriodOf(reminder) < start) {
+    await writer.put('skip', { ...skipOf(bill, { period: firstPeriodOf(reminder) }), scope });
+  }
+  // What the household has seen stays with it.
+  if (scope === 'personal') return;
+  await writer.patchMany(
+    'transaction',
+    rows.map(row => [row, { scope }])
+  );
+  await writer.patchMany(
+    'skip',
+    skips.map(skip => [skip, { scope }])
+  );
+}
+
+/** `before` holds the bill as it was, or its two halves where they have just been linked. */
+export async function followChange(
+  writer: RecordWriter,
+  link: BillLink,
+  before: readonly Bill[],
+  context: BillContext
+) {
+  const bill = await findBill(writer, link);
+  if (!bill) return;
+  const today = context.clock.today();
+  const occurrences = occurrencesOf(bill, today);
+  const gone = occurrences.flatMap(({ replaced }) => replaced);
+  const patches: Patch<'transaction'>[] = [];
+
+  for (const { row, period } of occurrences) {
+    const was = before.find(({ rows }) => rows.some(({ id }) => id === row?.id));
+    if (!row || !was) continue;
+    const dropped = fallsIn(was, period) && !fallsIn(bill, period);
+    if (dropped || (!bill.active && row.date >= today)) gone.push(row);
+    else patches.push([row, followBill(row, period, was, bill, today)]);
+  }
+  await writer.patchMany('transaction', patches, { automatic: true });
+  await writer.removeMany('transaction', gone);
+
+  const paused = bill.active && before.find(({ active }) => !active);
+  if (paused) {
+    const { pausedOn = '' } = paused;
+    const missed = occurrences.filter(
+      one => isUnpaid(one) && one.date >= pausedOn && one.date < today
+    );
+    await skipOccurrences(writer, missed);
+  }
+  const moved = before.some(({ scope }) => scope !== bill.scope) && (await findBill(writer, link));
+  if (moved) await moveBill(writer, moved, bill.scope, context);
+}

@@ -1,0 +1,65 @@
+/** What the ledger calls, inside its own write, when it has changed or deleted rows. */
+import { type Bill, occurrenceIn, type Period, rowOfBill } from '@evcek/core';
+import type { RecordWriter } from '../database/recordWriter';
+import type { LedgerRow } from '../ledger/ledgerQueries';
+import { Problem } from '../problem';
+import { findBill } from './billQueries';
+import type { BillContext } from './payments';
+import { skipOccurrences, skipOf } from './skips';
+
+async function forEachOfABill(
+  writer: RecordWriter,
+  rows: readonly LedgerRow[],
+  work: (row: LedgerRow, bill: Bill, period: Period) => Promise<void>
+) {
+  for (const row of rows) {
+    const bill = row.billPeriod && (await findBill(writer, row));
+    if (row.billPeriod && bill) await work(row, bill, row.billPeriod);
+  }
+}
+
+/** In the row's own space: the household is not told of a personal payment. */
+const reopen = (writer: RecordWriter, { scope }: LedgerRow, bill: Bill, period: Period) =>
+  writer.put('skip', { ...skipOf(bill, { period, reopened: true }), scope });
+
+/** Deleting a payment makes its month due again. Deleting an unpaid row skips it. */
+export const afterRowsRemoved = (writer: RecordWriter, removed: readonly LedgerRow[]) =>
+  forEachOfABill(writer, removed, async (row, bill, period) => {
+    const occurrence = occurrenceIn(bill, period);
+    if (occurrence.state === 'paid') return;
+    if (row.status === 'realised') await reopen(writer, row, bill, period);
+    else await skipOccurrences(writer, [occurrence]);
+  });
+
+/** Takes the rows as they were before the change. */
+export const afterRowsChanged = (
+  writer: RecordWriter,
+  changed: readonly LedgerRow[],
+  { clock, newId }: BillContext
+) =>
+  forEachOfABill(writer, changed, async (before, bill, period) => {
+    const row = bill.rows.find(({ id }) => id === before.id);
+    if (!row) return;
+    // The household no longer sees the row, and would pay that month again.
+    if (bill.scope === 'household' && before.scope === 'household' && row.scope === 'personal')
+      await writer.put('skip', skipOf(bill, { period }));
+
+    if (row.status === 'planned') {
+      if (before.status === 'planned') return;
+      await reopen(writer, row, bill, period);
+      const amountMinor = row.partOf ?? row.amountMinor;
+      await writer.patch('transaction', row, {
+        amountMinor,
+        partOf: undefined,
+        autoPay: undefined,
+      });
+      return;
+    }
+    if (row.date > clock.today() && row.date !== before.date) throw new Problem('futurePayment');
+    const standsForMonth = before.status === 'planned' || row.id === rowOfBill(bill, period).id;
+    if (standsForMonth && occurrenceIn(bill, period).state === 'partPaid') {
+      // A part has an id of its own, so two phones' parts add up.
+      await writer.put('transaction', { ...row, id: newId() });
+      await writer.remove('transaction', row);
+    }
+  });
