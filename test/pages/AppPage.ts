@@ -22,7 +22,7 @@ export class AppPage {
   /** A row of a list, by the words it starts with. */
   row = (title: string) =>
     this.button(new RegExp(`^${title.replace(/[^\p{L}\d ]/gu, '\\$&')}( |$)`));
-  figure = (id: 'remaining' | 'month-estimate' | 'net-worth') => this.page.getByTestId(id);
+  figure = (id: string) => this.page.getByTestId(id);
   sheet = () => this.page.getByRole('dialog');
   toast = () => this.page.getByRole('status');
   alert = () => this.page.getByRole('alert');

@@ -10,5 +10,6 @@ export * from './holding';
 export * from './import';
 export * from './kinds';
 export * from './reminder';
+export * from './snapshot';
 export * from './template';
 export * from './transaction';

@@ -21,10 +21,10 @@ test('writes what Turkish Excel reads, oldest first', async () => {
   expect(lastShared(phone)).toEqual({
     name: 'evcek-islemler-2027-01-15.csv',
     text: [
-      '\uFEFFTarih;Tür;Kategori;Açıklama;Tutar;Durum;Kapsam;Taksit',
-      '05.03.2026;Gelir;Maaş;;100,00;Alındı;Kişisel;',
-      '15.01.2027;Gider;Market;Fırın;1.234,56;Ödendi;Kişisel;Taksit 1/2',
-      '15.02.2027;Gider;Market;Fırın;1.234,56;Ödenecek;Kişisel;Taksit 2/2',
+      '\uFEFFTarih;Tür;Kategori;Açıklama;Tutar;Durum;Kapsam;Taksit;Kart;Gayrimenkul;Döviz',
+      '05.03.2026;Gelir;Maaş;;100,00;Alındı;Kişisel;;;;',
+      '15.01.2027;Gider;Market;Fırın;1.234,56;Ödendi;Kişisel;Taksit 1/2;;;',
+      '15.02.2027;Gider;Market;Fırın;1.234,56;Ödenecek;Kişisel;Taksit 2/2;;;',
       '',
     ].join('\r\n'),
   });

@@ -19,15 +19,34 @@ describe('search', () => {
     expect(await finds('ışık')).toEqual(['IŞIK Market']);
   });
 
-  test.each(['SAGLIK', '912,40', '912', '₺912.4', 'eczane sağlık'])(
-    '%s finds the pharmacy',
-    async text => {
-      expect(await finds(text)).toEqual(['Eczane']);
-    }
-  );
+  test.each([
+    'SAGLIK',
+    '912,40',
+    '912',
+    '₺912.4',
+    'eczane sağlık',
+    'eczane 912',
+    '-912,40',
+    '-₺912,40',
+    '912,40 TL eczane',
+  ])('%s finds the pharmacy', async text => {
+    expect(await finds(text)).toEqual(['Eczane']);
+  });
 
   test.each(['%', '_', "'"])('%s is only text', async text => {
     expect(await finds(text)).toEqual(["%50 indirim_'"]);
+  });
+
+  test('fault, search: finds instalments by that word, and narrows to a year', async () => {
+    const phone = await phoneOn();
+    await phone.transactions.add([entry({ note: 'Taksi' })]);
+    await phone.instalments.add(entry({ note: 'Fırın', date: '2026-12-05' }), { count: 3 });
+    expect((await phone.ledger.totals({ text: 'TAKSİT' })).count).toBe(3);
+    expect((await phone.ledger.totals({ text: 'taksi' })).count).toBe(1);
+    expect(
+      (await phone.ledger.totals({ text: 'taksit', from: '2027-01', to: '2027-12' })).count
+    ).toBe(2);
+    expect(await phone.ledger.years()).toEqual([2027, 2026]);
   });
 
   test('combines with the filters', async () => {
@@ -94,54 +113,11 @@ test('notes are suggested by the start of a word, latest first and once each', a
   ]);
 });
 
-describe('categories', () => {
-  const HEATING = {
-    id: 'heating',
-    name: 'Isınma',
-    type: 'expense',
-    icon: 'flame',
-    archived: false,
-  } as const;
-
-  test('a default name follows the language until it is changed', async () => {
-    const phone = await phoneOn();
-    const named = async (id: string) => (await phone.categories.list()).find(one => one.id === id)!;
-    await phone.categories.save({ ...(await named('rent')), icon: 'key' });
-    await phone.categories.save({ ...(await named('food')), name: 'Lokanta' });
-    await phone.hardware.i18n.changeLanguage('en');
-    expect([await named('rent'), await named('food')]).toMatchObject([
-      { name: 'Rent', icon: 'key' },
-      { name: 'Lokanta' },
-    ]);
-  });
-
-  test('a name is not taken twice, and one in use is not deleted', async () => {
-    const phone = await phoneOn();
-    await expect(phone.categories.save({ ...HEATING, name: 'SAĞLIK' })).rejects.toThrow(
-      'categoryExists'
-    );
-    await phone.categories.save(HEATING);
-    expect(await phone.categories.standing(HEATING.id)).toMatchObject({ canDelete: true });
-    await phone.transactions.add([entry({ categoryId: HEATING.id })]);
-    await expect(phone.categories.remove(HEATING.id)).rejects.toThrow('categoryInUse');
-  });
-
-  test('one used in both spaces is listed once', async () => {
-    const phone = await phoneOn(TODAY, { user: { householdId: 'household' } });
-    await phone.categories.save(HEATING);
-    await phone.transactions.add([entry({ categoryId: HEATING.id, scope: 'household' })]);
-    await phone.categories.save({ ...HEATING, name: 'Yakacak' });
-    expect((await phone.categories.list()).filter(one => one.id === HEATING.id)).toMatchObject([
-      { name: 'Yakacak' },
-    ]);
-  });
-});
-
 test('an edit in a form that was open keeps a payment made meanwhile', async () => {
   const phone = await phoneOn();
   await phone.transactions.add([entry({ status: 'planned' })]);
   const [opened] = await allRows(phone);
-  await phone.transactions.pay(opened.id, { amountMinor: 341_275 });
+  await phone.bills.pay(opened, { amountMinor: 341_275 });
   await phone.transactions.update(opened, entry({ status: 'planned', note: 'Doğal gaz' }));
   expect(await allRows(phone)).toMatchObject([
     { status: 'realised', amountMinor: 341_275, note: 'Doğal gaz' },

@@ -1,4 +1,4 @@
-import { addDays, flowSchema, transactionStatusSchema } from '@evcek/core';
+import { addDays, flowOf, transactionStatusSchema, transactionTypeSchema } from '@evcek/core';
 import type { Phone } from '@evcek/dev/phone/nodePhone';
 import fc from 'fast-check';
 import type { Undo } from '../../src/services/database/database';
@@ -6,7 +6,7 @@ import type { LedgerRow } from '../../src/services/ledger/ledgerQueries';
 import { allRows, phoneOn, RENT, TODAY } from './support';
 
 const entries = fc.record({
-  type: fc.constantFrom(...flowSchema.options),
+  type: fc.constantFrom(...transactionTypeSchema.options),
   status: fc.constantFrom(...transactionStatusSchema.options),
   amountMinor: fc.integer({ min: 36, max: 99_999_999_999 }),
   categoryId: fc.constantFrom('rent', 'food', 'salary'),
@@ -29,11 +29,15 @@ async function take(phone: Phone, undos: Undo[], { kind, entry, pick }: Step) {
   if (kind === 'instalments') await phone.instalments.add(entry, { count: 2 + (pick % 5) });
   if (kind === 'undo') await undos.pop()?.();
   if (kind === 'edit' && row) await phone.transactions.update(row, entry, reach);
-  if (kind === 'tick' && row)
-    undos.push(await phone.transactions.pay(row.id, { date: entry.date }));
+  if (kind === 'tick' && row?.status === 'planned') undos.push((await phone.bills.pay(row)).undo);
   if (kind === 'delete' && row) undos.push(await phone.transactions.remove(row, reach));
   if (kind === 'template') {
-    await phone.templates.save({ ...RENT, ...entry, id: `template${pick % 3}` });
+    await phone.templates.save({
+      ...RENT,
+      ...entry,
+      type: flowOf(entry.type),
+      id: `template${pick % 3}`,
+    });
     await phone.templates.addToMonth(entry.date.slice(0, 7));
   }
 }
@@ -55,8 +59,12 @@ function expectedTotals(rows: LedgerRow[]) {
         .filter(row => row.type === type && row.status === status)
         .reduce((total, row) => total + BigInt(row.amountMinor), 0n)
     );
-  const of = (type: string) => ({ planned: sum(type, 'planned'), realised: sum(type, 'realised') });
-  return { income: of('income'), expense: of('expense'), count: rows.length };
+  const net = (status: string) => sum('expense', status) - sum('refund', status);
+  return {
+    income: { planned: sum('income', 'planned'), realised: sum('income', 'realised') },
+    expense: { planned: net('planned'), realised: net('realised') },
+    count: rows.length,
+  };
 }
 
 test('after any history, every total equals one computed from the rows', async () => {

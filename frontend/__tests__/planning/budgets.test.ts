@@ -74,6 +74,18 @@ describe("last month's limits", () => {
     expect(await shown(phone, '2027-02')).toEqual([]);
   });
 
+  it('fault, budget: are still offered once one is added, and after a month with none', async () => {
+    const phone = await openPhone({ now });
+    for (const categoryId of ['food', 'car', 'rent'])
+      await phone.budgets.save({ ...FOOD, categoryId });
+    expect(await phone.budgets.carriable('2027-03')).toHaveLength(3);
+    await phone.budgets.save({ ...FOOD, period: '2027-02' });
+    expect(await phone.budgets.carriable('2027-02')).toMatchObject([
+      { categoryId: 'car' },
+      { categoryId: 'rent' },
+    ]);
+  });
+
   it('never overwrite a limit that another phone has set for the new month', async () => {
     const { owner, member, syncBoth } = await household();
     await owner.budgets.save(SHARED);

@@ -62,6 +62,15 @@ interface StackParams {
   InstalmentPlanForm: { id: string } | undefined;
   Privacy: undefined;
   Terms: undefined;
+  Cards: undefined;
+  Card: { id: string } | undefined;
+  CardForm: { id?: string; fromReminder?: string } | undefined;
+  Statement: { cardId: string; period: Period } | undefined;
+  StatementForm: { cardId: string; period: Period } | undefined;
+  StatementPayment: { cardId: string; period: Period } | undefined;
+  AtHand: undefined;
+  AtHandForm: undefined;
+  Payday: undefined;
 }
 export type StackName = keyof StackParams;
 
@@ -108,6 +117,15 @@ export const STACK_PATHS: Record<StackName, string> = {
   InstalmentPlanForm: 'instalments/plan/edit',
   Privacy: 'privacy',
   Terms: 'terms',
+  Cards: 'cards',
+  Card: 'card',
+  CardForm: 'card/form',
+  Statement: 'card/statement',
+  StatementForm: 'card/statement/edit',
+  StatementPayment: 'card/statement/payment',
+  AtHand: 'at-hand',
+  AtHandForm: 'at-hand/form',
+  Payday: 'payday',
 };
 
 export type RouteParams = Pick<StackParams, StackName> & {

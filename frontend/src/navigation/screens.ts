@@ -10,6 +10,12 @@ import { TemplatesScreen } from '../screens/bills/TemplatesScreen';
 import { BreakdownScreen } from '../screens/breakdown/BreakdownScreen';
 import { BudgetFormScreen } from '../screens/budgets/BudgetFormScreen';
 import { BudgetsScreen } from '../screens/budgets/BudgetsScreen';
+import { CardFormScreen } from '../screens/cards/CardFormScreen';
+import { CardScreen } from '../screens/cards/CardScreen';
+import { CardsScreen } from '../screens/cards/CardsScreen';
+import { StatementFormScreen } from '../screens/cards/StatementFormScreen';
+import { StatementPaymentScreen } from '../screens/cards/StatementPaymentScreen';
+import { StatementScreen } from '../screens/cards/StatementScreen';
 import { CategoriesScreen } from '../screens/categories/CategoriesScreen';
 import { CategoryFormScreen } from '../screens/categories/CategoryFormScreen';
 import { DataExportScreen } from '../screens/export/DataExportScreen';
@@ -30,6 +36,9 @@ import { SearchScreen } from '../screens/ledger/SearchScreen';
 import { TransactionFormScreen } from '../screens/ledger/TransactionFormScreen';
 import { TransactionsScreen } from '../screens/ledger/TransactionsScreen';
 import { PrivacyScreen, TermsScreen } from '../screens/legal/LegalPage';
+import { AtHandFormScreen } from '../screens/payday/AtHandFormScreen';
+import { AtHandScreen } from '../screens/payday/AtHandScreen';
+import { PaydayScreen } from '../screens/payday/PaydayScreen';
 import { HoldingFormScreen } from '../screens/portfolio/HoldingFormScreen';
 import { NetWorthScreen } from '../screens/portfolio/NetWorthScreen';
 import { PortfolioScreen } from '../screens/portfolio/PortfolioScreen';
@@ -94,4 +103,13 @@ export const STACK_SCREENS: { [Name in StackName]: ComponentType<RouteProps<Name
   InstalmentPlanForm: InstalmentPlanFormScreen,
   Privacy: PrivacyScreen,
   Terms: TermsScreen,
+  Cards: CardsScreen,
+  Card: CardScreen,
+  CardForm: CardFormScreen,
+  Statement: StatementScreen,
+  StatementForm: StatementFormScreen,
+  StatementPayment: StatementPaymentScreen,
+  AtHand: AtHandScreen,
+  AtHandForm: AtHandFormScreen,
+  Payday: PaydayScreen,
 };

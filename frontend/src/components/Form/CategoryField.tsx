@@ -63,7 +63,12 @@ export function CategoryField<Values extends FieldValues, Saved>({
         {favourites.map(tile)}
         <IconTile label={t('common.all')} icon="ellipsis-horizontal" onPress={sheet.open} />
       </IconGrid>
-      {value === 'debt' && <Notice text={t('categories.cardHint')} />}
+      {value === 'debt' && (
+        <Notice
+          text={t('categories.cardHint')}
+          action={{ label: t('more.Cards'), onPress: () => navigate('Cards') }}
+        />
+      )}
       {sheet.isOpen && (
         <Sheet title={t('ledger.category')} onClose={sheet.close}>
           <IconGrid label={t('categories.title')}>

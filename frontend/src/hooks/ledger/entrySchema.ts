@@ -58,4 +58,5 @@ export const entrySchema = transactionSchema
     firstNumber: z.int(),
     autoPay: z.boolean(),
   })
+  .transform(entry => (entry.type === 'income' ? { ...entry, cardId: undefined } : entry))
   .and(typedMoneySchema);

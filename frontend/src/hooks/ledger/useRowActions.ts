@@ -40,7 +40,10 @@ export function useRowActions() {
     tick: usePayRow(),
 
     /** The row that a bank's total makes is changed through its statement. */
-    open: ({ id }: LedgerRow) => navigate('TransactionForm', { id }),
+    open: ({ id, cardId, statementPeriod: period }: LedgerRow) =>
+      cardId && period
+        ? navigate('Statement', { cardId, period })
+        : navigate('TransactionForm', { id }),
 
     remove: (row: LedgerRow, onRemoved?: () => void) =>
       run(async () => {

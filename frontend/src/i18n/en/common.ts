@@ -56,6 +56,13 @@ export const more = {
   Settings: 'Settings',
 };
 
+export const moreGroups = {
+  payments: 'Payments',
+  planning: 'Planning',
+  insight: 'Summaries',
+  books: 'Records and account',
+};
+
 export const scope = {
   label: 'Scope',
   all: 'All',

@@ -56,6 +56,13 @@ export const more = {
   Settings: 'Ayarlar',
 } as const;
 
+export const moreGroups = {
+  payments: 'Ödemeler',
+  planning: 'Planlama',
+  insight: 'Özetler',
+  books: 'Kayıtlar ve hesap',
+} as const;
+
 export const scope = {
   label: 'Kapsam',
   all: 'Tümü',

@@ -3,6 +3,7 @@ import { MonthPicker } from '../../components/Calendar/MonthPicker';
 import { PrivacyButton } from '../../components/PrivacyButton/PrivacyButton';
 import { ScopePicker } from '../../components/ScopePicker/ScopePicker';
 import { Screen } from '../../components/Screen/Screen';
+import { Downloaded } from '../../components/SyncStrip/Downloaded';
 import { SyncStrip } from '../../components/SyncStrip/SyncStrip';
 import { RowsCard } from '../../components/ui/Card';
 import { IconButton } from '../../components/ui/IconButton';
@@ -45,22 +46,24 @@ export function HomeScreen() {
       }
     >
       <SyncStrip />
-      <MonthPicker {...shown} />
-      <ScopePicker />
-      <MonthFigures period={period} />
-      <TemplateOffer period={period} />
-      <NextPayments period={period} />
-      <ExpectedIncome period={period} />
-      <FirstSteps />
-      <NetWorthCard />
-      <RowsCard>
-        <MenuRow
-          icon="stats-chart"
-          title={t('more.Breakdown')}
-          detail={t('home.breakdownHint')}
-          onPress={() => navigate('Breakdown')}
-        />
-      </RowsCard>
+      <Downloaded>
+        <MonthPicker {...shown} />
+        <ScopePicker />
+        <MonthFigures period={period} />
+        <TemplateOffer period={period} />
+        <NextPayments period={period} />
+        <ExpectedIncome period={period} />
+        <FirstSteps />
+        <NetWorthCard />
+        <RowsCard>
+          <MenuRow
+            icon="stats-chart"
+            title={t('more.Breakdown')}
+            detail={t('home.breakdownHint')}
+            onPress={() => navigate('Breakdown')}
+          />
+        </RowsCard>
+      </Downloaded>
     </Screen>
   );
 }

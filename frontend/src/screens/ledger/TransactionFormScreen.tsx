@@ -5,6 +5,7 @@ import { CategoryField } from '../../components/Form/CategoryField';
 import { ScopeField, SegmentField } from '../../components/Form/ChoiceFields';
 import { DateField } from '../../components/Form/DateField';
 import { FormScreen } from '../../components/Form/FormScreen';
+import { PropertyField } from '../../components/Form/PropertyField';
 import { TextField } from '../../components/Form/TextField';
 import { LoadedRecord } from '../../components/Loaded/LoadedRecord';
 import { RowsCard } from '../../components/ui/Card';
@@ -19,6 +20,7 @@ import { useStack } from '../../hooks/useNavigate';
 import type { RouteProps } from '../../navigation/routes';
 import type { LedgerRow } from '../../services/ledger/ledgerQueries';
 import { AwaitedOffer } from '../bills/AwaitedOffer';
+import { CardField } from '../cards/CardField';
 import { InstalmentChip, PlanFields } from '../instalments/PlanFields';
 import { NoteSuggestions } from './EntryHelp';
 import { MoneyFields } from './MoneyFields';
@@ -76,7 +78,7 @@ function Form(subject: FormSubject) {
   const { remove } = useRowActions();
   const form = useTransactionForm(subject);
   const { control } = form;
-  const type = useWatch({ control, name: 'type' });
+  const [type, categoryId] = useWatch({ control, name: ['type', 'categoryId'] });
 
   return (
     <FormScreen
@@ -113,6 +115,8 @@ function Form(subject: FormSubject) {
         options={STATUSES.map(value => ({ value, label: t(`status.${type}.${value}`) }))}
         onChanged={form.statusChanged}
       />
+      {type !== 'income' && <CardField form={form} remember={!row && !subject.original} />}
+      <PropertyField control={control} name="propertyId" categoryId={categoryId} />
       <ScopeField control={control} name="scope" record={row} />
       <TextField
         compact

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MonthPicker } from '../../components/Calendar/MonthPicker';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { PremiumBanner } from '../../components/PremiumBanner/PremiumBanner';
+import { Downloaded } from '../../components/SyncStrip/Downloaded';
 import { SyncStrip } from '../../components/SyncStrip/SyncStrip';
 import { TotalsStrip } from '../../components/TotalsStrip/TotalsStrip';
 import { Card, RowsCard } from '../../components/ui/Card';
@@ -65,9 +66,11 @@ export function TransactionsScreen() {
         <>
           <SyncStrip />
           <MonthPicker {...shown} />
-          <Card>
-            <TotalsStrip totals={totals} testID={remainingId} />
-          </Card>
+          <Downloaded quiet>
+            <Card>
+              <TotalsStrip totals={totals} testID={remainingId} />
+            </Card>
+          </Downloaded>
           <FilterBar value={narrowing} onChange={setNarrowing} />
           {narrowed && <MatchSummary filter={filter} />}
           <PremiumBanner />
@@ -98,7 +101,9 @@ export function TransactionsScreen() {
             action={{ label: t('ledger.clearFilters'), onPress: () => setNarrowing({}) }}
           />
         ) : (
-          <EmptyMonth period={shown.period} />
+          <Downloaded>
+            <EmptyMonth period={shown.period} />
+          </Downloaded>
         )
       }
     />
