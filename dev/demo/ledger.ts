@@ -87,7 +87,8 @@ export async function seedLedger(owner: Phone, member: Phone) {
       const step = row.categoryId === 'bills' ? 5 : 5000;
       const swing = row.categoryId === 'bills' ? 0.7 + random.next() * 0.5 : 1;
       const amountMinor = Math.round((atPricesOf(period, row.amountMinor) * swing) / step) * step;
-      if (row.date <= today) await owner.transactions.pay(row.id, { amountMinor });
+      if (row.date <= today)
+        await owner.bills.pay(row, { amountMinor, date: row.date, realisedAt: row.date });
     }
 
     const spending = HABITS.flatMap(([categoryId, times, lira, notes, scope = 'household']) =>

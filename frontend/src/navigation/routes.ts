@@ -24,7 +24,7 @@ interface StackParams {
   Rows: LedgerFilter | undefined;
   Search: undefined;
   Estimate: undefined;
-  DuePayments: undefined;
+  DuePayments: { type?: Flow } | undefined;
   Breakdown: undefined;
   Categories: undefined;
   CategoryForm: { id?: string; type?: Flow } | undefined;
@@ -32,7 +32,7 @@ interface StackParams {
   TemplateForm: { id?: string; fromTransaction?: string } | undefined;
   Reminders: undefined;
   ReminderForm: { id?: string; templateId?: string } | undefined;
-  ReminderPayment: { id: string; paymentId?: string } | undefined;
+  ReminderPayment: { id: string; period?: Period } | undefined;
   Settings: undefined;
   DisplayName: undefined;
   PinChange: undefined;
@@ -71,6 +71,7 @@ interface StackParams {
   AtHand: undefined;
   AtHandForm: undefined;
   Payday: undefined;
+  Bill: { id: string } | undefined;
 }
 export type StackName = keyof StackParams;
 
@@ -126,6 +127,7 @@ export const STACK_PATHS: Record<StackName, string> = {
   AtHand: 'at-hand',
   AtHandForm: 'at-hand/form',
   Payday: 'payday',
+  Bill: 'bill',
 };
 
 export type RouteParams = Pick<StackParams, StackName> & {

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import { AssistantScreen } from '../screens/assistant/AssistantScreen';
+import { BillScreen } from '../screens/bills/BillScreen';
 import { DuePaymentsScreen } from '../screens/bills/DuePaymentsScreen';
 import { EstimateScreen } from '../screens/bills/EstimateScreen';
 import { ReminderFormScreen } from '../screens/bills/ReminderFormScreen';
@@ -112,4 +113,5 @@ export const STACK_SCREENS: { [Name in StackName]: ComponentType<RouteProps<Name
   AtHand: AtHandScreen,
   AtHandForm: AtHandFormScreen,
   Payday: PaydayScreen,
+  Bill: BillScreen,
 };

@@ -23,7 +23,7 @@ export function createServices(context: ServiceContext) {
   const syncing = createSyncServices(context);
   const figures = {
     ...books,
-    ...createBillServices(context),
+    ...createBillServices(context, syncing.sync),
     ...createPortfolioServices(context),
     budgets: createBudgetService(context),
     goals: createGoalService(context),

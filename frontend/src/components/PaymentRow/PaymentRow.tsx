@@ -21,14 +21,12 @@ interface PaymentRowProps extends ListRowProps {
   type: TransactionType;
   date: Day;
   amount: ReactNode;
-  /** In a list that the row leaves once it is ticked. */
-  due?: boolean;
   /** Set while the money has not moved yet. */
   onTick?: () => void;
 }
 
 /** Money in or out. While it is only planned, it has a pill and a tick that pays it. */
-export function PaymentRow({ type, date, amount, onTick, due, ...row }: PaymentRowProps) {
+export function PaymentRow({ type, date, amount, onTick, ...row }: PaymentRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (

@@ -2,6 +2,7 @@ import { signedAmount, writeForeign } from '@evcek/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMemberName } from '../../hooks/household/useMemberName';
+import { useCardName } from '../../hooks/cards/useCards';
 import { useCategories } from '../../hooks/categories/useCategories';
 import { useRowActions } from '../../hooks/ledger/useRowActions';
 import { isEditable } from '../../hooks/ledger/useSelection';
@@ -36,6 +37,7 @@ export const TransactionRow = memo(function TransactionRow({
   const memberName = useMemberName();
   const { tick, open, remove } = useRowActions();
   const category = useCategories().categoryOf(row.categoryId);
+  const cardName = useCardName(row.cardId);
   const planned = row.status === 'planned';
   const shared = row.scope === 'household';
 
@@ -70,6 +72,7 @@ export const TransactionRow = memo(function TransactionRow({
         row.foreign && writeForeign(row.foreign, money.quantity),
         row.instalment &&
           t('instalments.position', { number: row.instalment.number, total: row.instalment.count }),
+        cardName,
         shared && t('scope.household'),
         shared && !due && memberName(row.createdBy)
       )}

@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/services';
 import type { LedgerRow } from '../../services/ledger/ledgerQueries';
 import { showToast } from '../../stores/toast';
+import { useConfirmPayment } from '../bills/useConfirmPayment';
 import { amountText } from '../form/typedFields';
 import { useFormScreen } from '../form/useFormScreen';
 import { useDates } from '../useDates';
@@ -38,6 +39,7 @@ export function useTransactionForm({ row, original, ...subject }: FormSubject) {
   const dates = useDates();
   const shown = usePeriod();
   const { formScope } = useScope();
+  const confirmPayment = useConfirmPayment();
   const askReach = useAskReach();
   const statusChosen = useRef(row !== undefined);
   const source = row ?? original;
@@ -75,8 +77,9 @@ export function useTransactionForm({ row, original, ...subject }: FormSubject) {
     async save({ instalments, firstNumber, autoPay, ...entry }) {
       if (row) {
         const reach = await askReach(row, 'edit');
-        if (!reach) return false;
-        await transactions.update(row, entry, reach);
+        const values = reach && (await confirmPayment(row, entry));
+        if (!values) return false;
+        await transactions.update(row, values, reach);
       } else if (instalments > 1) {
         await plans.add(entry, { count: instalments, firstNumber, autoPay });
       } else {

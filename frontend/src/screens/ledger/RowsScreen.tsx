@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { useCategories } from '../../hooks/categories/useCategories';
+import { usePropertyName } from '../../hooks/property/useProperties';
 import { useDates } from '../../hooks/useDates';
 import { useScope } from '../../hooks/useScope';
 import { joinDetails } from '../../i18n/joinDetails';
@@ -18,6 +19,7 @@ export function RowsScreen({ route }: RouteProps<'Rows'>) {
   const scopeName = inHousehold && t(`scope.${filter.scope}`);
   const { type, status = 'all', categoryId, from, to } = filter;
 
+  const propertyName = usePropertyName()(filter.propertyId);
   const figure = type
     ? t(`figures.${type}.${status}`)
     : t((filter.propertyId ?? filter.cardId) ? 'tabs.Transactions' : 'ledger.remaining');
@@ -30,7 +32,7 @@ export function RowsScreen({ route }: RouteProps<'Rows'>) {
   return (
     <LedgerScreen
       title={categoryId ? categoryOf(categoryId).name : figure}
-      subtitle={joinDetails(months(), scopeName)}
+      subtitle={joinDetails(propertyName, months(), scopeName)}
       filter={filter}
       top={<MatchSummary filter={filter} />}
       empty={<EmptyState icon="receipt" text={t('ledger.noRows')} />}

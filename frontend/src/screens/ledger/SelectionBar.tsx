@@ -1,11 +1,13 @@
-import { flowOf, scopeSchema } from '@evcek/core';
+import { flowOf, isGone, scopeSchema } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
 import { OptionSheet } from '../../components/Sheet/OptionSheet';
 import { Chip } from '../../components/ui/Chip';
 import { Row } from '../../components/ui/Layout';
 import type { ChoiceProps } from '../../components/ui/Segments';
+import { useCardChoices } from '../../hooks/cards/useCards';
 import { useCategories } from '../../hooks/categories/useCategories';
 import type { Selection } from '../../hooks/ledger/useSelection';
+import { useProperties } from '../../hooks/property/useProperties';
 import { useScope } from '../../hooks/useScope';
 import { useSheet } from '../../hooks/useSheet';
 import type { RowChange } from '../../services/ledger/rowChange';
@@ -49,6 +51,17 @@ export function SelectionBar({ selection }: { selection: Selection }) {
     ({ type, archived }) => flows.has(type) && !archived
   );
   const scopes = useScope().inHousehold ? scopeSchema.options : [];
+  const cards = useCardChoices().data?.cards ?? [];
+  const properties = useProperties().data?.filter(property => !isGone(property)) ?? [];
+  const linkOptions = (
+    field: 'cardId' | 'propertyId',
+    none: string,
+    records: { id: string; name: string }[]
+  ) =>
+    [{ id: undefined, name: none }, ...records].map(({ id, name }) => ({
+      value: { [field]: id },
+      label: name,
+    }));
 
   return (
     <Row wrap gap="xs">
@@ -65,6 +78,16 @@ export function SelectionBar({ selection }: { selection: Selection }) {
         selection={selection}
         label={t('scope.label')}
         options={scopes.map(scope => ({ value: { scope }, label: t(`scope.${scope}`) }))}
+      />
+      <ChangeChip
+        selection={selection}
+        label={t('selection.card')}
+        options={linkOptions('cardId', t('cards.cash'), cards)}
+      />
+      <ChangeChip
+        selection={selection}
+        label={t('selection.property')}
+        options={linkOptions('propertyId', t('links.none'), properties)}
       />
       <Chip
         kind="button"

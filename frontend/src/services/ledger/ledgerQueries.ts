@@ -1,6 +1,6 @@
 import { type Day, type Flow, type Period, type Sum, totalsOf } from '@evcek/core';
 import { selectCategories, selectIdsOf } from '../categories/categoryQueries';
-import { selectLive, type Stored, type StoredColumns, toStored } from '../database/records';
+import { type Stored, type StoredColumns, toStored } from '../database/records';
 import type { Sql } from '../database/sqlDriver';
 import {
   allOf,
@@ -123,11 +123,6 @@ export async function selectTotals(sql: Sql, filter: LedgerFilter, search?: Cond
     )
   );
 }
-
-/** A row and the later ones of its series: their ids differ only after the last ":". */
-export const selectSeries = (sql: Sql, firstId: string) =>
-  // ";" is the character after ":".
-  selectLive(sql, 'transaction', 'id >= ? AND id < ?', [firstId, firstId.replace(/:[^:]*$/, ';')]);
 
 /** The years that have rows, latest first. */
 export async function selectYears(sql: Sql) {

@@ -3,12 +3,10 @@ import type { ServiceContext } from '../context';
 import { batchesOf } from '../database/batches';
 import { findLive } from '../database/records';
 import type { Sql } from '../database/sqlDriver';
-import { Problem } from '../problem';
-import { reopenReminders } from '../bills/dueDates';
-import type { Patch } from '../database/recordWriter';
+import { afterRowsChanged, afterRowsRemoved } from '../bills/rowChanges';
+import type { Patch, RecordWriter } from '../database/recordWriter';
 import { selectPlan } from '../instalments/instalmentQueries';
 import type { LedgerRow } from './ledgerQueries';
-import type { AwaitedEntry } from '../bills/outlookService';
 import { type RowChange, selectFitTest } from './rowChange';
 
 /** What a person types about one transaction. */
@@ -23,6 +21,7 @@ export type Entry = Pick<
   | 'cardId'
   | 'propertyId'
   | 'foreign'
+  | 'partOf'
   | 'realisedAt'
 > & { scope: Scope };
 
@@ -43,8 +42,24 @@ const withoutAutoPay = ([row, values]: Patch<'transaction'>): Patch<'transaction
     : values,
 ];
 
+async function removeRows(writer: RecordWriter, rows: readonly LedgerRow[]) {
+  await writer.removeMany('transaction', rows);
+  await afterRowsRemoved(writer, rows);
+}
+
 /** Writes the ledger. */
-export function createTransactionService({ database, clock, newId, user }: ServiceContext) {
+export function createTransactionService(context: ServiceContext) {
+  const { database, clock, newId, user } = context;
+
+  async function patchRows(writer: RecordWriter, patches: Patch<'transaction'>[]) {
+    await writer.patchMany('transaction', patches);
+    await afterRowsChanged(
+      writer,
+      patches.map(([row]) => row),
+      context
+    );
+  }
+
   return {
     find: (id: string) => database.read(sql => findLive(sql, 'transaction', id)),
 
@@ -72,26 +87,7 @@ export function createTransactionService({ database, clock, newId, user }: Servi
               { ...followEdit(later, opened, { ...opened, ...values }, today), ...moved },
             ]);
         }
-        await writer.patchMany('transaction', patches.map(withoutAutoPay));
-        if (opened.status === 'realised' && entry.status === 'planned')
-          await reopenReminders(writer, opened.id);
-      }),
-
-    /** Marks a planned row as received or paid, with whatever turned out differently. */
-    pay: (id: string, actual: Partial<Pick<Entry, 'date' | 'amountMinor'>>) =>
-      database.writeUndoable(async writer => {
-        const row = await findLive(writer, 'transaction', id);
-        if (!row) throw new Problem('recordGone');
-        await writer.put('transaction', { ...row, ...actual, status: 'realised' });
-      }),
-
-    /** Enters a new entry as what the month was expecting, so that it counts once. */
-    enterAs: (awaited: AwaitedEntry, { scope, note, ...entry }: Entry) =>
-      database.writeUndoable(async writer => {
-        const row = (await findLive(writer, 'transaction', awaited.id)) ?? awaited;
-        // A note that was typed as personal must not reach the household.
-        const keepsNote = note === '' || (scope === 'personal' && row.scope === 'household');
-        await writer.put('transaction', { ...row, ...entry, note: keepsNote ? row.note : note });
+        await patchRows(writer, patches.map(withoutAutoPay));
       }),
 
     /** Changes the rows that the change fits, and counts them. */
@@ -100,8 +96,8 @@ export function createTransactionService({ database, clock, newId, user }: Servi
       const undo = await database.writeUndoable(async writer => {
         const fitting = rows.filter(await selectFitTest(writer, change, user.getState().id));
         count = fitting.length;
-        await writer.patchMany(
-          'transaction',
+        await patchRows(
+          writer,
           fitting.map(row => [row, change])
         );
       });
@@ -109,15 +105,12 @@ export function createTransactionService({ database, clock, newId, user }: Servi
     },
 
     removeMany: (rows: readonly LedgerRow[]) =>
-      database.writeUndoable(writer => writer.removeMany('transaction', rows)),
+      database.writeUndoable(writer => removeRows(writer, rows)),
 
     remove: (row: LedgerRow, reach: Reach = 'one') =>
       database.writeUndoable(async writer => {
         const later = await laterInstalments(writer, row, reach);
-        await writer.removeMany('transaction', [
-          row,
-          ...later.filter(part => part.status === 'planned'),
-        ]);
+        await removeRows(writer, [row, ...later.filter(part => part.status === 'planned')]);
         if (row.status === 'realised') await reopenReminders(writer, row.id);
       }),
   };
