@@ -111,7 +111,6 @@ export function createTransactionService(context: ServiceContext) {
       database.writeUndoable(async writer => {
         const later = await laterInstalments(writer, row, reach);
         await removeRows(writer, [row, ...later.filter(part => part.status === 'planned')]);
-        if (row.status === 'realised') await reopenReminders(writer, row.id);
       }),
   };
 }
