@@ -1,2 +1,3 @@
 export * from './cycles';
+export * from './fromReminder';
 export * from './statements';

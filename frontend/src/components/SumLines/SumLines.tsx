@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '../../styles/theme';
 import { space } from '../../styles/tokens';
@@ -13,7 +14,7 @@ export interface SumLine {
   always?: boolean;
 }
 
-interface SumLinesProps {
+interface SumLinesProps extends PropsWithChildren {
   /** Signed, and adding up to the total. */
   lines: readonly SumLine[];
   total: SumLine;
@@ -21,7 +22,7 @@ interface SumLinesProps {
 }
 
 /** A sum written out as on a receipt. */
-export function SumLines({ lines, total, note }: SumLinesProps) {
+export function SumLines({ lines, total, note, children }: SumLinesProps) {
   const styles = useStyles();
   return (
     <Card>
@@ -44,6 +45,7 @@ export function SumLines({ lines, total, note }: SumLinesProps) {
         </View>
       </Row>
       {note ? <Detail>{note}</Detail> : null}
+      {children}
     </Card>
   );
 }

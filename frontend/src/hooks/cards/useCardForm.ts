@@ -2,7 +2,8 @@ import { CARD_LEAD_DAYS, cardSchema, daySchema, scopeSchema } from '@evcek/core'
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useServices } from '../../context/services';
-import type { CardUse } from '../../services/cards/cardService';
+import type { RouteParams } from '../../navigation/routes';
+import type { CardUse, CardValues } from '../../services/cards/cardService';
 import { ask } from '../../stores/question';
 import { useFormScreen } from '../form/useFormScreen';
 import { useOpened } from '../form/useOpened';
@@ -29,39 +30,44 @@ const formSchema = cardSchema.pick({ name: true }).extend({
 export interface CardSubject {
   /** The card being edited. */
   use?: CardUse;
+  /** The reminder that a new card replaces, and what the card takes from it. */
+  replaces?: { reminderId: string; draft: CardValues };
 }
 
-export const useCardSubject = (id?: string) =>
-  useLive(['cardSubject', id], [], async ({ cards }): Promise<CardSubject | null> => {
-    const use = id ? await cards.use(id) : undefined;
-    return use === null ? null : { use };
+export const useCardSubject = ({ id, fromReminder }: RouteParams['CardForm'] = {}) =>
+  useLive(['cardSubject', id, fromReminder], [], async ({ cards }): Promise<CardSubject | null> => {
+    if (id) return cards.use(id).then(use => use && { use });
+    if (!fromReminder) return {};
+    const draft = await cards.draftFrom(fromReminder);
+    return draft && { replaces: { reminderId: fromReminder, draft } };
   });
 
-export function useCardForm({ use }: CardSubject) {
+export function useCardForm({ use, replaces }: CardSubject) {
   const { t } = useTranslation();
   const { cards } = useServices();
   const { run } = useAction();
   const today = useToday();
   const card = useOpened(use?.card);
+  const source = card ?? replaces?.draft;
 
   const form = useFormScreen({
     schema: formSchema,
     initial: {
-      name: card?.name ?? '',
-      closingDay: String(card?.closingDay ?? ''),
-      dueDay: String(card?.dueDay ?? ''),
-      openingMinor: debtText(card?.opening?.amountMinor),
-      openingDate: card?.opening?.date ?? today,
-      leadDays: card?.leadDays ?? CARD_LEAD_DAYS,
-      archived: card?.archived ?? false,
-      scope: card?.scope ?? 'personal',
+      name: source?.name ?? '',
+      closingDay: String(source?.closingDay ?? ''),
+      dueDay: String(source?.dueDay ?? ''),
+      openingMinor: debtText(source?.opening?.amountMinor),
+      openingDate: source?.opening?.date ?? today,
+      leadDays: source?.leadDays ?? CARD_LEAD_DAYS,
+      archived: source?.archived ?? false,
+      scope: source?.scope ?? 'personal',
     },
     save({ openingMinor: amountMinor, openingDate: date, ...fields }) {
       const values = {
         ...fields,
         opening: amountMinor === null ? undefined : { amountMinor, date },
       };
-      return card ? cards.update(card, values) : cards.add(values);
+      return card ? cards.update(card, values) : cards.add(values, replaces?.reminderId);
     },
   });
 

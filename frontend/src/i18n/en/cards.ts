@@ -27,6 +27,10 @@ export const cards = {
   sharesRows_other: "This card's {{count}} personal transactions will be shared too.",
   staysPersonal: 'A card that pays personal bills cannot be shared: {{names}}',
   staysShared: 'Another member has used this card, so it stays shared.',
+  fromReminder: 'Turn into a card',
+  fromReminderHint: 'A statement kept as a reminder counts its purchases a second time.',
+  replacesReminder:
+    'The card will replace the reminder, and past payments stay. Check the days and the debt against your statement.',
   archive: 'Archive',
   archiveHint: 'It is no longer offered as a way to pay. Its debt and statements stay.',
   archiveTitle: 'Archived',

@@ -25,6 +25,10 @@ export const cards = {
   sharesRows: 'Bu kartın {{count}} kişisel işlemi de ortak olacak.',
   staysPersonal: 'Kişisel düzenli ödemeleri olan kart ortak yapılamaz: {{names}}',
   staysShared: 'Bu kartı başka bir üye de kullandığı için kart ortak kalır.',
+  fromReminder: 'Karta dönüştür',
+  fromReminderHint: 'Hatırlatıcı olarak tutulan ekstre, kart harcamalarını ikinci kez sayar.',
+  replacesReminder:
+    'Kart, hatırlatıcının yerini alacak; geçmiş ödemeleriniz kalır. Günleri ve borcu ekstrenizle karşılaştırın.',
   archive: 'Arşivle',
   archiveHint: 'Ödeme şekilleri arasında görünmez. Borcu ve ekstreleri kalır.',
   archiveTitle: 'Arşiv',

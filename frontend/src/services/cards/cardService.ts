@@ -1,15 +1,20 @@
 import {
   addMonths,
   type Card,
+  cardFromReminder,
   closingDateOf,
   comparePlain,
+  looksLikeStatement,
   monthsBetween,
+  nextDueOf,
   periodsFrom,
   type Scope,
   statementDueDate,
   sumOf,
 } from '@evcek/core';
 import { z } from 'zod';
+import { findBill, selectBills } from '../bills/billQueries';
+import { removeBill } from '../bills/billWrites';
 import type { ServiceContext } from '../context';
 import { defineFact } from '../database/facts';
 import type { RecordWriter } from '../database/recordWriter';
@@ -93,7 +98,7 @@ async function selectUse(sql: Sql, { card, corrections, payments }: StoredBook):
   };
 }
 
-export function createCardService({ database, newId }: ServiceContext) {
+export function createCardService({ database, clock, newId }: ServiceContext) {
   return {
     /** Every card, and the one that the form was last given. */
     choices: () =>
@@ -114,11 +119,31 @@ export function createCardService({ database, newId }: ServiceContext) {
         return book && selectUse(sql, book);
       }),
 
-    async add(values: CardValues) {
-      const id = newId();
-      await database.write(writer => writer.put('card', { ...values, id }));
-      return id;
-    },
+    /** The card that a statement reminder would become. */
+    draftFrom: (reminderId: string) =>
+      database.read(async (sql): Promise<CardValues | null> => {
+        const bill = await findBill(sql, { reminderId });
+        if (!bill?.reminder) return null;
+        const { dueDate, leadDays } = bill.reminder;
+        const next = nextDueOf(bill, clock.today()) ?? { date: dueDate, owedMinor: null };
+        return { ...cardFromReminder(bill, next, clock.today()), leadDays, scope: bill.scope };
+      }),
+
+    /** The reminders that seem to stand for a card's statement. */
+    statementReminders: () =>
+      database.read(async sql =>
+        (await selectBills(sql)).filter(looksLikeStatement).flatMap(bill => bill.reminder ?? [])
+      ),
+
+    /** A reminder that the card replaces is deleted. What was paid on it stays. */
+    add: (values: CardValues, replacedReminderId?: string) =>
+      database.write(async writer => {
+        const id = newId();
+        await writer.put('card', { ...values, id });
+        const replaced = await findBill(writer, { reminderId: replacedReminderId });
+        if (replaced) await removeBill(writer, replaced);
+        return id;
+      }),
 
     update: (opened: StoredCard, values: CardValues) =>
       database.write(async writer => {

@@ -12,6 +12,7 @@ import {
   type Scope,
   statementIds,
   statementPeriodOn,
+  type StatementRun,
   statementsOf,
   type StatementState,
 } from '@evcek/core';
@@ -61,34 +62,27 @@ export async function requireBook(sql: Sql, cardId: string) {
 export const openingPeriodOf = (book: StoredBook) =>
   book.card.opening && statementPeriodOn(book, book.card.opening.date);
 
-interface Run {
+interface Span {
   from: Period;
   to: Period;
   /** Charges that have no row yet. */
   expected?: readonly Charge[];
 }
 
-export async function selectStatements(
+export async function selectRun(
   sql: Sql,
   book: StoredBook,
-  { from, to, expected = [] }: Run,
-  today: Day
-) {
+  { from, to, expected = [] }: Span
+): Promise<StatementRun> {
+  const { card } = book;
   const before = carriedInto(book, from);
-  const earlier = await selectChargeSum(sql, book.card, before.from, before.to);
-  const stored = await selectCharges(
-    sql,
-    book.card,
-    addDays(before.to, 1),
-    closingDateOf(book, to)
-  );
-  const charges = [...stored, ...expected];
-  return statementsOf(
-    book,
-    { from, to, carriedMinor: before.knownMinor + earlier, charges },
-    today
-  );
+  const earlier = await selectChargeSum(sql, card, before.from, before.to);
+  const stored = await selectCharges(sql, card, addDays(before.to, 1), closingDateOf(book, to));
+  return { from, to, carriedMinor: before.knownMinor + earlier, charges: [...stored, ...expected] };
 }
+
+export const selectStatements = async (sql: Sql, book: StoredBook, span: Span, today: Day) =>
+  statementsOf(book, await selectRun(sql, book, span), today);
 
 export async function selectStatement(sql: Sql, book: StoredBook, period: Period, today: Day) {
   const [statement] = await selectStatements(sql, book, { from: period, to: period }, today);
@@ -101,7 +95,9 @@ function awaitsTotal(book: StoredBook, statement: CardStatement, today: Day) {
   const { period, bankTotalMinor, paidMinor, dueDate } = statement;
   if (book.card.archived || bankTotalMinor !== undefined || paidMinor > 0 || dueDate < today)
     return false;
-  return Boolean(correctionOf(book, addMonths(period, -1))?.bankTotalMinor);
+  const last = addMonths(period, -1);
+  const opening = openingPeriodOf(book) === last ? book.card.opening?.amountMinor : 0;
+  return Boolean(correctionOf(book, last)?.bankTotalMinor ?? opening);
 }
 
 export function dueStatementsOf(book: StoredBook, run: readonly CardStatement[], today: Day) {
@@ -124,5 +120,6 @@ export async function selectDueStatements(sql: Sql, today: Day, monthsAhead = 0)
     const run = { from: addMonths(open, -1), to: addMonths(open, monthsAhead) };
     due.push(...dueStatementsOf(book, await selectStatements(sql, book, run, today), today));
   }
-  return due;
+  // An open statement with nothing on it may need a notification, but no line on Home.
+  return due.filter(one => monthsAhead > 0 || one.amountMinor !== null || one.state !== 'open');
 }
