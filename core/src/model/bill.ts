@@ -29,7 +29,6 @@ export const billLinkShape = {
   billPeriod: periodSchema.optional(),
   /** On a part payment: the whole amount that the occurrence's payments must reach. */
   partOf: amountSchema.optional(),
-  restOwed: z.boolean().optional(),
 };
 
 /** A month, or a run of months, in which a bill is not owed. */

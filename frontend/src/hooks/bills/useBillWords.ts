@@ -2,6 +2,7 @@ import type { Bill } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../i18n/joinDetails';
 import { useCategories } from '../categories/useCategories';
+import { usePropertyName } from '../property/useProperties';
 import { useDates } from '../useDates';
 
 /** How a bill is shown, on its cards, its page and its rows. */
@@ -9,7 +10,9 @@ export function useBillWords() {
   const { t } = useTranslation();
   const dates = useDates();
   const { categoryOf } = useCategories();
-  const belongsTo = ({ scope }: Bill) => joinDetails(scope === 'household' && t('scope.household'));
+  const propertyName = usePropertyName();
+  const belongsTo = ({ scope, propertyId }: Bill) =>
+    joinDetails(propertyName(propertyId), scope === 'household' && t('scope.household'));
 
   return {
     belongsTo,

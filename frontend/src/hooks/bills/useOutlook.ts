@@ -1,5 +1,6 @@
 import type { Flow, Period } from '@evcek/core';
 import { BILL_TABLES } from '../../services/bills/billQueries';
+import { DUE_TABLES } from '../../services/bills/outlookService';
 import { useToday } from '../useDates';
 import { useDeferredRead, useLive } from '../useLive';
 import { useScope } from '../useScope';
@@ -15,7 +16,7 @@ export function useEstimate(period: Period) {
 export function useDueLines(type: Flow, period: Period, limit: number) {
   const { scope } = useScope();
   return useDeferredRead(
-    useLive(['due', type, period, scope, limit, useToday()], BILL_TABLES, ({ outlook }) =>
+    useLive(['due', type, period, scope, limit, useToday()], DUE_TABLES, ({ outlook }) =>
       outlook[type === 'income' ? 'expectedIncome' : 'duePayments'](period, scope, limit)
     )
   );

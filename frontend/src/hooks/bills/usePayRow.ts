@@ -51,23 +51,28 @@ export function usePay() {
 /** What a tick does, on a planned row or on a bill that has none. */
 export function usePayRow() {
   const { t } = useTranslation();
-  const { bills } = useServices();
+  const { bills, atHand } = useServices();
   const dates = useDates();
   const stack = useStack();
   const pay = usePay();
   const { run } = useAction();
 
-  /** For a payment due in an earlier month, the user decides which month it counts in. */
-  const dateOf = async ({ type, date }: Expected) =>
-    paymentDate(date, dates.today) ??
-    ask({
-      title: t(`bills.whenPaid.${type}`),
-      text: t('bills.whenPaidText'),
+  /** The user is asked where the day decides which month it counts in, or whether Eldeki para moves. */
+  async function whenPaid(item: Expected): Promise<Payment | null> {
+    const date = paymentDate(item.date, dates.today);
+    if (date && !(await atHand.wasOverdueWhenTyped(item))) return { date };
+    return ask<Payment>({
+      title: t(`bills.whenPaid.${item.type}`),
+      text: t(date ? 'bills.whenPaidAtHand' : 'bills.whenPaidText'),
       answers: [
-        { value: dates.today, label: t('calendar.today') },
-        { value: date, label: t('bills.onPlannedDate', { date: dates.long(date) }) },
+        { value: { date: dates.today }, label: t('calendar.today') },
+        {
+          value: { date: item.date, realisedAt: item.date },
+          label: t('bills.onPlannedDate', { date: dates.long(item.date) }),
+        },
       ],
     });
+  }
 
   return (ticked: Payable) =>
     run(async () => {
@@ -75,8 +80,8 @@ export function usePayRow() {
       if (!item) return;
       const { amountMinor, categoryId, occurrence } = item;
       if (amountMinor && categoryId) {
-        const date = await dateOf(item);
-        if (date) await pay(item, { amountMinor, date });
+        const when = await whenPaid(item);
+        if (when) await pay(item, { ...when, amountMinor });
       } else if (occurrence) {
         stack.navigate('ReminderPayment', { id: occurrence.bill.id, period: occurrence.period });
       }

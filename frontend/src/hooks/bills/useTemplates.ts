@@ -10,6 +10,7 @@ import { useAction } from '../useAction';
 import { useDates } from '../useDates';
 import { useLive } from '../useLive';
 import { useStack } from '../useNavigate';
+import { usePremiumGate } from '../usePremium';
 
 export const useTemplates = (period: Period) =>
   useLive(['templates', period], BILL_TABLES, ({ templates }) => templates.list(period));
@@ -20,6 +21,7 @@ export function useTemplateActions() {
   const dates = useDates();
   const account = useAccount();
   const stack = useStack();
+  const withPremium = usePremiumGate();
   const { run } = useAction();
 
   return {
@@ -41,9 +43,12 @@ export function useTemplateActions() {
     /** At the free limit the paywall comes first, so that nobody fills in a form for nothing. */
     create: (fromTransaction?: string) =>
       run(async () => {
-        if (!(await templates.hasRoom())) stack.navigate('Paywall', { reason: 'templateLimit' });
-        else if (fromTransaction) stack.replace('TemplateForm', { fromTransaction });
-        else stack.navigate('TemplateForm');
+        const open = () =>
+          fromTransaction
+            ? stack.replace('TemplateForm', { fromTransaction })
+            : stack.navigate('TemplateForm');
+        if (await templates.hasRoom()) open();
+        else withPremium('templateLimit', open);
       }),
   };
 }

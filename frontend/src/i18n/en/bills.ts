@@ -39,6 +39,7 @@ export const bills = {
     refund: 'When did you receive this refund?',
   },
   whenPaidText: 'It will count in the month of the date you choose.',
+  whenPaidAtHand: 'If you choose the planned date, your money at hand does not change.',
   onPlannedDate: 'As planned: {{date}}',
   aheadTitle: 'This payment is more than a month away. Mark it now?',
   lessTitle: 'This is less than was expected',

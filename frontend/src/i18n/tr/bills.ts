@@ -36,6 +36,7 @@ export const bills = {
     refund: 'Bu iadeyi ne zaman aldınız?',
   },
   whenPaidText: 'İşlem, seçtiğiniz tarihin ayına yazılır.',
+  whenPaidAtHand: 'Planlanan tarihi seçerseniz Eldeki para değişmez.',
   onPlannedDate: 'Planlanan tarih: {{date}}',
   aheadTitle: 'Bu ödemeye bir aydan fazla var. Şimdiden işaretlensin mi?',
   lessTitle: 'Tutar beklenenden az',

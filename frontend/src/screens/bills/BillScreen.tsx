@@ -2,6 +2,7 @@ import {
   amountIn,
   type Bill,
   isUnpaid,
+  looksLikeStatement,
   type Occurrence,
   occurrencesOf,
   periodOf,
@@ -12,14 +13,15 @@ import { HeroCard } from '../../components/HeroCard/HeroCard';
 import { LoadedRecord } from '../../components/Loaded/LoadedRecord';
 import { Screen } from '../../components/Screen/Screen';
 import { Button } from '../../components/ui/Button';
+import { RowsCard } from '../../components/ui/Card';
 import { IconButton } from '../../components/ui/IconButton';
-import { ListRow } from '../../components/ui/ListRow';
+import { ListRow, MenuRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
 import { useBill, useSkipActions } from '../../hooks/bills/useBill';
 import { useBillWords } from '../../hooks/bills/useBillWords';
 import { useDates } from '../../hooks/useDates';
-import { useNavigate } from '../../hooks/useNavigate';
+import { useNavigate, useStack } from '../../hooks/useNavigate';
 import { joinDetails } from '../../i18n/joinDetails';
 import type { RouteProps } from '../../navigation/routes';
 import { foldArrears } from '../../services/bills/arrears';
@@ -70,6 +72,7 @@ const historyRows = (occurrence: Occurrence) => [
 function Page({ bill }: { bill: Bill }) {
   const { t } = useTranslation();
   const navigate = useNavigate();
+  const stack = useStack();
   const { today } = useDates();
   const words = useBillWords();
   const { skip } = useSkipActions();
@@ -122,6 +125,16 @@ function Page({ bill }: { bill: Bill }) {
           }}
           note={words.terms(bill) && <Text colour="onHero">{words.terms(bill)}</Text>}
         />
+        {bill.reminder && looksLikeStatement(bill) && (
+          <RowsCard>
+            <MenuRow
+              icon="card"
+              title={t('cards.fromReminder')}
+              detail={t('cards.fromReminderHint')}
+              onPress={() => stack.replace('CardForm', { fromReminder: bill.reminderId })}
+            />
+          </RowsCard>
+        )}
       </SectionList>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { type Bill, sumOf } from '@evcek/core';
+import type { Bill } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Amount } from '../../components/Amount/Amount';
@@ -12,6 +12,8 @@ import { useDates } from '../../hooks/useDates';
 import { useNavigate } from '../../hooks/useNavigate';
 import { joinDetails } from '../../i18n/joinDetails';
 import type { DueLine } from '../../services/bills/arrears';
+import type { DueStatement } from '../../services/cards/statements';
+import { DueStatementRow } from '../cards/DueStatementRow';
 
 interface ExpectedRowProps {
   item: DueLine;
@@ -27,34 +29,25 @@ function BillRow({ item, bill, onPress }: ExpectedRowProps & { bill: Bill }) {
   const tick = usePayRow();
   const { skipAll } = useSkipActions();
   const { type, date, occurrence, arrears } = item;
-  const owedMinor = sumOf(arrears ?? [item], ({ amountMinor }) => amountMinor ?? 0);
+  const { amountMinor } = arrears ?? item;
   return (
     <View>
       <PaymentRow
-        due
         type={type}
         date={date}
         icon={words.icon(bill)}
         title={words.title(bill)}
         detail={joinDetails(
-          arrears ? t('bills.monthsLate', { count: arrears.length }) : dates.due(date),
+          arrears ? t('bills.monthsLate', { count: arrears.periods.length }) : dates.due(date),
           !arrears && occurrence?.state === 'partPaid' && t(`bills.partPaid.${type}`),
           occurrence?.paysItself && t('bills.autoPay'),
           words.belongsTo(bill)
         )}
-        amount={owedMinor > 0 && <Amount minor={owedMinor} />}
+        amount={amountMinor ? <Amount minor={amountMinor} /> : null}
         onTick={() => tick(item)}
         onPress={onPress ?? (() => navigate('Bill', { id: bill.id }))}
       />
-      {arrears && (
-        <Button
-          kind="plain"
-          {...skipAll(
-            bill,
-            arrears.flatMap(({ billPeriod }) => billPeriod ?? [])
-          )}
-        />
-      )}
+      {arrears && <Button kind="plain" {...skipAll(bill, arrears.periods)} />}
     </View>
   );
 }
@@ -65,4 +58,5 @@ export function ExpectedRow({ item, onPress }: ExpectedRowProps) {
   return item.occurrence && <BillRow item={item} bill={item.occurrence.bill} onPress={onPress} />;
 }
 
-export const DueRow = ({ line }: { line: DueLine }) => <ExpectedRow item={line} />;
+export const DueRow = ({ line }: { line: DueLine | DueStatement }) =>
+  'state' in line ? <DueStatementRow statement={line} /> : <ExpectedRow item={line} />;

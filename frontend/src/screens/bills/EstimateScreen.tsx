@@ -18,6 +18,7 @@ import { useScope } from '../../hooks/useScope';
 import { joinDetails } from '../../i18n/joinDetails';
 import type { DueLine } from '../../services/bills/arrears';
 import type { Estimate } from '../../services/bills/estimate';
+import { UsualSpendingLines } from '../payday/UsualSpending';
 import { ExpectedRow } from './DueRows';
 import { SectionList } from './SectionList';
 
@@ -97,6 +98,7 @@ function Sum({ estimate, period }: SumProps) {
         note={<Text colour="onHero">{t('estimate.meaning')}</Text>}
       />
       <Lines estimate={estimate} period={period} />
+      <UsualSpendingLines period={period} estimateMinor={estimate.totalMinor} />
     </SectionList>
   );
 }

@@ -66,7 +66,7 @@ function TemplateLink({ linkable, linked, onChange }: TemplateLinkProps) {
 
 function Form(subject: ReminderSubject) {
   const { bill, linkable } = subject;
-  const reminder = bill?.reminder;
+  const { reminder, type = 'expense' } = bill ?? {};
   const { t } = useTranslation();
   const { form, linked, link, remove } = useReminderForm(subject);
   const { control } = form;
@@ -138,13 +138,8 @@ function Form(subject: ReminderSubject) {
         <Detail>{t('reminders.leadHint')}</Detail>
         {!linked && (
           <>
-            <CategoryField
-              optional
-              control={control}
-              name="categoryId"
-              type={bill?.type ?? 'expense'}
-            />
-            <TermFields bill={reminder && bill} repeats={repeat !== 'none'} />
+            <CategoryField optional control={control} name="categoryId" type={type} />
+            <TermFields bill={reminder && bill} type={type} repeats={repeat !== 'none'} />
           </>
         )}
       </FormScreen>

@@ -55,7 +55,10 @@ function Form(subject: TemplateSubject) {
             control={control}
             name="type"
             {...flows}
-            onChanged={() => form.setValue('categoryId', null)}
+            onChanged={() => {
+              form.setValue('categoryId', null);
+              form.setValue('cardId', null);
+            }}
           />
         )}
         <AmountField
@@ -80,7 +83,7 @@ function Form(subject: TemplateSubject) {
           inputMode="numeric"
           selectTextOnFocus
         />
-        <TermFields bill={bill} />
+        <TermFields bill={bill} type={type} />
         {bill && (
           <RowsCard>
             <MenuRow

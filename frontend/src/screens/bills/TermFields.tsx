@@ -1,8 +1,9 @@
-import { type Bill, nextDueOf, type Period, periodOf } from '@evcek/core';
-import { useFormContext, useFormState } from 'react-hook-form';
+import { type Bill, type Flow, nextDueOf, type Period, periodOf } from '@evcek/core';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MonthGrid } from '../../components/Calendar/MonthGrid';
 import { ScopeField, SwitchField } from '../../components/Form/ChoiceFields';
+import { PropertyField } from '../../components/Form/PropertyField';
 import { Sheet } from '../../components/Sheet/Sheet';
 import { Button } from '../../components/ui/Button';
 import { Card, RowsCard } from '../../components/ui/Card';
@@ -12,6 +13,7 @@ import type { Terms } from '../../hooks/bills/billTerms';
 import { useField } from '../../hooks/form/useField';
 import { useDates } from '../../hooks/useDates';
 import { useSheet } from '../../hooks/useSheet';
+import { CardField } from '../cards/CardField';
 
 type Values = Terms & { amountMinor: string; categoryId: string | null };
 
@@ -75,12 +77,23 @@ function LastMonthField() {
   );
 }
 
-/** What a template and a reminder of its own both ask. Its form is a `FormProvider`. */
-export function TermFields({ bill, repeats = true }: { bill?: Bill; repeats?: boolean }) {
+interface TermFieldsProps {
+  /** The bill being edited. */
+  bill?: Bill;
+  type: Flow;
+  repeats?: boolean;
+}
+
+/** What a template and a reminder of its own both ask. It goes inside a `FormProvider`. */
+export function TermFields({ bill, type, repeats = true }: TermFieldsProps) {
   const { t } = useTranslation();
-  const { control } = useFormContext<Values>();
+  const form = useFormContext<Values>();
+  const { control } = form;
+  const categoryId = useWatch({ control, name: 'categoryId' });
   return (
     <>
+      <PropertyField control={control} name="propertyId" categoryId={categoryId} />
+      {type === 'expense' && <CardField form={form} />}
       <ScopeField control={control} name="scope" record={bill} />
       <SwitchField
         control={control}

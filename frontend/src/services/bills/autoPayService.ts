@@ -35,11 +35,11 @@ async function payDueBills(writer: RecordWriter, context: BillContext) {
 export function createAutoPayService(
   context: ServiceContext,
   bills: CachedBills,
-  sync?: Pick<SyncService, 'now'>
+  sync: Pick<SyncService, 'now'>
 ) {
   const { database, clock } = context;
 
-  async function run(beforePaying?: () => Promise<unknown> | undefined) {
+  async function run(beforePaying?: () => Promise<unknown>) {
     await database.write(writer => payDueInstalments(writer, clock.today()));
     const { due, replaced } = workOn(await database.read(bills), clock.today());
     if (due.length + replaced.length === 0) return;
@@ -48,7 +48,7 @@ export function createAutoPayService(
   }
 
   /** Another phone may have paused or changed the bill. Offline, it is paid as this phone knows it. */
-  const trySync = () => sync?.now().catch(() => undefined);
+  const trySync = () => sync.now().catch(() => undefined);
 
   return { run: () => run(), start: () => keepRunning(context, BILL_TABLES, () => run(trySync)) };
 }

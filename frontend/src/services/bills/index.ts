@@ -8,7 +8,7 @@ import { createReminderService } from './reminderService';
 import { createTemplateService } from './templateService';
 import { cachedBills } from './watchBills';
 
-export function createBillServices(context: ServiceContext, sync?: SyncService) {
+export function createBillServices(context: ServiceContext, sync: SyncService) {
   const bills = cachedBills(context);
   return {
     bills: createBillService(context),

@@ -1,17 +1,19 @@
-import { addDays, localTimeOn, periodOf, unpaidOf } from '@evcek/core';
+import { addMonths, localTimeOn, periodOf, unpaidOf } from '@evcek/core';
 import { z } from 'zod';
 import { dateWords } from '../../i18n/dateWords';
+import { selectDueStatements } from '../cards/statements';
 import type { ServiceContext } from '../context';
 import type { Sql } from '../database/sqlDriver';
 import type { ReminderNotice } from '../ports';
 import { storedValue } from '../storedValue';
 import { createQueue } from '../taskQueue';
-import { BILL_TABLES } from './billQueries';
 import { byDate } from './expected';
+import { DUE_TABLES } from './outlookService';
 import { type CachedBills, keepRunning } from './watchBills';
 
 const RING_HOUR = 9;
-const DAYS_AHEAD = 400;
+const MONTHS_AHEAD = 12;
+const STATEMENTS_AHEAD = 3;
 /** iOS keeps only the 64 soonest. Each return to the app tops the schedule up. */
 const MOST_NOTICES = 60;
 
@@ -36,15 +38,19 @@ export function createNoticeService(context: ServiceContext, bills: CachedBills)
   /** What rings, soonest first. */
   async function selectDue(sql: Sql) {
     const today = clock.today();
-    const through = periodOf(addDays(today, DAYS_AHEAD));
-    return (await bills(sql))
-      .flatMap(bill => {
-        if (!bill.reminder) return [];
-        const { id, title, leadDays } = bill.reminder;
-        return unpaidOf(bill, today, through)
-          .filter(({ notAdded }) => !notAdded)
-          .map(({ date }) => ({ id, title, leadDays, date, type: bill.type }));
-      })
+    const through = addMonths(periodOf(today), MONTHS_AHEAD);
+    const reminded = (await bills(sql)).flatMap(bill => {
+      if (!bill.reminder) return [];
+      const { id, title, leadDays } = bill.reminder;
+      return unpaidOf(bill, today, through)
+        .filter(({ notAdded }) => !notAdded)
+        .map(({ date }) => ({ id, title, leadDays, date, type: bill.type }));
+    });
+    const statements = (await selectDueStatements(sql, today, STATEMENTS_AHEAD)).map(one => ({
+      ...one,
+      type: 'expense' as const,
+    }));
+    return [...reminded, ...statements]
       .filter(({ date }) => date >= today)
       .sort(byDate)
       .slice(0, MOST_NOTICES);
@@ -106,7 +112,7 @@ export function createNoticeService(context: ServiceContext, bills: CachedBills)
     start() {
       const follow = () => void reschedule().catch(console.warn);
       i18n.on('languageChanged', follow);
-      const stop = keepRunning(context, BILL_TABLES, reschedule);
+      const stop = keepRunning(context, DUE_TABLES, reschedule);
       return () => {
         i18n.off('languageChanged', follow);
         stop();

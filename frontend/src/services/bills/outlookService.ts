@@ -1,23 +1,26 @@
 import {
   type Bill,
   type Flow,
+  isInScope,
   LAST_DAY,
   lastDayOf,
+  monthsBetween,
   type Period,
   periodOf,
   type ScopeFilter,
 } from '@evcek/core';
+import { CARD_TABLES, selectDueStatements } from '../cards/statements';
 import { selectMainIds } from '../categories/categoryQueries';
 import type { ServiceContext } from '../context';
 import type { Sql } from '../database/sqlDriver';
-import type { LedgerRow } from '../ledger/ledgerQueries';
-import { type DueLine, foldArrears } from './arrears';
+import { foldArrears } from './arrears';
+import { BILL_TABLES } from './billQueries';
 import { selectEstimate } from './estimate';
 import { billsOutlook, byDate, expectedOccurrence, matches, selectPlanned } from './expected';
 import type { CachedBills } from './watchBills';
 
-/** @deprecated Use `Expected`. */
-export type AwaitedEntry = Pick<LedgerRow, 'id' | 'scope' | 'type' | 'note' | 'templateId'>;
+/** The tables that the due payments are read from. */
+export const DUE_TABLES = [...BILL_TABLES, ...CARD_TABLES];
 
 /** What is still to come: due payments, expected income and the month-end estimate. */
 export function createOutlookService({ database, clock }: ServiceContext, bills: CachedBills) {
@@ -49,8 +52,17 @@ export function createOutlookService({ database, clock }: ServiceContext, bills:
   }
 
   return {
-    duePayments: (period: Period, scope: ScopeFilter, limit: number): Promise<DueLine[]> =>
-      database.read(sql => dueLines(sql, 'expense', period, scope, limit)),
+    /** Card statements are among them, though they never enter the estimate. */
+    duePayments: (period: Period, scope: ScopeFilter, limit: number) =>
+      database.read(async sql => {
+        const today = clock.today();
+        const ahead = monthsBetween(periodOf(today), period);
+        const statements = (await selectDueStatements(sql, today, Math.max(0, ahead))).filter(
+          one => isInScope(one, scope) && (ahead === 0 || periodOf(one.date) === period)
+        );
+        const lines = await dueLines(sql, 'expense', period, scope, limit);
+        return [...lines, ...statements].sort(byDate).slice(0, limit);
+      }),
 
     expectedIncome: (period: Period, scope: ScopeFilter, limit: number) =>
       database.read(sql => dueLines(sql, 'income', period, scope, limit)),

@@ -1,5 +1,5 @@
 /** What the ledger calls, inside its own write, when it has changed or deleted rows. */
-import { type Bill, occurrenceIn, type Period, rowOfBill } from '@evcek/core';
+import { type Bill, type Occurrence, occurrenceIn, rowOfBill } from '@evcek/core';
 import type { RecordWriter } from '../database/recordWriter';
 import type { LedgerRow } from '../ledger/ledgerQueries';
 import { Problem } from '../problem';
@@ -10,24 +10,31 @@ import { skipOccurrences, skipOf } from './skips';
 async function forEachOfABill(
   writer: RecordWriter,
   rows: readonly LedgerRow[],
-  work: (row: LedgerRow, bill: Bill, period: Period) => Promise<void>
+  work: (row: LedgerRow, occurrence: Occurrence) => Promise<void>
 ) {
+  const bills = new Map<string, Bill | null>();
   for (const row of rows) {
-    const bill = row.billPeriod && (await findBill(writer, row));
-    if (row.billPeriod && bill) await work(row, bill, row.billPeriod);
+    if (!row.billPeriod) continue;
+    const key = `${row.templateId} ${row.reminderId}`;
+    if (!bills.has(key)) bills.set(key, await findBill(writer, row));
+    const bill = bills.get(key);
+    if (bill) await work(row, occurrenceIn(bill, row.billPeriod));
   }
 }
 
-/** In the row's own space: the household is not told of a personal payment. */
-const reopen = (writer: RecordWriter, { scope }: LedgerRow, bill: Bill, period: Period) =>
-  writer.put('skip', { ...skipOf(bill, { period, reopened: true }), scope });
+/** Notes that a month is due again, where it would otherwise be skipped, paid again or not owed. */
+async function reopen(writer: RecordWriter, { scope }: LedgerRow, occurrence: Occurrence) {
+  const { bill, period, state, notAdded } = occurrence;
+  // In the row's own space, so that the household is not told of a personal payment.
+  if (state === 'skipped' || bill.autoPayFrom || (bill.reminder && notAdded))
+    await writer.put('skip', { ...skipOf(bill, { period, reopened: true }), scope });
+}
 
 /** Deleting a payment makes its month due again. Deleting an unpaid row skips it. */
 export const afterRowsRemoved = (writer: RecordWriter, removed: readonly LedgerRow[]) =>
-  forEachOfABill(writer, removed, async (row, bill, period) => {
-    const occurrence = occurrenceIn(bill, period);
+  forEachOfABill(writer, removed, async (row, occurrence) => {
     if (occurrence.state === 'paid') return;
-    if (row.status === 'realised') await reopen(writer, row, bill, period);
+    if (row.status === 'realised') await reopen(writer, row, occurrence);
     else await skipOccurrences(writer, [occurrence]);
   });
 
@@ -37,7 +44,8 @@ export const afterRowsChanged = (
   changed: readonly LedgerRow[],
   { clock, newId }: BillContext
 ) =>
-  forEachOfABill(writer, changed, async (before, bill, period) => {
+  forEachOfABill(writer, changed, async (before, occurrence) => {
+    const { bill, period } = occurrence;
     const row = bill.rows.find(({ id }) => id === before.id);
     if (!row) return;
     // The household no longer sees the row, and would pay that month again.
@@ -46,7 +54,7 @@ export const afterRowsChanged = (
 
     if (row.status === 'planned') {
       if (before.status === 'planned') return;
-      await reopen(writer, row, bill, period);
+      await reopen(writer, row, occurrence);
       const amountMinor = row.partOf ?? row.amountMinor;
       await writer.patch('transaction', row, {
         amountMinor,
@@ -57,7 +65,7 @@ export const afterRowsChanged = (
     }
     if (row.date > clock.today() && row.date !== before.date) throw new Problem('futurePayment');
     const standsForMonth = before.status === 'planned' || row.id === rowOfBill(bill, period).id;
-    if (standsForMonth && occurrenceIn(bill, period).state === 'partPaid') {
+    if (standsForMonth && occurrence.state === 'partPaid') {
       // A part has an id of its own, so two phones' parts add up.
       await writer.put('transaction', { ...row, id: newId() });
       await writer.remove('transaction', row);
