@@ -32,6 +32,8 @@ test('acceptance 6: offline, the cached rates show with their time', async ({
   await expect(app.text('Son kur güncellemesi: 15 Oca 09:41')).toBeVisible();
   await expect(app.text(/^Kurlar yenilenemedi/)).toBeVisible();
   await expect(app.row('ABD doları')).toContainText('₺3.200,00');
+  await app.open();
+  await expect(app.text('Son kur güncellemesi: 15 Oca 09:41')).toBeVisible();
 });
 
 test('the worked portfolio adds up to the kuruş', async ({ app, portfolio, market }) => {
@@ -66,7 +68,7 @@ test('rates refresh at most once a minute, and show their change', async ({
 
   await page.clock.setSystemTime('2027-01-15T10:05:00+03:00');
   await app.tap('Kurları yenile');
-  await expect(app.row('ABD doları')).toContainText('₺3.280,00+%2,5');
+  await expect(app.row('ABD doları')).toContainText('₺3.280,00+%2,5bugün');
 });
 
 test('a typed symbol is priced, shows its gain, and can be deleted and brought back', async ({
@@ -79,7 +81,7 @@ test('a typed symbol is priced, shows its gain, and can be deleted and brought b
   await app.fill('Ortalama maliyet', '37.500');
   await app.tap('Kaydet');
   await expect(app.alert()).toContainText('37500 veya 37,5.');
-  await app.fill('Ortalama maliyet', '37,50');
+  await app.tap('37,5');
   await app.save();
   await expect(app.row('ISMEN')).toContainText('Kâr %20,0₺45.000,00');
 
@@ -206,7 +208,7 @@ test.describe('over several days', () => {
     await portfolio.addProperty({ name: 'Bağ', value: '50.000' });
     await portfolio.openChart();
     await expect(portfolio.chart()).toContainText('Toplama eklendi: Bağ');
-    await expect(app.text('+₺1.000,00')).toBeVisible();
+    await expect(app.text('+₺51.000,00')).toBeVisible();
 
     await portfolio.touchChart(0.2);
     await expect(portfolio.chart()).toContainText(/19 Aralık 2026₺200,00.*1 varlık eksik/);

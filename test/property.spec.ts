@@ -30,7 +30,7 @@ test('half a flat shows its share, its gain and its value per m², offline', asy
     '₺2.050.000,00',
     'Değer artışı %56,1',
     '+₺1.150.000,00',
-    'Enflasyon düşülmemiştir',
+    /^Endeksin son ayı: Ekim 2026/,
     '₺53.333,33',
   ])
     await expect(app.text(text)).toBeVisible();
@@ -112,7 +112,7 @@ test('a sold property stops counting and stays viewable, and deleting has undo',
   await app.fill('Tamamının satış fiyatı', '7.000.000');
   await app.typeDate('Satış tarihi', '01.01.2027');
   await app.tap('Kaydet');
-  await expect(app.alert()).toContainText('ilk değerlemeden önce olamaz');
+  await expect(app.alert()).toContainText('son değerlemeden önce olamaz');
   await app.choose('Dün');
   await app.save();
   await expect(app.text(/^Satıldı: 14 Ocak 2027/)).toBeVisible();

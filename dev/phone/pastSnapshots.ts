@@ -3,7 +3,7 @@ import type { Phone } from './nodePhone';
 
 export type PastDay = [date: Day, lira: number, unpriced?: number];
 
-/** Records days with no property, as if the app had been opened on each. */
+/** Records days with no property, as if 1.0 had been opened on each. */
 export const recordPastDays = (phone: Phone, days: readonly PastDay[]) =>
   phone.database.write(writer =>
     writer.putMany(

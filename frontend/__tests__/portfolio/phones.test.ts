@@ -1,5 +1,5 @@
 import { newAddress } from '@evcek/backend/__tests__/support/client';
-import { householdRoutes } from '@evcek/core';
+import { FIRST_DAY, householdRoutes } from '@evcek/core';
 import { type Phone, type PhoneOptions, signInPhone } from '@evcek/dev/phone/nodePhone';
 import { devRoutes } from '@evcek/dev/server/devRoutes';
 import { type LocalServer, startLocalServer } from '@evcek/dev/server/localServer';
@@ -46,7 +46,7 @@ const snapshotsOf = async (phone: Phone) =>
   ]);
 
 /** What the background work of each phone does, in turn. */
-async function settle(...phones: Phone[]) {
+async function catchUp(...phones: Phone[]) {
   for (const phone of phones) {
     await phone.sync.now();
     await phone.portfolio.keepCurrent();
@@ -58,7 +58,7 @@ async function withDollars() {
   const phone = await signIn();
   await phone.holdings.save(money('USD', '100'));
   await phone.rates.refresh();
-  await settle(phone);
+  await catchUp(phone);
   return phone;
 }
 
@@ -77,6 +77,28 @@ describe('rates', () => {
     expect([await totalOf(phone), read.mock.calls.length]).toEqual([3600, 4]);
   });
 
+  test("change from the last day's price, however often they refresh", async () => {
+    const phone = await withDollars();
+    for (const [minutes, price] of [
+      [24 * 60, '33'],
+      [1, '34'],
+      [1, '35'],
+    ] as const) {
+      skipMinutes(minutes);
+      dollar = price;
+      await phone.rates.refresh();
+    }
+    expect((await phone.portfolio.overview()).rates.previous.USD?.priceInQuote).toBe('32');
+  });
+
+  test('give an entry the lira rate of a currency that is not held', async () => {
+    const phone = await signIn();
+    expect([await phone.rates.liraRate('PLN'), await phone.rates.liraRate('XYZ')]).toEqual([
+      '12.5',
+      null,
+    ]);
+  });
+
   test('are not seen by another account on the same phone', async () => {
     const { hardware } = await withDollars();
     const other = await signIn(undefined, { hardware });
@@ -87,11 +109,11 @@ describe('rates', () => {
 describe("today's snapshot", () => {
   test('is not written for an empty account, and follows the last holding out', async () => {
     const empty = await signIn();
-    await settle(empty);
+    await catchUp(empty);
     expect(await snapshotsOf(empty)).toEqual([]);
     const phone = await withDollars();
     await phone.holdings.remove('USD');
-    await settle(phone);
+    await catchUp(phone);
     expect(await snapshotsOf(phone)).toEqual([['0', 0]]);
   });
 
@@ -99,7 +121,7 @@ describe("today's snapshot", () => {
     const phone = await withDollars();
     const fresh = await secondPhone(phone);
     await fresh.portfolio.keepCurrent();
-    await settle(fresh);
+    await catchUp(fresh);
     expect(await snapshotsOf(fresh)).toEqual([['320000', 0]]);
 
     const hasty = await secondPhone(phone);
@@ -111,7 +133,7 @@ describe("today's snapshot", () => {
   test('is marked once a holding with no price is added', async () => {
     const phone = await withDollars();
     await phone.holdings.save(money('XYZ', '1'));
-    await settle(phone);
+    await catchUp(phone);
     expect(await snapshotsOf(phone)).toEqual([['320000', 1]]);
   });
 
@@ -125,10 +147,62 @@ describe("today's snapshot", () => {
     const tablet = await secondPhone(phone);
     await tablet.sync.now();
     await tablet.rates.refresh();
-    await settle(tablet);
+    await catchUp(tablet);
     await phone.sync.now();
     expect(await snapshotsOf(phone)).toEqual([['330000', 0]]);
     stop();
+  });
+});
+
+describe('two phones that record the same days', () => {
+  const DAY = 24 * 60;
+  const chartOf = async (phone: Phone) => {
+    const range = { from: FIRST_DAY, today: phone.hardware.clock.today(), withProperty: true };
+    return (await phone.portfolio.history(range)).map(point => Number(point.valueMinor) / 100);
+  };
+
+  async function twoPhones() {
+    const phone = await withDollars();
+    const tablet = await secondPhone(phone);
+    await tablet.sync.now();
+    await tablet.rates.refresh();
+    await catchUp(tablet);
+    skipMinutes(DAY);
+    return [phone, tablet] as const;
+  }
+
+  test.each(['first', 'last'])(
+    'fault, valuation: a day keeps the newer holdings when their phone syncs %s',
+    async order => {
+      const [phone, tablet] = await twoPhones();
+      await phone.holdings.save(money('EUR', '20000'));
+      await phone.rates.refresh();
+      await phone.portfolio.keepCurrent();
+      skipMinutes(60);
+      await tablet.portfolio.keepCurrent();
+      skipMinutes(DAY);
+      await tablet.portfolio.keepCurrent();
+      skipMinutes(DAY - 60);
+
+      await catchUp(...(order === 'first' ? [] : [tablet]), phone, tablet);
+      await tablet.rates.refresh();
+      await catchUp(tablet, phone);
+      // The third day is missing: only the tablet recorded it, without the euros.
+      for (const one of [phone, tablet])
+        expect(await chartOf(one)).toEqual([3200, 1_003_200, 1_003_200]);
+    }
+  );
+
+  test('a day with the same holdings keeps the newer prices, though they were recorded first', async () => {
+    const [phone, tablet] = await twoPhones();
+    dollar = '40';
+    await phone.rates.refresh();
+    await catchUp(phone);
+    skipMinutes(60);
+    await tablet.portfolio.keepCurrent();
+    skipMinutes(DAY - 60);
+    await catchUp(tablet, phone);
+    for (const one of [phone, tablet]) expect((await chartOf(one))[1]).toBe(4000);
   });
 });
 
@@ -140,10 +214,10 @@ describe('a shared holding', () => {
     await member.api.call(householdRoutes.join, { body: { code: inviteCode! } });
     await owner.holdings.save(flat(valued('2027-01-01', 1000)));
     await owner.holdings.save(money('TRY', '5'));
-    await settle(owner);
+    await catchUp(owner);
 
     async function seenByMember() {
-      await settle(owner, member);
+      await catchUp(owner, member);
       return (await member.portfolio.overview()).others.map(row => Number(row.valueMinor) / 100);
     }
     return { owner, member, seenByMember };
@@ -178,11 +252,11 @@ describe('a shared holding', () => {
   ])('follows %s made on a phone that did not know of the sharing', async (_, change, seen) => {
     const { owner, seenByMember } = await household();
     const tablet = await secondPhone(owner);
-    await settle(tablet);
+    await catchUp(tablet);
     await owner.holdings.editProperty('flat', {}, true);
     expect(await seenByMember()).toEqual([1000]);
     await change(tablet);
-    await settle(tablet);
+    await catchUp(tablet);
     expect(await seenByMember()).toEqual(seen);
   });
 });

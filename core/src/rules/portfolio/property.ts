@@ -35,14 +35,17 @@ export const wholeValueOn = ({ valuations }: Property, day: Day) =>
 export const shareOn = ({ share, shareChanges = [] }: Property, day: Day) =>
   lastUpTo(shareChanges, day)?.share ?? share;
 
-export const currentShare = (property: Property) => shareOn(property, LAST_DAY);
+/** The first day on which it no longer counts: that of its sale, or else of being put away. */
+export const leavingDay = ({ sale, removedOn }: Property) => sale?.date ?? removedOn;
 
-/** Each change of share, with the share that it replaced. */
-export const shareStepsOf = ({ share, shareChanges = [] }: Property) =>
-  shareChanges.map((change, index) => ({
-    ...change,
-    before: shareChanges[index - 1]?.share ?? share,
-  }));
+export const currentShare = (property: Property) =>
+  shareOn(property, leavingDay(property) ?? LAST_DAY);
+
+/** Each change of share while it was owned, with the share that it replaced. */
+export const shareStepsOf = (property: Property) =>
+  (property.shareChanges ?? [])
+    .map((change, index, all) => ({ ...change, before: all[index - 1]?.share ?? property.share }))
+    .filter(({ date }) => date <= (leavingDay(property) ?? LAST_DAY));
 
 /** The fields that give a new share from a day on or, with no day, correct the current one. */
 export function withShare({ shareChanges = [] }: Property, share: Share, from?: Day) {
@@ -57,9 +60,6 @@ export const firstCountedDay = ({ valuations: [first], purchaseDate, countedFrom
     (last, day) => (day && day > last ? day : last),
     first.date
   );
-
-/** The first day on which it no longer counts: that of its sale, or else of being put away. */
-export const leavingDay = ({ sale, removedOn }: Property) => sale?.date ?? removedOn;
 
 export const needsValuation = (property: Property, today: Day) =>
   !leavingDay(property) && addMonthsToDay(latestValuation(property).date, FRESH_MONTHS) < today;
@@ -96,7 +96,7 @@ export function outlaysOf(property: Property): Valuation[] {
 /** Where a property stands: at its latest valuation, or at its price once sold. */
 export function propertyFigures(property: Property) {
   const { area, sale } = property;
-  const wholeMinor = (sale ?? latestValuation(property)).valueMinor;
+  const wholeMinor = sale?.valueMinor ?? wholeValueOn(property, property.removedOn ?? LAST_DAY);
   const shareMinor = shareOf(wholeMinor, currentShare(property));
   const basisMinor = sumOf(outlaysOf(property), outlay => outlay.valueMinor);
   const squareMetres = area && new Big(area.size).times(SQUARE_METRES[area.unit]);

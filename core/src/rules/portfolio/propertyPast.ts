@@ -31,7 +31,7 @@ function eventsOf(property: Property & { id: string }): PropertyEvent[] {
     stepMinor,
   });
   const changes = shareStepsOf(property)
-    .filter(({ date }) => date > came && (!left || date <= left))
+    .filter(({ date }) => date > came)
     .map(({ date, share, before }) => {
       const wholeMinor = wholeValueOn(property, date);
       return event('shareChanged', date, shareOf(wholeMinor, share) - shareOf(wholeMinor, before));

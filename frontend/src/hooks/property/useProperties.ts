@@ -1,3 +1,4 @@
+import { BILL_TABLES } from '../../services/bills/billQueries';
 import { useToday } from '../useDates';
 import { useLive } from '../useLive';
 
@@ -14,8 +15,12 @@ export function usePropertyName() {
 export const usePriceIndex = () =>
   useLive(['priceIndex'], ['facts'], ({ priceIndex }) => priceIndex.read());
 
-export const useMonthEarnings = (id: string) =>
-  useLive(['earnings', id], ['transaction'], ({ properties }) => properties.earnings(id));
+export function usePropertyBooks(id = '') {
+  const today = useToday();
+  return useLive(['propertyBooks', id, today], BILL_TABLES, ({ properties }) =>
+    properties.books(id, today)
+  );
+}
 
 export function useYields() {
   const today = useToday();

@@ -195,6 +195,8 @@ export const property = {
   sharedBy: 'Shared by {{name}}. It is not in your total.',
   chart: 'Valuation chart',
   milestones: { purchase: 'Purchase', sale: 'Sale' },
+  countedFrom: 'It is in the chart from {{date}}',
+  countedInPast: 'Added to the past: {{name}}',
   afterSale: 'This date cannot be after the sale.',
 };
 
@@ -277,6 +279,7 @@ export const decimalProblems = {
   badGrouping: 'A dot, comma or space is in the wrong place. Example: 1.234,5',
   ambiguous: 'This could be {{grouped}} or {{decimal}}. Choose the one you mean.',
   tooManyDecimals: 'Use at most 8 decimal places.',
+  notWhole: 'Coins are counted in whole numbers, such as 3.',
   notPositive: 'Enter a number above zero.',
   tooLarge: 'Use at most 10 digits before the decimal mark.',
 };

@@ -29,9 +29,8 @@ export const earnings = {
   overdueCount_other: '{{count}} payments',
   noOverdue: 'No rent is overdue.',
   years: 'By year',
-  yearsNote: 'For the tax return',
-  yearRent: 'Rent {{amount}}',
-  yearCosts: 'Costs {{amount}}',
+  allYears: 'All',
+  yearTotals: 'Rent {{rent}}\nCosts {{costs}}',
   visibleOnly: 'Only the transactions that you can see are counted.',
   extent: {
     label: 'Linked rent and costs',
@@ -47,13 +46,68 @@ export const links = {
   none: 'None of them',
   title: 'Link earlier transactions',
   hint: 'Pick your rent, dues, tax and repairs',
+  category: 'Category',
   anyCategory: 'All categories',
   selectAll: 'Select all',
   clear: 'Clear selection',
   empty: 'Nothing here is unlinked. Choose another category.',
   save: 'Link the selected',
-  selected_one: '{{count}} transaction selected. Its bill is linked too.',
-  selected_other: '{{count}} transactions selected. Their bills are linked too.',
+  selected_one: '{{count}} transaction selected. Any template or reminder of it is linked too.',
+  selected_other:
+    '{{count}} transactions selected. Any templates and reminders of theirs are linked too.',
   done_one: '{{count}} transaction linked to {{name}}.',
   done_other: '{{count}} transactions linked to {{name}}.',
+};
+
+export const lease = {
+  let: 'Let it',
+  letHint: 'Follow the rent, late payments and rises',
+  title: 'Lease',
+  offer: 'Enter its start to see the legal cap in time',
+  why: 'From a month before each anniversary, Home shows the legal cap and the new rent.',
+  rent: 'Monthly rent',
+  start: 'Lease start',
+  startMissing: 'Choose the day that the lease started.',
+  nextRenewal: 'Next renewal: {{date}}',
+  firstRent: 'First rent expected: {{date}}',
+  monthEntered: "This month's rent is already entered",
+  monthEnteredHint: 'It is expected from next month',
+  defaultTitle: 'Rental income',
+  existing:
+    "You already expect a rent: {{name}}, {{amount}}. If it is this property's, do not add another.",
+  useExisting: 'Link this rent',
+  nextDue: 'Next: {{date}}',
+  added: 'Let: {{name}}',
+  saved: 'Lease saved: {{name}}',
+  removed: 'Lease start deleted: {{name}}',
+  billsRunning: "This property's rent or bills are still expected.",
+  endBills: 'End them all',
+  billsEnded: 'Bills ended: {{name}}',
+};
+
+export const renewal = {
+  title: 'Rent renewal',
+  cap: 'Legal cap',
+  latestRate: 'Latest known rate',
+  capSource: 'The change in the twelve-month average of consumer prices, {{month}}. Source: TÜİK.',
+  capUnknown:
+    'The legal cap needs {{needed}}, which the index lacks. The latest rate is {{percent}}, for {{month}}. Source: TÜİK. You can type a rate yourself.',
+  modes: { percent: 'Rate', amount: 'Amount' },
+  rise: 'Rise (%)',
+  before: 'Current rent',
+  after: 'New rent',
+  from: 'From {{month}}',
+  over: 'This is above the legal cap, which allows {{amount}} at most.',
+  keep: 'Keep the rent this year',
+  notAdvice:
+    'This is information, not legal advice. The cap is for homes and roofed workplaces. A lower rate in the contract still holds.',
+  saved: 'Rent renewed: {{name}}',
+  kept: 'Rent unchanged: {{name}}',
+};
+
+export const propertyTax = {
+  title: 'Property tax',
+  add: 'Add a property tax reminder',
+  hint: 'At the end of every May and November',
+  added: 'Property tax reminder added: {{name}}',
 };

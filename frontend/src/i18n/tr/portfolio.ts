@@ -187,6 +187,8 @@ export const property = {
   sharedBy: 'Paylaşan: {{name}}. Sizin toplamınıza dahil değil.',
   chart: 'Değerleme grafiği',
   milestones: { purchase: 'Alış', sale: 'Satış' },
+  countedFrom: 'Grafikteki ilk günü: {{date}}',
+  countedInPast: 'Geçmişe eklendi: {{name}}',
   afterSale: 'Bu tarih satış tarihinden sonra olamaz.',
 } as const;
 
@@ -269,6 +271,7 @@ export const decimalProblems = {
   badGrouping: 'Nokta, virgül veya boşluk yanlış yerde. Örnek: 1.234,5',
   ambiguous: 'Bu sayı iki türlü okunabilir: {{grouped}} veya {{decimal}}. Doğru olanı seçin.',
   tooManyDecimals: 'Virgülden sonra en fazla 8 rakam yazabilirsiniz.',
+  notWhole: 'Altın adedi tam sayı olmalı. Örnek: 3',
   notPositive: 'Sıfırdan büyük bir sayı yazın.',
   tooLarge: 'Virgülden önce en fazla 10 rakam yazabilirsiniz.',
 } as const;

@@ -26,9 +26,8 @@ export const earnings = {
   overdueCount: '{{count}} ödeme',
   noOverdue: 'Geciken kira yok.',
   years: 'Yıllara göre',
-  yearsNote: 'Kira beyanı için',
-  yearRent: 'Kira {{amount}}',
-  yearCosts: 'Gider {{amount}}',
+  allYears: 'Tümü',
+  yearTotals: 'Kira {{rent}}\nGider {{costs}}',
   visibleOnly: 'Yalnızca sizin görebildiğiniz işlemler sayılır.',
   extent: {
     label: 'Bağlı kira ve giderler',
@@ -44,11 +43,65 @@ export const links = {
   none: 'Hiçbiri',
   title: 'Önceki işlemleri bağla',
   hint: 'Kira, aidat, vergi ve tamir kayıtlarınızı seçin',
+  category: 'Kategori',
   anyCategory: 'Tüm kategoriler',
   selectAll: 'Tümünü seç',
   clear: 'Seçimi kaldır',
   empty: 'Burada bağlanmamış işlem yok. Başka bir kategori seçin.',
   save: 'Seçilenleri bağla',
-  selected: '{{count}} işlem seçildi. Düzenli ödemeleri de bağlanır.',
+  selected: '{{count}} işlem seçildi. Varsa şablon ve hatırlatıcıları da bağlanır.',
   done: '{{count}} işlem bağlandı: {{name}}',
+} as const;
+
+export const lease = {
+  let: 'Kiraya ver',
+  letHint: 'Kirayı, gecikmeyi ve artış zamanını izleyin',
+  title: 'Kira sözleşmesi',
+  offer: 'Başlangıç tarihini girin, yasal artış sınırını zamanında görün',
+  why: 'Her yıl dönümünden bir ay önce, ana sayfada yasal artış sınırı ve yeni kira gösterilir.',
+  rent: 'Aylık kira',
+  start: 'Sözleşme başlangıcı',
+  startMissing: 'Sözleşmenin başladığı tarihi seçin.',
+  nextRenewal: 'Sıradaki yenileme: {{date}}',
+  firstRent: 'Beklenen ilk kira: {{date}}',
+  monthEntered: 'Bu ayın kirası zaten kayıtlı',
+  monthEnteredHint: 'Takip gelecek ay başlar',
+  defaultTitle: 'Kira geliri',
+  existing:
+    'Kayıtlı bir kira geliriniz var: {{name}}, {{amount}}. Bu gayrimenkulün kirasıysa yenisini eklemeyin.',
+  useExisting: 'Bu kirayı bağla',
+  nextDue: 'Sıradaki: {{date}}',
+  added: 'Kiraya verildi: {{name}}',
+  saved: 'Sözleşme kaydedildi: {{name}}',
+  removed: 'Sözleşme tarihi silindi: {{name}}',
+  billsRunning: 'Bu gayrimenkulün kirası veya düzenli ödemeleri hâlâ bekleniyor.',
+  endBills: 'Hepsini bitir',
+  billsEnded: 'Düzenli ödemeler bitirildi: {{name}}',
+} as const;
+
+export const renewal = {
+  title: 'Kira yenileme',
+  cap: 'Yasal artış sınırı',
+  latestRate: 'Son bilinen oran',
+  capSource: 'TÜFE’nin on iki aylık ortalamalara göre değişimi, {{month}}. Kaynak: TÜİK.',
+  capUnknown:
+    'Yasal artış sınırı için gereken ay endekste yok: {{needed}}. Son bilinen oran ({{month}}): {{percent}}. Kaynak: TÜİK. Oranı kendiniz yazabilirsiniz.',
+  modes: { percent: 'Oran', amount: 'Tutar' },
+  rise: 'Artış oranı (%)',
+  before: 'Şimdiki kira',
+  after: 'Yeni kira',
+  from: 'İlk ay: {{month}}',
+  over: 'Yasal artış sınırının üzerinde. Sınıra göre en fazla: {{amount}}',
+  keep: 'Bu yıl kirayı değiştirme',
+  notAdvice:
+    'Bilgi amaçlıdır, hukuki tavsiye değildir. Sınır konut ve çatılı iş yerleri içindir. Sözleşmede daha düşük bir oran varsa o geçerlidir.',
+  saved: 'Kira yenilendi: {{name}}',
+  kept: 'Kira değişmedi: {{name}}',
+} as const;
+
+export const propertyTax = {
+  title: 'Emlak vergisi',
+  add: 'Emlak vergisi hatırlatıcısı ekle',
+  hint: 'Her yıl Mayıs ve Kasım sonunda',
+  added: 'Emlak vergisi hatırlatıcısı eklendi: {{name}}',
 } as const;

@@ -9,6 +9,7 @@ import type { ServiceContext } from '../context';
 import { findLive, type Stored } from '../database/records';
 import type { RecordWriter } from '../database/recordWriter';
 import { Problem } from '../problem';
+import { unlinkAll } from '../property/links';
 import { firstSnapshot } from './portfolioQueries';
 import { removeWithCopy, updateCopy } from './sharedCopies';
 
@@ -30,7 +31,8 @@ async function findProperty(writer: RecordWriter, id: string) {
 const without = ({ valuations }: Property, ...days: (Day | undefined)[]) =>
   valuations.filter(({ date }) => !days.includes(date));
 
-function createWrites({ database, clock }: ServiceContext, mayChangePast: boolean) {
+function createWrites(context: ServiceContext, mayChangePast: boolean) {
+  const { database, clock } = context;
   const write = (id: string, work: (writer: RecordWriter) => Promise<unknown>) =>
     database.writeUndoable(async writer => {
       const before = await findProperty(writer, id);
@@ -63,7 +65,11 @@ function createWrites({ database, clock }: ServiceContext, mayChangePast: boolea
         await updateCopy(writer, opened.id, shared);
       }),
 
-    remove: (id: string) => write(id, writer => removeWithCopy(writer, id)),
+    remove: (id: string) =>
+      write(id, async writer => {
+        if (await findProperty(writer, id)) await unlinkAll(writer, id, context);
+        await removeWithCopy(writer, id);
+      }),
 
     editProperty: (id: string, details: PropertyValues, shared?: boolean) =>
       change(id, () => details, shared),

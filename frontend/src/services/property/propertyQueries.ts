@@ -1,8 +1,8 @@
 import type { MonthEarnings } from '@evcek/core';
 import { selectLive } from '../database/records';
 import type { Sql } from '../database/sqlDriver';
-import { allOf, type Condition, where } from '../ledger/ledgerFilter';
-import { NET_AMOUNT, type PageCursor, selectPage, selectRows } from '../ledger/ledgerQueries';
+import { where } from '../ledger/ledgerFilter';
+import { NET_AMOUNT, selectRows } from '../ledger/ledgerQueries';
 
 /** Oldest first. It reads a line or two for each month, however many rows there are. */
 export const selectEarnings = (sql: Sql, propertyId: string) =>
@@ -13,16 +13,14 @@ export const selectEarnings = (sql: Sql, propertyId: string) =>
     [propertyId]
   );
 
-const unlinked = (condition: Condition) => allOf(where('propertyId IS NULL'), condition);
-
-export const selectUnlinked = (sql: Sql, condition: Condition, after?: PageCursor) =>
-  selectPage(sql, unlinked(condition), { after });
-
-export const selectUnlinkedIds = async (sql: Sql, condition: Condition) =>
-  (await selectRows(sql, unlinked(condition))).map(({ id }) => id);
-
-export const selectLinked = (sql: Sql, propertyId: string) =>
+export const selectLinkedRows = (sql: Sql, propertyId: string) =>
   selectRows(sql, where('propertyId = ?', propertyId));
 
-export const selectByIds = (sql: Sql, ids: readonly string[]) =>
-  selectLive(sql, 'transaction', 'id IN (SELECT value FROM json_each(?))', [JSON.stringify(ids)]);
+/** The templates and reminders that hold a lease, without the cost of reading their history. */
+export async function selectLeaseTerms(sql: Sql) {
+  const isLease = "data ->> 'leaseStart' IS NOT NULL";
+  return [
+    ...(await selectLive(sql, 'template', isLease)),
+    ...(await selectLive(sql, 'reminder', isLease)),
+  ];
+}

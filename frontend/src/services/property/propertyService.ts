@@ -1,7 +1,24 @@
-import { compareTurkish, type Day, isGone, netYieldOf } from '@evcek/core';
+import {
+  addDays,
+  addMonths,
+  compareTurkish,
+  type Day,
+  dueDateIn,
+  isGone,
+  isRunning,
+  MAX_LEAD_DAYS,
+  netYieldOf,
+  nextTaxDay,
+  periodOf,
+} from '@evcek/core';
+import { selectBills } from '../bills/billQueries';
+import { addReminder, changeBill } from '../bills/billWrites';
+import { selectExpected } from '../bills/expected';
 import type { ServiceContext } from '../context';
 import type { Sql } from '../database/sqlDriver';
+import type { LedgerRow } from '../ledger/ledgerQueries';
 import { selectOwnHoldings, selectProperties } from '../portfolio/portfolioQueries';
+import { linkRows } from './links';
 import { selectEarnings } from './propertyQueries';
 
 /** Of the user's own properties that earned or cost anything in the last year, best first. */
@@ -22,7 +39,25 @@ async function readYields(sql: Sql, today: Day) {
   return yields.sort((a, b) => b.ratio - a.ratio);
 }
 
-export function createPropertyService({ database, user }: ServiceContext) {
+const runningBills = async (sql: Sql, propertyId: string, day: Day) =>
+  (await selectBills(sql)).filter(bill => bill.propertyId === propertyId && isRunning(bill, day));
+
+/** What the ledger and the bills hold on one property. */
+const readBooks = async (sql: Sql, propertyId: string, today: Day) => ({
+  months: await selectEarnings(sql, propertyId),
+  bills: await runningBills(sql, propertyId, today),
+  overdue: await selectExpected(sql, {
+    today,
+    through: addDays(today, -1),
+    type: 'income',
+    propertyId,
+  }),
+});
+
+export type PropertyBooks = Awaited<ReturnType<typeof readBooks>>;
+
+export function createPropertyService(context: ServiceContext) {
+  const { database, user, clock, i18n, newId } = context;
   return {
     list: () =>
       database.read(async sql =>
@@ -30,7 +65,40 @@ export function createPropertyService({ database, user }: ServiceContext) {
           compareTurkish(a.name, b.name)
         )
       ),
-    earnings: (id: string) => database.read(sql => selectEarnings(sql, id)),
+    books: (id: string, today: Day) => database.read(sql => readBooks(sql, id, today)),
     yields: (today: Day) => database.read(sql => readYields(sql, today)),
+
+    link: (id: string, rows: readonly LedgerRow[]) =>
+      database.writeUndoable(writer => linkRows(writer, rows, id, context)),
+
+    /** Its title leaves out the property's name, which sharing the bill would reveal. */
+    addTaxReminder: (propertyId: string) =>
+      database.writeUndoable(writer =>
+        addReminder(
+          writer,
+          {
+            id: newId(),
+            scope: 'personal',
+            title: i18n.t('propertyTax.title'),
+            categoryId: 'tax',
+            dueDate: nextTaxDay(clock.today()),
+            anchorDay: 31,
+            repeat: 'halfYearly',
+            leadDays: MAX_LEAD_DAYS,
+            propertyId,
+          },
+          context
+        )
+      ),
+
+    /** Ends a property's bills with what fell due up to the day that it left. */
+    endBills: (id: string, left: Day) =>
+      database.writeUndoable(async writer => {
+        const month = periodOf(left);
+        for (const bill of await runningBills(writer, id, left)) {
+          const lastPeriod = dueDateIn(bill, month) <= left ? month : addMonths(month, -1);
+          await changeBill(writer, bill, { lastPeriod }, context);
+        }
+      }),
   };
 }
