@@ -72,6 +72,10 @@ interface StackParams {
   AtHandForm: undefined;
   Payday: undefined;
   Bill: { id: string } | undefined;
+  LeaseForm: { propertyId?: string; billId?: string } | undefined;
+  RenewalForm: { billId: string } | undefined;
+  LinkRows: { id: string } | undefined;
+  OverdueRent: { id: string } | undefined;
 }
 export type StackName = keyof StackParams;
 
@@ -128,6 +132,10 @@ export const STACK_PATHS: Record<StackName, string> = {
   AtHandForm: 'at-hand/form',
   Payday: 'payday',
   Bill: 'bill',
+  LeaseForm: 'lease',
+  RenewalForm: 'lease/renewal',
+  LinkRows: 'property/link',
+  OverdueRent: 'property/overdue',
 };
 
 export type RouteParams = Pick<StackParams, StackName> & {

@@ -48,6 +48,10 @@ import { PropertyScreen } from '../screens/portfolio/PropertyScreen';
 import { SaleFormScreen } from '../screens/portfolio/SaleFormScreen';
 import { ValuationFormScreen } from '../screens/portfolio/ValuationFormScreen';
 import { PaywallScreen } from '../screens/premium/PaywallScreen';
+import { LeaseFormScreen } from '../screens/property/LeaseFormScreen';
+import { LinkRowsScreen } from '../screens/property/LinkRowsScreen';
+import { OverdueRentScreen } from '../screens/property/OverdueRentScreen';
+import { RenewalFormScreen } from '../screens/property/RenewalFormScreen';
 import { DisplayNameScreen } from '../screens/settings/DisplayNameScreen';
 import { MoreScreen } from '../screens/settings/MoreScreen';
 import { PinChangeScreen } from '../screens/settings/PinChangeScreen';
@@ -114,4 +118,8 @@ export const STACK_SCREENS: { [Name in StackName]: ComponentType<RouteProps<Name
   AtHandForm: AtHandFormScreen,
   Payday: PaydayScreen,
   Bill: BillScreen,
+  LeaseForm: LeaseFormScreen,
+  RenewalForm: RenewalFormScreen,
+  LinkRows: LinkRowsScreen,
+  OverdueRent: OverdueRentScreen,
 };

@@ -19,6 +19,7 @@ interface HeroCardProps {
   alarm?: string;
   /** The line under the figure, in the `onHero` colour. */
   note?: ReactNode;
+  underNote?: ReactNode;
   onNotePress?: () => void;
   halves?: readonly [Figure, Figure];
 }
@@ -43,6 +44,7 @@ export function HeroCard({
   main: { label, onPress, ...amount },
   alarm,
   note,
+  underNote,
   onNotePress,
   halves,
 }: HeroCardProps) {
@@ -73,6 +75,7 @@ export function HeroCard({
                 {note}
                 {onNotePress && <Icon name="chevron-forward" colour="onHero" size={16} />}
               </Row>
+              {underNote}
             </Part>
           ) : null}
         </View>

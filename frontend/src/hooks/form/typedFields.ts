@@ -26,3 +26,12 @@ export const optionalTypedAmount = typedField(orEmpty(parseAmount), 'validation.
 export const amountText = (minor?: number | null) => (minor ? writeTypedAmount(minor) : '');
 
 export const chosenCategory = idSchema.nullable().pipe(z.string('category'));
+
+/** A whole number from `least` to `most`. `message` names that range. */
+export const typedCount = (least: number, most: number, message: string) =>
+  z
+    .string()
+    .transform(Number)
+    .refine(count => Number.isInteger(count) && count >= least && count <= most, message);
+
+export const typedDayOfMonth = typedCount(1, 31, 'dayOfMonth');

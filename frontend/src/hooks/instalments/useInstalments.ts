@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useServices } from '../../context/services';
 import type { StoredPlan } from '../../services/instalments/instalmentQueries';
-import { amountText, typedAmount } from '../form/typedFields';
+import { amountText, typedAmount, typedCount } from '../form/typedFields';
 import { useFormScreen } from '../form/useFormScreen';
 import { useOpened } from '../form/useOpened';
 import { useRowTitle } from '../ledger/useRowTitle';
@@ -58,13 +58,7 @@ export function usePlanActions({ id, unpaid, leftMinor, current }: StoredPlan) {
 
 export const planFormSchema = z.object({
   totalMinor: typedAmount,
-  count: z
-    .string()
-    .transform(Number)
-    .refine(
-      count => Number.isInteger(count) && count >= MIN_INSTALMENTS && count <= MAX_INSTALMENTS,
-      'plans.countRange'
-    ),
+  count: typedCount(MIN_INSTALMENTS, MAX_INSTALMENTS, 'plans.countRange'),
 });
 
 export function usePlanForm(plan: StoredPlan) {

@@ -13,6 +13,7 @@ import { useDates } from '../../hooks/useDates';
 import { useNavigate } from '../../hooks/useNavigate';
 import { useMonthFollowsToday, usePeriod } from '../../hooks/usePeriod';
 import { NetWorthCard } from '../portfolio/NetWorthCard';
+import { RenewalOffers } from '../property/RenewalOffers';
 import { FirstSteps } from './FirstSteps';
 import { MonthFigures } from './MonthFigures';
 import { ExpectedIncome, NextPayments, TemplateOffer } from '../bills/Upcoming';
@@ -51,6 +52,7 @@ export function HomeScreen() {
         <ScopePicker />
         <MonthFigures period={period} />
         <TemplateOffer period={period} />
+        <RenewalOffers />
         <NextPayments period={period} />
         <ExpectedIncome period={period} />
         <FirstSteps />

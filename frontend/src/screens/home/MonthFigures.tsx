@@ -19,6 +19,8 @@ import { joinDetails } from '../../i18n/joinDetails';
 import type { LedgerFilter } from '../../services/ledger/ledgerFilter';
 import { usePalette } from '../../styles/theme';
 import { space } from '../../styles/tokens';
+import { PaydayCard } from '../payday/PaydayCard';
+import { WithUsualSpending } from '../payday/UsualSpending';
 
 /** Kalan, and the month's plan against what has happened. Every figure opens its rows. */
 export function MonthFigures({ period }: { period: Period }) {
@@ -61,10 +63,14 @@ export function MonthFigures({ period }: { period: Period }) {
             </>
           )
         }
+        underNote={
+          estimate && <WithUsualSpending period={period} estimateMinor={estimate.totalMinor} />
+        }
         onNotePress={() => navigate('Estimate')}
         halves={[realised('income'), realised('expense')]}
       />
       {live.error && <LoadFailure {...live} />}
+      <PaydayCard period={period} />
       <Card style={styles.plan}>
         {flowSchema.options.map(type => (
           <Tap key={type} label={null} onPress={rowsOf({ type })} style={styles.line}>

@@ -17,6 +17,7 @@ export interface LedgerFilter {
   categoryId?: string;
   cardId?: string;
   propertyId?: string;
+  withoutProperty?: true;
 }
 
 export interface Condition {
@@ -41,8 +42,8 @@ export const inCategories = (ids: readonly string[]) =>
 const isDay = (limit = '') => limit !== periodOf(limit);
 
 /** Whether the filter asks for more than the month totals know. */
-export const needsRows = ({ from, to, cardId, propertyId }: LedgerFilter) =>
-  isDay(from) || isDay(to) || Boolean(cardId ?? propertyId);
+export const needsRows = ({ from, to, cardId, propertyId, withoutProperty }: LedgerFilter) =>
+  isDay(from) || isDay(to) || Boolean(cardId ?? propertyId ?? withoutProperty);
 
 /** The filter as SQL over `ledger` (by `date`) or `monthTotals` (by `period`). */
 export const filterCondition = (
@@ -62,5 +63,6 @@ export const filterCondition = (
       where(filter.status === 'planned' ? "status = 'planned'" : "status = 'realised'"),
     inCategories(categoryIds),
     filter.cardId && where('cardId = ?', filter.cardId),
-    filter.propertyId && where('propertyId = ?', filter.propertyId)
+    filter.propertyId && where('propertyId = ?', filter.propertyId),
+    filter.withoutProperty && where('propertyId IS NULL')
   );
