@@ -14,8 +14,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useServices } from '../../context/services';
-import { typedDay } from '../cards/useCardForm';
-import { typedAmount } from '../form/typedFields';
+import { typedAmount, typedDayOfMonth } from '../form/typedFields';
 import { useFormScreen } from '../form/useFormScreen';
 import { useOpened } from '../form/useOpened';
 import { useAction } from '../useAction';
@@ -27,7 +26,7 @@ const startSchema = z.object({
 });
 
 const scheduleSchema = startSchema.extend({
-  dayOfMonth: typedDay,
+  dayOfMonth: typedDayOfMonth,
   /** This month's rent is in the ledger already, so the bill starts next month. */
   monthEntered: z.boolean(),
 });
