@@ -1,4 +1,4 @@
-import type { Kind } from '@evcek/core';
+import type { Kind, Stamps } from '@evcek/core';
 import type { Generated, Kysely } from 'kysely';
 
 export interface Tables {
@@ -41,12 +41,12 @@ export interface Tables {
     /** The row's place in its space's order of changes. */
     seq: number;
     stamp: number;
-    /** When single fields were written. A field that is not here has `stamp`. */
-    stamps: Record<string, number> | null;
+    /** When single fields were written. `null` if the whole row was written at `stamp`. */
+    stamps: Stamps | null;
     /** `null` marks a final tombstone, which a deleted account left. */
     createdBy: string | null;
     /** `null` in a tombstone. */
-    data: unknown;
+    data: object | null;
   };
   priceIndex: {
     period: string;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema, instantSchema } from '../model/fields';
 import { KIND_NAMES } from '../model/kinds';
+import { stampsSchema } from '../rules/sync/stamps';
 
 export const syncRowSchema = z.object({
   /** The user's id for a personal row, and the household's for a shared one. */
@@ -8,8 +9,8 @@ export const syncRowSchema = z.object({
   kind: z.enum(KIND_NAMES),
   id: idSchema,
   updatedAt: instantSchema,
-  /** When single fields were written, in milliseconds. A field that is not here has `updatedAt`. */
-  stamps: z.record(z.string().max(80), z.int().min(0)).optional(),
+  /** When single fields were written. Any other has the stamp under `*`, or else `updatedAt`. */
+  stamps: stampsSchema.optional(),
   deleted: z.boolean(),
   /** As the kind's schema describes it. A tombstone has none. */
   data: z.unknown().optional(),
@@ -21,6 +22,8 @@ export type SyncRow = z.infer<typeof syncRowSchema>;
 export const pushedRowSchema = syncRowSchema.extend({
   /** The `updatedAt` that the server last confirmed, which tells a row's age after a restore. */
   confirmedAt: instantSchema.optional(),
+  /** Asks for `stale`, in place of a merge, if the server holds another copy than that one. */
+  ifUnchanged: z.boolean().optional(),
 });
 export type PushedRow = z.infer<typeof pushedRowSchema>;
 

@@ -174,7 +174,7 @@ describe('two phones at once', () => {
     await put(member, 'contribution', { ...saving, scope: 'household' });
 
     await syncInTurn(owner, member, owner);
-    expect(await member.unsent.list()).toMatchObject([{ reason: 'goalGone', canKeep: false }]);
+    expect(await member.unsent.list()).toMatchObject([{ reason: 'parentGone', canKeep: false }]);
     expect(await live(owner)).toMatchObject([{ kind: 'goal' }]);
   });
 });

@@ -1,8 +1,21 @@
-import { type Kind, KINDS, type PushedRow, type PushResult } from '@evcek/core';
+import {
+  isSoundId,
+  KINDS,
+  latestIn,
+  mergeVersions,
+  type PushedRow,
+  type PushResult,
+  rulesOf,
+  successorOf,
+  upgraded,
+  type Version,
+} from '@evcek/core';
 import { keyOf, type StoredRow } from '../../repository/spaceRepository';
 
 /** A phone's corrected clock, and a second server's, can run this far ahead of ours. */
 const CLOCK_SLACK_MS = 2000;
+/** Room for a property's valuations, present and removed, several times over. */
+const MAX_STAMPS = 5000;
 
 interface Pusher {
   userId: string;
@@ -13,20 +26,32 @@ interface Pusher {
 }
 
 type Status = PushResult['status'];
-type Offer = StoredRow & { deleted: boolean; knownSince: number };
+type Offer = StoredRow & Pick<PushedRow, 'deleted' | 'ifUnchanged'> & { confirmedStamp?: number };
 
 /** The row's data as it is stored, or `null` if it breaks its kind's rules. */
-function checkedData<K extends Kind>({ kind, id, data }: PushedRow & { kind: K }) {
-  const { schema, derivedId }: (typeof KINDS)[K] = KINDS[kind];
-  const parsed = schema.safeParse(data);
-  return parsed.success && (derivedId?.(parsed.data) ?? id) === id ? parsed.data : null;
+function checkedData(row: PushedRow) {
+  const { data } = rulesOf(row.kind).schema.safeParse(upgraded(row).data);
+  return data && isSoundId(row.kind, row.id, data) ? data : null;
 }
 
 function offerOf(row: PushedRow): Offer {
-  const { space, kind, id, createdBy, deleted, updatedAt, confirmedAt = updatedAt } = row;
+  const { space, kind, id, stamps, createdBy, deleted, ifUnchanged, updatedAt, confirmedAt } = row;
   const data = deleted ? null : checkedData(row);
-  const [stamp, knownSince] = [Date.parse(updatedAt), Date.parse(confirmedAt)];
-  return { space, kind, id, stamp, createdBy, data, deleted, knownSince };
+  const stamp = Date.parse(updatedAt);
+  const confirmedStamp = confirmedAt === undefined ? undefined : Date.parse(confirmedAt);
+  return { space, kind, id, stamp, stamps, createdBy, data, deleted, ifUnchanged, confirmedStamp };
+}
+
+const hasSoundStamps = ({ stamp, stamps }: Version) =>
+  stamps ? latestIn(stamps) <= stamp && Object.keys(stamps).length <= MAX_STAMPS : stamp >= 0;
+
+/** What is to replace the `held` row, or `null` if the offer adds nothing to it. */
+function mergedWith(held: StoredRow, offer: Offer): Version | null {
+  // The phone has seen this very copy, and has already merged with it.
+  if (offer.ifUnchanged && offer.stamp > held.stamp) return offer;
+  if (offer.stamp === held.stamp && !offer.stamps) return null;
+  const current = upgraded(held);
+  return successorOf(held.kind, current, offer, mergeVersions(held.kind, current, offer));
 }
 
 /**
@@ -39,14 +64,16 @@ export function judge(rows: (PushedRow | null)[], held: Map<string, StoredRow>, 
   function objectionTo(offer: Offer): Status | undefined {
     const { sharing } = KINDS[offer.kind];
     const shared = offer.space === householdId;
-    const creator = held.get(keyOf(offer))?.createdBy;
+    const copy = held.get(keyOf(offer));
+    const creator = copy?.createdBy;
     if (!shared && offer.space !== userId) return 'forbidden';
     if (!offer.deleted && !offer.data) return 'invalid';
-    if (offer.stamp < 0 || (shared && sharing === 'never')) return 'invalid';
+    if (!hasSoundStamps(offer) || (shared && sharing === 'never')) return 'invalid';
     if (sharing === 'published' && creator !== undefined && creator !== userId) return 'forbidden';
     // An erased account's row never returns, but a member can make their own under a derived id.
     if (creator === null && offer.createdBy !== userId) return 'forbidden';
-    return offer.stamp > now + CLOCK_SLACK_MS ? 'clock' : undefined;
+    if (offer.stamp > now + CLOCK_SLACK_MS) return 'clock';
+    return offer.ifUnchanged && copy && copy.stamp !== offer.confirmedStamp ? 'stale' : undefined;
   }
 
   /** A change of scope stands or falls whole, so that a row's only copy is never the one deleted. */
@@ -57,8 +84,8 @@ export function judge(rows: (PushedRow | null)[], held: Map<string, StoredRow>, 
   }
 
   /** A row that the backup lacked may come back from any member's phone, not only its creator's. */
-  function creatorOf({ space, kind, createdBy, knownSince }: Offer) {
-    const returning = restoredAt > 0 && knownSince < restoredAt;
+  function creatorOf({ space, kind, createdBy, stamp, confirmedStamp = stamp }: Offer) {
+    const returning = restoredAt > 0 && confirmedStamp < restoredAt;
     const anyMembers = space === householdId && KINDS[kind].sharing !== 'published';
     return returning && anyMembers ? (createdBy ?? userId) : userId;
   }
@@ -74,9 +101,20 @@ export function judge(rows: (PushedRow | null)[], held: Map<string, StoredRow>, 
     const move = moves.get(offer);
     const objection = move ? objectionToMove(...move) : objectionTo(offer);
     if (objection) return { status: objection, winner };
-    if (winner && winner.stamp >= offer.stamp) return { status: 'stale', winner };
+    const next = winner ? mergedWith(winner, offer) : offer;
+    if (!next || !hasSoundStamps(next)) return { status: next ? 'invalid' : 'stale', winner };
 
-    const row = { ...offer, createdBy: winner?.createdBy ?? creatorOf(offer) };
+    const { space, kind, id } = offer;
+    const createdBy = winner?.createdBy ?? creatorOf(offer);
+    const row = {
+      space,
+      kind,
+      id,
+      createdBy,
+      stamp: next.stamp,
+      stamps: next.stamps,
+      data: next.data,
+    };
     held.set(key, row);
     accepted.set(key, row);
     return { status: 'ok' };

@@ -14,7 +14,7 @@ export const unsent = {
   reasons: {
     noHousehold: 'You are no longer in that household.',
     keptShared: 'The household has the same record, and its copy was kept.',
-    goalGone: 'Its savings goal was deleted or is no longer shared.',
+    parentGone: 'Its savings goal was deleted or is no longer shared.',
     refused: 'The server did not accept this change.',
   },
   kinds: {
@@ -23,7 +23,6 @@ export const unsent = {
     cardPayment: 'Card payment',
     skip: 'Skipped month',
     atHand: 'Money at hand',
-    importBatch: 'Import',
     importLine: 'Imported line',
     category: 'Category',
     template: 'Template',

@@ -12,7 +12,7 @@ export const unsent = {
   reasons: {
     noHousehold: 'Artık o haneye üye değilsiniz.',
     keptShared: 'Aynı kayıt hanede de var. Ortak olan geçerli sayıldı.',
-    goalGone: 'Birikim hedefi silinmiş veya artık ortak değil.',
+    parentGone: 'Birikim hedefi silinmiş veya artık ortak değil.',
     refused: 'Sunucu bu değişikliği kabul etmedi.',
   },
   kinds: {
@@ -21,7 +21,6 @@ export const unsent = {
     cardPayment: 'Kart ödemesi',
     skip: 'Atlanan ay',
     atHand: 'Eldeki para',
-    importBatch: 'İçe aktarma',
     importLine: 'İçe aktarılan satır',
     category: 'Kategori',
     template: 'Şablon',

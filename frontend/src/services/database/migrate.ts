@@ -6,10 +6,16 @@ import { chat } from './migrations/004-chat';
 import { merge } from './migrations/005-merge';
 import { relations } from './migrations/006-relations';
 import { cards } from './migrations/007-cards';
+import { imports } from './migrations/008-imports';
+import { property } from './migrations/009-property';
 import { inTransaction, type SqlDriver } from './sqlDriver';
+import { upgradeRows } from './upgradeRows';
 
 /** A released migration never changes. `user_version` counts those that a file has had. */
-const MIGRATIONS = [records, ledger, unsent, chat, merge, relations, cards];
+const MIGRATIONS = [records, ledger, unsent, chat, merge, relations, cards, imports, property];
+
+/** A file that has had no more than these holds its rows in format 1. */
+const FORMAT_1_MIGRATIONS = 4;
 
 /**
  * Every commit reaches the disk. A browser has no WAL and keeps its rollback journal; it pays by
@@ -32,6 +38,7 @@ export async function migrate(driver: SqlDriver): Promise<void> {
 
   await inTransaction(driver, async () => {
     for (const migration of MIGRATIONS.slice(version)) await driver.exec(migration);
+    if (version > 0 && version <= FORMAT_1_MIGRATIONS) await upgradeRows(driver);
     await driver.exec(`PRAGMA user_version = ${MIGRATIONS.length}`);
   });
 }

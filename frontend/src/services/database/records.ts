@@ -1,4 +1,11 @@
-import { foldText, type Kind, KIND_NAMES, type KindData, type Scope } from '@evcek/core';
+import {
+  foldText,
+  type Kind,
+  KIND_NAMES,
+  type KindData,
+  type Scope,
+  type Version,
+} from '@evcek/core';
 import type { Sql, SqlValue } from './sqlDriver';
 
 /** A live row as features see it. `scope` names its space: the user's own or the household's. */
@@ -9,18 +16,22 @@ export type Stored<K extends Kind> = KindData[K] & {
 };
 
 /** A row as sync sees it. With no `data` it is a tombstone. */
-export interface RawRecord<K extends Kind = Kind> {
+export interface RawRecord<K extends Kind = Kind> extends Version<KindData[K]> {
   kind: K;
   id: string;
   scope: Scope;
-  /** When it was written, in milliseconds by the server's clock. */
-  stamp: number;
   /** The last stamp that the server is known to hold. */
   confirmedStamp: number | null;
+  /** The stamp that was last pushed, until its answer comes. */
+  offeredStamp?: number | null;
+  /** The versions under those two stamps, once the row has been changed since. */
+  earlier?: Version<KindData[K]>[] | null;
   queued: boolean;
   createdBy: string | null;
-  data: KindData[K] | null;
 }
+
+export const otherScope = (scope: Scope): Scope =>
+  scope === 'personal' ? 'household' : 'personal';
 
 export interface StoredColumns {
   id: string;
@@ -54,23 +65,48 @@ export async function findLive<K extends Kind>(sql: Sql, kind: K, id: string, sc
   return copies.find(copy => !scope || copy.scope === scope) ?? null;
 }
 
+const STATE_COLUMNS = [
+  'stamp',
+  'stamps',
+  'confirmedStamp',
+  'offeredStamp',
+  'earlier',
+  'queued',
+  'createdBy',
+  'data',
+] as const;
+
+const parsed = (json: SqlValue): unknown => (typeof json === 'string' ? JSON.parse(json) : null);
+
 /** Rows and tombstones. `condition` is SQL over the `records` table. */
 export async function selectRaw<K extends Kind = Kind>(
   sql: Sql,
   condition: string,
   values: SqlValue[] = []
 ): Promise<RawRecord<K>[]> {
-  type Columns = Omit<RawRecord<K>, 'queued' | 'data'> & { queued: number; data: string | null };
-  const rows = await sql.query<Columns>(
-    `SELECT kind, id, scope, stamp, confirmedStamp, queued, createdBy, data FROM records
-     WHERE ${condition}`,
+  const rows = await sql.query<Record<'stamps' | 'earlier' | 'data' | 'queued', SqlValue>>(
+    `SELECT kind, id, scope, ${STATE_COLUMNS.join()} FROM records WHERE ${condition}`,
     values
   );
-  return rows.map(row => ({
-    ...row,
-    queued: row.queued === 1,
-    data: row.data === null ? null : (JSON.parse(row.data) as KindData[K]),
-  }));
+  return rows.map(
+    row =>
+      ({
+        ...row,
+        queued: row.queued === 1,
+        stamps: parsed(row.stamps),
+        earlier: parsed(row.earlier),
+        data: parsed(row.data),
+      }) as RawRecord<K>
+  );
+}
+
+/** When a row of the kind was last written or deleted, by the server's clock, or else 0. */
+export async function lastChangedAt(sql: Sql, kind: Kind, scope: Scope): Promise<number> {
+  const [row] = await sql.query<{ stamp: number | null }>(
+    'SELECT max(stamp) AS stamp FROM records WHERE kind = ? AND scope = ?',
+    [kind, scope]
+  );
+  return row?.stamp ?? 0;
 }
 
 /** What the phone holds under these ids, in either space, as a look-up. */
@@ -100,23 +136,30 @@ export const groupedByKind = <Row extends { kind: Kind }>(rows: readonly Row[]) 
     ([, ofKind]) => ofKind.length > 0
   );
 
+const WRITTEN_COLUMNS = ['kind', 'id', 'scope', 'folded', ...STATE_COLUMNS];
+
+const UPSERT = `INSERT INTO records (${WRITTEN_COLUMNS.join()})
+  SELECT ${WRITTEN_COLUMNS.map((_, place) => `value ->> ${place}`).join()} FROM json_each(?) WHERE TRUE
+  ON CONFLICT (kind, id, scope) DO UPDATE
+  SET ${['folded', ...STATE_COLUMNS].map(column => `${column} = excluded.${column}`).join()}`;
+
 /** One statement for the whole batch, since each call crosses to native code or to a worker. */
 export async function upsertRaw(sql: Sql, records: readonly RawRecord[]): Promise<void> {
-  const rows = records.map(
-    ({ kind, id, scope, stamp, confirmedStamp, queued, createdBy, data }) => {
-      const folded =
-        kind === 'transaction' && data ? foldText((data as KindData['transaction']).note) : null;
-      return [kind, id, scope, stamp, confirmedStamp, queued, createdBy, data, folded];
-    }
-  );
+  const rows = records.map(record => {
+    const { kind, id, scope, data } = record;
+    const folded =
+      kind === 'transaction' && data ? foldText((data as KindData['transaction']).note) : null;
+    return [kind, id, scope, folded, ...STATE_COLUMNS.map(column => record[column])];
+  });
+  await sql.query(UPSERT, [JSON.stringify(rows)]);
+}
+
+/** Leaves no tombstone, so it is only for rows that the server does not hold. */
+export async function deleteRaw(sql: Sql, records: readonly RawRecord[]): Promise<void> {
   await sql.query(
-    `INSERT INTO records (kind, id, scope, stamp, confirmedStamp, queued, createdBy, data, folded)
-     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
-       value ->> 6, value ->> 7, value ->> 8
-     FROM json_each(?) WHERE TRUE
-     ON CONFLICT (kind, id, scope) DO UPDATE SET stamp = excluded.stamp,
-       confirmedStamp = excluded.confirmedStamp, queued = excluded.queued,
-       createdBy = excluded.createdBy, data = excluded.data, folded = excluded.folded`,
-    [JSON.stringify(rows)]
+    `DELETE FROM records WHERE seq IN (SELECT (
+       SELECT seq FROM records WHERE kind = value ->> 0 AND id = value ->> 1 AND scope = value ->> 2
+     ) FROM json_each(?))`,
+    [JSON.stringify(records.map(({ kind, id, scope }) => [kind, id, scope]))]
   );
 }

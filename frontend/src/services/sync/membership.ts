@@ -1,12 +1,11 @@
-import { KIND_NAMES, KINDS, type SyncPage, type User } from '@evcek/core';
-import { heldCopiesOf, type RawRecord, selectRaw } from '../database/records';
+import { KIND_NAMES, KINDS, placedOver, type SyncPage, type User } from '@evcek/core';
+import { copyParents, queuedOver } from '../database/edits';
+import { groupedByKind, heldCopiesOf, type RawRecord, selectRaw } from '../database/records';
 import type { RecordWriter } from '../database/recordWriter';
+import { isEdited } from './merge';
 import { anyQueued } from './queue';
 import { heldHousehold, writeIfChanged } from './syncFacts';
 import { listAsUnsent } from './unsent';
-
-/** Not so for a row that is only being offered again after a restore. */
-const isEdited = (row: RawRecord) => row.queued && row.stamp !== row.confirmedStamp;
 
 const isLeftBy = (moved: RawRecord, origin: RawRecord | undefined): origin is RawRecord =>
   KINDS[moved.kind].sharing === 'moved' &&
@@ -30,17 +29,17 @@ export async function dropHousehold(writer: RecordWriter, userId: string) {
   for (const row of stranded) {
     const origin = held(row, 'personal');
     // Above the move's tombstone, which may have reached the server on its own.
-    const stamp = row.stamp + 1;
-    if (isLeftBy(row, origin)) staying.push({ ...origin, stamp, data: row.data });
+    if (isLeftBy(row, origin)) staying.push(queuedOver(origin, placedOver(row, origin)));
     else unsent.push(row);
   }
-  for (const row of staying) await writer.copyCategories(row.kind, [row]);
+  for (const [kind, rows] of groupedByKind(staying)) await copyParents(writer, kind, rows);
   await writer.saveRaw(staying);
   await listAsUnsent(writer, unsent, 'noHousehold');
 
   await writer.query("DELETE FROM records WHERE scope = 'household'");
+  await writer.query("DELETE FROM clashes WHERE clash ->> 'scope' = 'household'");
   await heldHousehold.write(writer, null);
-  writer.touch(...KIND_NAMES, 'queue', 'household');
+  writer.touch(...KIND_NAMES, 'queue', 'household', 'clashes');
 }
 
 /** Brings the file in line with the household that a page names. `user` is from before the page. */

@@ -1,55 +1,142 @@
-import { KINDS } from '@evcek/core';
-import { type HeldCopies, heldCopiesOf, type RawRecord } from '../database/records';
+/** Where the server's rows meet the phone's. */
+import {
+  type Base,
+  hasArrived,
+  NO_BASE,
+  placedOver,
+  reconcile,
+  rulesOf,
+  successorOf,
+  type Version,
+  versionOf,
+  wasMovedSince,
+} from '@evcek/core';
+import { type Clash, listClashes } from '../database/clashes';
+import { applyEdits, copyParents, queuedOver } from '../database/edits';
+import { groupedByKind, heldCopies, otherScope, type RawRecord } from '../database/records';
 import type { RecordWriter } from '../database/recordWriter';
+import { parentsInUse } from '../database/relations';
 
-/** An edit made without knowing that a holding was unshared must not publish it again. */
-const wasUnshared = (theirs: RawRecord, mine: RawRecord) =>
-  KINDS[theirs.kind].sharing === 'published' &&
-  theirs.scope === 'household' &&
-  !theirs.data &&
-  theirs.stamp > (mine.confirmedStamp ?? Infinity);
+/** Not so for a row that is only being offered again after a restore. */
+export const isEdited = (row: RawRecord) => row.queued && row.stamp !== row.confirmedStamp;
+
+const versionAt = (row: RawRecord | undefined, stamp: number | null | undefined) =>
+  row && [row, ...(row.earlier ?? [])].find(version => version.stamp === stamp);
+
+/** The last version that the phone's row and the server's have in common. */
+function baseOf(mine: RawRecord, theirs: RawRecord, twin?: RawRecord): Base {
+  const { confirmedStamp: stamp, kind } = mine;
+  const unknown = stamp === null ? NO_BASE : { stamp, data: null, unknown: true };
+  const confirmed: Base = versionAt(mine, stamp) ?? unknown;
+  // A row that is on its way from the other space started as the copy that it left there.
+  const left = twin && !twin.data && mine.data && versionAt(twin, twin.confirmedStamp);
+  const base = !confirmed.data && left && left.data && theirs.data ? left : confirmed;
+  const offered = versionAt(mine, mine.offeredStamp);
+  return offered && hasArrived(kind, offered, theirs, base) ? offered : base;
+}
+
+/** The server's copy, with whatever `merged` adds to it queued on top. */
+function onTopOf(theirs: RawRecord, mine: RawRecord, merged: Version): RawRecord {
+  const next = successorOf(theirs.kind, theirs, mine, merged);
+  const createdBy = theirs.createdBy ?? mine.createdBy;
+  return next ? queuedOver({ ...theirs, createdBy }, next) : theirs;
+}
+
+interface Outcome {
+  rows: RawRecord[];
+  clashes: Clash[];
+}
+
+function outcomeOf(row: RawRecord, mine: RawRecord, { losses }: ReturnType<typeof reconcile>) {
+  const { kind, id, scope } = row;
+  const wonAt = (data: object | null) => (data === mine.data ? undefined : mine.stamp);
+  const computed = !!row.data && rulesOf(kind).isComputed?.(row.data);
+  const clashes = losses.map(loss => ({ kind, id, scope, ...loss, wonAt: wonAt(loss.data) }));
+  return { rows: [row], clashes: computed ? [] : clashes };
+}
+
+/** `twin` is the row's copy in the other space, where its kind is moved. */
+function meet(mine: RawRecord, theirs: RawRecord, twin?: RawRecord): Outcome {
+  const { kind, scope } = mine;
+  const base = baseOf(mine, theirs, twin);
+
+  // An edit made without knowing that a holding was unshared must not publish it again.
+  const isCopy = rulesOf(kind).sharing === 'published' && scope === 'household';
+  const unshared = [theirs, mine].find(row => !row.data && row.stamp > base.stamp);
+  if (isCopy && unshared && base !== NO_BASE) {
+    return { rows: [onTopOf(theirs, mine, unshared)], clashes: [] };
+  }
+
+  // They moved the row, and this phone's change follows it.
+  const wasMoved = twin?.data && !isEdited(twin) && base.data && wasMovedSince(kind, twin, base);
+  if (wasMoved && mine.data && !theirs.data) {
+    const result = reconcile(kind, mine, twin, base);
+    const { rows, clashes } = outcomeOf(onTopOf(twin, mine, result.merged), mine, result);
+    return { rows: [theirs, ...rows], clashes };
+  }
+
+  const result = reconcile(kind, mine, theirs, base);
+  // This phone moved it, and their change follows. But the household keeps a row it edited later.
+  const staysShared = scope === 'household' && result.merged.data;
+  if (!mine.data && twin?.data && isEdited(twin) && theirs.data && base.data && !staysShared) {
+    const carried = reconcile(kind, twin, theirs, base);
+    const next = successorOf(kind, twin, twin, carried.merged);
+    const { rows, clashes } = outcomeOf(next ? queuedOver(twin, next) : twin, twin, carried);
+    return { rows: [onTopOf(theirs, mine, placedOver(mine, theirs)), ...rows], clashes };
+  }
+  return outcomeOf(onTopOf(theirs, mine, result.merged), mine, result);
+}
 
 const isEcho = (theirs: RawRecord, mine: RawRecord) =>
-  !mine.queued &&
   mine.stamp === theirs.stamp &&
   mine.createdBy === theirs.createdBy &&
-  JSON.stringify(mine.data) === JSON.stringify(theirs.data);
+  JSON.stringify(versionOf(mine)) === JSON.stringify(versionOf(theirs));
 
-/** What to store, if anything, when the server's copy meets the phone's. */
-export function merged(theirs: RawRecord, mine: RawRecord | undefined): RawRecord[] {
-  if (!mine) return [theirs];
-  // Two phones can each stamp just above the same copy. Such a tie must never delete an edit.
-  const tiesWithDelete = mine.stamp === theirs.stamp && mine.data && !theirs.data;
-  const stamp = tiesWithDelete ? mine.stamp + 1 : mine.stamp;
-  if (mine.queued && stamp > theirs.stamp && !wasUnshared(theirs, mine)) {
-    const createdBy = theirs.createdBy ?? mine.createdBy;
-    return [{ ...mine, stamp, confirmedStamp: theirs.stamp, createdBy }];
+/** Stores the server's rows. Where the phone has a change still queued, the two are merged. */
+export async function mergeRows(writer: RecordWriter, pulled: readonly RawRecord[]) {
+  const keyOf = ({ scope, id }: Pick<RawRecord, 'scope' | 'id'>) => `${scope} ${id}`;
+  const deleted: RawRecord[] = [];
+
+  for (const [kind, rows] of groupedByKind(pulled)) {
+    const held = await heldCopies(
+      writer,
+      kind,
+      rows.map(row => row.id)
+    );
+    const isMoved = rulesOf(kind).sharing === 'moved';
+    const next = new Map<string, RawRecord>();
+    const contested: [mine: RawRecord, theirs: RawRecord][] = [];
+    for (const theirs of rows) {
+      const mine = held(theirs.id, theirs.scope);
+      if (mine?.queued) contested.push([mine, theirs]);
+      else if (!mine || !isEcho(theirs, mine)) next.set(keyOf(theirs), theirs);
+    }
+
+    const clashes: Clash[] = [];
+    for (const [mine, theirs] of contested) {
+      const other = { id: mine.id, scope: otherScope(mine.scope) };
+      const twin = isMoved ? (next.get(keyOf(other)) ?? held(other.id, other.scope)) : undefined;
+      const outcome = meet(next.get(keyOf(mine)) ?? mine, theirs, twin);
+      for (const row of outcome.rows) next.set(keyOf(row), row);
+      clashes.push(...outcome.clashes);
+    }
+
+    const saved = [...next.values()];
+    await writer.saveRaw(saved);
+    await copyParents(
+      writer,
+      kind,
+      saved.filter(row => row.queued)
+    );
+    await listClashes(writer, clashes);
+    for (const { id, scope, data } of saved) {
+      const was = data ? undefined : held(id, scope);
+      if (was?.data) deleted.push(was);
+    }
   }
-  return isEcho(theirs, mine) ? [] : [theirs];
-}
 
-/** A phone deletes only a category that it sees no use of. If this one knows of a use, it stays. */
-async function keepIfInUse(writer: RecordWriter, tombstone: RawRecord, mine?: RawRecord) {
-  if (!mine?.data) return;
-  const uses = await writer.query(
-    "SELECT 1 FROM records WHERE scope = ? AND data ->> 'categoryId' = ? LIMIT 1",
-    [mine.scope, mine.id]
-  );
-  const revived = { ...tombstone, stamp: tombstone.stamp + 1, queued: true, data: mine.data };
-  if (uses.length > 0) await writer.saveRaw([revived]);
-}
-
-/** Stores rows in place of the copies that the phone `held`. */
-export async function replaceHeld(writer: RecordWriter, rows: RawRecord[], held: HeldCopies) {
-  await writer.saveRaw(rows);
-  for (const row of rows.filter(({ kind, data }) => kind === 'category' && !data)) {
-    await keepIfInUse(writer, row, held(row, row.scope));
+  // A phone deletes only a category that it sees no use of. If this one knows of a use, it stays.
+  for (const [kind, needed] of groupedByKind(await parentsInUse(writer, deleted))) {
+    await applyEdits(writer, kind, needed, { by: 'app', exact: true });
   }
-}
-
-/** Stores the server's rows, except over a later edit that is still queued. */
-export async function mergeRows(writer: RecordWriter, rows: readonly RawRecord[]) {
-  const held = await heldCopiesOf(writer, rows);
-  const changes = rows.flatMap(theirs => merged(theirs, held(theirs, theirs.scope)));
-  await replaceHeld(writer, changes, held);
 }

@@ -1,7 +1,7 @@
 import { MAX_PUSH_ROWS, syncRoutes } from '@evcek/core';
 import { isProblem, Problem } from '../problem';
 import { applyResults } from './pushResults';
-import { countWaiting, nextBatch } from './queue';
+import { countWaiting, nextBatch, noteOffered } from './queue';
 import type { Round } from './syncContext';
 import { fromWire, toWire } from './wire';
 
@@ -10,7 +10,11 @@ const timeoutFor = (rows: number) => 15_000 + rows * 100;
 
 /** Returns how many rows it sent, or 0 if that did not move the queue on. */
 async function pushBatch({ api, database, user, signal }: Round, size: number) {
-  const { rows, householdId } = await database.read(sql => nextBatch(sql, size));
+  const { rows, householdId } = await database.write(async writer => {
+    const batch = await nextBatch(writer, size);
+    await noteOffered(writer, batch.rows);
+    return batch;
+  });
   if (rows.length === 0) return 0;
 
   const spaces = { personal: user.getState().id, household: householdId };

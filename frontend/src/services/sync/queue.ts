@@ -42,21 +42,35 @@ export async function nextBatch(sql: Sql, size: number) {
   return { rows, householdId };
 }
 
-/** A row that was edited while it was in flight has a later stamp, and so stays queued. */
-export async function confirm(writer: RecordWriter, sent: readonly RawRecord[]) {
+/** `assignments` is SQL over each row as it is now (`records`) and its stamp when `sent`. */
+async function updateSent(sql: Sql, sent: readonly RawRecord[], assignments: string) {
   if (sent.length === 0) return;
-  await writer.query(
+  await sql.query(
     `WITH sent AS MATERIALIZED (
        SELECT value ->> 3 AS stamp, (
          SELECT seq FROM records WHERE kind = value ->> 0 AND id = value ->> 1 AND scope = value ->> 2
        ) AS seq FROM json_each(?)
      )
-     UPDATE records SET confirmedStamp = sent.stamp, queued = records.stamp <> sent.stamp
-     FROM sent WHERE records.seq = sent.seq`,
+     UPDATE records SET ${assignments} FROM sent WHERE records.seq = sent.seq`,
     [JSON.stringify(sent.map(({ kind, id, scope, stamp }) => [kind, id, scope, stamp]))]
   );
-  writer.touch('queue');
 }
+
+/** From here on the server may hold these versions, even if no answer ever says so. */
+export const noteOffered = (sql: Sql, rows: readonly RawRecord[]) =>
+  updateSent(sql, rows, 'offeredStamp = sent.stamp');
+
+export const noteNotTaken = (sql: Sql, rows: readonly RawRecord[]) =>
+  updateSent(sql, rows, 'offeredStamp = NULL');
+
+/** A row that was edited while it was in flight has a later stamp, and so stays queued. */
+export const confirm = (sql: Sql, rows: readonly RawRecord[]) =>
+  updateSent(
+    sql,
+    rows,
+    `confirmedStamp = sent.stamp, offeredStamp = NULL, queued = records.stamp <> sent.stamp,
+     earlier = iif(records.stamp = sent.stamp, NULL, earlier)`
+  );
 
 /** Offers every row and tombstone again, with its stamp unchanged. */
 export async function requeueAll(writer: RecordWriter, userId: string) {

@@ -1,91 +1,105 @@
-/** Mends what "the latest write wins" cannot, since it looks at each row alone. */
-import { type Kind, KINDS, periodSchema, rowFromTemplate } from '@evcek/core';
-import { shallow } from 'zustand/vanilla/shallow';
+/** Mends what a merge cannot, since it looks at each row alone. `KINDS` says what must hold. */
 import {
-  findLive,
+  isAppsAlone,
+  type Kind,
+  KIND_NAMES,
+  RELATIONS,
+  rulesOf,
+  skipMeantBy,
+  withOwnChanges,
+} from '@evcek/core';
+import { applyEdits, type Edit, idsOf } from '../database/edits';
+import {
   groupedByKind,
   heldCopies,
-  heldCopiesOf,
+  otherScope,
   type RawRecord,
   selectRaw,
 } from '../database/records';
-import { otherScope, type RecordWriter } from '../database/recordWriter';
+import type { RecordWriter } from '../database/recordWriter';
+import { missingSkips } from '../database/upgradeRows';
 import { anyQueued } from './queue';
-import { unsettledKinds, writeIfChanged } from './syncFacts';
-import { listAsUnsent, type UnsentReason } from './unsent';
+import { kindsToRepair, writeIfChanged } from './syncFacts';
+import { listAsUnsent } from './unsent';
 
-const ALSO_LIVE_IN_HOUSEHOLD = `kind = ? AND scope = 'personal' AND data IS NOT NULL AND EXISTS (
-  SELECT 1 FROM records AS shared WHERE shared.data IS NOT NULL
+const OWNED = RELATIONS.filter(({ tie }) => tie === 'owner');
+
+const liveInHousehold = (condition = 'TRUE') => `kind = ? AND scope = 'personal' AND EXISTS (
+  SELECT 1 FROM records AS shared WHERE shared.data IS NOT NULL AND ${condition}
     AND (shared.kind, shared.id, shared.scope) = (records.kind, records.id, 'household'))`;
 
-/** No clock gives a stamp this low, so no one has edited the row since a template made it. */
-const UNEDITED_BELOW = 1000;
+const DOUBLED = `data IS NOT NULL AND ${liveInHousehold()}`;
 
-/** It takes the lowest stamp that it can, so any edit made elsewhere wins over it. */
-const tombstoneOver = (row: RawRecord) => ({
-  ...row,
-  stamp: row.stamp + 1,
-  queued: true,
-  data: null,
-});
+/** A repair is the app's own write, so any change made elsewhere wins over it. */
+const mend = (writer: RecordWriter, kind: Kind, edits: readonly Edit[]) =>
+  applyEdits(writer, kind, edits, { by: 'app', exact: true });
 
-async function withdraw(writer: RecordWriter, rows: RawRecord[], reason: UnsentReason) {
-  await listAsUnsent(writer, rows, reason);
-  await writer.saveRaw(rows.map(tombstoneOver));
-}
+const deleted = (row: RawRecord): Edit => ({ ...row, data: null });
 
-/** Whether the row holds nothing but what its template gave it. */
-async function isBareTemplateRow(writer: RecordWriter, { id, stamp, data }: RawRecord) {
-  if (!data || !('status' in data) || data.status !== 'planned') return false;
-  if (stamp < UNEDITED_BELOW) return true;
-  const period = periodSchema.safeParse(id.split(':').pop()).data;
-  const template = data.templateId && (await findLive(writer, 'template', data.templateId));
-  return !!period && !!template && shallow(rowFromTemplate(template, period), { ...data, id });
-}
-
-/** The household's copy stays, unless it is a bare template row and the personal one is more. */
-async function settleDoubles(writer: RecordWriter, kind: Kind) {
-  const doubles = await selectRaw(writer, ALSO_LIVE_IN_HOUSEHOLD, [kind]);
-  const held = await heldCopiesOf(writer, doubles);
-  const displaced: RawRecord[] = [];
+/** The household's copy stays, unless only the app has written it and a person the other. */
+async function repairDoubles(writer: RecordWriter, kind: Kind) {
+  const doubles = await selectRaw(writer, DOUBLED, [kind]);
+  const held = await heldCopies(writer, kind, idsOf(doubles));
+  const [losers, unsent]: [RawRecord[], RawRecord[]] = [[], []];
   for (const own of doubles) {
-    const shared = held(own, 'household');
-    const givesWay =
-      shared &&
-      (await isBareTemplateRow(writer, shared)) &&
-      !(await isBareTemplateRow(writer, own));
-    if (givesWay) await writer.saveRaw([tombstoneOver(shared)]);
-    else displaced.push(own);
+    const shared = held(own.id, 'household') ?? own;
+    const isPersons = !isAppsAlone(kind, own);
+    const sharedGivesWay = isPersons && isAppsAlone(kind, shared);
+    losers.push(sharedGivesWay ? shared : own);
+    if (isPersons && !sharedGivesWay) unsent.push(withOwnChanges(kind, shared, own));
   }
-  await withdraw(writer, displaced, 'keptShared');
+  await listAsUnsent(writer, unsent, 'keptShared');
+  await mend(writer, kind, losers.map(deleted));
 }
 
-/** A contribution made while its goal was leaving the space follows it, if the user can. */
-async function settleContributions(writer: RecordWriter, userId: string) {
-  const own = await selectRaw<'contribution'>(writer, "kind = 'contribution' AND createdBy = ?", [
-    userId,
-  ]);
-  const goalIds = own.flatMap(row => row.data?.goalId ?? []);
-  const goal = await heldCopies(writer, 'goal', goalIds);
+/** A row made while its parent was leaving the space follows it, if its maker can. */
+async function repairOwned(writer: RecordWriter, { child, field, kind }: (typeof OWNED)[number]) {
+  const parent = (condition: string) => `EXISTS (SELECT 1 FROM records AS parent
+    WHERE parent.kind = '${kind}' AND parent.id = records.data ->> '${field}' AND ${condition})`;
+  const left = `kind = ? AND createdBy = ? AND ${parent('parent.scope = records.scope AND parent.data IS NULL')}`;
+  const select = (condition: string) =>
+    selectRaw(writer, `${left} AND ${condition}`, [child, writer.user.id]);
 
-  for (const row of own) {
-    const { id, data } = row;
-    if (!data || goal(data.goalId, row.scope)?.data !== null) continue;
-    const scope = otherScope(row.scope);
-    if (!goal(data.goalId, scope)?.data) await withdraw(writer, [row], 'goalGone');
-    else await writer.put('contribution', { ...data, id, scope }, { automatic: true });
-  }
+  const orphans = await select(`NOT ${parent('parent.data IS NOT NULL')}`);
+  const following = await select(parent('parent.data IS NOT NULL'));
+  await listAsUnsent(writer, orphans, 'parentGone');
+  await mend(writer, child, [
+    ...orphans.map(deleted),
+    ...following.map(row => ({ ...row, scope: otherScope(row.scope) })),
+  ]);
+}
+
+/** A copy follows an original that another phone edited or deleted before it knew of the sharing. */
+async function repairCopies(writer: RecordWriter, kind: Kind) {
+  const outOfStep = liveInHousehold('shared.createdBy = ? AND shared.data IS NOT records.data');
+  const originals = await selectRaw(writer, outOfStep, [kind, writer.user.id]);
+  await mend(
+    writer,
+    kind,
+    originals.map(row => ({ ...row, scope: 'household' }))
+  );
+}
+
+async function repairKind(writer: RecordWriter, kind: Kind) {
+  const { sharing } = rulesOf(kind);
+  if (sharing === 'moved') await repairDoubles(writer, kind);
+  if (sharing === 'published') await repairCopies(writer, kind);
+  for (const relation of OWNED) if (relation.child === kind) await repairOwned(writer, relation);
+  if (kind === 'skip') await writer.saveRaw(await missingSkips(writer));
 }
 
 async function kindsAtOdds(writer: RecordWriter, rows: readonly RawRecord[]) {
-  const kinds: Kind[] = [];
+  const kinds: Kind[] = rows.some(skipMeantBy) ? ['skip'] : [];
   for (const [kind, ofKind] of groupedByKind(rows)) {
-    if (KINDS[kind].sharing !== 'moved') continue;
-    if (kind === 'goal' || kind === 'contribution') kinds.push('contribution');
+    const { sharing } = rulesOf(kind);
+    const related = OWNED.filter(relation => [relation.kind, relation.child].includes(kind));
+    kinds.push(...related.map(({ child }) => child));
+    if (sharing === 'published') kinds.push(kind);
+    if (sharing !== 'moved') continue;
     const doubles = await selectRaw(
       writer,
-      `${ALSO_LIVE_IN_HOUSEHOLD} AND id IN (SELECT value FROM json_each(?)) LIMIT 1`,
-      [kind, JSON.stringify(ofKind.map(row => row.id))]
+      `${DOUBLED} AND id IN (SELECT value FROM json_each(?)) LIMIT 1`,
+      [kind, JSON.stringify(idsOf(ofKind))]
     );
     if (doubles.length > 0) kinds.push(kind);
   }
@@ -96,18 +110,14 @@ async function kindsAtOdds(writer: RecordWriter, rows: readonly RawRecord[]) {
  * Notes what a merged page may have left at odds. It acts only when the phone equals the server,
  * with no page to come and nothing queued: until then, half a move looks like a double.
  */
-export async function settle(
+export async function repair(
   writer: RecordWriter,
-  page: { rows: readonly RawRecord[]; complete: boolean },
-  userId: string
+  page: { rows: readonly RawRecord[]; complete: boolean }
 ) {
-  const noted = await unsettledKinds.read(writer);
-  const kinds = new Set([...noted, ...(await kindsAtOdds(writer, page.rows))]);
+  const noted = [...(await kindsToRepair.read(writer)), ...(await kindsAtOdds(writer, page.rows))];
+  const kinds = KIND_NAMES.filter(kind => noted.includes(kind));
+  const isTime = kinds.length > 0 && page.complete && !(await anyQueued(writer));
 
-  if (kinds.size > 0 && page.complete && !(await anyQueued(writer))) {
-    for (const kind of kinds) await settleDoubles(writer, kind);
-    if (kinds.has('contribution')) await settleContributions(writer, userId);
-    kinds.clear();
-  }
-  await writeIfChanged(writer, unsettledKinds, [...kinds]);
+  if (isTime) for (const kind of kinds) await repairKind(writer, kind);
+  await writeIfChanged(writer, kindsToRepair, isTime ? [] : kinds);
 }

@@ -1,20 +1,22 @@
 import type { SyncPage, User } from '@evcek/core';
 import type { RecordWriter } from '../database/recordWriter';
+import { gatherNews } from '../household/news';
 import { followHousehold } from './membership';
 import { mergeRows } from './merge';
 import { requeueAll } from './queue';
-import { settle } from './repair';
+import { repair } from './repair';
 import { caughtUp, pullCursor, writeIfChanged } from './syncFacts';
 import { fromWire } from './wire';
 
 export async function savePage(writer: RecordWriter, page: SyncPage, user: User) {
   const rows = page.rows.map(row => fromWire(row, user.id));
   if (page.reset) await requeueAll(writer, user.id);
+  await gatherNews(writer, page, user);
   await followHousehold(writer, page, user);
   await mergeRows(writer, rows);
-  // Settling writes as the user, whose record learns of a new household only after this page.
+  // Repair writes as the user, whose record learns of a new household only after this page.
   const complete = !page.more && user.householdId === page.user.householdId;
-  await settle(writer, { rows, complete }, user.id);
+  await repair(writer, { rows, complete });
   await writeIfChanged(writer, pullCursor, page.cursor);
   if (!page.more && (await writeIfChanged(writer, caughtUp, true))) writer.touch('facts');
 }

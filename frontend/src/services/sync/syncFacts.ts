@@ -19,7 +19,7 @@ export const heldHousehold = defineFact(
 );
 
 /** Kinds in which a pull may have left rows at odds with each other. */
-export const unsettledKinds = defineFact('unsettled', z.array(z.enum(KIND_NAMES)), []);
+export const kindsToRepair = defineFact('unsettled', z.array(z.enum(KIND_NAMES)), []);
 
 /** Says whether it wrote. A poll that brings nothing new must not touch the disk. */
 export async function writeIfChanged<Value>(

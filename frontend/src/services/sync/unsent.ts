@@ -1,4 +1,5 @@
-import type { Kind, KindData } from '@evcek/core';
+import { type Kind, type KindData, rulesOf } from '@evcek/core';
+import { copyParents } from '../database/edits';
 import { groupedByKind, type RawRecord } from '../database/records';
 import type { RecordWriter } from '../database/recordWriter';
 import type { Sql, SqlValue } from '../database/sqlDriver';
@@ -6,10 +7,10 @@ import type { Sql, SqlValue } from '../database/sqlDriver';
 /**
  * - `noHousehold`: it was meant for a household that the user is no longer in.
  * - `keptShared`: the household has the same row, and that copy stays.
- * - `goalGone`: its goal was deleted, or taken out of the household.
+ * - `parentGone`: its goal or card was deleted, or taken out of the household.
  * - `refused`: the server would not take it.
  */
-export type UnsentReason = 'noHousehold' | 'keptShared' | 'goalGone' | 'refused';
+export type UnsentReason = 'noHousehold' | 'keptShared' | 'parentGone' | 'refused';
 
 export type Unsent = {
   [K in Kind]: { seq: number; kind: K; id: string; data: KindData[K]; reason: UnsentReason };
@@ -21,10 +22,11 @@ export async function listAsUnsent(
   rows: readonly RawRecord[],
   reason: UnsentReason
 ) {
-  for (const [kind, ofKind] of groupedByKind(rows.filter(row => row.data))) {
+  const typed = rows.filter(({ kind, data }) => data && !rulesOf(kind).isComputed?.(data));
+  for (const [kind, ofKind] of groupedByKind(typed)) {
     // The household's own categories may be gone by the time the user decides to keep a row.
     const asPersonal = ofKind.map(row => ({ ...row, scope: 'personal' as const }));
-    await writer.copyCategories(kind, asPersonal);
+    await copyParents(writer, kind, asPersonal);
     await writer.query(
       `INSERT INTO unsent (kind, reason, id, data)
        SELECT ?, ?, value ->> 'id', value ->> 'data' FROM json_each(?)`,

@@ -1,4 +1,4 @@
-import type { PushedRow, SyncRow } from '@evcek/core';
+import { type PushedRow, type SyncRow, upgraded } from '@evcek/core';
 import { instantOf } from '../clock';
 import type { RawRecord } from '../database/records';
 
@@ -7,7 +7,10 @@ export const toWire = (row: RawRecord, space: string): PushedRow => ({
   kind: row.kind,
   id: row.id,
   updatedAt: instantOf(row.stamp),
+  stamps: row.stamps ?? undefined,
   confirmedAt: row.confirmedStamp === null ? undefined : instantOf(row.confirmedStamp),
+  // Only a phone can list a clash, so the server is not to merge over what this one has not seen.
+  ifUnchanged: true,
   deleted: !row.data,
   data: row.data,
   createdBy: row.createdBy,
@@ -15,15 +18,16 @@ export const toWire = (row: RawRecord, space: string): PushedRow => ({
 
 export function fromWire(row: SyncRow, userId: string): RawRecord {
   const stamp = Date.parse(row.updatedAt);
-  return {
+  return upgraded({
     kind: row.kind,
     id: row.id,
     scope: row.space === userId ? 'personal' : 'household',
     stamp,
+    stamps: row.stamps ?? null,
     confirmedStamp: stamp,
     queued: false,
     createdBy: row.createdBy,
     // The server has checked it against the kind's schema.
     data: row.deleted ? null : (row.data as RawRecord['data']),
-  };
+  });
 }
