@@ -40,7 +40,11 @@ test('the assistant answers from the ledger, and privacy mode masks the thread',
   await expect(notAdvice(app).last()).toBeInViewport();
   await expect(app.field('Sorunuz')).toHaveValue('');
 
+  await app.tap('Bu ay Market için ne kadar ödedim?');
+  await expect(notAdvice(app)).toHaveCount(3);
+
   await app.tap('Tutarları gizle');
+  await expect(app.text('Ocak 2027, Market kategorisindeki giderler')).toBeVisible();
   await expect(thread(app)).toContainText('markete •••• ₺ cok mu');
   await expect(thread(app)).not.toContainText(/₺\d/);
   await app.fill('Sorunuz', 'Kiram 28.000');

@@ -11,10 +11,14 @@ import {
 
 describe('aliases', () => {
   const own = ['Kedi', 'Kedi maması', "Ayşe'nin okulu", 'Işık & Köpek', 'Ev', 'Birikim', '🎉', 'X'];
-  const aliases = aliasCategories([
-    { id: 'homeGoods', name: 'Ev eşyası', ownName: false },
-    ...own.map(name => ({ id: `id ${name}`, name, ownName: true })),
-  ]);
+  const aliases = aliasCategories(
+    [
+      { id: 'homeGoods', name: 'Ev eşyası', ownName: false },
+      { id: 'groceries', name: 'Market ve pazar', ownName: true },
+      ...[...own, 'Altın'].map(name => ({ id: `id ${name}`, name, ownName: true })),
+    ].map(category => ({ ...category, ids: [category.id], type: 'expense' }))
+  );
+  const conceal = (question: string) => aliases.conceal(question, '2027-01-15');
 
   it.each([
     ['Kediye ne kadar harcadım?', '[custom1] ne kadar harcadım?'],
@@ -25,12 +29,19 @@ describe('aliases', () => {
     ['Evet, evden ne çıktı', 'Evet, [custom5] ne çıktı'],
     ['Ev eşyasına ne harcadım', 'Ev eşyasına ne harcadım'],
     ['Ne kadar birikim yapabilirim', 'Ne kadar birikim yapabilirim'],
+    ['Birikime ne kadar ödedim', '[custom6] ne kadar ödedim'],
+    ['Birikim şart mı', 'Birikim şart mı'],
+    ['Pazara ne verdim', '[groceries] ne verdim'],
+    ['Evimin değeri ne kadar?', 'Evimin değeri ne kadar?'],
+    ['Eve ne kadar harcadım?', '[custom5] ne kadar harcadım?'],
+    ['Ne kadar altınım var', 'Ne kadar altınım var'],
+    ['Altına ne verdim', '[custom9] ne verdim'],
   ])('send "%s" as "%s"', (typed, sent) => {
-    expect(aliases.conceal(typed)).toBe(sent);
+    expect(conceal(typed)).toBe(sent);
   });
 
   it('never make a question too long to send', () => {
-    const sent = aliases.conceal('x,'.repeat(MAX_QUESTION_LENGTH / 2));
+    const sent = conceal('x,'.repeat(MAX_QUESTION_LENGTH / 2));
     expect(consultationSchema.shape.question.safeParse(sent).success).toBe(true);
   });
 
@@ -68,16 +79,21 @@ describe('masking free text', () => {
     expect(maskAmounts(`**${amount}**.`)).toBe(`**${MASKED_AMOUNT}**.`);
   });
 
-  it.each(['50 ayırın', '5000 aylık gelir', '₺50 günlük', 'Market-1500'])(
-    'leaves no digit in "%s"',
-    text => {
-      expect(maskAmounts(text)).not.toMatch(/\d/);
-    }
-  );
+  it.each([
+    '50 ayırın',
+    '5000 aylık gelir',
+    '₺50 günlük',
+    'Market-1500',
+    'Ocak 2050 TL',
+    'Mart 2025,50',
+  ])('leaves no digit in "%s"', text => {
+    expect(maskAmounts(text)).not.toMatch(/\d/);
+  });
 
   it.each([
     'Market %12,5 arttı, yüzde 10 azaltın; 12.5% or 10 percent',
     '3 aylık gider, 16 gün, 3-6 ay, 6 months',
+    'Kasım 2026 – Ocak 2027, giderler; 8 January 2027',
     '1. Market\n2) Kira',
     'Bir bina, on kalem; someone often will try',
   ])('keeps "%s"', text => {

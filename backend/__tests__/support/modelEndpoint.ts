@@ -7,8 +7,8 @@ interface CompletionRequest {
 
 export type Respond = (reply: FastifyReply) => unknown;
 
-export const completion = (content: unknown) => ({
-  choices: [{ index: 0, message: { role: 'assistant', content } }],
+export const completion = (content: unknown, finishReason = 'stop') => ({
+  choices: [{ index: 0, message: { role: 'assistant', content }, finish_reason: finishReason }],
 });
 
 /** A stand-in for an operator's chat-completions endpoint, on loopback. */

@@ -3,13 +3,12 @@ import { adviseByRules } from './advisers/builtIn/adviseByRules';
 import { type AdviserEndpoint, askModel } from './advisers/model/askModel';
 
 export interface Adviser {
-  advise(consultation: Consultation): Promise<Advice>;
+  builtIn: (consultation: Consultation) => Advice;
+  /** Set when the operator has named a chat-completions endpoint. */
+  model?: (consultation: Consultation) => Promise<Advice>;
 }
 
-/** A chat-completions endpoint or, with none, the built-in adviser. */
 export const createAdviser = (endpoint?: AdviserEndpoint): Adviser => ({
-  advise: async consultation =>
-    endpoint
-      ? { text: await askModel(endpoint, consultation), builtIn: false }
-      : { text: adviseByRules(consultation), builtIn: true },
+  builtIn: adviseByRules,
+  model: endpoint && (consultation => askModel(endpoint, consultation)),
 });

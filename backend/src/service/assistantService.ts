@@ -1,27 +1,51 @@
-import { type Consultation, FREE_DAILY_QUESTIONS, questionDayEnd, type User } from '@evcek/core';
+import {
+  type Advice,
+  type Consultation,
+  DAILY_MODEL_CALLS,
+  FREE_DAILY_QUESTIONS,
+  questionDayEnd,
+  type User,
+} from '@evcek/core';
 import type { ServerContext } from './context';
 import { Refusal } from './refusal';
 
+const DAILY = {
+  question: { limit: FREE_DAILY_QUESTIONS, refusal: 'questionLimit' },
+  modelCall: { limit: DAILY_MODEL_CALLS, refusal: 'modelLimit' },
+} as const;
+
 export function createAssistantService({ store, now, adviser }: ServerContext) {
-  /** Returns the way to give the question back, to the day that it was taken from. */
-  async function takeFreeQuestion(userId: string) {
+  /** Returns the way to give it back, to the day that it was taken from. */
+  async function take(what: keyof typeof DAILY, user: User) {
+    const { limit, refusal } = DAILY[what];
     const asked = now();
     const expiresAt = questionDayEnd(asked);
-    const key = `question:${userId}:${expiresAt.getTime()}`;
-    const allowance = { key, limit: FREE_DAILY_QUESTIONS, now: asked, expiresAt };
-    if (!(await store.counters.take(allowance))) throw new Refusal('questionLimit');
+    const key = `${what}:${user.id}:${expiresAt.getTime()}`;
+    if (!(await store.counters.take({ key, limit, now: asked, expiresAt })))
+      throw new Refusal(refusal);
     return () => store.counters.giveBack(key);
   }
 
+  const takeQuestion = async (user: User) => (user.isPremium ? undefined : take('question', user));
+
   return {
-    /** Counts before it asks, so that questions sent at once cannot pass the limit together. */
-    async answer(user: User, consultation: Consultation) {
-      const giveBack = user.isPremium ? undefined : await takeFreeQuestion(user.id);
+    async answer(user: User, consultation: Consultation): Promise<Advice> {
+      const { model, builtIn } = adviser;
+      if (!model || consultation.consent === 'refused') {
+        const advice = builtIn(consultation);
+        if (!advice.offers) await takeQuestion(user);
+        return advice;
+      }
+      if (consultation.consent === 'unasked') throw new Refusal('consentRequired');
+
+      // Counted before the call, so that questions sent at once cannot pass a limit together.
+      const giveBack = await takeQuestion(user);
       try {
-        return await adviser.advise(consultation);
+        await take('modelCall', user);
+        return await model(consultation);
       } catch (cause) {
         await giveBack?.();
-        throw new Refusal('assistantUnavailable', { cause });
+        throw cause instanceof Refusal ? cause : new Refusal('assistantUnavailable', { cause });
       }
     },
   };

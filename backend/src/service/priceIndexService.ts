@@ -4,14 +4,16 @@ import {
   type IndexMonth,
   monthsBetween,
   periodOf,
+  SHIPPED_INDEX,
 } from '@evcek/core';
 import { type IndexFeed, indexMonthFrom, periodIn } from '../gateway/feeds/indexFeed';
 import type { createPriceIndexRepository } from '../repository/priceIndexRepository';
 import { pacedFeed } from './pacedFeed';
 
-const LAST_BEFORE_SERVED: IndexMonth = { period: '2025-12', index: '110.39' };
 /** Wide of any month since 2003. A figure outside it is a typing slip, or on another base. */
 const MONTHLY_FACTOR = { least: 0.95, most: 1.25 };
+
+const isServed = ({ period }: IndexMonth) => period >= FIRST_SERVED_INDEX_MONTH;
 
 export function createPriceIndexService({
   store,
@@ -26,13 +28,15 @@ export function createPriceIndexService({
   async function checkAndSave(month: IndexMonth, source: { typed: boolean }) {
     const { period, index } = month;
     if (period >= periodOf(now().toISOString())) throw new Error(`${period} is not over yet.`);
-    const earlier =
-      (await store.priceIndex.all()).findLast(one => one.period < period) ?? LAST_BEFORE_SERVED;
+    const distance = (other: IndexMonth) => Math.abs(monthsBetween(other.period, period));
+    const nearest = [...(await store.priceIndex.all()), ...SHIPPED_INDEX.filter(isServed)]
+      .filter(other => other.period !== period)
+      .reduce((best, other) => (distance(other) < distance(best) ? other : best));
     const factor =
-      (Number(index) / Number(earlier.index)) ** (1 / monthsBetween(earlier.period, period));
+      (Number(index) / Number(nearest.index)) ** (1 / monthsBetween(nearest.period, period));
     if (factor < MONTHLY_FACTOR.least || factor > MONTHLY_FACTOR.most) {
       throw new Error(
-        `${index} for ${period} is too far from ${earlier.index} for ${earlier.period}. Give the general index on the base 2025=100.`
+        `${index} for ${period} is too far from ${nearest.index} for ${nearest.period}. Give the general index on the base 2025=100.`
       );
     }
     await store.priceIndex.save(month, source);
@@ -41,9 +45,7 @@ export function createPriceIndexService({
   const readFeed =
     indexFeed &&
     pacedFeed(indexFeed, now, async months => {
-      const served = months
-        .filter(({ period }) => period >= FIRST_SERVED_INDEX_MONTH)
-        .sort((a, b) => comparePlain(a.period, b.period));
+      const served = months.filter(isServed).sort((a, b) => comparePlain(a.period, b.period));
       for (const month of served) await checkAndSave(month, { typed: false });
     });
 
@@ -56,7 +58,7 @@ export function createPriceIndexService({
     /** For the operator's command, so it takes text and says what was done. */
     async add(period: string, index: string) {
       const month = indexMonthFrom(period, index);
-      if (!month || month.period < FIRST_SERVED_INDEX_MONTH) {
+      if (!month || !isServed(month)) {
         throw new Error(
           `Give a month from ${FIRST_SERVED_INDEX_MONTH} on and its index, such as 2026-11 143.20.`
         );

@@ -87,5 +87,3 @@ export const NUMBER_WRITERS = { tr: writersIn(TURKISH), en: writersIn(ENGLISH) }
   Locale,
   unknown
 >;
-
-export const { percent: writePercent } = NUMBER_WRITERS.tr;

@@ -15,8 +15,13 @@ const CURRENCY = `(?:(?:${CODE})${WORD_END}|(?:t[üu]rk(?:ish)? )?(?:lira|dol+ar
 const DIGITS = '\\d+(?:[.,]\\d+|[ \\u00a0\\u202f]\\d{3}(?!\\d))*';
 const NUMERALS = `(?:(?:${NUMERAL})[ -]?){0,12}`;
 
-/** Numbers that are plainly not money: a percent, a short span of time, a list's numbering. */
+const MONTH =
+  'Ocak|Şubat|Mart|Nisan|Mayıs|Haziran|Temmuz|Ağustos|Eylül|Ekim|Kasım|Aralık|' +
+  'January|February|March|April|May|June|July|August|September|October|November|December';
+
+/** Numbers that are plainly not money: a date, a percent, a short span of time, a list's numbering. */
 const HARMLESS = [
+  `(?:[1-3]?\\d )?${WORD_START}(?:${MONTH}) 20[2-9]\\d(?![.,]?\\d|[ \\u00a0\\u202f]?(?:\\d|${CURRENCY}))`,
   `(?:%|y[üu]zde )${DIGITS}`,
   `${DIGITS}(?:%| percent)`,
   `\\d{1,2}(?:[-–]\\d{1,2})?[ -](?:ay(?:[dl][aıi][a-z]*|[aıi]n?)?|(?:g[üu]n|hafta|y[ıi]l)[${LETTERS}]*|(?:day|week|month|year)s?)${WORD_END}`,

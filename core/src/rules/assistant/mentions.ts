@@ -1,16 +1,10 @@
 import { foldText } from '../../text';
+import { matchWord } from './reading/endings';
 
 /** Latin letters with their accents, for use inside a character class. */
 export const LETTERS = 'a-zA-ZÀ-ÖØ-öø-ž';
 
 const WORD = new RegExp(`[${LETTERS}\\d]+(?:['’][${LETTERS}]+)?`, 'g');
-
-/** What may follow a folded noun: plural, possessive, case and question, or the English plural. */
-const ENDINGS =
-  /^(e?s|(l[ae]r)?([iu]?[mn]([iu]z)?|s?[iu])?(n?[dt][ae](n|ki)?|[ny]?[aeiu]|n?[iu]n|y?l[ae])?(m[iu])?)$/;
-
-/** A last consonant softens before a vowel: yemek, yemeğe; kitap, kitaba. */
-const SOFTENED: Record<string, string> = { k: 'g', p: 'b', t: 'd' };
 
 const wordsOf = (text: string) =>
   Array.from(text.matchAll(WORD), ({ 0: word, index }) => ({
@@ -25,12 +19,9 @@ export const plainWords = (text: string) =>
     .map(word => word.folded)
     .join(' ');
 
-function isFormOf(noun: string, word = '') {
-  const softened = noun.replace(/[kpt]$/, last => SOFTENED[last] ?? last);
-  return [noun, softened].some(
-    stem => word.startsWith(stem) && ENDINGS.test(word.slice(stem.length))
-  );
-}
+/** With Turkish endings, or as an English plural. */
+const isFormOf = (noun: string, word = '') =>
+  Boolean(matchWord(`${noun}+`, word) ?? matchWord(`${noun}*`, word));
 
 /** Finds where a text gives a name, in any case, with or without Turkish letters and suffixes. */
 export function mentionFinder(text: string) {

@@ -6,6 +6,7 @@ import { isProblem } from '../../services/problem';
 import { useEntryForm } from '../form/useEntryForm';
 import { useAccount } from '../session/useAccount';
 import { useScope } from '../useScope';
+import { useConsent } from './useConsent';
 import { useDictation } from './useDictation';
 
 const formSchema = z.object({ question: requiredTextSchema(MAX_QUESTION_LENGTH) });
@@ -16,10 +17,23 @@ export function useQuestionForm(lastMessageId: number | undefined) {
   const { isPremium } = useAccount();
   const { scope } = useScope();
   const dictation = useDictation();
+  const consent = useConsent();
   const [pending, setPending] = useState<{ question: string; after?: number }>();
   const [refused, setRefused] = useState(false);
   // It stays on show until the thread holds it, or it would blink out in between.
   if (pending && pending.after !== lastMessageId) setPending(undefined);
+
+  /** Only the server knows whether an outside model answers, so it says when consent is needed. */
+  async function send(question: string) {
+    try {
+      await assistant.ask(question, scope);
+      write('');
+    } catch (error) {
+      if (!isProblem(error, 'consentRequired')) throw error;
+      if (await consent.request()) await send(question);
+      else setPending(undefined);
+    }
+  }
 
   const form = useEntryForm({
     schema: formSchema,
@@ -29,8 +43,7 @@ export function useQuestionForm(lastMessageId: number | undefined) {
       setRefused(false);
       setPending({ question, after: lastMessageId });
       try {
-        await assistant.ask(question, scope);
-        write('');
+        await send(question);
       } catch (error) {
         setPending(undefined);
         if (!isProblem(error, 'questionLimit')) throw error;

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/services';
-import type { ChatPage } from '../../services/assistant/assistantService';
-import { confirm } from '../../stores/question';
+import type { ChatPage } from '../../services/assistant/chatQueries';
 import { useAction } from '../useAction';
 import { useLivePages } from '../useLive';
 
@@ -9,17 +8,22 @@ import { useLivePages } from '../useLive';
 export function useThread() {
   const { t } = useTranslation();
   const { assistant } = useServices();
-  const { run } = useAction();
+  const { runIfSure } = useAction();
   const live = useLivePages<ChatPage>(['thread'], ['chat'], (_, from) => assistant.thread(from));
 
   return {
     ...live,
     data: live.data?.flatMap(page => page.messages).reverse(),
+    offers: live.data?.[0]?.offers ?? [],
     clear: () =>
-      run(async () => {
-        const question = { title: t('assistant.clearTitle'), text: t('common.noWayBack') };
-        if (await confirm({ ...question, label: t('common.delete'), danger: true }))
-          await assistant.clearThread();
-      }),
+      runIfSure(
+        {
+          title: t('assistant.clearTitle'),
+          text: t('common.noWayBack'),
+          label: t('common.delete'),
+          danger: true,
+        },
+        assistant.clearThread
+      ),
   };
 }

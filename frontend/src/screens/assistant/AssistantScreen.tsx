@@ -44,6 +44,8 @@ export function AssistantScreen() {
         <Thread
           messages={messages}
           pending={form.pending}
+          offers={thread.offers}
+          onAsk={form.ask}
           onEarlier={thread.hasMore ? thread.loadMore : undefined}
         />
       ) : (

@@ -10,15 +10,20 @@ interface BubbleProps extends PropsWithChildren {
   text: string;
   /** Set on the user's side of the thread. */
   own?: boolean;
+  /** Set where the first line says what is being answered. */
+  headed?: boolean;
 }
 
-export function Bubble({ text, own, children }: BubbleProps) {
+export function Bubble({ text, own, headed, children }: BubbleProps) {
   const styles = useStyles();
   const { masked } = useMoney();
+  const lines = (masked ? maskAmounts(text) : text).split('\n');
+  const heading = headed && lines.length > 1 ? lines.shift() : undefined;
   return (
     <Card accessible style={[styles.bubble, own ? styles.question : styles.reply]}>
+      {heading !== undefined && <Text look="strong">{heading}</Text>}
       <Text selectable colour={own ? 'onAccent' : 'text'}>
-        {masked ? maskAmounts(text) : text}
+        {lines.join('\n')}
       </Text>
       {children}
     </Card>

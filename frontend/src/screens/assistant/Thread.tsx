@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, ScrollView, StyleSheet } from 'react-native';
 import { pageMargins } from '../../components/Screen/PageScroll';
 import { Button } from '../../components/ui/Button';
+import { RowsCard } from '../../components/ui/Card';
 import { Stack } from '../../components/ui/Layout';
+import { MenuRow } from '../../components/ui/ListRow';
 import { Detail } from '../../components/ui/Text';
 import { useDates } from '../../hooks/useDates';
-import type { ChatMessage } from '../../services/assistant/assistantService';
+import type { ChatMessage } from '../../services/assistant/chatQueries';
 import { space } from '../../styles/tokens';
 import { Bubble } from './Bubble';
 
@@ -21,7 +23,7 @@ function Message({ message, previous }: { message: ChatMessage; previous?: ChatM
       {(!previous || dayAt(previous.createdAt) !== day) && (
         <Detail align="center">{dates.heading(day)}</Detail>
       )}
-      <Bubble text={text} own={role === 'user'}>
+      <Bubble text={text} own={role === 'user'} headed={builtIn}>
         {role === 'assistant' && (
           <Stack>
             {builtIn && <Detail>{t('assistant.builtIn')}</Detail>}
@@ -37,10 +39,13 @@ interface ThreadProps {
   messages: ChatMessage[];
   /** A question that has no reply yet. */
   pending?: string;
+  /** Questions to tap, after a reply that could not answer. */
+  offers: string[];
+  onAsk: (question: string) => void;
   onEarlier?: () => void;
 }
 
-export function Thread({ messages, pending, onEarlier }: ThreadProps) {
+export function Thread({ messages, pending, offers, onAsk, onEarlier }: ThreadProps) {
   const { t } = useTranslation();
   const scroller = useRef<ScrollView>(null);
   const newestShown = useRef(0);
@@ -71,6 +76,16 @@ export function Thread({ messages, pending, onEarlier }: ThreadProps) {
           }}
         >
           <Message message={message} previous={messages[index - 1]} />
+          {index === messages.length - 1 && pending === undefined && offers.length > 0 && (
+            <>
+              <Detail>{t('assistant.offers')}</Detail>
+              <RowsCard>
+                {offers.map(offer => (
+                  <MenuRow key={offer} title={offer} onPress={() => onAsk(offer)} />
+                ))}
+              </RowsCard>
+            </>
+          )}
         </Stack>
       ))}
       {pending !== undefined && (

@@ -5,40 +5,38 @@ import {
   type Consultation,
   isDefaultCategoryId,
   localeSchema,
+  type ModelConsent,
+  modelConsentSchema,
   type ScopeFilter,
 } from '@evcek/core';
 import type { ServiceContext } from '../context';
+import { defineFact } from '../database/facts';
+import type { Sql } from '../database/sqlDriver';
 import { isProblem, Problem } from '../problem';
+import { chatOffers, deleteChat, insertMessage, selectChatPage } from './chatQueries';
 import { type FigureSources, gatherFigures } from './gatherFigures';
 
 const TIMEOUT_MS = ADVISER_TIMEOUT_MS + 10_000;
-const PAGE_SIZE = 30;
 
-export interface ChatMessage {
-  id: number;
-  role: 'user' | 'assistant';
-  text: string;
-  /** Set on a reply that the server's rules wrote, and not a model. */
-  builtIn: boolean;
-  createdAt: number;
-}
+const modelConsent = defineFact('modelConsent', modelConsentSchema, 'unasked');
 
-export interface ChatPage {
-  /** Newest first. */
-  messages: ChatMessage[];
-  /** The id that the page before it starts from, if there is one. */
-  next?: number;
-}
+export function createAssistantService(context: ServiceContext, sources: FigureSources) {
+  const { database, api, clock, i18n, device } = context;
+  const consent = () => database.read(sql => modelConsent.read(sql));
 
-export function createAssistantService(
-  { database, api, clock, i18n, device }: ServiceContext,
-  sources: FigureSources
-) {
+  const writeChat = (work: (sql: Sql) => Promise<void>) =>
+    database.write(async writer => {
+      await work(writer);
+      writer.touch('chat');
+    });
+
   async function currentAliases() {
     const categories = await sources.categories.list();
     return aliasCategories(
-      categories.map(({ id, name }) => ({
+      categories.map(({ id, ids, type, name }) => ({
         id,
+        ids,
+        type,
         name,
         ownName: !isDefaultCategoryId(id) || name !== i18n.t(`defaultCategories.${id}`),
       }))
@@ -49,49 +47,52 @@ export function createAssistantService(
     try {
       return await api.call(assistantRoutes.ask, { body, timeoutMs: TIMEOUT_MS });
     } catch (cause) {
-      if (isProblem(cause, 'questionLimit', 'unauthorised')) throw cause;
-      throw new Problem('assistantUnavailable', { cause });
+      if (isProblem(cause, 'questionLimit', 'modelLimit', 'consentRequired', 'unauthorised'))
+        throw cause;
+      throw new Problem(
+        isProblem(cause, 'tooLarge') ? 'questionTooLarge' : 'assistantUnavailable',
+        { cause }
+      );
     }
   }
 
   return {
     listen: device.speech.listen,
+    consent,
+    setConsent: (state: ModelConsent) => writeChat(sql => modelConsent.write(sql, state)),
 
     /** The question joins the thread only with its reply, so a failure leaves no trace. */
     async ask(question: string, scope: ScopeFilter) {
       const askedAt = clock.now();
       const aliases = await currentAliases();
-      const { text, builtIn } = await consult({
-        question: aliases.conceal(question),
+      const {
+        text,
+        builtIn,
+        offers = [],
+      } = await consult({
+        question: aliases.conceal(question, clock.today()),
         locale: localeSchema.parse(i18n.language),
-        figures: await gatherFigures(sources, aliases, { today: clock.today(), scope }),
+        figures: await gatherFigures(context, sources, { aliases, scope }),
+        consent: await consent(),
       });
-      await database.write(async writer => {
-        await writer.query(
-          `INSERT INTO chat (role, text, builtIn, createdAt)
-           VALUES ('user', ?, 0, ?), ('assistant', ?, ?, ?)`,
-          [question, askedAt, aliases.reveal(text), Number(builtIn), clock.now()]
-        );
-        writer.touch('chat');
+      await writeChat(async sql => {
+        await insertMessage(sql, {
+          role: 'user',
+          text: question,
+          builtIn: false,
+          createdAt: askedAt,
+        });
+        await insertMessage(sql, {
+          role: 'assistant',
+          text: aliases.reveal(text),
+          builtIn,
+          createdAt: clock.now(),
+        });
+        await chatOffers.write(sql, offers.map(aliases.reveal));
       });
     },
 
-    thread: (from?: number) =>
-      database.read(async (sql): Promise<ChatPage> => {
-        const rows = await sql.query<Omit<ChatMessage, 'builtIn'> & { builtIn: number }>(
-          `SELECT * FROM chat WHERE id <= coalesce(?, id) ORDER BY id DESC LIMIT ${PAGE_SIZE + 1}`,
-          [from ?? null]
-        );
-        return {
-          messages: rows.slice(0, PAGE_SIZE).map(row => ({ ...row, builtIn: row.builtIn === 1 })),
-          next: rows[PAGE_SIZE]?.id,
-        };
-      }),
-
-    clearThread: () =>
-      database.write(async writer => {
-        await writer.query('DELETE FROM chat');
-        writer.touch('chat');
-      }),
+    thread: (from?: number) => database.read(sql => selectChatPage(sql, from)),
+    clearThread: () => writeChat(deleteChat),
   };
 }

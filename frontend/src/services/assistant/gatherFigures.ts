@@ -2,54 +2,84 @@ import {
   addMonths,
   type AssistantFigures,
   type CategoryAliases,
-  type Day,
-  EARLIER_MONTHS_SENT,
+  dayAt,
   type Flow,
+  flowOf,
   isInScope,
+  lastDayOf,
+  monthsSentOn,
+  netAmount,
   periodOf,
   type ScopeFilter,
 } from '@evcek/core';
-import type { LedgerServices } from '../ledger';
-import type { BillServices } from '../bills';
+import { selectExpected } from '../bills/expected';
 import type { createBudgetService } from '../budgets/budgetService';
-import type { createGoalService } from '../goals/goalService';
+import type { ServiceContext } from '../context';
+import type { LedgerServices } from '../ledger';
 import type { PortfolioServices } from '../portfolio';
 
 export type FigureSources = LedgerServices &
-  BillServices & {
-    budgets: ReturnType<typeof createBudgetService>;
-    goals: ReturnType<typeof createGoalService>;
-  } & PortfolioServices;
+  PortfolioServices & { budgets: ReturnType<typeof createBudgetService> };
+type Total = AssistantFigures['totals'][number];
 
-/** Where a row counts while its category has not synced yet. */
+/** Where an amount counts if it has no category, or one that has not synced yet. */
 const OTHER = { income: 'otherIncome', expense: 'otherExpense' };
+
+/** One line for each month, direction, status and category, so that no single payment shows. */
+function addUp(lines: readonly Total[]) {
+  const totals = new Map<string, Total>();
+  for (const { period, type, status, category, amountMinor } of lines) {
+    const key = [period, type, status, category].join();
+    const sum = (totals.get(key)?.amountMinor ?? 0) + amountMinor;
+    totals.set(key, { period, type, status, category, amountMinor: sum });
+  }
+  return [...totals.values()];
+}
 
 /** All that the assistant is told: monthly totals by category, budgets and net worth by class. */
 export async function gatherFigures(
+  { database, clock }: ServiceContext,
   sources: FigureSources,
-  aliases: CategoryAliases,
-  { today, scope }: { today: Day; scope: ScopeFilter }
+  { aliases, scope }: { aliases: CategoryAliases; scope: ScopeFilter }
 ): Promise<AssistantFigures> {
+  const today = clock.today();
   const to = periodOf(today);
-  const [sums, budgets, worth] = await Promise.all([
-    sources.ledger.categorySums({ scope, from: addMonths(to, -EARLIER_MONTHS_SENT), to }),
-    sources.budgets.list(to),
+  const months = monthsSentOn(today);
+  const [from = to] = months;
+  const [realised, expected, budgets, worth] = await Promise.all([
+    sources.ledger.categorySums({ scope, from, to, status: 'realised' }),
+    database.read(sql => selectExpected(sql, { scope, today, through: lastDayOf(to) })),
+    Promise.all(months.map(month => sources.budgets.list(month))),
     sources.portfolio.netWorth(),
   ]);
-  const codeOf = (id: string, type: Flow) => aliases.codeOf(id) ?? OTHER[type];
+  const codeOf = (id: string | null, type: Flow) =>
+    aliases.codeOf(id ?? OTHER[type]) ?? OTHER[type];
+  const pricesFrom = worth.pricedAt === null ? today : dayAt(worth.pricedAt);
+
+  const planned = expected.flatMap(({ date, type, categoryId, amountMinor }): Total | [] =>
+    amountMinor === null
+      ? []
+      : {
+          // The estimate needs older arrears too, so they go together under the month before the first.
+          period: date < from ? addMonths(from, -1) : periodOf(date),
+          type: flowOf(type),
+          status: 'planned',
+          category: codeOf(categoryId, flowOf(type)),
+          amountMinor: netAmount({ type, amountMinor }),
+        }
+  );
 
   return {
     today,
-    totals: sums.map(({ period, type, status, categoryId, amountMinor }) => ({
-      period,
-      type,
-      status,
-      category: codeOf(categoryId, type),
-      amountMinor,
-    })),
+    totals: addUp([
+      ...realised.map(sum => ({ ...sum, category: codeOf(sum.categoryId, sum.type) })),
+      ...planned,
+    ]),
     budgets: budgets
+      .flat()
       .filter(budget => isInScope(budget, scope))
       .map(budget => ({
+        period: budget.period,
         category: codeOf(budget.categoryId, 'expense'),
         scope: budget.scope,
         limitMinor: budget.limitMinor,
@@ -59,5 +89,7 @@ export async function gatherFigures(
       .filter(({ valueMinor }) => valueMinor > 0)
       .map(({ assetClass, valueMinor }) => ({ assetClass, valueMinor: String(valueMinor) })),
     unpricedHoldings: worth.unpriced,
+    ...(Object.keys(aliases.merged).length > 0 && { merged: aliases.merged }),
+    ...(pricesFrom < today && { pricesFrom }),
   };
 }

@@ -1,41 +1,118 @@
-import type { Consultation } from '@evcek/core';
-import type { Brief } from './brief';
-import { balanceAnswer, categoryAnswer, flowAnswer, risesAnswer } from './monthAnswers';
-import { budgetsAnswer, savingAnswer, wealthAnswer } from './planAnswers';
-import { type AskedCategory, readQuestion } from './readQuestion';
-import { suggestions } from './suggestions';
-import type { QuestionTopic } from './topics';
-import { monthName, WORDING } from './wording';
+import {
+  type Advice,
+  type AssistantFigures,
+  type AssistantQuery,
+  type Consultation,
+  type Gist,
+  isDefaultCategoryId,
+  periodOf,
+  readQuestion,
+} from '@evcek/core';
+import { budgetsIn, flowsIn, withRecords } from '../figures';
+import { type Brief, linesOf } from './brief';
+import { comparisonAnswer } from './comparison';
+import { questionsNear } from './offers';
+import {
+  budgetsAnswer,
+  estimateAnswer,
+  savingAnswer,
+  usualMonth,
+  wealthAnswer,
+} from './planAnswers';
+import { suggestionFor } from './suggestions';
+import {
+  averageAnswer,
+  byMonthAnswer,
+  remainingAnswer,
+  totalAnswer,
+  unpaidAnswer,
+} from './sumAnswers';
+import { WORDING, type Wording } from './wording';
 
-const { onSaving, onSpending, onWealth } = suggestions;
+const OFFERS = 3;
+const LONGEST_QUOTED_WORD = 40;
 
-/** Each topic's paragraphs: the answer, then what to do next. */
-const REPLIES: Record<QuestionTopic | 'unknown', (brief: Brief) => string[]> = {
-  spending: brief => [flowAnswer(brief, 'expense'), onSpending(brief)],
-  income: brief => [flowAnswer(brief, 'income'), onSaving(brief)],
-  balance: brief => [balanceAnswer(brief), onSpending(brief)],
-  rises: brief => [risesAnswer(brief), onSpending(brief)],
-  budgets: brief => [budgetsAnswer(brief), onSpending(brief)],
-  saving: brief => [savingAnswer(brief), onSaving(brief)],
-  wealth: brief => [wealthAnswer(brief), onWealth(brief)],
-  markets: ({ say }) => [say.noForecasts, say.whatToAsk],
-  otherRecords: ({ say }) => [say.notSent, say.whatToAsk],
-  unknown: ({ say }) => [say.beyondMe, say.whatToAsk],
+function sumAnswer(brief: Brief) {
+  const { against, view, measure } = brief.query;
+  if (against) return comparisonAnswer(brief, against);
+  if (view === 'unpaid') return unpaidAnswer(brief);
+  if (view === 'byMonth') return byMonthAnswer(brief);
+  if (view === 'average' || view === 'daily') return averageAnswer(brief);
+  return measure === 'remaining' ? remainingAnswer(brief) : totalAnswer(brief);
+}
+
+const ANSWERS: Record<AssistantQuery['measure'], (brief: Brief) => string> = {
+  income: sumAnswer,
+  expense: sumAnswer,
+  remaining: sumAnswer,
+  estimate: estimateAnswer,
+  budget: budgetsAnswer,
+  saving: savingAnswer,
+  wealth: wealthAnswer,
 };
 
-const categoryReply = (brief: Brief, categories: AskedCategory[]) => [
-  ...categories.map(asked => categoryAnswer(brief, asked)),
-  onSpending(
-    brief,
-    categories.map(({ category }) => category)
-  ),
-];
+/** What a well-read question needs and these figures lack. */
+function lackingFor(query: AssistantQuery, figures: AssistantFigures) {
+  const { measure, months, against, view } = query;
+  if (measure === 'budget') return budgetsIn(figures, months, query).length === 0 && 'noBudget';
+  if (measure === 'saving') return usualMonth(figures).incomeMinor === 0 && 'noIncome';
+  const mayBeEmpty =
+    view === 'unpaid' ||
+    (months.includes(periodOf(figures.today)) &&
+      !['byMonth', 'average', 'daily'].includes(view ?? ''));
+  const isEmpty = (span?: string[]) =>
+    span !== undefined && withRecords(figures, span).length === 0;
+  return (isEmpty(against) || (!mayBeEmpty && isEmpty(months))) && 'noRecords';
+}
 
-/** The built-in adviser: it answers the common questions from the figures, with no model. */
-export function adviseByRules({ question, locale, figures }: Consultation): string {
-  const { topic = 'unknown', categories, month, unseen } = readQuestion(question, figures);
+type Outcome =
+  | { query: AssistantQuery }
+  | { query?: undefined; obstacle: keyof Wording['cannot']; word?: string; gist: Gist };
+
+function consider(question: string, figures: AssistantFigures): Outcome {
+  const reading = readQuestion(question, figures.today, flowsIn(figures));
+  if (!reading.query) return reading;
+  const merged = (codes: string[]) => [
+    ...new Set(
+      codes.map(code => (isDefaultCategoryId(code) ? (figures.merged?.[code] ?? code) : code))
+    ),
+  ];
+  const query = {
+    ...reading.query,
+    only: merged(reading.query.only),
+    except: merged(reading.query.except),
+  };
+  const obstacle = lackingFor(query, figures);
+  if (!obstacle) return { query };
+  return {
+    obstacle,
+    gist: { measure: query.measure, categories: query.only, month: query.months.at(-1) },
+  };
+}
+
+/** The built-in adviser. It answers the question that was asked, or says why not and offers others. */
+export function adviseByRules({ question, locale, figures }: Consultation): Advice {
   const say = WORDING[locale];
-  const brief: Brief = { figures, month, say, nameOf: ({ period }) => monthName(period, locale) };
-  const reply = categories.length > 0 ? categoryReply(brief, categories) : REPLIES[topic](brief);
-  return [...unseen.map(part => say.unseen[part]), ...reply].join('\n\n');
+  const outcome = consider(question, figures);
+  if (outcome.query) {
+    const brief = { figures, query: outcome.query, say };
+    return {
+      text: `${ANSWERS[brief.query.measure](brief)}\n\n${suggestionFor(brief)}`,
+      builtIn: true,
+    };
+  }
+
+  const { obstacle, word = '', gist } = outcome;
+  const offers: string[] = [];
+  for (const offer of new Set(questionsNear(gist, figures, say))) {
+    if (offers.length < OFFERS && consider(offer, figures).query) offers.push(offer);
+  }
+  return {
+    text: linesOf(
+      say.cannotAnswer,
+      say.cannot[obstacle].replace('{word}', () => word.slice(0, LONGEST_QUOTED_WORD))
+    ),
+    builtIn: true,
+    offers,
+  };
 }

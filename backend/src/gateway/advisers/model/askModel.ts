@@ -1,4 +1,4 @@
-import { adviceSchema, ADVISER_TIMEOUT_MS, type Consultation } from '@evcek/core';
+import { type Advice, adviceSchema, ADVISER_TIMEOUT_MS, type Consultation } from '@evcek/core';
 import { z } from 'zod';
 import { briefingFor } from './briefing';
 
@@ -9,14 +9,37 @@ export interface AdviserEndpoint {
   timeoutMs?: number;
 }
 
-const choiceSchema = z.object({ message: z.object({ content: adviceSchema.shape.text }) });
+/** Parts of any other type, such as a model's reasoning, are not the reply. */
+const partsSchema = z
+  .array(z.object({ type: z.string().default('text'), text: z.string().catch('') }))
+  .transform(parts =>
+    parts.map(({ type, text }) => (/^(output_)?text$/.test(type) ? text : '')).join('')
+  );
+
+/** Some servers put the opening tag in the prompt, so the reply has only the closing one. */
+const withoutThinking = (text: string) =>
+  text.replace(/<think(ing)?>[^]*?(<\/think(ing)?>|$)/gi, '').replace(/^[^]*<\/think(ing)?>/i, '');
+
+const choiceSchema = z.object({
+  message: z.object({
+    content: z
+      .union([z.string(), partsSchema])
+      .transform(withoutThinking)
+      .pipe(adviceSchema.shape.text),
+  }),
+  /** A reply that was cut off can end in the middle of an amount. */
+  finish_reason: z
+    .string()
+    .nullish()
+    .refine(reason => reason !== 'length' && reason !== 'content_filter'),
+});
 const completionSchema = z.object({ choices: z.tuple([choiceSchema], z.unknown()) });
 
 /** One question to a chat-completions endpoint. Earlier messages are never sent. */
 export async function askModel(
   { url, model, key, timeoutMs = ADVISER_TIMEOUT_MS }: AdviserEndpoint,
   consultation: Consultation
-) {
+): Promise<Advice> {
   const messages = [
     { role: 'system', content: briefingFor(consultation) },
     { role: 'user', content: consultation.question },
@@ -34,5 +57,6 @@ export async function askModel(
     // The log keeps an error's code and drops its message.
     throw Object.assign(new Error('The model refused.'), { code: `HTTP ${response.status}` });
   }
-  return completionSchema.parse(await response.json()).choices[0].message.content;
+  const [{ message }] = completionSchema.parse(await response.json()).choices;
+  return { text: message.content, builtIn: false };
 }

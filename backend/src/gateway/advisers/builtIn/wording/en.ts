@@ -1,66 +1,93 @@
+import { enRefusals } from './enRefusals';
+import { formatsIn } from './formats';
 import type { tr } from './tr';
 
 export const en: typeof tr = {
-  beyondMe: 'I cannot answer that from the figures I have.',
-  noForecasts: 'I cannot quote the markets, forecast prices or tell you what to buy or sell.',
-  notSent: 'I cannot see your savings goals, your upcoming payments or what you owe.',
-  whatToAsk:
-    'You can ask where your money went, which expenses rose, how your budgets stand, how much you could save or how your wealth is spread.',
-  unseen: {
-    span: 'I see only the totals of this month and the three before it, month by month. Here is how things stand now instead.',
-    subject: 'I see only category totals, not single transactions.',
+  ...formatsIn('en'),
+  ...enRefusals,
+
+  within: (names, noun) => `${noun} under ${names.join(', ')}`,
+  without: (names, noun) => `${noun} except ${names.join(', ')}`,
+  compared: (before, after, subject) => `${before} compared with ${after}, ${subject}`,
+  views: {
+    smallest: 'smallest first',
+    rises: 'what rose',
+    falls: 'what fell',
+    byMonth: 'month by month',
+    average: 'monthly average',
+    daily: 'daily average',
   },
 
   expense: {
-    total: (month, amount) => `You spent ${amount} in ${month}. The largest items:`,
-    none: month => `I see no paid expenses in ${month}.`,
-    inCategory: (month, category, amount) => `You spent ${amount} on ${category} in ${month}.`,
-    noneInCategory: (month, category) => `I see no paid expenses under ${category} in ${month}.`,
+    noun: 'expenses',
+    total: amount => `Expenses paid: ${amount}`,
+    none: 'I see no paid expenses.',
+    share: percent => `Share of all expenses: ${percent}`,
+    unpaidView: 'still to pay',
     planned: amount => `Still to pay: ${amount}`,
+    nonePlanned: 'I see nothing still to pay in this period.',
+    withRealised: amount => `Total for the period, with what is paid: ${amount}`,
+    moreToCome: 'with more still to pay',
   },
   income: {
-    total: (month, amount) => `You received ${amount} in ${month}. It came from:`,
-    none: month => `I see no income received in ${month}.`,
-    inCategory: (month, category, amount) => `You received ${amount} as ${category} in ${month}.`,
-    noneInCategory: (month, category) => `I see no income received under ${category} in ${month}.`,
+    noun: 'income',
+    total: amount => `Income received: ${amount}`,
+    none: 'I see no income received.',
+    share: percent => `Share of all income received: ${percent}`,
+    unpaidView: 'still expected',
     planned: amount => `Income still expected: ${amount}`,
+    nonePlanned: 'I see no income still expected in this period.',
+    withRealised: amount => `Total for the period, with what is received: ${amount}`,
+    moreToCome: 'with more expected',
   },
-  balance: (month, received, paid, remaining) =>
-    `In ${month} you received ${received} and paid ${paid}.\nRemaining: ${remaining}`,
-  monthBefore: (month, amount) => `Total in ${month}: ${amount}`,
+  andOthers: 'and others',
+  netOfRefunds: 'Refunds have been taken off the expenses.',
+  carried: amount => `Also outstanding from earlier months: ${amount}`,
+  firstRecords: month => `The first records that I see in this period are from ${month}.`,
+  remainingNoun: 'what is left of the income',
+  remaining: amount => `Remaining: ${amount}`,
+  estimateNoun: 'month-end estimate',
+  estimate: amount => `Left if all goes as planned: ${amount}`,
 
-  rises: (month, before) => `The expenses that rose most from ${before} to ${month}:`,
-  noRises: (month, before) => `No expense in ${month} is above its total for ${before}.`,
-  nothingToCompare: before =>
-    `I see no expenses in ${before}, so I cannot compare with that month.`,
-  newExpense: 'none the month before',
-  monthNotOver: 'The month is not over, so this may change.',
+  extremes: (most, least) => `Highest: ${most}\nLowest: ${least}`,
+  average: (average, total) => `Average: ${average}\nTotal for the period: ${total}`,
+  soFar: amount => `This month so far: ${amount}`,
+  change: percent => `Change: ${percent}`,
+  noSuchChange: 'No category moved that way.',
+  monthNotOver: 'This month is not over, so this may change.',
 
-  noBudgets: 'You have no budgets this month. You can set a monthly limit on the Budgets screen.',
-  budgetsAtRisk: 'The budgets that need attention this month:',
-  budgetsSafe: 'None of your budgets is at risk this month. The closest to its limit:',
-  budgetName: {
-    personal: category => `${category} budget`,
-    household: category => `${category} budget (household)`,
+  budgetNoun: count => (count > 1 ? 'budgets' : 'budget'),
+  budgetVerdict: {
+    within: 'No limit is exceeded.',
+    near: 'No limit is exceeded, but a budget is close to its limit.',
+    full: 'No limit is exceeded, but a budget is used up.',
+    over: 'A limit is exceeded.',
   },
-  budgetLevel: {
-    within: (limit, gap) => `${gap} left of ${limit}`,
-    near: (limit, gap) => `only ${gap} left of ${limit}`,
-    full: limit => `the limit of ${limit} is used up`,
-    over: (limit, gap) => `${gap} over the limit of ${limit}`,
+  budgetScope: { personal: '', household: ' (household)' },
+  budgetUse: (spent, limit, percent) => `${spent} spent of ${limit} (${percent})`,
+  budgetGap: {
+    within: gap => `${gap} left`,
+    near: gap => `only ${gap} left`,
+    full: () => 'nothing left',
+    over: gap => `${gap} over`,
   },
+  together: use => `All together: ${use}`,
 
-  noIncomeToSave: 'I see no income, so I cannot work out how much you could save.',
+  savingNoun: 'room to save',
   usualMonth: (income, expense) =>
-    `In recent months you received ${income} and spent ${expense} a month on average.`,
+    `You received ${income} and spent ${expense} a month on average.`,
   plannedMonth: (income, expense) =>
     `With what is still planned, this month has ${income} of income and ${expense} of expenses.`,
   canSave: amount => `At that rate you could save about ${amount} a month.`,
   cannotSave: 'Expenses take all of the income, so nothing is left to save for now.',
 
-  wealth: amount =>
-    `Your assets come to ${amount}, with no debts deducted. They are spread as follows:`,
-  noWealth: 'I see nothing in your portfolio that can be valued.',
+  today: 'Today',
+  wealthNoun: 'assets',
+  ofClasses: names => `all assets under ${names.join(', ')}`,
+  wealth: amount => `Total value: ${amount} (no debts deducted)`,
+  wealthShare: percent => `Share of all assets: ${percent}`,
+  noWealth: 'I see no such asset in your portfolio that can be valued.',
+  pricesFrom: day => `Prices from ${day}`,
   unpriced: 'Holdings with no price are left out of the total.',
   assetClasses: {
     property: 'Property',
@@ -75,11 +102,11 @@ export const en: typeof tr = {
 
   suggest: {
     pause: category =>
-      `Suggestion: your ${category} budget has no room left, so leave what is not urgent there until next month.`,
+      `Suggestion: your ${category} budget has no room left this month, so leave what is not urgent there until next month.`,
     pace: (category, amount) =>
       `Suggestion: to stay within your ${category} budget, spend at most ${amount} a day there until the month ends.`,
     trim: (category, month, percent, amount) =>
-      `Suggestion: spending ${percent}% less on ${category} than in ${month} would leave you ${amount} more a month.`,
+      `Suggestion: spending ${percent} less on ${category} than in ${month} would leave you ${amount} more a month.`,
     buildReserve: (months, amount) =>
       `Suggestion: set a savings goal of ${amount}, which is ${months} months of your expenses, for the unexpected.`,
     keepReserve: (months, amount) =>

@@ -1,72 +1,96 @@
+import { formatsIn } from './formats';
+import { trRefusals } from './trRefusals';
+
 /** No suffix is attached to a placeholder, since its vowel harmony cannot be known. */
 export const tr = {
-  beyondMe: 'Bu soruyu elimdeki rakamlarla yanıtlayamıyorum.',
-  noForecasts: 'Piyasa bilgisi veremem; fiyat tahmini ya da alım satım önerisi de yapamam.',
-  notSent: 'Birikim hedeflerinizi, yaklaşan ödemelerinizi ve borç bakiyenizi göremiyorum.',
-  whatToAsk:
-    'Paranızın nereye gittiğini, hangi giderlerin arttığını, bütçelerinizin durumunu, ne kadar biriktirebileceğinizi veya varlıklarınızın dağılımını sorabilirsiniz.',
-  unseen: {
-    span: 'Yalnızca bu ayın ve önceki üç ayın toplamlarını, ay ay görebiliyorum. Sorduğunuz dönem yerine güncel durumu aktarıyorum.',
-    subject: 'Tek tek işlemleri değil, yalnızca kategori toplamlarını görebiliyorum.',
+  ...formatsIn('tr'),
+  ...trRefusals,
+
+  within: (names: string[], noun: string) =>
+    `${names.join(', ')} ${names.length > 1 ? 'kategorilerindeki' : 'kategorisindeki'} ${noun}`,
+  without: (names: string[], noun: string) => `${names.join(', ')} hariç ${noun}`,
+  compared: (before: string, after: string, subject: string) =>
+    `${before} ile ${after} karşılaştırması, ${subject}`,
+  views: {
+    smallest: 'küçükten büyüğe',
+    rises: 'artanlar',
+    falls: 'azalanlar',
+    byMonth: 'ay ay',
+    average: 'aylık ortalama',
+    daily: 'günlük ortalama',
   },
 
   expense: {
-    total: (month: string, amount: string) =>
-      `${month} ayında toplam ${amount} harcadınız. En büyük kalemler:`,
-    none: (month: string) => `${month} ayında ödenmiş bir gider görünmüyor.`,
-    inCategory: (month: string, category: string, amount: string) =>
-      `${month} ayında ${category} kategorisinde ${amount} harcadınız.`,
-    noneInCategory: (month: string, category: string) =>
-      `${month} ayında ${category} kategorisinde ödenmiş bir gider görünmüyor.`,
+    noun: 'giderler',
+    total: (amount: string) => `Ödenen gider: ${amount}`,
+    none: 'Ödenmiş bir gider görünmüyor.',
+    share: (percent: string) => `Tüm giderler içindeki payı: ${percent}`,
+    unpaidView: 'ödenecekler',
     planned: (amount: string) => `Henüz ödenmemiş gider: ${amount}`,
+    nonePlanned: 'Bu dönemde ödenecek bir gider görünmüyor.',
+    withRealised: (amount: string) => `Ödenenlerle birlikte dönemin toplamı: ${amount}`,
+    moreToCome: 'bekleyen ödemesi var',
   },
   income: {
-    total: (month: string, amount: string) =>
-      `${month} ayında toplam ${amount} gelir elde ettiniz. Kaynakları:`,
-    none: (month: string) => `${month} ayında alınmış bir gelir görünmüyor.`,
-    inCategory: (month: string, category: string, amount: string) =>
-      `${month} ayında ${category} olarak ${amount} aldınız.`,
-    noneInCategory: (month: string, category: string) =>
-      `${month} ayında ${category} kategorisinde alınmış bir gelir görünmüyor.`,
+    noun: 'gelirler',
+    total: (amount: string) => `Alınan gelir: ${amount}`,
+    none: 'Alınmış bir gelir görünmüyor.',
+    share: (percent: string) => `Alınan gelirin tamamına oranı: ${percent}`,
+    unpaidView: 'beklenenler',
     planned: (amount: string) => `Beklenen gelir: ${amount}`,
+    nonePlanned: 'Bu dönemde beklenen bir gelir görünmüyor.',
+    withRealised: (amount: string) => `Alınanlarla birlikte dönemin toplamı: ${amount}`,
+    moreToCome: 'beklenen geliri var',
   },
-  balance: (month: string, received: string, paid: string, remaining: string) =>
-    `${month} ayında aldığınız gelir ${received}, ödediğiniz gider ${paid}.\nKalan: ${remaining}`,
-  monthBefore: (month: string, amount: string) => `${month} ayındaki toplam: ${amount}`,
+  andOthers: 've diğerleri',
+  netOfRefunds: 'İadeler giderlerden düşülmüştür.',
+  carried: (amount: string) => `Ayrıca önceki aylardan kalan: ${amount}`,
+  firstRecords: (month: string) => `Bu dönemde gördüğüm ilk kayıtlar ${month} ayına ait.`,
+  remainingNoun: 'gelirden kalan',
+  remaining: (amount: string) => `Kalan: ${amount}`,
+  estimateNoun: 'ay sonu tahmini',
+  estimate: (amount: string) => `Planlananlar gerçekleşirse kalan: ${amount}`,
 
-  rises: (month: string, before: string) =>
-    `${month} ayında, ${before} ayına göre en çok artan giderler:`,
-  noRises: (month: string, before: string) =>
-    `${month} ayında hiçbir gider kalemi ${before} ayındaki tutarı geçmedi.`,
-  nothingToCompare: (before: string) =>
-    `${before} ayına ait gider göremediğim için o ayla karşılaştırma yapamıyorum.`,
-  newExpense: 'önceki ay yoktu',
-  monthNotOver: 'Ay henüz bitmediği için tablo değişebilir.',
+  extremes: (most: string, least: string) => `En yüksek: ${most}\nEn düşük: ${least}`,
+  average: (average: string, total: string) => `Ortalama: ${average}\nDönemin toplamı: ${total}`,
+  soFar: (amount: string) => `Bu ay şimdiye kadar: ${amount}`,
+  change: (percent: string) => `Değişim: ${percent}`,
+  noSuchChange: 'Bu yönde değişen bir kategori yok.',
+  monthNotOver: 'Bu ay henüz bitmediği için tablo değişebilir.',
 
-  noBudgets: 'Bu ay için bütçe belirlemediniz. Bütçeler ekranından aylık limit ekleyebilirsiniz.',
-  budgetsAtRisk: 'Bu ay dikkat isteyen bütçeler:',
-  budgetsSafe: 'Bu ay bütçelerinizin hiçbiri riskte değil. Limitine en yakın olan:',
-  budgetName: {
-    personal: (category: string) => `${category} bütçesi`,
-    household: (category: string) => `${category} bütçesi (ortak)`,
+  budgetNoun: (count: number): string => (count > 1 ? 'bütçeler' : 'bütçe'),
+  budgetVerdict: {
+    within: 'Limit aşımı yok.',
+    near: 'Limit aşımı yok, ancak limitine yaklaşan bütçe var.',
+    full: 'Limit aşımı yok, ancak limiti dolan bütçe var.',
+    over: 'Limit aşımı var.',
   },
-  budgetLevel: {
-    within: (limit: string, gap: string) => `limit ${limit}, kalan ${gap}`,
-    near: (limit: string, gap: string) => `limit ${limit}, yalnızca ${gap} kaldı`,
-    full: (limit: string) => `${limit} tutarındaki limit doldu`,
-    over: (limit: string, gap: string) => `${limit} tutarındaki limit ${gap} aşıldı`,
+  budgetScope: { personal: '', household: ' (ortak)' },
+  budgetUse: (spent: string, limit: string, percent: string) =>
+    `limit ${limit}, harcanan ${spent} (${percent})`,
+  budgetGap: {
+    within: (gap: string) => `kalan ${gap}`,
+    near: (gap: string) => `yalnızca ${gap} kaldı`,
+    full: (): string => 'limit doldu',
+    over: (gap: string) => `${gap} aşıldı`,
   },
+  together: (use: string) => `Hepsi birlikte: ${use}`,
 
-  noIncomeToSave: 'Gelir kaydı göremediğim için ne kadar biriktirebileceğinizi hesaplayamıyorum.',
+  savingNoun: 'birikime ayrılabilecek pay',
   usualMonth: (income: string, expense: string) =>
-    `Son aylarda ortalama aylık geliriniz ${income}, gideriniz ${expense} oldu.`,
+    `Ortalama aylık geliriniz ${income}, gideriniz ${expense} oldu.`,
   plannedMonth: (income: string, expense: string) =>
-    `Bu ay, planlananlarla birlikte geliriniz ${income}, gideriniz ${expense} görünüyor.`,
+    `Planlananlarla birlikte geliriniz ${income}, gideriniz ${expense} görünüyor.`,
   canSave: (amount: string) => `Böyle giderse ayda yaklaşık ${amount} biriktirebilirsiniz.`,
   cannotSave: 'Giderler gelirin tamamını götürdüğü için şimdilik birikime pay kalmıyor.',
 
-  wealth: (amount: string) => `Toplam varlığınız ${amount} (borçlar düşülmemiştir). Dağılımı:`,
-  noWealth: 'Portföyünüzde değeri hesaplanabilen bir varlık görünmüyor.',
+  today: 'Bugün',
+  wealthNoun: 'varlıklar',
+  ofClasses: (names: string[]) => `${names.join(', ')} türündeki tüm varlıklar`,
+  wealth: (amount: string) => `Toplam değer: ${amount} (borçlar düşülmemiştir)`,
+  wealthShare: (percent: string) => `Toplam varlık içindeki payı: ${percent}`,
+  noWealth: 'Portföyünüzde değeri hesaplanabilen böyle bir varlık görünmüyor.',
+  pricesFrom: (day: string) => `Fiyatların tarihi: ${day}`,
   unpriced: 'Fiyatı alınamayan varlıklar toplama dahil edilmedi.',
   assetClasses: {
     property: 'Gayrimenkul',
@@ -81,11 +105,11 @@ export const tr = {
 
   suggest: {
     pause: (category: string) =>
-      `Öneri: ${category} bütçenizde pay kalmadı. Bu kategoride acil olmayan harcamaları gelecek aya bırakabilirsiniz.`,
+      `Öneri: Bu ay ${category} bütçenizde pay kalmadı. Bu kategoride acil olmayan harcamaları gelecek aya bırakabilirsiniz.`,
     pace: (category: string, amount: string) =>
       `Öneri: ${category} bütçenizi aşmamak için ay sonuna kadar bu kategoride günde en fazla ${amount} harcayın.`,
-    trim: (category: string, month: string, percent: number, amount: string) =>
-      `Öneri: ${category} kategorisindeki harcamanızı ${month} ayına göre %${percent} azaltırsanız ayda ${amount} cebinizde kalır.`,
+    trim: (category: string, month: string, percent: string, amount: string) =>
+      `Öneri: ${category} kategorisindeki harcamanızı ${month} ayına göre ${percent} azaltırsanız ayda ${amount} cebinizde kalır.`,
     buildReserve: (months: number, amount: string) =>
       `Öneri: Beklenmedik durumlar için ${months} aylık gideriniz kadar, yani ${amount} tutarında bir birikim hedefi oluşturabilirsiniz.`,
     keepReserve: (months: number, amount: string) =>

@@ -1,4 +1,4 @@
-import { phonesOnAServer, spend } from './support/phones';
+import { phonesOnAServer, spend } from '../planning/support/phones';
 
 const { signIn, household, faults } = phonesOnAServer();
 
@@ -10,7 +10,7 @@ describe('the assistant', () => {
     await phone.categories.save({ ...category, id: 'health', name: 'Terapi' });
     await spend(phone, 30_000, { categoryId: 'pet', note: 'Veteriner' });
     await spend(phone, 40_000, { categoryId: 'pet' });
-    await spend(phone, 100, { date: '2026-09-30' });
+    await spend(phone, 100, { date: '2025-12-31' });
     await phone.budgets.save({
       categoryId: 'health',
       period: '2027-01',
@@ -32,6 +32,7 @@ describe('the assistant', () => {
     expect(call.mock.lastCall?.[1]).toHaveProperty('body', {
       question: '[custom1] ne kadar harcadım?',
       locale: 'tr',
+      consent: 'unasked',
       figures: {
         today: '2027-01-15',
         totals: [
@@ -43,7 +44,15 @@ describe('the assistant', () => {
             amountMinor: 70_000,
           },
         ],
-        budgets: [{ category: 'custom2', scope: 'personal', limitMinor: 5000, spentMinor: 0 }],
+        budgets: [
+          {
+            period: '2027-01',
+            category: 'health',
+            scope: 'personal',
+            limitMinor: 5000,
+            spentMinor: 0,
+          },
+        ],
         wealth: [{ assetClass: 'property', valueMinor: '900' }],
         unpricedHoldings: 0,
       },
@@ -52,7 +61,9 @@ describe('the assistant', () => {
       {
         role: 'assistant',
         builtIn: true,
-        text: expect.stringContaining('Pamuk kategorisinde ₺700,00'),
+        text: expect.stringContaining(
+          'Ocak 2027, Pamuk kategorisindeki giderler\nÖdenen gider: ₺700,00'
+        ),
       },
       { role: 'user', text: 'Pamuğa ne kadar harcadım?' },
     ]);
@@ -73,7 +84,7 @@ describe('the assistant', () => {
     await spend(member, 100);
     await spend(member, 2000, { scope: 'household' });
     await member.assistant.ask('Ne harcadık?', 'household');
-    expect((await member.assistant.thread()).messages[0]?.text).toContain('toplam ₺20,00');
+    expect((await member.assistant.thread()).messages[0]?.text).toContain('gider: ₺20,00');
   });
 
   it('lets a household member ask freely, and reads a long thread a page at a time', async () => {
