@@ -1,3 +1,4 @@
+import { RENT } from '@evcek/frontend/__tests__/ledger/support';
 import { expect, newEmail, test } from './support/fixtures';
 
 test('a bad address, a wrong code and too many tries each get their own message', async ({
@@ -43,7 +44,7 @@ test('unsent rows outlive five wrong PINs, and a second account sees none of the
   email,
   page,
 }) => {
-  await page.route('**/sync/*', route => route.abort());
+  await page.route('**/sync/push', route => route.abort());
   await entrance.signIn(email, '135790');
   await ledger.add({ amount: '250', category: 'Market' });
   await page.reload();
@@ -58,6 +59,8 @@ test('unsent rows outlive five wrong PINs, and a second account sees none of the
   await entrance.signOut();
   await entrance.signIn(email);
   await expect(app.figure('remaining')).toHaveText('-₺250,00');
+  await app.more('Çıkış yap');
+  await expect(app.sheet()).toContainText('1 kayıt henüz gönderilemedi');
 });
 
 test('fault, lock: Back does not leave the lock, no amount shows, and the form is kept', async ({
@@ -83,7 +86,7 @@ test('fault, lock: Back does not leave the lock, no amount shows, and the form i
   await expect(app.figure('remaining')).toHaveText('-₺4.321,00');
 });
 
-test('the lock is set from Settings, and a forgotten PIN leads to sign-in', async ({
+test('fault, lock: a change asks for the PIN, a keyboard types it, and forgetting it asks first', async ({
   app,
   entrance,
   page,
@@ -94,8 +97,25 @@ test('the lock is set from Settings, and a forgotten PIN leads to sign-in', asyn
   await expect(app.alert()).toContainText('İki PIN aynı değil.');
   await entrance.enterPin('111111111111');
   await expect(app.toggle('Uygulama kilidi')).toBeChecked();
+
+  await app.tap("PIN'i değiştir");
+  await expect(app.text("Şu anki PIN'inizi girin")).toBeVisible();
+  await page.keyboard.type('222222');
+  await expect(app.alert()).toHaveText('PIN hatalı. 4 deneme hakkınız kaldı.');
+  await app.back();
+  await app.toggle('Uygulama kilidi').click();
+  await expect(app.sheet()).toContainText("Şu anki PIN'inizi girin");
+  await page.keyboard.type('111111');
+  await expect(app.toggle('Uygulama kilidi')).not.toBeChecked();
+
+  await app.toggle('Uygulama kilidi').click();
+  await entrance.enterPin('333333333333');
+  await expect(app.toggle('Uygulama kilidi')).toBeChecked();
   await page.reload();
   await app.tap("PIN'imi unuttum");
+  await page.context().setOffline(true);
+  await expect(app.sheet()).toContainText('Şu an çevrimdışısınız.');
+  await app.answer('Çıkış yap');
   await expect(app.button('E-posta ile devam et')).toBeVisible();
 });
 
@@ -108,7 +128,7 @@ test('English, the display name and privacy by default apply at once and are rem
   await app.row('Görünen ad').click();
   await app.fill('Ad', 'Anne');
   await app.save();
-  await app.toggle('Tutarları gizle').click();
+  await app.toggle('Açılışta tutarları gizle').click();
   await app.choose('English');
   await app.tap('Back');
   await app.tab('Transactions');
@@ -129,17 +149,87 @@ test('signing out other devices ends their sessions', async ({ app, email, other
   await expect(other.text('Oturumunuz sona erdi. Yeniden giriş yapın.')).toBeVisible();
 });
 
-test('deleting the account asks first, and leaves nothing behind', async ({
+test('deleting the account asks first, outlasts a lost answer and leaves nothing', async ({
   app,
   entrance,
   ledger,
   email,
+  server,
 }) => {
   await ledger.add({ amount: '250', category: 'Market' });
   await app.more('Ayarlar');
   await app.tap('Hesabı sil');
+  server.faults.set({ answer: 'lostAnswer', path: '/me' });
   await app.answer('Hesabı sil');
+  await expect(app.button('Beklemeyi bırak')).toBeVisible();
+  server.faults.clear();
   await expect(app.text('Hesabınız ve verileriniz silindi.')).toBeVisible();
   await entrance.signIn(email);
   await expect(app.figure('remaining')).toHaveText('₺0,00');
+});
+
+test('the legal pages and the language need no account', async ({ visitor: app }) => {
+  await app.choose('English');
+  await app.tap('Terms of use');
+  await expect(app.heading('Fair use')).toBeVisible();
+  await app.tap('Back');
+  await app.choose('Türkçe');
+  await app.open('privacy');
+  await expect(app.heading('Veri sorumlusu')).toBeVisible();
+  await expect(app.text(/\{\{/)).toHaveCount(0);
+});
+
+test('an account is deleted on the web page, and its phone erases its copy', async ({
+  visitor,
+  entrance,
+  email,
+  server,
+  otherDevice,
+}) => {
+  const phone = await otherDevice(email);
+  await visitor.open('delete-account');
+  await entrance.askForCode(email);
+  await visitor.fill('Doğrulama kodu', server.outbox.lastCode(email));
+  await visitor.tap('Devam et');
+  await visitor.tap('Hesabı sil');
+  await expect(visitor.heading('Hesabınız ve verileriniz silindi.')).toBeVisible();
+  await expect(phone.text(/^Hesabınız silindiği için/)).toBeVisible();
+});
+
+test('fault, session: a new phone whose sync fails shows no zero', async ({
+  visitor: app,
+  entrance,
+  email,
+  server,
+}) => {
+  server.faults.set({ answer: 'error', path: '/sync' });
+  await entrance.enter(email);
+  await expect(app.text('Kayıtlarınız henüz indirilmedi')).toBeVisible();
+  for (const tab of ['İşlemler', 'Portföy', 'Ana sayfa']) {
+    await app.tab(tab);
+    await expect(app.text(/^Kayıtlarınız indirilince/)).toBeVisible();
+    await expect(app.text(/₺|bu cihazda duruyor/)).toHaveCount(0);
+  }
+  server.faults.clear();
+  await app.page.reload();
+  await expect(app.figure('remaining')).toHaveText('₺0,00');
+});
+
+test('fault, premium: bought while the server fails, it arrives and opens the form', async ({
+  app,
+  seed,
+  server,
+}) => {
+  await seed(async ({ templates }) => {
+    for (const id of 'abcde') await templates.save({ ...RENT, id, title: `Kira ${id}` });
+  });
+  await app.more('Şablonlar');
+  await expect(app.text('Kira a')).toBeVisible();
+  await app.tap('Şablon ekle');
+  server.faults.set({ answer: 'error' });
+  await app.tap("Premium'a geç");
+  await expect(app.text(/^Ödemeniz alındı/)).toBeVisible();
+  await expect(app.button("Premium'a geç")).toBeHidden();
+  server.faults.clear();
+  await expect(app.field('Ayın günü')).toBeVisible();
 });

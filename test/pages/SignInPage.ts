@@ -22,11 +22,16 @@ export class SignInPage {
 
   /** Signs in as far as Home, setting a PIN if one is given. */
   async signIn(email: string, pin?: string) {
+    await this.enter(email, pin);
+    await expect(this.app.figure('remaining')).toContainText('₺');
+  }
+
+  /** The same, without waiting for the account to download. */
+  async enter(email: string, pin?: string) {
     await this.askForCode(email);
     await this.enterCode(this.outbox.lastCode(email));
     if (pin) await this.enterPin(pin + pin);
     else await this.app.tap('Şimdi değil');
-    await expect(this.app.figure('remaining')).toContainText('₺');
   }
 
   async enterPin(digits: string) {

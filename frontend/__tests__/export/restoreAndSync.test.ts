@@ -3,7 +3,7 @@ import { anyDatabase } from '@evcek/backend/__tests__/support/databases';
 import { startTestServer, type TestServer } from '@evcek/backend/__tests__/support/testServer';
 import { type Phone, signInPhone } from '@evcek/dev/phone/nodePhone';
 import { allRows, entry } from '../ledger/support';
-import { backupOf, KEPT_BACKUP, opened, recordsOf } from './support';
+import { backupOf, KEPT_BACKUP, recordsOf, restore, withRows } from './support';
 
 let server: TestServer;
 beforeAll(async () => {
@@ -29,7 +29,7 @@ async function backedUpOwner() {
 test("another account's backup becomes the user's own, on all their phones", async () => {
   const email = newAddress('uye');
   const [phone, other] = [await signInPhone(server, email), await signInPhone(server, email)];
-  await phone.backups.restore(await opened(KEPT_BACKUP));
+  await restore(phone, KEPT_BACKUP);
   await syncedRows(phone);
   await syncedRows(other);
   const creators = (await recordsOf(other)).map(record => record.createdBy);
@@ -40,7 +40,7 @@ test('a row that moved to the household is not doubled, even by a phone that has
   const { phone, newPhone, row, backup } = await backedUpOwner();
   await phone.transactions.update(row, entry({ scope: 'household' }));
   for (const each of [phone, newPhone]) {
-    await each.backups.restore(backup, { withDeleted: true });
+    await restore(each, backup, true);
     expect(await syncedRows(each)).toMatchObject([{ scope: 'household' }]);
   }
 });
@@ -50,9 +50,9 @@ test('a delete that the phone has not heard of holds, until the user asks for th
   await phone.transactions.remove(row);
   await phone.sync.now();
 
-  await newPhone.backups.restore(backup);
+  await restore(newPhone, backup);
   expect(await syncedRows(newPhone)).toEqual([]);
-  await newPhone.backups.restore(backup, { withDeleted: true });
+  await restore(newPhone, backup, true);
   expect(await syncedRows(newPhone)).toEqual([row]);
   expect(await syncedRows(phone)).toEqual([row]);
 });
@@ -62,8 +62,11 @@ test('rows stamped in the future sync, and overwrite nothing', async () => {
   await phone.transactions.update(row, entry({ note: 'Yeni' }));
   await phone.sync.now();
 
-  const ahead = { ...backup.rows[0], stamp: Date.parse('2150-01-01') };
-  await newPhone.backups.restore({ ...backup, rows: [ahead, { ...ahead, id: 'unsynced' }] });
+  const updatedAt = '2150-01-01T00:00:00.000Z';
+  const ahead = withRows(backup, ([first]) =>
+    [first.id, 'unsynced'].map(id => ({ ...first, id, updatedAt }))
+  );
+  await restore(newPhone, ahead);
   await syncedRows(newPhone);
   expect(await syncedRows(phone)).toMatchObject([{ note: 'Yeni' }, { id: 'unsynced' }]);
 });

@@ -10,6 +10,8 @@ export interface Progress {
   done?: number;
 }
 
+const ANY_JOB = 'job';
+
 /** Runs one job at a time, and keeps how far it has come. */
 export function useLongWork() {
   const { run } = useAction();
@@ -19,7 +21,7 @@ export function useLongWork() {
     run(async () => {
       setProgress({ job });
       await work(done => setProgress({ job, done })).finally(() => setProgress(undefined));
-    });
+    }, ANY_JOB);
 
   return { progress, start };
 }

@@ -3,6 +3,7 @@ export const dataExport = {
   csvText: 'The transactions of all months, in a CSV file that Excel opens.',
   csv: 'Create CSV',
   unencrypted: 'These files are not encrypted. Keep them only in a place you trust.',
+  notDownloaded: 'Your records are not downloaded yet. A file made now would be incomplete.',
   working: {
     report: 'Preparing the report',
     csv: 'Preparing the spreadsheet',
@@ -26,13 +27,12 @@ export const backup = {
   toAdd: 'Records to add',
   nothingNew: 'There is nothing new to add.',
   kinds: {
-    card: 'Card',
-    statement: 'Statement',
-    cardPayment: 'Card payment',
-    skip: 'Skipped month',
+    card: 'Cards',
+    statement: 'Statement corrections',
+    cardPayment: 'Card payments',
+    skip: 'Skipped months',
     atHand: 'Money at hand',
-    importBatch: 'Import',
-    importLine: 'Imported line',
+    importLine: 'Import history',
     transaction: 'Transactions',
     category: 'Categories',
     template: 'Templates',
@@ -47,6 +47,13 @@ export const backup = {
     present: 'Already here, left unchanged',
     shared: 'Now shared, not added',
   },
+  names: {
+    deleted: 'Deleted records that come back',
+    missing: 'Records not on this device',
+  },
+  showMore: 'Show more',
+  unnamed_one: 'There is {{count}} more record besides these.',
+  unnamed_other: 'There are {{count}} more records besides these.',
   withDeleted: 'Bring back deleted records too',
   deleted_one: '{{count}} record in the backup has since been deleted.',
   deleted_other: '{{count}} records in the backup have since been deleted.',
@@ -56,7 +63,6 @@ export const backup = {
   paused_one: "{{count}} template above the free plan's limit was added as paused.",
   paused_other: "{{count}} templates above the free plan's limit were added as paused.",
   refusals: {
-    tooLarge: 'The file is too large. Choose a backup of up to {{limit}} MB.',
     foreign:
       'This file is not an Evcek backup, or was not saved as UTF-8. Choose the JSON file that the app made.',
     newer: 'This backup was made by a newer version of Evcek. Update the app.',

@@ -5,21 +5,29 @@ import { Screen } from '../../components/Screen/Screen';
 import { Notice } from '../../components/ui/Notice';
 import { Section } from '../../components/ui/Section';
 import { useDataExport } from '../../hooks/export/useDataExport';
+import { useRestore } from '../../hooks/export/useRestore';
+import { useFirstDownload } from '../../hooks/household/useSyncStatus';
 import { useScope } from '../../hooks/useScope';
 import { joinDetails } from '../../i18n/joinDetails';
-import { RestoreSheet } from './RestoreSheet';
+import { Restore } from './Restore';
 import { WorkProgress } from './WorkProgress';
 
 export function DataExportScreen() {
   const { t } = useTranslation();
   const { inHousehold, scopeName } = useScope();
-  const { progress, notice, opened, ...actions } = useDataExport();
+  const { progress, ...actions } = useDataExport();
+  const restore = useRestore();
+  const { complete } = useFirstDownload();
+  const restoring = restore.progress ?? restore.notice ?? restore.opened;
 
   return (
     <Screen
       title={t('settings.export')}
-      footer={progress ? <WorkProgress {...progress} /> : notice && <Notice {...notice} />}
+      footer={
+        progress ? <WorkProgress {...progress} /> : restoring && <Restore restore={restore} />
+      }
     >
+      {!complete && <Notice tone="warning" text={t('dataExport.notDownloaded')} />}
       <Section title={t('tabs.Transactions')}>
         <ScopePicker />
         <ActionCard
@@ -47,14 +55,11 @@ export function DataExportScreen() {
           action={{
             label: t('backup.pick'),
             icon: 'folder-open-outline',
-            onPress: actions.openBackup,
+            onPress: () => restore.open(),
           }}
         />
       </Section>
       <Notice icon="lock-open" text={t('dataExport.unencrypted')} />
-      {opened && (
-        <RestoreSheet {...opened} onRestore={actions.restore} onClose={actions.closeBackup} />
-      )}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { dayAt, type Kind, KIND_NAMES, sumOf, timeAt, writeDecimal } from '@evcek/core';
+import { dayAt, type Kind, KIND_NAMES, sumOf, timeAt } from '@evcek/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../components/Sheet/Sheet';
@@ -9,28 +9,34 @@ import { ListRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { Text, type TextProps } from '../../components/ui/Text';
-import type { OpenBackup } from '../../hooks/export/useDataExport';
+import type { OpenBackup } from '../../hooks/export/useRestore';
 import { useAccount } from '../../hooks/session/useAccount';
 import { useDates } from '../../hooks/useDates';
+import { useMoney } from '../../hooks/useMoney';
 import type { Backup } from '../../services/export/backup/backupFormat';
 import type { Standing } from '../../services/export/backup/standings';
+import { NamedRecords } from './NamedRecords';
 
 interface RestoreSheetProps extends OpenBackup {
   onRestore: (backup: Backup, withDeleted: boolean) => void;
   onClose: () => void;
 }
 
-const Count = ({ label, count, ...text }: TextProps & { label: string; count: number }) =>
-  count > 0 && (
-    <Row spread accessible>
-      <Text look="detail" {...text}>
-        {label}
-      </Text>
-      <Text look="detail" {...text}>
-        {writeDecimal(String(count))}
-      </Text>
-    </Row>
+function Count({ label, count, ...text }: TextProps & { label: string; count: number }) {
+  const written = useMoney().count(count);
+  return (
+    count > 0 && (
+      <Row spread accessible>
+        <Text look="detail" {...text}>
+          {label}
+        </Text>
+        <Text look="detail" {...text}>
+          {written}
+        </Text>
+      </Row>
+    )
   );
+}
 
 /** What restoring a file would do, before anything is written. */
 export function RestoreSheet({ backup, preview, onRestore, onClose }: RestoreSheetProps) {
@@ -39,9 +45,10 @@ export function RestoreSheet({ backup, preview, onRestore, onClose }: RestoreShe
   const { email } = useAccount();
   const [withDeleted, setWithDeleted] = useState(false);
 
-  const countOf = (standing: Standing) => sumOf(KIND_NAMES, kind => preview[standing][kind] ?? 0);
-  const coming = (kind: Kind) =>
-    (preview.missing[kind] ?? 0) + (withDeleted ? (preview.deleted[kind] ?? 0) : 0);
+  const countOf = (standing: Standing) =>
+    sumOf(KIND_NAMES, kind => preview[standing].counts[kind] ?? 0);
+  const returning: ('deleted' | 'missing')[] = withDeleted ? ['deleted', 'missing'] : ['missing'];
+  const coming = (kind: Kind) => sumOf(returning, standing => preview[standing].counts[kind] ?? 0);
   const total = sumOf(KIND_NAMES, coming);
 
   return (
@@ -83,6 +90,14 @@ export function RestoreSheet({ backup, preview, onRestore, onClose }: RestoreShe
           />
         </RowsCard>
       )}
+      {returning.map(standing => (
+        <NamedRecords
+          key={standing}
+          title={t(`backup.names.${standing}`)}
+          rows={preview[standing].named}
+          total={countOf(standing)}
+        />
+      ))}
       <Button
         label={t('backup.restore')}
         disabled={total === 0}

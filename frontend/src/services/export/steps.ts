@@ -7,6 +7,8 @@ export const ROWS_PER_STEP = 1000;
 /** Hears, from 0 to 1, of work that takes more than one step. */
 export type OnProgress = (done: number) => void;
 
+export const letScreenDraw = () => new Promise(resolve => setTimeout(resolve));
+
 /** Returns what to await after each step: it reports the rows done, and lets the screen draw. */
 export function pace(total: number, onProgress?: OnProgress) {
   let done = 0;
@@ -14,7 +16,7 @@ export function pace(total: number, onProgress?: OnProgress) {
     if (total <= ROWS_PER_STEP) return;
     done += rows;
     onProgress?.(done / total);
-    await new Promise(resolve => setTimeout(resolve));
+    await letScreenDraw();
   };
 }
 

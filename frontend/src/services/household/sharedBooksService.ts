@@ -1,81 +1,52 @@
-import { type Period } from '@evcek/core';
-import { selectLive, type Stored } from '../database/records';
+import { findBill } from '../bills/billQueries';
+import { moveBill } from '../bills/followChange';
 import type { Sql } from '../database/sqlDriver';
-import { advanced } from '../bills/dueDates';
+import { type PageCursor, selectPage, selectRows } from '../ledger/ledgerQueries';
 import type { SyncContext } from '../sync/syncContext';
+import { selectSharing, type SharingChoice } from './sharing';
+import { countRows } from './sharingQueries';
 
-export interface SharingChoice {
-  from: Period;
-  /** Templates and reminders go together, since a linked pair is one payment. */
-  recurring: boolean;
-  budgets: boolean;
-}
+const SHARED = { scope: 'household' } as const;
 
-const PERSONAL = "scope = 'personal'";
+/** Moves books that were kept alone into the household. Cards, goals and the portfolio stay personal. */
+export function createSharedBooksService(context: SyncContext) {
+  const { database, user, clock } = context;
+  const select = (sql: Sql, choice: SharingChoice) =>
+    selectSharing(sql, choice, { userId: user.getState().id, today: clock.today() });
 
-const asShared = <Row>(rows: Row[]) => rows.map(row => ({ ...row, scope: 'household' as const }));
-
-/** A limit that the household has already set is never replaced. */
-const shareableBudgets = (sql: Sql, from: Period) =>
-  selectLive(
-    sql,
-    'budget',
-    `${PERSONAL} AND data ->> 'period' >= ? AND id NOT IN (
-       SELECT id FROM records WHERE kind = 'budget' AND scope = 'household' AND data IS NOT NULL)`,
-    [from]
-  );
-
-/** Each starts at its next unpaid date, since the household may not see its earlier payments. */
-async function shareableReminders(sql: Sql) {
-  const reminders: Stored<'reminder'>[] = [];
-  for (const reminder of await selectLive(sql, 'reminder', PERSONAL)) {
-    const next = await advanced(sql, reminder);
-    if (next) reminders.push(next);
-  }
-  return reminders;
-}
-
-/** Template rows for the shared months that were paid before the first of them. */
-const paidAhead = (sql: Sql, from: Period) =>
-  selectLive(
-    sql,
-    'transaction',
-    `${PERSONAL} AND id GLOB 'template:*' AND substr(id, -7) >= ? AND data ->> 'date' < ?`,
-    [from, from]
-  );
-
-/** Moves books that were kept alone into the household. Goals and the portfolio stay personal. */
-export function createSharedBooksService({ database }: SyncContext) {
   return {
-    /** How many rows each of the choices would move. */
-    preview: (from: Period) =>
+    preview: (choice: SharingChoice) =>
       database.read(async sql => {
-        const templates = await selectLive(sql, 'template', PERSONAL);
-        const reminders = await shareableReminders(sql);
-        return {
-          recurring: templates.length + reminders.length + (await paidAhead(sql, from)).length,
-          budgets: (await shareableBudgets(sql, from)).length,
-        };
+        const { rows, ...offered } = await select(sql, choice);
+        return { ...offered, count: await countRows(sql, rows) };
       }),
 
-    share: ({ from, recurring, budgets }: SharingChoice) =>
+    /** The very transactions that `share` would move, newest first. */
+    page: (choice: SharingChoice, after?: PageCursor) =>
+      database.read(async sql => selectPage(sql, (await select(sql, choice)).rows, { after })),
+
+    share: (choice: SharingChoice) =>
       database.writeUndoable(async writer => {
-        if (recurring) {
+        const { bills, budgets, rows } = await select(writer, choice);
+        for (const { bill: link } of bills.filter(({ on }) => on)) {
+          const bill = await findBill(writer, link);
+          if (bill) await moveBill(writer, bill, 'household', context, choice.from);
+        }
+        if (budgets.on) {
           await writer.putMany(
-            'template',
-            asShared(await selectLive(writer, 'template', PERSONAL))
+            'budget',
+            budgets.limits.map(limit => ({ ...limit, ...SHARED }))
           );
-          await writer.putMany('reminder', asShared(await shareableReminders(writer)));
-          await writer.putMany('transaction', asShared(await paidAhead(writer, from)));
+          await writer.removeMany('budget', budgets.limits);
         }
-        if (budgets) {
-          const limits = await shareableBudgets(writer, from);
-          await writer.putMany('budget', asShared(limits));
-          await writer.removeMany('budget', limits);
-        }
-        const since = `${PERSONAL} AND data ->> 'date' >= ? ORDER BY seq`;
-        const rows = await selectLive(writer, 'transaction', since, [from]);
-        await writer.putMany('transaction', asShared(rows));
+        await writer.patchMany(
+          'transaction',
+          (await selectRows(writer, rows)).map(row => [row, SHARED])
+        );
       }),
   };
 }
+
+export type SharingPreview = Awaited<
+  ReturnType<ReturnType<typeof createSharedBooksService>['preview']>
+>;

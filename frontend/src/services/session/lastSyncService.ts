@@ -7,12 +7,14 @@ export const createLastSyncService = (sync: SyncService) => ({
   /** Sends what is queued before signing out, and gives the count of writes that are left. */
   async sendWaiting() {
     if ((await sync.waiting()) === 0) return 0;
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    await Promise.race([
-      sync.now().catch(() => undefined),
-      new Promise(resolve => (timer = setTimeout(resolve, PATIENCE_MS))),
-    ]);
-    clearTimeout(timer);
+    await new Promise<void>(resolve => {
+      const timer = setTimeout(resolve, PATIENCE_MS);
+      function finish() {
+        clearTimeout(timer);
+        resolve();
+      }
+      sync.now().then(finish, finish);
+    });
     return sync.waiting();
   },
 });

@@ -1,16 +1,19 @@
-import { idSchema, type Kind, KIND_NAMES, type KindData, KINDS, type Reading } from '@evcek/core';
-import { instantOf } from '../../clock';
+import {
+  FORMAT as VERSION,
+  idSchema,
+  isSoundId,
+  type Kind,
+  KIND_NAMES,
+  type KindData,
+  KINDS,
+  type Reading,
+} from '@evcek/core';
 import { z } from 'zod';
-import { batchesOf } from '../../database/batches';
-import type { PickedFile } from '../../device/documents.types';
-import { type OnProgress, pace, ROWS_PER_STEP } from '../steps';
-
-export const MAX_BACKUP_MB = 100;
-const MEGABYTE = 1_000_000;
+import { instantOf } from '../../clock';
+import type { OnProgress } from '../steps';
+import { type BackupFile, openText, streamBackup } from './backupStream';
 
 const FORMAT = 'evcek-backup';
-/** Raise it whenever an older app would lose something in reading a new file. */
-const VERSION = 1;
 /** These change along with the user's own words when a file is saved in another encoding. */
 const LETTERS = 'çğıİöşü₺';
 
@@ -21,14 +24,18 @@ export interface BackupRow<K extends Kind = Kind> {
   data: KindData[K];
 }
 
+/** What a file says of itself. */
 export interface Backup {
+  /** The format of its rows. */
+  version: number;
   /** The e-mail address of the account that it was taken from. */
   account: string;
+  /** That account's id, which format 1 did not give. */
+  userId?: string;
   createdAt: number;
-  rows: BackupRow[];
 }
 
-type Refusal = 'tooLarge' | 'foreign' | 'newer' | 'damaged' | 'encoding' | 'badRow';
+type Refusal = 'foreign' | 'newer' | 'damaged' | 'encoding' | 'badRow';
 
 /** `row` counts from 1, and comes with `badRow`. */
 export type BackupReading = Reading<Backup, Refusal> & { row?: number };
@@ -39,10 +46,11 @@ const timeSchema = z.iso.datetime({ offset: true });
 const labelSchema = z.object({ format: z.literal(FORMAT), version: z.number().catch(0) });
 
 const fileSchema = z.object({
-  version: z.literal(VERSION),
+  version: z.int().min(1),
   letters: z.string().normalize(),
   account: z.string().max(320),
-  createdAt: timeSchema,
+  userId: idSchema.optional(),
+  createdAt: timeSchema.transform(time => Date.parse(time)),
   rows: z.array(z.unknown()),
 });
 
@@ -54,12 +62,12 @@ const rowSchema = z.object({
 });
 
 /** Writes one JSON document a piece at a time, with a row on each line. */
-export function backupWriter(append: (text: string) => void, label: Omit<Backup, 'rows'>) {
+export function backupWriter(append: (text: string) => void, label: Omit<Backup, 'version'>) {
   const head = {
     format: FORMAT,
     version: VERSION,
     letters: LETTERS,
-    account: label.account,
+    ...label,
     createdAt: instantOf(label.createdAt),
   };
   const lineOf = ({ kind, id, stamp, data }: BackupRow) =>
@@ -76,65 +84,52 @@ export function backupWriter(append: (text: string) => void, label: Omit<Backup,
   };
 }
 
-/** Apart from the rest, so that the text can be freed as soon as it is parsed. */
-async function parse(file: PickedFile): Promise<{ json?: unknown; namesFormat: boolean }> {
-  const text = await file.text();
-  const namesFormat = text.includes(FORMAT);
-  try {
-    // Trimming also takes off a byte order mark.
-    return { json: JSON.parse(text.trimStart()), namesFormat };
-  } catch {
-    return { namesFormat };
-  }
-}
-
 /** The same checks as the server's, so that sync takes whatever is restored. */
-function checkedRow<K extends Kind>(row: z.infer<typeof rowSchema> & { kind: K }) {
-  const { kind, id, updatedAt } = row;
-  const { schema, derivedId }: (typeof KINDS)[K] = KINDS[kind];
-  const { data } = schema.safeParse(row.data);
-  if (!data || (derivedId?.(data) ?? id) !== id) return undefined;
-  return { kind, id, stamp: Date.parse(updatedAt), data };
+function checkedRow(candidate: unknown): BackupRow | undefined {
+  const row = rowSchema.safeParse(candidate).data;
+  const data = row && KINDS[row.kind].schema.safeParse(row.data).data;
+  if (!data || !isSoundId(row.kind, row.id, data)) return undefined;
+  return { kind: row.kind, id: row.id, stamp: Date.parse(row.updatedAt), data };
 }
 
-/** The rows up to the first one that is invalid or repeated. */
-async function soundRows(candidates: unknown[], onProgress?: OnProgress) {
-  const rows = new Map<string, BackupRow>();
-  function take(candidate: unknown) {
-    const shaped = rowSchema.safeParse(candidate).data;
-    const row = shaped && checkedRow(shaped);
-    if (!row) return false;
-    const key = `${row.kind} ${row.id}`;
-    if (rows.has(key)) return false;
-    rows.set(key, row);
-    return true;
-  }
-  const stepDone = pace(candidates.length, onProgress);
-  for (const step of batchesOf(candidates, ROWS_PER_STEP)) {
-    if (!step.every(take)) break;
-    await stepDone(step.length);
-  }
-  return [...rows.values()];
+/** Whether the start of the file names our format, sound or not. */
+export async function looksLikeBackup(file: BackupFile) {
+  const source = openText(file);
+  return (await source.next().finally(source.close)).includes(`"${FORMAT}"`);
 }
 
-/** Checks a whole file. One bad row refuses all of it. */
+/**
+ * Checks a whole file. One bad row refuses all of it. `keep` gets the sound rows as they are read,
+ * and answers with how many it took before meeting one that it already had.
+ */
 export async function readBackup(
-  file: PickedFile,
+  file: BackupFile,
+  keep: (rows: BackupRow[]) => Promise<number>,
   onProgress?: OnProgress
 ): Promise<BackupReading> {
-  if (file.size > MAX_BACKUP_MB * MEGABYTE) return { problem: 'tooLarge' };
-  if (file.size > MEGABYTE) onProgress?.(0);
-  const { json, namesFormat } = await parse(file);
+  let read = 0;
+  let kept = 0;
+  async function take(candidates: unknown[]) {
+    if (kept < read) return;
+    const rows: BackupRow[] = [];
+    for (const row of candidates.map(checkedRow)) {
+      if (!row) break;
+      rows.push(row);
+    }
+    read += candidates.length;
+    kept += await keep(rows);
+  }
+  const json = await streamBackup(file, take, onProgress);
 
   const label = labelSchema.safeParse(json).data;
-  if (!label) return { problem: namesFormat ? 'damaged' : 'foreign' };
+  if (!label) return { problem: (await looksLikeBackup(file)) ? 'damaged' : 'foreign' };
   if (label.version > VERSION) return { problem: 'newer' };
 
   const content = fileSchema.safeParse(json).data;
   if (!content) return { problem: 'damaged' };
-  if (content.letters !== LETTERS) return { problem: 'encoding' };
+  const { letters, rows, ...backup } = content;
+  if (letters !== LETTERS) return { problem: 'encoding' };
 
-  const rows = await soundRows(content.rows, onProgress);
-  if (rows.length < content.rows.length) return { problem: 'badRow', row: rows.length + 1 };
-  return { value: { account: content.account, createdAt: Date.parse(content.createdAt), rows } };
+  await take(rows);
+  return kept < read ? { problem: 'badRow', row: kept + 1 } : { value: backup };
 }

@@ -1,85 +1,111 @@
 import type { Kind } from '@evcek/core';
 import type { ServiceContext } from '../../context';
-import type { Sql } from '../../database/sqlDriver';
-import { type OnProgress, pace, ROWS_PER_STEP } from '../steps';
+import type { OnProgress } from '../steps';
 import { fileName } from '../wording';
-import { type Backup, type BackupRow, backupWriter, readBackup } from './backupFormat';
+import {
+  type Backup,
+  type BackupRow,
+  backupWriter,
+  looksLikeBackup,
+  readBackup,
+} from './backupFormat';
+import { createStaged, dropStaged, personalRowsInSteps, stageRows } from './backupQueries';
+import type { BackupFile } from './backupStream';
 import { judgeRows, type Standing } from './standings';
 import { templateGate } from './templateGate';
 
-const PERSONAL = "FROM records WHERE scope = 'personal' AND data IS NOT NULL";
+const MAX_NAMED = 100;
 
-/** How many of a file's rows stand each way, by kind. */
-export type RestorePreview = Record<Standing, Partial<Record<Kind, number>>>;
+/** What the app keeps for itself, which the user would not recognise by name. */
+const UNNAMED: readonly Kind[] = ['snapshot', 'importLine'];
 
-/** In the order they were entered, which is the order of a day's rows after a restore. */
-async function personalRowsInSteps(
-  sql: Sql,
-  onProgress: OnProgress | undefined,
-  work: (step: BackupRow[]) => void
-) {
-  const [all] = await sql.query<{ count: number }>(`SELECT count(*) AS count ${PERSONAL}`);
-  const stepDone = pace(all?.count ?? 0, onProgress);
-  for (let after = 0; ;) {
-    const found = await sql.query<Omit<BackupRow, 'data'> & { seq: number; data: string }>(
-      `SELECT seq, kind, id, stamp, data ${PERSONAL} AND seq > ? ORDER BY seq LIMIT ?`,
-      [after, ROWS_PER_STEP]
-    );
-    const last = found.at(-1);
-    if (!last) return;
-    work(found.map(row => ({ ...row, data: JSON.parse(row.data) as BackupRow['data'] })));
-    await stepDone(found.length);
-    after = last.seq;
-  }
+interface Tally {
+  counts: Partial<Record<Kind, number>>;
+  /** The first rows, for the preview to name. */
+  named: BackupRow[];
 }
 
+export type RestorePreview = Record<Standing, Tally>;
+
+const noRows = (): Tally => ({ counts: {}, named: [] });
+
 export function createBackupService({ database, device, clock, i18n, user }: ServiceContext) {
-  const setting = (onProgress?: OnProgress) => ({
-    user: user.getState(),
-    now: clock.now(),
-    onProgress,
-  });
+  const discard = () => database.write(dropStaged);
+
+  /** What the file's owner paid or received becomes this user's, or "Benim" would leave it out. */
+  const asOwn = (row: BackupRow, { userId }: Backup): BackupRow =>
+    'realisedBy' in row.data && row.data.realisedBy === userId
+      ? { ...row, data: { ...row.data, realisedBy: user.getState().id } }
+      : row;
 
   return {
     /** Hands over every personal row as one file. */
     async share(onProgress?: OnProgress) {
+      const { id: userId, email: account } = user.getState();
       const name = fileName(i18n.t('backup.title'), clock.today());
       const file = device.documents.createFile(name, 'json');
-      const label = { account: user.getState().email, createdAt: clock.now() };
-      const writer = backupWriter(file.append, label);
+      const writer = backupWriter(file.append, { account, userId, createdAt: clock.now() });
       await database.read(sql => personalRowsInSteps(sql, onProgress, writer.add));
       writer.finish();
       await file.share();
     },
 
     pick: () => device.documents.pickFile(),
-    read: readBackup,
+    recognises: looksLikeBackup,
 
-    preview: ({ rows }: Backup, onProgress?: OnProgress) =>
+    /** Checks a file, and keeps its rows for `preview` and `restore` in place of the last file's. */
+    async open(file: BackupFile, onProgress?: OnProgress) {
+      let staged = 0;
+      async function keep(rows: BackupRow[]) {
+        const count = await database.write(sql => stageRows(sql, rows, staged));
+        staged += count;
+        return count;
+      }
+      await database.write(createStaged);
+      return readBackup(file, keep, onProgress);
+    },
+
+    preview: (backup: Backup, onProgress?: OnProgress) =>
       database.read(async sql => {
-        const counts: RestorePreview = { missing: {}, present: {}, shared: {}, deleted: {} };
-        await judgeRows(sql, rows, setting(onProgress), verdicts => {
-          for (const { standing, record } of verdicts)
-            counts[standing][record.kind] = (counts[standing][record.kind] ?? 0) + 1;
+        const preview: RestorePreview = {
+          missing: noRows(),
+          present: noRows(),
+          shared: noRows(),
+          deleted: noRows(),
+        };
+        await judgeRows(sql, backup, onProgress, verdicts => {
+          for (const { standing, row } of verdicts) {
+            const { counts, named } = preview[standing];
+            counts[row.kind] = (counts[row.kind] ?? 0) + 1;
+            if (named.length < MAX_NAMED && !UNNAMED.includes(row.kind)) named.push(row);
+          }
         });
-        return counts;
+        return preview;
       }),
 
     /** One transaction. It judges the rows afresh, since sync may have run after the preview. */
-    restore: ({ rows }: Backup, { withDeleted = false } = {}, onProgress?: OnProgress) =>
+    restore: (backup: Backup, { withDeleted = false } = {}, onProgress?: OnProgress) =>
       database.write(async writer => {
-        const templates = await templateGate(writer, user.getState());
+        const templates = await templateGate(writer, user.getState(), clock.today());
+        const wanted: Standing[] = withDeleted ? ['missing', 'deleted'] : ['missing'];
         let added = 0;
-        await judgeRows(writer, rows, setting(onProgress), async verdicts => {
-          const records = verdicts
-            .filter(
-              ({ standing }) => standing === 'missing' || (withDeleted && standing === 'deleted')
-            )
-            .map(({ record }) => templates.pass(record));
-          await writer.saveRaw(records);
-          added += records.length;
+        await judgeRows(writer, backup, onProgress, async verdicts => {
+          const rows = verdicts
+            .filter(({ standing }) => wanted.includes(standing))
+            .map(({ row }) => templates.pass(asOwn(row, backup)));
+          await writer.restore(rows);
+          added += rows.length;
         });
         return { added, pausedTemplates: templates.paused() };
       }),
+
+    /** Lets go of the opened file's rows. */
+    discard,
+
+    /** A kill may have left them behind. */
+    start() {
+      discard().catch(console.warn);
+      return () => undefined;
+    },
   };
 }

@@ -1,19 +1,15 @@
-import { type Kind, KINDS, type Transaction, type User } from '@evcek/core';
-import { batchesOf } from '../../database/batches';
-import { clockOffset } from '../../database/facts';
-import { groupedByKind, heldCopiesOf, type RawRecord } from '../../database/records';
+import { KINDS, parentsOf, upgraded } from '@evcek/core';
+import { heldCopiesOf, type HeldCopies } from '../../database/records';
 import type { Sql } from '../../database/sqlDriver';
-import { selectSeries } from '../../ledger/ledgerQueries';
-import { type OnProgress, pace, ROWS_PER_STEP } from '../steps';
-import type { BackupRow } from './backupFormat';
-
-/** Loses to whatever any phone has done to the row. */
-const LOWEST_STAMP = 1;
+import type { OnProgress } from '../steps';
+import type { Backup, BackupRow } from './backupFormat';
+import { stagedRowsInSteps } from './backupQueries';
+import { selectReplacedRule } from './replacements';
 
 /**
  * How a row of the file stands on this phone.
  * - `missing`: the phone has never had it.
- * - `present`: the phone has it, and keeps its own copy.
+ * - `present`: the phone has it, or what took its place, and keeps that.
  * - `shared`: it is now the household's, so a personal copy would count twice.
  * - `deleted`: it comes back only if the user asks.
  */
@@ -21,82 +17,48 @@ export type Standing = 'missing' | 'present' | 'shared' | 'deleted';
 
 export interface Verdict {
   standing: Standing;
-  /** The row as it would be stored. */
-  record: RawRecord;
+  row: BackupRow;
 }
 
-function standingOf(own?: RawRecord, shared?: RawRecord): Standing {
+function ownStanding(row: BackupRow, held: HeldCopies): Standing {
+  const own = held(row, 'personal');
+  const shared = KINDS[row.kind].sharing === 'perSpace' ? undefined : held(row, 'household');
   if (own?.data) return 'present';
   if (shared?.data) return 'shared';
   return own || shared ? 'deleted' : 'missing';
 }
 
-const keyOf = (kind: string, id: string | null) => `${kind} ${id ?? ''}`;
-
-const parentsOf = <K extends Kind>({ kind, data }: BackupRow<K>) =>
-  Object.entries(KINDS[kind].parents?.(data) ?? {}).map(parent => keyOf(...parent));
+const keyOf = ({ kind, id }: Pick<BackupRow, 'kind' | 'id'>) => `${kind} ${id}`;
 
 const isTransaction = (row: BackupRow): row is BackupRow<'transaction'> =>
   row.kind === 'transaction';
 
-/** A transaction that became a template lives on under a new id, though its old one is deleted. */
-async function livesOnRule(sql: Sql) {
-  const gist = ({ date, categoryId, amountMinor }: Transaction) =>
-    `${date} ${categoryId} ${amountMinor}`;
-  const made = await selectSeries(sql, 'template:');
-  const gists = new Set(made.map(gist));
-  return (row: BackupRow) => isTransaction(row) && gists.has(gist(row.data));
-}
-
-/** Judges the file's rows a step at a time, parents first. */
+/** Judges the staged rows a step at a time, parents first. */
 export async function judgeRows(
   sql: Sql,
-  rows: readonly BackupRow[],
-  { user, now, onProgress }: { user: User; now: number; onProgress?: OnProgress },
+  { version }: Backup,
+  onProgress: OnProgress | undefined,
   take: (verdicts: Verdict[]) => unknown
 ) {
-  const serverNow = now + (await clockOffset.read(sql));
-  const livesOn = await livesOnRule(sql);
-  const stepDone = pace(rows.length, onProgress);
-  /** Rows that have left the personal space. Whatever belongs to one of them goes with it. */
+  const isReplaced = await selectReplacedRule(sql);
+  /** Rows that have left the personal space. Whatever cannot be without one of them goes with it. */
   const gone = new Map<string, Standing>();
 
-  function judge(row: BackupRow, own?: RawRecord, shared?: RawRecord): Verdict {
-    let standing = standingOf(own, shared);
-    if (standing === 'deleted' && livesOn(row)) standing = 'present';
-    if (standing === 'missing' || standing === 'deleted') {
-      for (const parent of parentsOf(row)) standing = gone.get(parent) ?? standing;
+  function judge(row: BackupRow, held: HeldCopies): Standing {
+    let standing = ownStanding(row, held);
+    if (standing === 'deleted' && isTransaction(row) && isReplaced(row.data)) return 'present';
+    if (gone.size > 0 && (standing === 'missing' || standing === 'deleted')) {
+      for (const parent of parentsOf(row.kind, row.data))
+        if (parent.tie !== 'link') standing = gone.get(keyOf(parent)) ?? standing;
     }
-    if (standing === 'shared' || standing === 'deleted')
-      gone.set(keyOf(row.kind, row.id), standing);
-
-    // A stamp from the future would win over edits that this phone has not pulled yet.
-    const trusted = row.stamp <= serverNow ? row.stamp : LOWEST_STAMP;
-    const stamp = Math.max(trusted, (own?.stamp ?? 0) + 1, (shared?.stamp ?? 0) + 1);
-    const confirmedStamp = own?.confirmedStamp ?? null;
-    return {
-      standing,
-      record: {
-        ...row,
-        scope: 'personal',
-        stamp,
-        confirmedStamp,
-        queued: true,
-        createdBy: user.id,
-      },
-    };
+    if (!isTransaction(row) && (standing === 'shared' || standing === 'deleted'))
+      gone.set(keyOf(row), standing);
+    return standing;
   }
 
-  for (const [kind, ofKind] of groupedByKind(rows)) {
-    const spacesApart = KINDS[kind].sharing === 'perSpace';
-    for (const step of batchesOf(ofKind, ROWS_PER_STEP)) {
-      const held = await heldCopiesOf(sql, step);
-      await take(
-        step.map(row =>
-          judge(row, held(row, 'personal'), spacesApart ? undefined : held(row, 'household'))
-        )
-      );
-      await stepDone(step.length);
-    }
-  }
+  await stagedRowsInSteps(sql, onProgress, async step => {
+    const held = await heldCopiesOf(sql, step);
+    const rows = version === 1 ? step.map(upgraded) : step;
+    await take(rows.map(row => ({ row, standing: judge(row, held) })));
+  });
 }
