@@ -59,8 +59,11 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
 
   now: ['2027-01-15T10:00:00+03:00', { option: true }],
   email: ({}, use) => use(newEmail()),
-  visitor: async ({ page, webUrl, now, server }, use) => {
+  visitor: async ({ page, webUrl, now, server }, use, info) => {
+    const errors: string[] = [];
+    page.on('console', line => line.type() === 'error' && errors.push(line.text()));
     await use(await visit(page, webUrl, now));
+    if (info.status !== 'passed') await info.attach('console errors', { body: errors.join('\n') });
     server.faults.clear();
   },
   entrance: ({ visitor, server }, use) => use(new SignInPage(visitor, server.outbox)),

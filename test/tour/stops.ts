@@ -1,4 +1,4 @@
-import { periodOf } from '@evcek/core';
+import { addMonths, periodOf } from '@evcek/core';
 import type { Phone } from '@evcek/dev/phone/nodePhone';
 import { STACK_PATHS, type StackName, TAB_PATHS } from '@evcek/frontend/src/navigation/routes';
 import { selectLive } from '@evcek/frontend/src/services/database/records';
@@ -14,7 +14,7 @@ export const BARE_STOPS: Stop[] = Object.entries({ ...TAB_PATHS, ...STACK_PATHS 
   ([route, path]) => ({ route, path })
 );
 
-/** Every route, each opened on the phone's newest record of its kind. */
+/** Every route, each opened on the phone's newest record of its kind, and the forms that a row opens. */
 export async function stopsFor(phone: Phone): Promise<Stop[]> {
   async function newest(kind: Parameters<typeof selectLive>[1], condition = 'TRUE') {
     const [{ id }] = await phone.database.read(sql =>
@@ -28,9 +28,18 @@ export async function stopsFor(phone: Phone): Promise<Stop[]> {
     "data ->> 'assetClass' = 'property' AND data ->> 'sale' IS NULL"
   );
   const goal = await newest('goal');
+  const card = await newest('card');
+  const statement = { cardId: card.id, period: addMonths(period, -1) };
+  const [{ id: planId, current: part }] = await phone.instalments.list();
+  const plan = { id: planId };
+  const expense = await newest(
+    'transaction',
+    `data ->> 'type' = 'expense' AND data ->> 'status' = 'realised'
+    AND coalesce(data ->> 'instalment', data ->> 'billPeriod', data ->> 'statementPeriod') IS NULL`
+  );
 
   const params: Partial<Record<StackName, Stop['params']>> = {
-    TransactionForm: await newest('transaction'),
+    TransactionForm: expense,
     Rows: { from: period, to: period, type: 'expense' },
     CategoryForm: { id: 'rent' },
     TemplateForm: await newest('template'),
@@ -45,6 +54,29 @@ export async function stopsFor(phone: Phone): Promise<Stop[]> {
     PropertyForm: property,
     ValuationForm: property,
     SaleForm: property,
+    LeaseForm: { propertyId: property.id },
+    RenewalForm: { billId: (await newest('reminder', "data ->> 'leaseStart' IS NOT NULL")).id },
+    LinkRows: property,
+    OverdueRent: property,
+    Bill: await newest('template'),
+    InstalmentPlan: plan,
+    InstalmentPlanForm: plan,
+    Card: card,
+    CardForm: card,
+    Statement: statement,
+    StatementForm: statement,
+    StatementPayment: statement,
   };
-  return BARE_STOPS.map(stop => ({ ...stop, params: params[stop.route as StackName] }));
+  const form = STACK_PATHS.TransactionForm;
+  return [
+    ...BARE_STOPS.map(stop => ({ ...stop, params: params[stop.route as StackName] })),
+    { route: 'Copy', path: form, params: { copyOf: expense.id } },
+    { route: 'Refund', path: form, params: { copyOf: expense.id, type: 'refund' } },
+    { route: 'Instalment', path: form, params: { id: part.id } },
+    {
+      route: 'TemplateFromRow',
+      path: STACK_PATHS.TemplateForm,
+      params: { fromTransaction: expense.id },
+    },
+  ];
 }

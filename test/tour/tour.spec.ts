@@ -42,7 +42,7 @@ async function unroll(page: Page, width: number) {
   await page.setViewportSize({ width, height: Math.min(HEIGHT + hidden, TALLEST) });
 }
 
-async function settle(page: Page) {
+async function untilStill(page: Page) {
   let before = '';
   await expect(async () => {
     const earlier = before;
@@ -74,12 +74,11 @@ for (const { name, seed, width, colorScheme, locale, masked, textSize } of PASSE
       );
 
       async function inspect(screen: string) {
-        await settle(page);
+        await untilStill(page);
         await unroll(page, width);
-        await settle(page);
+        await untilStill(page);
         await page.screenshot({ path: join(PICTURES, name, `${screen}.png`) });
-        // The paywall's prices stay readable, and so does the field being typed in.
-        await page.evaluate(() => (document.activeElement as HTMLElement).blur());
+        // The paywall's prices stay readable.
         const found = await flawsOn(page, { masked: masked && screen !== 'Paywall' });
         flaws.push(...new Set(found.map(flaw => `${screen}: ${flaw}`)));
         await page.setViewportSize({ width, height: HEIGHT });

@@ -4,7 +4,7 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { useDeferredValue } from 'react';
+import { useEffect, useState } from 'react';
 import { useServices } from '../context/services';
 import type { Services } from '../services/createServices';
 import type { Table } from '../services/database/recordWriter';
@@ -65,7 +65,15 @@ export function useLivePages<Page extends { next?: unknown }>(
   };
 }
 
-/** For rows, which take longer to draw than the figure above them and should not hold it up. */
+/**
+ * A frame later. For rows, which take longer to draw than the figure above them and should not hold
+ * it up. React's own deferred render can be thrown away half done, which FlashList does not survive.
+ */
 export function useDeferredRead<Read extends Live<unknown>>(live: Read): Read {
-  return { ...live, data: useDeferredValue(live.data) };
+  const [data, setData] = useState(live.data);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => setData(live.data));
+    return () => cancelAnimationFrame(frame);
+  }, [live.data]);
+  return { ...live, data };
 }

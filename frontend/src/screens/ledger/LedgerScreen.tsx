@@ -20,11 +20,20 @@ export function LedgerScreen({ title, subtitle, actions, ...list }: LedgerScreen
         title: count > 0 ? t('selection.count', { count }) : t('selection.none'),
         leading: <IconButton icon="close" label={t('common.cancel')} onPress={selection.end} />,
         actions: (
-          <IconButton
-            icon="checkmark-done"
-            label={t('selection.all')}
-            onPress={selection.pickAll}
-          />
+          <>
+            <IconButton
+              icon="checkmark-done"
+              label={t('selection.all')}
+              onPress={selection.pickAll}
+            />
+            {count > 0 && (
+              <IconButton
+                icon="trash-outline"
+                label={t('common.delete')}
+                onPress={selection.remove}
+              />
+            )}
+          </>
         ),
         footer: count > 0 && <SelectionBar selection={selection} />,
       }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { OptionSheet } from '../../components/Sheet/OptionSheet';
 import { Chip } from '../../components/ui/Chip';
 import { Row } from '../../components/ui/Layout';
+import { Section } from '../../components/ui/Section';
 import type { ChoiceProps } from '../../components/ui/Segments';
 import { useCardChoices } from '../../hooks/cards/useCards';
 import { useCategories } from '../../hooks/categories/useCategories';
@@ -43,7 +44,7 @@ function ChangeChip({ selection, label, options }: ChangeChipProps) {
   );
 }
 
-/** What can be done to the selected rows. */
+/** What can be changed in the selected rows. */
 export function SelectionBar({ selection }: { selection: Selection }) {
   const { t } = useTranslation();
   const flows = new Set(selection.rows.map(row => flowOf(row.type)));
@@ -64,37 +65,33 @@ export function SelectionBar({ selection }: { selection: Selection }) {
     }));
 
   return (
-    <Row wrap gap="xs">
-      <ChangeChip
-        selection={selection}
-        label={t('ledger.category')}
-        options={categories.map(({ id, name, icon }) => ({
-          value: { categoryId: id },
-          label: name,
-          icon,
-        }))}
-      />
-      <ChangeChip
-        selection={selection}
-        label={t('scope.label')}
-        options={scopes.map(scope => ({ value: { scope }, label: t(`scope.${scope}`) }))}
-      />
-      <ChangeChip
-        selection={selection}
-        label={t('selection.card')}
-        options={linkOptions('cardId', t('cards.cash'), cards)}
-      />
-      <ChangeChip
-        selection={selection}
-        label={t('selection.property')}
-        options={linkOptions('propertyId', t('links.none'), properties)}
-      />
-      <Chip
-        kind="button"
-        icon="trash-outline"
-        label={t('common.delete')}
-        onPress={selection.remove}
-      />
-    </Row>
+    <Section title={t('selection.changeAll')}>
+      <Row wrap gap="xs">
+        <ChangeChip
+          selection={selection}
+          label={t('ledger.category')}
+          options={categories.map(({ id, name, icon }) => ({
+            value: { categoryId: id },
+            label: name,
+            icon,
+          }))}
+        />
+        <ChangeChip
+          selection={selection}
+          label={t('scope.label')}
+          options={scopes.map(scope => ({ value: { scope }, label: t(`scope.${scope}`) }))}
+        />
+        <ChangeChip
+          selection={selection}
+          label={t('selection.card')}
+          options={linkOptions('cardId', t('cards.cash'), cards)}
+        />
+        <ChangeChip
+          selection={selection}
+          label={t('selection.property')}
+          options={linkOptions('propertyId', t('links.none'), properties)}
+        />
+      </Row>
+    </Section>
   );
 }

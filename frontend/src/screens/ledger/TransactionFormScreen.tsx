@@ -116,7 +116,6 @@ function Form(subject: FormSubject) {
         onChanged={form.statusChanged}
       />
       {type !== 'income' && <CardField form={form} remember={!row && !subject.original} />}
-      <PropertyField control={control} name="propertyId" categoryId={categoryId} />
       <ScopeField control={control} name="scope" record={row} />
       <TextField
         compact
@@ -127,6 +126,7 @@ function Form(subject: FormSubject) {
         onSubmitEditing={form.submit}
       />
       <NoteSuggestions form={form} row={row} />
+      <PropertyField control={control} name="propertyId" categoryId={categoryId} />
       {row && <Reuse row={row} />}
     </FormScreen>
   );
