@@ -1,5 +1,6 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const { apiUrlProblem } = require('./apiUrlRule');
 
 const root = path.join(__dirname, '..');
 const { EVCEK_PORTS, EXPO_PUBLIC_API_URL } = process.env;
@@ -7,9 +8,9 @@ const local = EVCEK_PORTS === 'local';
 const ports = path.join(root, local ? 'dev/ports' : 'adapters/src');
 const unshipped = ['dev', 'test'].map(folder => path.join(root, folder) + path.sep);
 
-if (process.env.NODE_ENV === 'production' && !EXPO_PUBLIC_API_URL) {
-  throw new Error('A release build needs the address of its API. Set EXPO_PUBLIC_API_URL.');
-}
+const release = process.env.NODE_ENV === 'production' && !local;
+const problem = release && apiUrlProblem(EXPO_PUBLIC_API_URL);
+if (problem) throw new Error(problem);
 
 const config = getDefaultConfig(__dirname);
 

@@ -1,12 +1,19 @@
 // `npm run bundle`: release exports for iOS, Android and the web, into frontend/dist.
 import { spawnSync } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
+import { apiUrlProblem } from '../frontend/apiUrlRule.js';
 
-if (!/^https?:\/\/\S+$/.test(process.env.EXPO_PUBLIC_API_URL ?? '')) {
-  console.error(
-    'A release build needs the address of its API. For example:\n  EXPO_PUBLIC_API_URL=https://api.example.com npm run bundle'
-  );
+const problem = apiUrlProblem(process.env.EXPO_PUBLIC_API_URL);
+if (problem) {
+  console.error(problem);
   process.exit(1);
+}
+
+const OPERATOR = ['EXPO_PUBLIC_OPERATOR_NAME', 'EXPO_PUBLIC_OPERATOR_CONTACT'];
+if (OPERATOR.some(name => !process.env[name])) {
+  console.warn(
+    `The privacy notice and the terms name no operator. Set ${OPERATOR.join(' and ')} before publishing.`
+  );
 }
 
 // The Hermes compiler has no build for Linux on Arm.

@@ -5,7 +5,13 @@ import { ENGINES } from './support/databases';
 import { at, rowIn, tombstoneOf } from './support/rows';
 import { startTestServer, type TestServer } from './support/testServer';
 
-const OPEN_ROUTES = ['GET /health', 'POST /auth/code', 'POST /auth/verify', 'POST /auth/session'];
+const OPEN_ROUTES = [
+  'GET /health',
+  'POST /auth/code',
+  'POST /auth/verify',
+  'POST /auth/session',
+  'GET /deletions/someone',
+];
 
 describe.each(ENGINES)('the API on $engine', ({ createDatabase }) => {
   let server: TestServer;
@@ -27,7 +33,7 @@ describe.each(ENGINES)('the API on $engine', ({ createDatabase }) => {
       );
   }
 
-  it('needs a session on every route but sign-in and health', async () => {
+  it('needs a session on every route but sign-in, health and deletions', async () => {
     const open: string[] = [];
     for (const { route } of await allRoutes()) {
       const answers = [await server.call(route), await clientOf(server.url, 'made-up')(route)];

@@ -1,56 +1,28 @@
 import type { SyncRow } from '@evcek/core';
 import { Client } from 'pg';
-import { clientOf, newAddress, type Person, personOf, refusal, signInAt } from './support/client';
-import { describeOnPostgres, postgresDatabase } from './support/databases';
-import { runNode } from './support/processes';
+import { clientOf, newAddress, type Person, personOf, refusal } from './support/client';
+import { describeOnPostgres } from './support/databases';
+import { type Deployment, startDeployment } from './support/deployment';
 import { EXPENSE, rowIn } from './support/rows';
-import { startSmtp } from './support/smtp';
+import { until } from './support/until';
 
-const MAIN = 'backend/src/main.ts';
-
-describe('the production server', () => {
-  it('names each missing or wrong setting, without its value, and stops', async () => {
-    const settings = { SMTP_URL: 'user:secret@host', PORT: 'http' };
-    const { status, output } = await runNode([MAIN], settings).ended;
-    expect(status).toBe(1);
-    expect(output.match(/^\w+ is [\w ]+/gm)).toEqual([
-      'DATABASE_URL is missing',
-      'SMTP_URL is not valid',
-      'PORT is not valid',
-    ]);
-    expect(output).not.toContain('secret');
-  });
-});
+const END_CONNECTIONS = `SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
+  WHERE datname = current_database() AND pid <> pg_backend_pid()`;
 
 describeOnPostgres('production servers on one PostgreSQL database', () => {
-  let database: Awaited<ReturnType<typeof postgresDatabase>>;
-  let smtp: Awaited<ReturnType<typeof startSmtp>>;
+  let site: Deployment;
   let first: string, second: string;
-  const started: ReturnType<typeof runNode>[] = [];
-
-  async function startServer() {
-    const settings = { DATABASE_URL: database.url, SMTP_URL: smtp.url, PORT: '0' };
-    const server = runNode([MAIN], { ...settings, MAIL_FROM: 'Evcek <evcek@example.com>' });
-    started.push(server);
-    return { ...server, url: await server.printed(/http:\/\/127\.0\.0\.1:\d+/) };
-  }
-  const operator = (...args: string[]) =>
-    runNode(['backend/src/operator.ts', ...args], { DATABASE_URL: database.url }).ended;
-  const signIn = (url: string) => signInAt(url, newAddress('kisi'), smtp.lastCode);
 
   beforeAll(async () => {
-    [database, smtp] = await Promise.all([postgresDatabase(), startSmtp()]);
+    site = await startDeployment();
     // Both find the database empty, and migrate it at the same moment.
-    [{ url: first }, { url: second }] = await Promise.all([startServer(), startServer()]);
+    [{ url: first }, { url: second }] = await Promise.all([site.startServer(), site.startServer()]);
   });
-  afterAll(async () => {
-    await Promise.all(started.map(server => server.stop('SIGKILL')));
-    await Promise.all([database.drop(), smtp.close()]);
-  });
+  afterAll(() => site.close());
 
   it('mail a code over SMTP, and share the session that it buys', async () => {
-    const person = await signIn(first);
-    expect(smtp.mails.at(-1)).toMatchObject({
+    const person = await site.signIn(first);
+    expect(site.smtp.mails.at(-1)).toMatchObject({
       from: 'evcek@example.com',
       to: person.email,
       subject: 'Evcek doğrulama kodunuz',
@@ -67,23 +39,25 @@ describeOnPostgres('production servers on one PostgreSQL database', () => {
   });
 
   it("give premium only by the operator's command", async () => {
-    const { call, email, me } = await signIn(first);
+    const { call, email, me } = await site.signIn(first);
     expect((await call('POST /dev/premium', { active: true })).status).toBe(404);
     expect((await call('POST /me/purchase', { receipt: 'local:yearly' })).status).toBe(402);
-    expect((await operator('grant-premium', email, '31.12.2099')).status).toBe(1);
-    expect((await operator('grant-premium', 'yok@example.com')).output).toMatch(/^No account/);
+    expect((await site.operator('grant-premium', email, '31.12.2099')).status).toBe(1);
+    expect((await site.operator('grant-premium', 'yok@example.com')).output).toMatch(/^No account/);
 
-    await operator('grant-premium', email.toUpperCase(), '2099-12-31');
+    await site.operator('grant-premium', email.toUpperCase(), '2099-12-31');
     expect((await me()).isPremium).toBe(true);
-    await operator('end-premium', email);
+    await site.operator('end-premium', email);
     expect((await me()).isPremium).toBe(false);
   });
 
   it('show a reader every row that concurrent writers add', async () => {
-    const owner = await signIn(first);
-    await operator('grant-premium', owner.email);
+    const owner = await site.signIn(first);
+    await site.operator('grant-premium', owner.email);
     const { id, inviteCode } = (await owner.call('POST /household')).body;
-    const members = await Promise.all([1, 2, 3].flatMap(() => [signIn(first), signIn(second)]));
+    const members = await Promise.all(
+      [1, 2, 3].flatMap(() => [site.signIn(first), site.signIn(second)])
+    );
     const written: string[] = [];
     let writing = true;
 
@@ -113,8 +87,8 @@ describeOnPostgres('production servers on one PostgreSQL database', () => {
   });
 
   it('lose no acknowledged write, and keep no half batch, when one is killed', async () => {
-    const doomed = await startServer();
-    const person = await signIn(doomed.url);
+    const doomed = await site.startServer();
+    const person = await site.signIn(doomed.url);
     const acknowledged: string[] = [];
     async function writeUntilKilled() {
       for (;;) {
@@ -131,10 +105,12 @@ describeOnPostgres('production servers on one PostgreSQL database', () => {
     expect(stored.length % 10).toBe(0);
   });
 
-  it('answer a request under way before shutting down', async () => {
-    const server = await startServer();
-    const person = await signIn(server.url);
-    const blocker = new Client(database.url);
+  it('answer a request under way, and a waiting pull, before shutting down', async () => {
+    const server = await site.startServer();
+    const person = await site.signIn(server.url);
+    const waiting = person.awaitNews((await personOf(first, person.session).pull()).cursor);
+    await server.printed(/sync\/pull/);
+    const blocker = new Client(site.database.url);
     await blocker.connect();
     await blocker.query('BEGIN; LOCK records');
 
@@ -142,40 +118,94 @@ describeOnPostgres('production servers on one PostgreSQL database', () => {
     await server.printed(/sync\/push/);
     const ended = server.stop('SIGTERM');
     await server.printed(/Shutting down/);
+    expect(await waiting).toMatchObject({ status: 200, body: { rows: [] } });
     await blocker.end();
     expect(await pushing).toEqual(['ok']);
     expect((await ended).status).toBe(0);
   });
 
   it('outlive their database connections', async () => {
-    const { call } = await signIn(first);
-    await database.run(`SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
-      WHERE datname = current_database() AND pid <> pg_backend_pid()`);
+    const { call } = await site.signIn(first);
+    await site.database.run(END_CONNECTIONS);
     await call('GET /health');
     expect(await call('GET /health')).toEqual({ status: 200, body: { status: 'ok' } });
   });
 
-  it("reset old cursors after the operator's after-restore command", async () => {
-    const person = await signIn(first);
-    const { cursor } = await person.pull();
-    expect((await operator('after-restore')).status).toBe(0);
-    const returning = await signInAt(second, person.email, smtp.lastCode);
-    expect((await returning.pull(cursor)).reset).toBe(true);
+  it('wake a pull that waits on one for a write to the other, also after a lost connection', async () => {
+    const server = await site.startServer();
+    const person = await site.signIn(second);
+    const listeners = () =>
+      site.database.run(`SELECT pid FROM pg_stat_activity
+        WHERE datname = current_database() AND query LIKE 'LISTEN%' AND state = 'idle'`);
+    const { length } = await listeners();
+    await site.database.run(END_CONNECTIONS);
+    await until(async () => (await listeners()).length >= length);
+
+    const waiting = personOf(server.url, person.session).awaitNews((await person.pull()).cursor);
+    await server.printed(/sync\/pull/);
+    await clientOf(server.url)('GET /health');
+    const row = rowIn(person.id);
+    await person.push(row);
+    expect((await waiting).body.rows).toMatchObject([row]);
+  });
+
+  it('fault, mail: keep the allowance and the delivered code when a mail fails', async () => {
+    const [call, email] = [clientOf(first), newAddress('kisi')];
+    const ask = () => call('POST /auth/code', { email });
+    await ask();
+    for (const [status, text] of [
+      [451, 'Later'],
+      [550, '5.7.1 Relaying denied'],
+    ] as const) {
+      site.smtp.refuseAll(status, text);
+      for (let tries = 0; tries < 3; tries++)
+        expect(await ask()).toEqual(refusal(503, 'mailUnavailable'));
+    }
+    site.smtp.refuseAll();
+    expect(
+      (await call('POST /auth/verify', { email, code: site.smtp.lastCode(email) })).status
+    ).toBe(200);
+    expect((await ask()).status).toBe(204);
+  });
+
+  it('fault, mail: say that an address is refused, and not to try again', async () => {
+    expect(await clientOf(first)('POST /auth/code', { email: 'kisi@refused.test' })).toEqual(
+      refusal(422, 'addressRefused')
+    );
+  });
+
+  it("fault, limits: let no caller behind an unnamed proxy use up the others' sign-ins", async () => {
+    const askFrom = async (forwarded?: string) => {
+      const call = clientOf(first, undefined, forwarded ? { 'x-forwarded-for': forwarded } : {});
+      return (await call('POST /auth/code', { email: newAddress('kisi') })).status;
+    };
+    await Promise.all([askFrom('203.0.113.7'), askFrom()]);
+    await site.database.run('UPDATE counters SET used = 1000');
+
+    const callers = ['203.0.113.7', '203.0.113.9, 203.0.113.7', '203.0.113.8', undefined];
+    expect(await Promise.all(callers.map(askFrom))).toEqual([429, 429, 204, 204]);
   });
 
   it('log no code, token, address, amount or symbol, even on a fault', async () => {
-    const server = await startServer();
-    const person = await signIn(server.url);
+    const server = await site.startServer();
+    const person = await site.signIn(server.url);
     await person.push(rowIn(person.id, { data: { ...EXPENSE, amountMinor: 98_765_432_109 } }));
     await person.call('GET /rates?symbols=THYAO');
-    expect(await person.call('POST /auth/code', { email: 'kisi@refused.test' })).toEqual(
-      refusal(503, 'mailUnavailable')
-    );
+    site.smtp.refuseAll(451, `Mail for ${person.email} is refused for now`);
+    await person.call('POST /auth/code', { email: person.email });
+    site.smtp.refuseAll();
 
     const { output } = await server.stop('SIGTERM');
     expect(output).toContain('EENVELOPE');
     const { email, session } = person;
-    const secrets = [email, session.token, smtp.lastCode(email), '98765432109', 'THYAO', 'refused'];
+    const secrets = [
+      email,
+      session.token,
+      site.smtp.lastCode(email),
+      '98765432109',
+      'THYAO',
+      'refused',
+    ];
     expect(secrets.filter(secret => output.includes(secret))).toEqual([]);
   });
 });

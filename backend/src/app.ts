@@ -12,7 +12,8 @@ import { accountController } from './controller/accountController';
 import { assistantController } from './controller/assistantController';
 import { householdController } from './controller/householdController';
 import { readJsonBodies } from './controller/jsonBodies';
-import { answerProblem } from './controller/problems';
+import { priceIndexController } from './controller/priceIndexController';
+import { answerProblem, logFault } from './controller/problems';
 import { ratesController } from './controller/ratesController';
 import { createServe } from './controller/serve';
 import { signInController } from './controller/signInController';
@@ -21,9 +22,12 @@ import { syncController } from './controller/syncController';
 import { createAccountService } from './service/accountService';
 import { createAssistantService } from './service/assistantService';
 import type { ServerContext } from './service/context';
+import { createDeletionService } from './service/deletion/deletionService';
 import { createHouseholdService } from './service/householdService';
+import { createPriceIndexService } from './service/priceIndexService';
 import { createRatesService } from './service/ratesService';
 import { Refusal } from './service/refusal';
+import { requireOriginalDatabase } from './service/restores';
 import { createSignInService } from './service/signInService';
 import { createSyncService } from './service/sync/syncService';
 
@@ -76,14 +80,25 @@ export async function buildApp(context: ServerContext, { logLevel, ...options }:
   });
   app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
 
+  const deletions = createDeletionService(context, error => logFault(app.log, error));
+  const stopSweeping = deletions.start();
+  app.addHook('preClose', () => {
+    context.store.changes.close();
+    return stopSweeping();
+  });
+
   const signIn = createSignInService(context);
-  const serve = createServe(app, signIn.identify);
-  statusController(serve, context.store.ping);
+  const serve = createServe(app, {
+    checkDatabase: () => requireOriginalDatabase(context),
+    identify: signIn.identify,
+  });
+  statusController(serve);
   signInController(serve, signIn);
-  accountController(serve, createAccountService(context));
+  accountController(serve, createAccountService(context), deletions);
   householdController(serve, createHouseholdService(context));
-  syncController(serve, createSyncService(context));
+  syncController(serve, createSyncService(context, deletions.erase));
   ratesController(serve, createRatesService(context));
+  priceIndexController(serve, createPriceIndexService(context));
   assistantController(serve, createAssistantService(context));
   return { app, serve };
 }

@@ -1,13 +1,23 @@
 import { buildApp } from './app';
 import { exitWith } from './config/exitWith';
+import { isPrivateAddress } from './config/networks';
 import { readSettings, serverSettings } from './config/settings';
 import { createAdviser } from './gateway/adviser';
+import { openDeletionLog } from './gateway/deletionLog';
+import { loadIndexFeed } from './gateway/feeds/indexFeed';
 import { createSmtpMailer } from './gateway/mailer';
 import { loadPriceFeeds } from './gateway/priceFeeds';
 import { refusingVerifier } from './gateway/purchaseVerifier';
 import { postgresDialect } from './repository/postgres';
 import { openStore } from './repository/store';
 import type { ServerContext } from './service/context';
+import { checkDatabaseAtStart } from './service/restores';
+
+/** A migration may take longer than a request's statements are allowed to. */
+async function openMigratedStore(url: string) {
+  await (await openStore(postgresDialect(url, { patient: true }))).close();
+  return openStore(postgresDialect(url));
+}
 
 async function main() {
   const settings = readSettings(serverSettings, process.env);
@@ -17,12 +27,16 @@ async function main() {
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     purchaseVerifier: refusingVerifier,
     priceFeeds: await loadPriceFeeds(settings.PRICE_FEEDS_FILE),
+    indexFeed: await loadIndexFeed(settings.PRICE_INDEX_FEED_FILE),
     adviser: createAdviser(url && model ? { url, model, key } : undefined),
-    store: await openStore(postgresDialect(settings.DATABASE_URL)),
+    accountLimitBytes: settings.ACCOUNT_LIMIT_MB * 1e6,
+    deletionLog: await openDeletionLog(settings.DELETIONS_FILE),
+    store: await openMigratedStore(settings.DATABASE_URL),
   };
+  await checkDatabaseAtStart(context);
   const { app } = await buildApp(context, {
     logLevel: settings.LOG_LEVEL,
-    trustProxy: settings.TRUSTED_PROXIES,
+    trustProxy: settings.TRUSTED_PROXIES ?? isPrivateAddress,
   });
 
   // A request under way at shutdown is answered, and its connection is then not kept alive.

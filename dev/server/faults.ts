@@ -16,8 +16,11 @@ export const faultSchema = z.object({
 });
 type Fault = z.infer<typeof faultSchema>;
 
-/** Switches that make the server misbehave. The `/dev/` routes are never hit. */
-export function addFaults(app: FastifyInstance) {
+/**
+ * Switches that make the server misbehave. The `/dev/` routes are never hit. A switch ends the
+ * pulls that are waiting, so that open phones meet it at once.
+ */
+export function addFaults(app: FastifyInstance, endWaits: () => void) {
   let current: Fault = {};
   const faultFor = ({ url, method }: FastifyRequest) =>
     method !== 'OPTIONS' && !url.startsWith('/dev/') && url.startsWith(current.path ?? '/')
@@ -40,6 +43,7 @@ export function addFaults(app: FastifyInstance) {
   return {
     set(fault: Fault) {
       current = fault;
+      endWaits();
     },
     clear() {
       current = {};

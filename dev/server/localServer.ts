@@ -1,11 +1,14 @@
 import { buildApp } from '@evcek/backend/src/app';
+import { DEFAULT_ACCOUNT_LIMIT_MB } from '@evcek/backend/src/config/settings';
 import { createAdviser } from '@evcek/backend/src/gateway/adviser';
 import type { ServerContext } from '@evcek/backend/src/service/context';
+import { adoptDatabase } from '@evcek/backend/src/service/restores';
 import { readUserRecord } from '@evcek/backend/src/service/userRecord';
 import { LAST_DAY } from '@evcek/core';
 import { devRoutes } from './devRoutes';
 import { addFaults } from './faults';
 import { openLocalStore } from './localStore';
+import { memoryDeletionLog } from './memoryDeletionLog';
 import { createOutbox } from './outbox';
 import { createSamplePrices } from './samplePrices';
 
@@ -29,6 +32,8 @@ export async function startLocalServer(options: LocalServerOptions = {}) {
   const context: ServerContext = {
     store,
     now: () => new Date(),
+    deletionLog: memoryDeletionLog(),
+    accountLimitBytes: DEFAULT_ACCOUNT_LIMIT_MB * 1e6,
     mailer: outbox,
     purchaseVerifier: {
       paidUntil: receipt => Promise.resolve(receipt.startsWith('local:') ? FOR_GOOD : null),
@@ -37,12 +42,14 @@ export async function startLocalServer(options: LocalServerOptions = {}) {
     adviser: createAdviser(),
     ...replaced,
   };
+  // A data folder is only ever moved whole.
+  await adoptDatabase(context);
 
   const { app, serve } = await buildApp(context, {
     logLevel: quiet ? 'silent' : 'error',
     forceCloseConnections: true,
   });
-  const faults = addFaults(app);
+  const faults = addFaults(app, store.changes.endWaits);
   serve(devRoutes.faults, ({ body }) => {
     faults.set(body);
     return Promise.resolve();

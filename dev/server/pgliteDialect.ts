@@ -1,8 +1,11 @@
 import type { PGlite } from '@electric-sql/pglite';
 import {
+  CHANGES_CHANNEL,
+  type ListeningDialect,
+} from '@evcek/backend/src/repository/changeNotices';
+import {
   CompiledQuery,
   type DatabaseConnection,
-  type Dialect,
   type Driver,
   PostgresAdapter,
   PostgresIntrospector,
@@ -41,7 +44,8 @@ function pgliteDriver(pglite: PGlite): Driver {
   };
 }
 
-export const pgliteDialect = (pglite: PGlite): Dialect => ({
+export const pgliteDialect = (pglite: PGlite): ListeningDialect => ({
+  listen: onNotice => pglite.listen(CHANGES_CHANNEL, onNotice),
   createDriver: () => pgliteDriver(pglite),
   createAdapter: () => new PostgresAdapter(),
   createIntrospector: db => new PostgresIntrospector(db),

@@ -2,9 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { postgresDatabase } from '@evcek/backend/__tests__/support/databases';
-import { runNode } from '@evcek/backend/__tests__/support/processes';
-import { startSmtp } from '@evcek/backend/__tests__/support/smtp';
+import { startDeployment } from '@evcek/backend/__tests__/support/deployment';
 import { serveWeb } from '@evcek/dev/browser/webBuild';
 import { expect, test } from '@playwright/test';
 import { AppPage } from '../pages/AppPage';
@@ -43,11 +41,13 @@ test.beforeAll(async () => {
   expect(status, stderr).toBe(0);
 });
 
-test('a release build with no API address fails with a clear message', () => {
-  const { status, stderr } = run('bundle', [], { EXPO_PUBLIC_API_URL: '' });
-  expect(status).toBe(1);
-  expect(stderr).toContain('needs the address of its API');
-});
+for (const address of ['', 'http://api.example.com', 'http://localhost.example.com']) {
+  test(`a release build with the API address "${address}" fails with a clear message`, () => {
+    const { status, stderr } = run('bundle', [], { EXPO_PUBLIC_API_URL: address });
+    expect(status).toBe(1);
+    expect(stderr).toContain('needs the https:// address of its API');
+  });
+}
 
 for (const platform of ['ios', 'android', 'web']) {
   test(`the ${platform} bundle holds the API address and nothing from dev/ or test/`, () => {
@@ -83,33 +83,21 @@ test("iOS asks for three permissions, each in the app's own Turkish words", () =
 test('the web export and the production server carry a user from sign-in to Kalan', async ({
   page,
 }) => {
-  const [database, smtp, web] = await Promise.all([
-    postgresDatabase(),
-    startSmtp(),
-    serveWeb(apiUrl, OUTPUT),
-  ]);
-  const settings = {
-    DATABASE_URL: database.url,
-    SMTP_URL: smtp.url,
-    HOST: '127.0.0.1',
-    PORT: port,
-  };
-  const server = runNode(['backend/src/main.ts'], settings);
+  const [site, web] = await Promise.all([startDeployment(), serveWeb(apiUrl, OUTPUT)]);
   try {
-    await server.printed(/http:\/\/127/);
+    await site.startServer({ PORT: port });
     const app = new AppPage(page, web.url);
     await app.open();
-    await new SignInPage(app, smtp).signIn('uye@example.com');
+    await new SignInPage(app, site.smtp).signIn('uye@example.com');
     await new LedgerPage(app).add({ type: 'Gelir', amount: '72.000', category: 'Maaş' });
     await expect(app.figure('remaining')).toHaveText('₺72.000,00');
 
     await app.open('premium');
     await expect(app.text('Bu sürümde satın alma yapılamıyor.')).toBeVisible();
-    await runNode(['backend/src/operator.ts', 'grant-premium', 'uye@example.com'], settings).ended;
+    await site.operator('grant-premium', 'uye@example.com');
     await page.reload();
     await expect(app.text('Premium aboneliğiniz aktif.')).toBeVisible();
   } finally {
-    await server.stop('SIGTERM');
-    await Promise.all([database.drop(), smtp.close(), web.close()]);
+    await Promise.all([site.close(), web.close()]);
   }
 });

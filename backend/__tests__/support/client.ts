@@ -1,14 +1,24 @@
 import { randomUUID } from 'node:crypto';
-import type { PushResult, SyncPage, SyncRow, User } from '@evcek/core';
+import {
+  FORMAT,
+  FORMAT_HEADER,
+  type PushResult,
+  type SyncPage,
+  type SyncRow,
+  type User,
+} from '@evcek/core';
+
+export const inFormat = (format: unknown) => ({ [FORMAT_HEADER]: String(format) });
 
 /** Plain HTTP, so that tests see statuses and can send what the app never would. */
-export function clientOf(url: string, token?: string) {
+export function clientOf(url: string, token?: string, headers: object = inFormat(FORMAT)) {
   return async (request: string, body?: unknown) => {
     const [method, path] = request.split(' ');
     const response = await fetch(url + path, {
       method,
       body: JSON.stringify(body),
       headers: {
+        ...headers,
         ...(token && { authorization: `Bearer ${token}` }),
         ...(body !== undefined && { 'content-type': 'application/json' }),
       },
@@ -22,8 +32,12 @@ export const refusal = (status: number, code: string) => ({ status, body: { code
 
 export const newAddress = (role: string) => `${role}-${randomUUID().slice(0, 8)}@example.com`;
 
-export function personOf(url: string, { token, user }: { token: string; user: User }) {
-  const call = clientOf(url, token);
+export function personOf(
+  url: string,
+  { token, user }: { token: string; user: User },
+  headers?: object
+) {
+  const call = clientOf(url, token, headers);
   const pull = async (since = ''): Promise<SyncPage> =>
     (await call(`GET /sync/pull?since=${since}`)).body;
   const results = async (...rows: unknown[]): Promise<PushResult[]> =>
@@ -34,6 +48,9 @@ export function personOf(url: string, { token, user }: { token: string; user: Us
     session: { token, user },
     call,
     pull,
+    /** A pull that waits for news. */
+    awaitNews: (since: string, seconds = 50) =>
+      call(`GET /sync/pull?since=${since}&wait=${seconds}`),
     results,
     push: async (...rows: unknown[]) => (await results(...rows)).map(result => result.status),
     me: async (): Promise<User> => (await call('GET /me')).body,

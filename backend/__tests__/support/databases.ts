@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { PGlite } from '@electric-sql/pglite';
 import { pgliteDialect } from '@evcek/dev/server/pgliteDialect';
-import type { Dialect } from 'kysely';
 import { Client } from 'pg';
+import type { ListeningDialect } from '../../src/repository/changeNotices';
 import { postgresDialect } from '../../src/repository/postgres';
 
 /** An empty database that no other test shares. */
 export interface TestDatabase {
-  dialect(): Dialect;
+  dialect(): ListeningDialect;
   /** Runs a script beside the server, and returns its last statement's rows. */
   run(script: string): Promise<unknown[]>;
   drop(): Promise<unknown>;

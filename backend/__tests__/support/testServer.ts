@@ -1,19 +1,36 @@
-import { startLocalServer } from '@evcek/dev/server/localServer';
+import { type LocalServerOptions, startLocalServer } from '@evcek/dev/server/localServer';
+import { memoryDeletionLog } from '@evcek/dev/server/memoryDeletionLog';
 import { openStore } from '../../src/repository/store';
 import { createOperatorService } from '../../src/service/operatorService';
 import { clientOf, newAddress, type Person, signInAt } from './client';
 import type { TestDatabase } from './databases';
 
 /** Parents first. */
-const TABLES = ['users', 'sessions', 'spaces', 'records', 'households', 'memberships', 'epoch'];
+const TABLES = [
+  'users',
+  'sessions',
+  'spaces',
+  'records',
+  'households',
+  'memberships',
+  'epoch',
+  'receipts',
+  'deletions',
+  'erasures',
+];
 
 /** The local server on a database of the test's own, with a clock that the test can move on. */
-export async function startTestServer(database: TestDatabase, clock = Date.now) {
+export async function startTestServer(
+  database: TestDatabase,
+  clock = Date.now,
+  options: LocalServerOptions = {}
+) {
   let skipped = 0;
   const now = () => new Date(clock() + skipped);
   const store = await openStore(database.dialect());
-  const local = await startLocalServer({ store, now, quiet: true });
-  const operator = createOperatorService({ store, now });
+  const context = { store, now, deletionLog: memoryDeletionLog() };
+  const local = await startLocalServer({ ...context, quiet: true, ...options });
+  const operator = createOperatorService(context);
   const signIn = (email = newAddress('kisi')) => signInAt(local.url, email, local.outbox.lastCode);
 
   async function invite(owner: Person, guest: Person) {

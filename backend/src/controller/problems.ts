@@ -1,5 +1,5 @@
 import { PROBLEM_STATUS, type ProblemCode } from '@evcek/core';
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyBaseLogger, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { Refusal } from '../service/refusal';
 
 function codeOf(error: FastifyError | Refusal): ProblemCode {
@@ -14,10 +14,17 @@ function traceOf(error: unknown): object | undefined {
   return {
     name: error.name,
     code: 'code' in error ? error.code : undefined,
+    advice: error instanceof Refusal ? error.advice : undefined,
     at: error.stack?.match(/(?<=^ {4}at ).+/gm),
     cause: traceOf(error.cause),
   };
 }
+
+export const logFault = (
+  log: FastifyBaseLogger,
+  error: unknown,
+  code: ProblemCode = 'serverFault'
+) => log.error({ fault: traceOf(error) }, code);
 
 /** The one error handler: whatever went wrong, the answer is `{code}` with that code's status. */
 export function answerProblem(
@@ -27,6 +34,6 @@ export function answerProblem(
 ) {
   const code = codeOf(error);
   const status = PROBLEM_STATUS[code];
-  if (status >= 500) request.log.error({ fault: traceOf(error) }, code);
+  if (status >= 500) logFault(request.log, error, code);
   void reply.code(status).send({ code });
 }

@@ -1,12 +1,18 @@
-import { problemSchema, type Route } from '@evcek/core';
+import { FORMAT, FORMAT_HEADER, problemSchema, type Route } from '@evcek/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import { isPrivateAddress } from '../config/networks';
 import type { Caller } from '../service/context';
+import { Refusal } from '../service/refusal';
 
 /** The parts that the route declares, already checked, and the caller unless it is open. */
 type Checked<R extends Route> = {
   [Part in ('params' | 'query' | 'body') & keyof R]: z.output<R[Part]>;
-} & (R extends { open: true } ? { ip: string } : { ip: string; caller: Caller });
+} & (R extends { open: true } ? unknown : { caller: Caller }) & {
+    ip: string | undefined;
+    /** Aborts when the caller hangs up. */
+    signal: AbortSignal;
+  };
 
 type Handler<R extends Route> = (
   request: Checked<R>
@@ -14,13 +20,38 @@ type Handler<R extends Route> = (
 
 export type Serve = <R extends Route>(route: R, handler: Handler<R>) => void;
 
+interface Guards {
+  /** Refuses while the database must not be served. */
+  checkDatabase: () => Promise<void>;
+  identify: (token: string) => Promise<Omit<Caller, 'format'>>;
+}
+
+const headers = z.looseObject({
+  [FORMAT_HEADER]: z.string().describe("The caller's format. Without it, 1.").optional(),
+});
+
+/** Read before the body, which a later format may shape differently. */
+function formatOf(request: FastifyRequest) {
+  const format = Number(request.headers[FORMAT_HEADER] ?? 1);
+  if (!Number.isInteger(format) || format < 1) throw new Refusal('badRequest');
+  if (format > FORMAT) throw new Refusal('serverOutdated');
+  return format;
+}
+
+/** None if a proxy has not passed it on: the proxy's own address would stand for everyone. */
+const callerAddress = ({ ip, socket }: FastifyRequest) =>
+  ip === socket.remoteAddress && isPrivateAddress(ip) ? undefined : ip;
+
 /** Makes the function that registers a route from its description in the API's contracts. */
-export function createServe(app: FastifyInstance, identify: (token: string) => Promise<Caller>) {
+export function createServe(app: FastifyInstance, { checkDatabase, identify }: Guards) {
   app.decorateRequest('caller', null);
 
-  async function requireSession(request: FastifyRequest) {
+  async function admit(request: FastifyRequest, { open }: Route) {
+    const format = formatOf(request);
+    await checkDatabase();
+    if (open) return;
     const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
-    request.setDecorator('caller', await identify(token));
+    request.setDecorator('caller', { ...(await identify(token)), format });
   }
 
   const serve: Serve = (route, handler) => {
@@ -32,6 +63,7 @@ export function createServe(app: FastifyInstance, identify: (token: string) => P
       schema: {
         summary,
         security: open ? [] : [{ session: [] }],
+        headers,
         ...(params && { params }),
         ...(query && { querystring: query }),
         ...(body && { body }),
@@ -40,9 +72,16 @@ export function createServe(app: FastifyInstance, identify: (token: string) => P
           default: problemSchema,
         },
       },
-      onRequest: open ? [] : [requireSession],
+      onRequest: request => admit(request, route),
       async handler(request, reply) {
-        const result = await handler(request as unknown as Checked<typeof route>);
+        const result = await handler({
+          params: request.params,
+          query: request.query,
+          body: request.body,
+          caller: request.getDecorator('caller'),
+          ip: callerAddress(request),
+          signal: request.signal,
+        } as unknown as Checked<typeof route>);
         return reply.code(answer ? 200 : 204).send(result);
       },
     });

@@ -1,4 +1,5 @@
 import { createTransport } from 'nodemailer';
+import { z } from 'zod';
 
 export interface Mail {
   to: string;
@@ -6,12 +7,22 @@ export interface Mail {
   text: string;
 }
 
+/** The mail server will never take mail for this address, so trying again is no use. */
+export class AddressRefused extends Error {}
+
 export interface Mailer {
   send(mail: Mail): Promise<void>;
 }
 
 /** Shorter than the app's own wait, so that the user hears of a stalled mail server. */
 const TIMEOUT_MS = 10_000;
+
+/** An answer about relaying, the sender or policy (5.7.x) is a fault of the settings instead. */
+const refusedAddressSchema = z.object({
+  command: z.literal('RCPT TO'),
+  responseCode: z.literal([501, 550, 551, 553, 556]),
+  response: z.string().refine(text => !/\b(5\.7\.\d|relay|sender)/i.test(text)),
+});
 
 export function createSmtpMailer(url: string, from: string): Mailer {
   const transport = createTransport({
@@ -22,7 +33,9 @@ export function createSmtpMailer(url: string, from: string): Mailer {
   });
   return {
     async send(mail) {
-      await transport.sendMail({ ...mail, from });
+      await transport.sendMail({ ...mail, from }).catch((error: unknown) => {
+        throw refusedAddressSchema.safeParse(error).success ? new AddressRefused() : error;
+      });
     },
   };
 }

@@ -1,8 +1,8 @@
-import type { Insertable, Updateable } from 'kysely';
+import { type Insertable, sql, type Updateable } from 'kysely';
 import type { Db, Tables } from './tables';
 
-export function createAccountRepository(db: Db) {
-  const accounts = db
+export const selectAccounts = (db: Db) =>
+  db
     .selectFrom('users')
     .leftJoin('memberships', 'memberships.userId', 'users.id')
     .leftJoin('households', 'households.id', 'memberships.householdId')
@@ -10,6 +10,9 @@ export function createAccountRepository(db: Db) {
     .selectAll('users')
     .select(['memberships.householdId', 'memberships.id as membershipId'])
     .select(['households.ownerId', 'owner.premiumUntil as ownerPremiumUntil']);
+
+export function createAccountRepository(db: Db) {
+  const accounts = selectAccounts(db);
 
   return {
     byId: (id: string) => accounts.where('users.id', '=', id).executeTakeFirst(),
@@ -19,8 +22,28 @@ export function createAccountRepository(db: Db) {
     bySession: (tokenHash: string) =>
       accounts
         .innerJoin('sessions', 'sessions.userId', 'users.id')
+        .select('sessions.usedAt')
         .where('sessions.tokenHash', '=', tokenHash)
         .executeTakeFirst(),
+
+    async anyOf(ids: string[]): Promise<boolean> {
+      const named = db
+        .selectFrom('users')
+        .select('id')
+        .where('id', '=', sql<string>`ANY(${ids})`);
+      return !!(await named.executeTakeFirst());
+    },
+
+    /** Gives a receipt to the user, unless it is already someone's. Returns whose it is. */
+    async claimReceipt(receipt: Tables['receipts']): Promise<string> {
+      const { userId } = await db
+        .insertInto('receipts')
+        .values(receipt)
+        .onConflict(conflict => conflict.column('hash').doUpdateSet({ hash: receipt.hash }))
+        .returning('userId')
+        .executeTakeFirstOrThrow();
+      return userId;
+    },
 
     /** Adds the account, unless the address has one. Returns the account's id. */
     async ensure(account: Insertable<Tables['users']>): Promise<string> {

@@ -43,6 +43,10 @@ export function createCredentialRepository(db: Db) {
       await db.insertInto('sessions').values(session).execute();
     },
 
+    async noteUse(tokenHash: string, usedAt: Date) {
+      await db.updateTable('sessions').set({ usedAt }).where('tokenHash', '=', tokenHash).execute();
+    },
+
     async dropSession(tokenHash: string) {
       await db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
     },

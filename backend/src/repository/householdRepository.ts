@@ -7,19 +7,20 @@ export function createHouseholdRepository(db: Db) {
   return {
     all: () => households.execute(),
 
-    byId: (id: string) => households.where('id', '=', id).executeTakeFirstOrThrow(),
+    exists: async (id: string) => !!(await households.where('id', '=', id).executeTakeFirst()),
 
     byInvite: (code: string) => households.where('inviteCode', '=', code).executeTakeFirst(),
 
     /** Longest-standing first. */
-    members: (householdId: string) =>
-      db
+    async memberIds(householdId: string) {
+      const members = await db
         .selectFrom('memberships')
-        .innerJoin('users', 'users.id', 'memberships.userId')
-        .select(['users.id', 'email', 'displayName', 'joinedAt'])
+        .select('userId')
         .where('householdId', '=', householdId)
         .orderBy('seniority')
-        .execute(),
+        .execute();
+      return members.map(member => member.userId);
+    },
 
     async add(household: Tables['households']) {
       await db.insertInto('households').values(household).execute();
@@ -27,6 +28,11 @@ export function createHouseholdRepository(db: Db) {
 
     async update(id: string, changes: Updateable<Tables['households']>) {
       await db.updateTable('households').set(changes).where('id', '=', id).execute();
+    },
+
+    /** Takes its memberships with it, but not its space. */
+    async drop(id: string) {
+      await db.deleteFrom('households').where('id', '=', id).execute();
     },
 
     async addMember(membership: Insertable<Tables['memberships']>) {

@@ -1,34 +1,32 @@
-import { CamelCasePlugin, type Dialect, type IsolationLevel, Kysely, Migrator, sql } from 'kysely';
+import { CamelCasePlugin, type IsolationLevel, Kysely, Migrator } from 'kysely';
 import { createAccountRepository } from './accountRepository';
+import { createChangeNotices, type ListeningDialect } from './changeNotices';
 import { createCounterRepository } from './counterRepository';
 import { createCredentialRepository } from './credentialRepository';
+import { createDeletionRepository } from './deletionRepository';
 import { createHouseholdRepository } from './householdRepository';
-import { accounts } from './migrations/001-accounts';
-import { spaces } from './migrations/002-spaces';
-import { format2 } from './migrations/003-format-2';
-import { priceIndex } from './migrations/004-price-index';
+import { MIGRATIONS } from './migrations';
+import { createOriginRepository } from './originRepository';
+import { createOverviewRepository } from './overviewRepository';
+import { createPriceIndexRepository } from './priceIndexRepository';
 import { createSpaceRepository } from './spaceRepository';
 import type { Db, Tables } from './tables';
-
-/** A released migration never changes. */
-const MIGRATIONS = {
-  '001-accounts': accounts,
-  '002-spaces': spaces,
-  '003-format-2': format2,
-  '004-price-index': priceIndex,
-};
 
 const repositoriesOn = (db: Db) => ({
   accounts: createAccountRepository(db),
   counters: createCounterRepository(db),
   credentials: createCredentialRepository(db),
+  deletions: createDeletionRepository(db),
   households: createHouseholdRepository(db),
+  origin: createOriginRepository(db),
+  overviews: createOverviewRepository(db),
+  priceIndex: createPriceIndexRepository(db),
   spaces: createSpaceRepository(db),
 });
 export type Repositories = ReturnType<typeof repositoriesOn>;
 
 /** Connects and migrates. Kysely's lock lets several processes start at once. */
-export async function openStore(dialect: Dialect) {
+export async function openStore(dialect: ListeningDialect) {
   const plugins = [new CamelCasePlugin({ maintainNestedObjectKeys: true })];
   const db = new Kysely<Tables>({ dialect, plugins });
   const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
@@ -37,6 +35,9 @@ export async function openStore(dialect: Dialect) {
     await db.destroy();
     throw new Error('The database could not be opened and migrated.', { cause: error });
   }
+
+  const changes = createChangeNotices();
+  const stopListening = await dialect.listen(changes.deliver);
 
   const isolated =
     (level: IsolationLevel) =>
@@ -52,8 +53,8 @@ export async function openStore(dialect: Dialect) {
     transaction: isolated('read committed'),
     /** A transaction whose reads all see one moment. */
     snapshot: isolated('repeatable read'),
-    ping: () => sql`SELECT 1`.execute(db),
-    close: () => db.destroy(),
+    changes,
+    close: () => stopListening().then(() => db.destroy()),
   };
 }
 export type Store = Awaited<ReturnType<typeof openStore>>;

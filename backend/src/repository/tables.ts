@@ -11,7 +11,9 @@ export interface Tables {
   };
   signInCodes: { email: string; codeHash: string; tries: number; expiresAt: Date };
   identityTokens: { tokenHash: string; email: string; expiresAt: Date };
-  sessions: { tokenHash: string; userId: string; createdAt: Date };
+  sessions: { tokenHash: string; userId: string; createdAt: Date; usedAt: Date };
+  /** Each accepted receipt, and the one account that it counts for. */
+  receipts: { hash: string; userId: string };
   counters: { key: string; used: number; expiresAt: Date };
   households: {
     id: string;
@@ -33,6 +35,8 @@ export interface Tables {
     lastSeq: Generated<number>;
     /** The highest format that was written to it. */
     format: Generated<number>;
+    /** The size of its rows, which triggers keep. */
+    bytes: Generated<number>;
   };
   records: {
     space: string;
@@ -54,6 +58,24 @@ export interface Tables {
     /** Set by the operator's command, so the feed leaves it alone. */
     typed: boolean;
   };
+  deletions: {
+    userId: string;
+    at: Date;
+    /** The household that the account owned, and the member who took it over. */
+    householdId: string | null;
+    heirId: string | null;
+  };
+  /** Taking a user's rows out of a household, or dropping a space that has no reader left. */
+  erasures: {
+    space: string;
+    userId: string;
+    at: Date;
+    /** How far the work has come, or `null` once it is finished. */
+    doneSeq: number | null;
+    counts: Generated<Partial<Record<Kind, number>>>;
+  };
+  /** One row, which names the database that was being served. */
+  origin: { fingerprint: string | null };
   /** One row, replaced after each restore from a backup. */
   epoch: { id: string; startedAt: Date };
 }

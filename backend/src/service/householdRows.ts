@@ -1,5 +1,5 @@
 /** What becomes of a household's rows when a member goes or the household closes. */
-import { type Kind, KINDS, kindsShared } from '@evcek/core';
+import { deletedAt, KINDS, kindsShared, placedOver, upgraded } from '@evcek/core';
 import { keyOf, type SpaceRepository, type StoredRow } from '../repository/spaceRepository';
 
 export interface Membership {
@@ -7,47 +7,15 @@ export interface Membership {
   userId: string;
 }
 
-const HANDOVER_BATCH = 2000;
-
-async function tombstonesFor(
-  spaces: SpaceRepository,
-  { householdId, userId }: Membership,
-  kinds: readonly Kind[],
-  now: Date
-) {
-  const rows = await spaces.createdBy(householdId, userId, kinds);
-  return rows.map(row => ({ ...row, stamp: Math.max(now.getTime(), row.stamp + 1), data: null }));
-}
+const HANDOVER_BATCH = { rows: 1000, bytes: 1024 * 1024 };
 
 /** Takes back the copies that a member had published. */
 export async function unpublishRowsOf(spaces: SpaceRepository, member: Membership, now: Date) {
-  const tombstones = await tombstonesFor(spaces, member, kindsShared('published'), now);
-  await spaces.append(member.householdId, tombstones);
-}
-
-/** The template or reminder that a row's id is derived from, or else the row itself. */
-function sourceOf(row: StoredRow) {
-  const [, prefix, id = ''] = /^(\w+):(.+):[\d-]+$/.exec(row.id) ?? [];
-  return prefix === 'template' || prefix === 'reminder'
-    ? ({ ...row, kind: prefix, id } as const)
-    : row;
-}
-
-/**
- * Leaves final tombstones, which a phone that still holds the rows cannot write over. A payment of
- * another member's template or reminder is the household's, whoever happened to enter it.
- */
-export async function eraseRowsOf(spaces: SpaceRepository, member: Membership, now: Date) {
-  const kinds: Kind[] = ['transaction', ...kindsShared('published')];
-  const tombstones = await tombstonesFor(spaces, member, kinds, now);
-  const sources = await spaces.find(tombstones.map(sourceOf));
-  const own = tombstones.filter(row => {
-    const source = sources.get(keyOf(sourceOf(row))) ?? row;
-    return source.createdBy === member.userId;
-  });
+  const { householdId, userId } = member;
+  const published = await spaces.createdBy(householdId, userId, kindsShared('published'));
   await spaces.append(
-    member.householdId,
-    own.map(row => ({ ...row, createdBy: null }))
+    householdId,
+    published.map(row => deletedAt(row, now.getTime()))
   );
 }
 
@@ -59,6 +27,7 @@ function replacesOwn(shared: StoredRow, own: StoredRow | undefined) {
 
 /** Copies the household's rows to its owner, whose own budgets and categories stay as they are. */
 export async function handRowsTo(spaces: SpaceRepository, { householdId, userId }: Membership) {
+  const [household] = await spaces.heads([householdId]);
   let after: number | undefined = 0;
   while (after !== undefined) {
     const batch = await spaces.changesAfter(householdId, after, HANDOVER_BATCH);
@@ -66,10 +35,9 @@ export async function handRowsTo(spaces: SpaceRepository, { householdId, userId 
     const held = await spaces.find(copies);
     const handed = copies.flatMap(copy => {
       const own = held.get(keyOf(copy));
-      const stamp = Math.max(copy.stamp, (own?.stamp ?? 0) + 1);
-      return replacesOwn(copy, own) ? [{ ...copy, stamp }] : [];
+      return replacesOwn(copy, own) ? [placedOver(upgraded(copy), own)] : [];
     });
-    await spaces.append(userId, handed);
+    await spaces.append(userId, handed, household?.format);
     after = batch.at(-1)?.seq;
   }
 }

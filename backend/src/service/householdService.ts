@@ -1,48 +1,25 @@
 import { randomUUID } from 'node:crypto';
+import { MAX_MEMBERS } from '@evcek/core';
 import type { Account } from '../repository/accountRepository';
 import type { Repositories } from '../repository/store';
 import type { ServerContext } from './context';
 import { readHouseholdRecord } from './householdRecord';
-import { handRowsTo, type Membership, unpublishRowsOf } from './householdRows';
 import { inviteWorks, newInvite, NO_INVITE } from './invites';
+import { admit, closeHousehold, endMembership, householdOf, householdOwnedBy } from './memberships';
 import { throttle } from './rateLimits';
 import { Refusal } from './refusal';
 import { withSpacesLocked } from './spaceLocks';
 import { isRunning } from './time';
-import { readAccount } from './userRecord';
-
-function householdOf({ householdId }: Account) {
-  if (!householdId) throw new Refusal('noHousehold');
-  return householdId;
-}
-
-function householdOwnedBy(account: Account) {
-  const householdId = householdOf(account);
-  if (account.ownerId !== account.id) throw new Refusal('forbidden');
-  return householdId;
-}
-
-export async function endMembership(repositories: Repositories, member: Membership, now: Date) {
-  if (!(await repositories.households.dropMember(member))) throw new Refusal('notFound');
-  await unpublishRowsOf(repositories.spaces, member, now);
-}
-
-async function closeHousehold({ households, spaces }: Repositories, owner: Account) {
-  const householdId = householdOwnedBy(owner);
-  const members = await households.members(householdId);
-  if (members.length > 1) throw new Refusal('householdHasMembers');
-  await handRowsTo(spaces, { householdId, userId: owner.id });
-  await spaces.drop(householdId);
-}
 
 export function createHouseholdService(context: ServerContext) {
   const { store, now } = context;
   const pays = (account: Account) => isRunning(account.premiumUntil, now());
 
-  async function admit(repositories: Repositories, householdId: string, account: Account) {
-    const membership = { id: randomUUID(), householdId, userId: account.id, joinedAt: now() };
-    await repositories.households.addMember(membership);
-    return readHouseholdRecord(repositories, householdId, account, now());
+  async function enter(repositories: Repositories, householdId: string, userId: string) {
+    const members = await repositories.households.memberIds(householdId);
+    if (members.length >= MAX_MEMBERS) throw new Refusal('householdFull');
+    await admit(repositories, { householdId, userId }, now());
+    return readHouseholdRecord(repositories, userId, now());
   }
 
   async function invitedTo(repositories: Repositories, code: string) {
@@ -54,11 +31,7 @@ export function createHouseholdService(context: ServerContext) {
   }
 
   return {
-    read: (userId: string) =>
-      store.snapshot(async repositories => {
-        const account = await readAccount(repositories, userId);
-        return readHouseholdRecord(repositories, householdOf(account), account, now());
-      }),
+    read: (userId: string) => readHouseholdRecord(store, userId, now()),
 
     create: (userId: string) =>
       withSpacesLocked(store, userId, async (repositories, account) => {
@@ -67,7 +40,7 @@ export function createHouseholdService(context: ServerContext) {
         const id = randomUUID();
         await repositories.spaces.ensure(id);
         await repositories.households.add({ id, ownerId: userId, ...newInvite(now()) });
-        return admit(repositories, id, account);
+        return enter(repositories, id, userId);
       }),
 
     renewInvite: (userId: string) =>
@@ -75,16 +48,16 @@ export function createHouseholdService(context: ServerContext) {
         const id = householdOwnedBy(owner);
         if (!pays(owner)) throw new Refusal('premiumRequired');
         await repositories.households.update(id, newInvite(now()));
-        return readHouseholdRecord(repositories, id, owner, now());
+        return readHouseholdRecord(repositories, userId, now());
       }),
 
-    async join(userId: string, code: string, ip: string) {
+    async join(userId: string, code: string, ip: string | undefined) {
       await throttle(context, 'tryInvite', { person: userId, ip });
       return withSpacesLocked(store, userId, async (repositories, account) => {
         if (account.householdId) throw new Refusal('alreadyInHousehold');
         await repositories.spaces.lock(await invitedTo(repositories, code));
         // The code may have been replaced during the wait for the lock.
-        return admit(repositories, await invitedTo(repositories, code), account);
+        return enter(repositories, await invitedTo(repositories, code), userId);
       });
     },
 
@@ -92,7 +65,7 @@ export function createHouseholdService(context: ServerContext) {
     leave: (userId: string) =>
       withSpacesLocked(store, userId, (repositories, account) =>
         account.ownerId === userId
-          ? closeHousehold(repositories, account)
+          ? closeHousehold(repositories, account, now())
           : endMembership(repositories, { householdId: householdOf(account), userId }, now())
       ),
 
@@ -106,7 +79,10 @@ export function createHouseholdService(context: ServerContext) {
         await repositories.households.update(householdId, invite);
       }),
 
-    close: (userId: string) => withSpacesLocked(store, userId, closeHousehold),
+    close: (userId: string) =>
+      withSpacesLocked(store, userId, (repositories, owner) =>
+        closeHousehold(repositories, owner, now())
+      ),
   };
 }
 

@@ -1,34 +1,32 @@
-import { randomUUID } from 'node:crypto';
-import type { ServerContext } from './context';
-import { endMembership } from './householdService';
-import { NO_INVITE } from './invites';
+import type { StoreContext } from './context';
+import { deleteById } from './deletion/deletionService';
+import { runErasures } from './deletion/eraser';
+import { createPriceIndexService } from './priceIndexService';
+import { afterMove, afterRestore } from './restores';
 
-export function createOperatorService({ store, now }: Pick<ServerContext, 'store' | 'now'>) {
+export function createOperatorService(context: StoreContext) {
+  const { accounts } = context.store;
+
+  async function idOf(email: string) {
+    const account = await accounts.byEmail(email);
+    if (!account) throw new Error(`No account has the address ${email}. Signing in makes one.`);
+    return account.id;
+  }
+
   return {
     /** `null` ends it. */
-    async setPremium(email: string, premiumUntil: Date | null) {
-      const account = await store.accounts.byEmail(email);
-      if (!account) throw new Error(`No account has the address ${email}. It must sign in first.`);
-      await store.accounts.update(account.id, { premiumUntil });
+    setPremium: async (email: string, premiumUntil: Date | null) =>
+      accounts.update(await idOf(email), { premiumUntil }),
+
+    async deleteAccount(email: string) {
+      const userId = await idOf(email);
+      await deleteById(context, userId);
+      await runErasures(context, { userId });
     },
 
-    /**
-     * A new epoch makes every phone offer its rows again. The backup may hold members, invites and
-     * sessions that were ended after it was made, so all of them end.
-     */
-    afterRestore: () =>
-      store.transaction(async repositories => {
-        const { credentials, households, spaces } = repositories;
-        await spaces.startEpoch({ id: randomUUID(), startedAt: now() });
-        await credentials.dropAll();
-        for (const { id: householdId, ownerId } of await households.all()) {
-          await households.update(householdId, NO_INVITE);
-          const members = await households.members(householdId);
-          for (const { id: userId } of members.filter(({ id }) => id !== ownerId)) {
-            await endMembership(repositories, { householdId, userId }, now());
-          }
-        }
-      }),
+    priceIndex: createPriceIndexService(context),
+    afterRestore: (options?: { deletionsLost: boolean }) => afterRestore(context, options),
+    afterMove: () => afterMove(context),
   };
 }
 

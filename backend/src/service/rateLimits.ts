@@ -13,19 +13,26 @@ const LIMITS = {
   tryInvite: { perPerson: 10, perIp: 1000, refusal: 'tooManyTries' },
 } satisfies Record<string, { perPerson: number; perIp: number; refusal: ProblemCode }>;
 
-/** Counts one use of an action, or refuses it. `person` is an e-mail address or a user's id. */
+/**
+ * Counts one use of an action, or refuses it. `person` is an e-mail address or a user's id.
+ * Returns the way to give the use back.
+ */
 export async function throttle(
-  { store, now }: ServerContext,
+  { store: { counters }, now }: ServerContext,
   action: keyof typeof LIMITS,
-  { person, ip }: { person: string; ip: string }
+  { person, ip }: { person: string; ip: string | undefined }
 ) {
   const { perPerson, perIp, refusal } = LIMITS[action];
-  const take = (subject: string, limit: number) =>
-    store.counters.take({
-      key: `${action}:${hashOf(subject)}`,
-      limit,
-      now: now(),
-      expiresAt: addMinutes(now(), WINDOW_MINUTES),
-    });
-  if (!(await take(ip, perIp)) || !(await take(person, perPerson))) throw new Refusal(refusal);
+  const taken: string[] = [];
+
+  async function take(subject: string, limit: number) {
+    const key = `${action}:${hashOf(subject)}`;
+    const expiresAt = addMinutes(now(), WINDOW_MINUTES);
+    if (!(await counters.take({ key, limit, now: now(), expiresAt }))) throw new Refusal(refusal);
+    taken.push(key);
+  }
+
+  if (ip) await take(ip, perIp);
+  await take(person, perPerson);
+  return () => Promise.all(taken.map(key => counters.giveBack(key)));
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { type Locale, SIGN_IN_CODE_LENGTH } from '@evcek/core';
+import { type Locale, SESSION_IDLE_DAYS, SIGN_IN_CODE_LENGTH } from '@evcek/core';
+import { AddressRefused } from '../gateway/mailer';
 import type { Caller, ServerContext } from './context';
 import { throttle } from './rateLimits';
 import { Refusal } from './refusal';
@@ -11,6 +12,7 @@ import { readUserRecord, userRecordOf } from './userRecord';
 const CODE_MINUTES = 10;
 const CODE_TRIES = 5;
 const IDENTITY_MINUTES = 5;
+const DAY_MINUTES = 24 * 60;
 
 const hashOfCode = (email: string, code: string) => hashOf(`${email} ${code}`);
 
@@ -20,22 +22,25 @@ export function createSignInService(context: ServerContext) {
   const { credentials } = store;
 
   return {
-    async mailCode({ email, locale }: { email: string; locale: Locale }, ip: string) {
-      await throttle(context, 'askCode', { person: email, ip });
+    /** A code is stored only once it is sent, so a failed mail leaves the earlier one working. */
+    async mailCode({ email, locale }: { email: string; locale: Locale }, ip: string | undefined) {
+      const giveBack = await throttle(context, 'askCode', { person: email, ip });
       await credentials.dropExpired(now());
       await store.counters.dropExpired(now());
 
       const code = randomCode('0123456789', SIGN_IN_CODE_LENGTH);
-      const expiresAt = addMinutes(now(), CODE_MINUTES);
-      await credentials.replaceCode({ email, codeHash: hashOfCode(email, code), expiresAt });
       try {
         await mailer.send({ to: email, ...SIGN_IN_MAIL[locale](code, CODE_MINUTES) });
       } catch (cause) {
+        if (cause instanceof AddressRefused) throw new Refusal('addressRefused');
+        await giveBack();
         throw new Refusal('mailUnavailable', { cause });
       }
+      const expiresAt = addMinutes(now(), CODE_MINUTES);
+      await credentials.replaceCode({ email, codeHash: hashOfCode(email, code), expiresAt });
     },
 
-    async verifyCode({ email, code }: { email: string; code: string }, ip: string) {
+    async verifyCode({ email, code }: { email: string; code: string }, ip: string | undefined) {
       await throttle(context, 'tryCode', { person: email, ip });
       const mailed = await credentials.countTry(email);
       if (!mailed || !isRunning(mailed.expiresAt, now())) throw new Refusal('codeExpired');
@@ -61,14 +66,20 @@ export function createSignInService(context: ServerContext) {
         const userId = await repositories.accounts.ensure({ id: randomUUID(), email, createdAt });
         await repositories.spaces.ensure(userId);
         const token = randomToken();
-        await repositories.credentials.addSession({ tokenHash: hashOf(token), userId, createdAt });
+        const session = { tokenHash: hashOf(token), userId, createdAt, usedAt: createdAt };
+        await repositories.credentials.addSession(session);
         return { token, user: await readUserRecord(repositories, userId, createdAt) };
       }),
 
-    async identify(token: string): Promise<Caller> {
+    /** A session's use is noted once a day, so that reading costs no write. */
+    async identify(token: string) {
       const sessionHash = hashOf(token);
       const account = await store.accounts.bySession(sessionHash);
       if (!account) throw new Refusal('unauthorised');
+      const usedWithin = (days: number) =>
+        isRunning(addMinutes(account.usedAt, days * DAY_MINUTES), now());
+      if (!usedWithin(SESSION_IDLE_DAYS)) throw new Refusal('sessionLapsed');
+      if (!usedWithin(1)) await credentials.noteUse(sessionHash, now());
       return { user: userRecordOf(account, now()), sessionHash };
     },
 

@@ -1,4 +1,5 @@
 import type { Account } from '../repository/accountRepository';
+import type { SpaceHead } from '../repository/spaceRepository';
 import type { Repositories, Store } from '../repository/store';
 import { readAccount } from './userRecord';
 
@@ -9,14 +10,15 @@ import { readAccount } from './userRecord';
 export const withSpacesLocked = <Result>(
   store: Store,
   userId: string,
-  work: (repositories: Repositories, account: Account) => Promise<Result>
+  work: (repositories: Repositories, account: Account, heads: SpaceHead[]) => Promise<Result>
 ) =>
   store.transaction(async repositories => {
-    await repositories.spaces.lock(userId);
-    const account = await readAccount(repositories, userId);
-    if (!account.householdId) return work(repositories, account);
+    const own = await repositories.spaces.lock(userId);
+    const before = await readAccount(repositories, userId);
+    if (!before.householdId) return work(repositories, before, own);
 
-    await repositories.spaces.lock(account.householdId);
+    const shared = await repositories.spaces.lock(before.householdId);
     // The owner may have removed them during the wait.
-    return work(repositories, await readAccount(repositories, userId));
+    const account = await readAccount(repositories, userId);
+    return work(repositories, account, account.householdId ? [...own, ...shared] : own);
   });

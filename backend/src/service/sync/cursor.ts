@@ -8,6 +8,8 @@ const cursorSchema = z.object({
    * the membership's id, so that a rejoin starts that space again.
    */
   read: z.record(z.string(), z.int().min(0)),
+  /** A digest of the user and household records in the page, so that a change to them is news. */
+  seen: z.string().optional(),
 });
 export type Cursor = z.infer<typeof cursorSchema>;
 

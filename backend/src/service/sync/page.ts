@@ -1,35 +1,94 @@
-import type { Account } from '../../repository/accountRepository';
-import type { SpaceRepository, StoredRow } from '../../repository/spaceRepository';
-import type { Cursor } from './cursor';
+import { FORMAT, type SyncPage, type SyncRow } from '@evcek/core';
+import type { Overview } from '../../repository/overviewRepository';
+import type { SpaceHead, StoredRow } from '../../repository/spaceRepository';
+import type { Repositories, Store } from '../../repository/store';
+import type { Caller } from '../context';
+import { householdRecordOf } from '../householdRecord';
+import { Refusal } from '../refusal';
+import { hashOf } from '../secrets';
+import { userRecordOf } from '../userRecord';
+import { type Cursor, encodeCursor } from './cursor';
 
-const PAGE_ROWS = 2000;
+const PAGE = { rows: 2000, bytes: 1024 * 1024 };
 
-/** The next changes in the account's spaces. `spaces` must read from one snapshot. */
-export async function readPage(spaces: SpaceRepository, account: Account, since?: Cursor) {
-  const open = async (space: string, name: string) => ({
-    space,
-    name,
-    read: since?.read[name] ?? 0,
-    last: await spaces.lastSeq(space),
+export const syncRowOf = (row: StoredRow): SyncRow => ({
+  space: row.space,
+  kind: row.kind,
+  id: row.id,
+  updatedAt: new Date(row.stamp).toISOString(),
+  stamps: row.stamps ?? undefined,
+  deleted: row.data === null,
+  data: row.data,
+  createdBy: row.createdBy,
+});
+
+/** An app would drop the fields of a later format, so it gets none of the caller's spaces. */
+export function requireFormat({ format }: Caller, heads: readonly Pick<SpaceHead, 'format'>[]) {
+  if (heads.some(head => head.format > format)) throw new Refusal('updateRequired');
+}
+
+/** The caller's account, and how far the cursor has read in each of its spaces, their own first. */
+async function readPosition({ overviews }: Repositories, caller: Caller, since?: Cursor) {
+  const account = await overviews.bySession(caller.sessionHash);
+  if (!account) throw new Refusal('unauthorised');
+  requireFormat(caller, account.heads);
+
+  const feeds = account.heads.map(({ id, lastSeq }) => {
+    const name = id === account.id ? id : (account.membershipId ?? '');
+    return { space: id, name, read: since?.read[name] ?? 0, last: lastSeq };
   });
-  const { id, householdId, membershipId } = account;
-  const feeds = [await open(id, id)];
-  if (householdId && membershipId) feeds.push(await open(householdId, membershipId));
+  const reset =
+    !!since && (since.epoch !== account.epoch || feeds.some(({ read, last }) => read > last));
+  return { account, reset, feeds: reset ? feeds.map(feed => ({ ...feed, read: 0 })) : feeds };
+}
+type Position = Awaited<ReturnType<typeof readPosition>>;
 
-  const epoch = (await spaces.epoch()).id;
-  const reset = !!since && (since.epoch !== epoch || feeds.some(({ read, last }) => read > last));
+const viewOf = (account: Overview, now: Date) => ({
+  user: userRecordOf(account, now),
+  household: householdRecordOf(account, now),
+  erasures: account.erasures.map(erasure => ({
+    ...erasure,
+    at: new Date(erasure.at).toISOString(),
+  })),
+});
 
-  const rows: StoredRow[] = [];
-  const cursor: Cursor = { epoch, read: {} };
+async function pageFrom({ spaces }: Repositories, { account, reset, feeds }: Position, now: Date) {
+  const rows: SyncRow[] = [];
+  const read: Cursor['read'] = {};
+  const room = { ...PAGE };
   let remaining = 0;
-  for (const { space, name, read, last } of feeds) {
-    const from = reset ? 0 : read;
-    const room = PAGE_ROWS - rows.length;
-    const changes = from < last && room > 0 ? await spaces.changesAfter(space, from, room) : [];
-    const reached = changes.at(-1)?.seq ?? from;
-    rows.push(...changes);
-    cursor.read[name] = reached;
-    remaining += last - reached;
+  for (const feed of feeds) {
+    const fits = remaining === 0 && room.rows > 0 && room.bytes > 0;
+    const changes =
+      feed.read < feed.last && fits ? await spaces.changesAfter(feed.space, feed.read, room) : [];
+    const reached = changes.at(-1)?.seq ?? feed.read;
+    rows.push(...changes.map(syncRowOf));
+    room.rows -= changes.length;
+    room.bytes -= changes.at(-1)?.bytesSoFar ?? 0;
+    read[feed.name] = reached;
+    remaining += feed.last - reached;
   }
-  return { rows, cursor, remaining, reset };
+
+  const view = viewOf(account, now);
+  const seen = hashOf(JSON.stringify(view)).slice(0, 12);
+  const cursor = encodeCursor({ epoch: account.epoch, read, seen });
+  return { ...view, rows, cursor, more: remaining > 0, remaining, reset, format: FORMAT };
+}
+
+/**
+ * The next changes in the caller's spaces. Membership and both spaces are read at one moment, so a
+ * page never shows half a move. With no rows to read, one statement is that moment.
+ */
+export async function readPage(
+  store: Store,
+  caller: Caller,
+  since: Cursor | undefined,
+  now: Date
+): Promise<Omit<SyncPage, 'serverTime'>> {
+  const position = await readPosition(store, caller, since);
+  if (position.feeds.every(({ read, last }) => read === last))
+    return pageFrom(store, position, now);
+  return store.snapshot(async repositories =>
+    pageFrom(repositories, await readPosition(repositories, caller, since), now)
+  );
 }

@@ -27,7 +27,7 @@ export const refusals = {
   receiptRefused: 'The purchase could not be verified. Try restoring purchases later.',
   receiptUsed: 'This purchase belongs to another Evcek account. Sign in with that account.',
   questionLimit: "You have used today's 3 questions. You can ask again tomorrow.",
-  modelLimit: "You have reached today's limit of questions. You can ask again tomorrow.",
+  modelLimit: "You have reached today's limit of 100 questions. You can ask again tomorrow.",
   consentRequired: 'Your question can be sent only once you agree to it.',
   assistantUnavailable: 'Assistant unavailable, try again.',
   inviteUnknown: 'The invite code was not found. Check the code.',

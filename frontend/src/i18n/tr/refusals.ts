@@ -27,7 +27,7 @@ export const refusals = {
   receiptRefused: 'Satın alma doğrulanamadı. Daha sonra satın alımları geri yüklemeyi deneyin.',
   receiptUsed: 'Bu satın alma başka bir Evcek hesabına ait. O hesapla giriş yapın.',
   questionLimit: 'Bugünkü 3 soru hakkınızı kullandınız. Yarın yine sorabilirsiniz.',
-  modelLimit: 'Bugünkü soru sınırına ulaştınız. Yarın yine sorabilirsiniz.',
+  modelLimit: 'Bugünkü 100 soru sınırına ulaştınız. Yarın yine sorabilirsiniz.',
   consentRequired: 'Sorunuzun gönderilmesi için önce onay vermeniz gerekiyor.',
   assistantUnavailable: 'Asistana ulaşılamıyor, tekrar deneyin.',
   inviteUnknown: 'Davet kodu bulunamadı. Kodu kontrol edin.',

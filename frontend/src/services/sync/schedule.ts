@@ -1,9 +1,9 @@
 import { countWaiting } from './queue';
 import type { SyncContext } from './syncContext';
 
-const AFTER_WRITE_MS = 200;
-const HOUSEHOLD_POLL_MS = 3000;
-const SOLO_POLL_MS = 30_000;
+const AFTER_WRITE_MS = 50;
+/** So that a proxy which cuts every wait at once causes no flood of requests. */
+const SHORTEST_WAIT_MS = 5000;
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
 
@@ -11,33 +11,43 @@ const LONGEST_RETRY_MS = 30_000;
 const retryDelay = (failures: number) =>
   Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** (failures - 1)) * (1 - Math.random() / 2);
 
+export interface Rounds {
+  now: () => Promise<void>;
+  /** A round that first waits for the server to have news. Says whether it waited in vain. */
+  onNews: () => Promise<boolean>;
+  stopWaiting: () => void;
+}
+
 /**
- * Runs `round` now, after a write, on return to the app, on reconnecting, and at intervals while
- * the app is in front. Returns the way to stop.
+ * Runs a round now, after a write, on return to the app and on reconnecting. In between, it waits
+ * for news while the app is in front. Returns the way to stop.
  */
-export function schedule({ database, device, user }: SyncContext, round: () => Promise<void>) {
+export function schedule({ clock, database, device, user }: SyncContext, rounds: Rounds) {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let stopped = false;
   let failures = 0;
 
-  function runIn(delay: number) {
+  /** Each step gives the pause that should follow it. */
+  const syncNow = () => rounds.now().then(() => 0);
+  async function awaitNews() {
+    const start = clock.now();
+    const cutShort = (await rounds.onNews()) && clock.now() - start < SHORTEST_WAIT_MS;
+    return cutShort ? SHORTEST_WAIT_MS : 0;
+  }
+
+  /** Replaces whatever was planned, so only the latest step plans the next. */
+  function runIn(delay: number, step = syncNow) {
     clearTimeout(timer);
-    timer = stopped ? undefined : setTimeout(() => void run(), delay);
-  }
+    if (stopped) return;
+    const planned = (timer = setTimeout(() => void run(), delay));
 
-  async function run() {
-    timer = undefined;
-    failures = await round().then(
-      () => 0,
-      () => failures + 1
-    );
-    planNext();
-  }
-
-  function planNext() {
-    if (timer !== undefined || !device.presence.getState().inFront) return;
-    const poll = user.getState().householdId ? HOUSEHOLD_POLL_MS : SOLO_POLL_MS;
-    runIn(failures > 0 ? retryDelay(failures) : poll);
+    async function run() {
+      const pause = await step().catch(() => null);
+      failures = pause === null ? failures + 1 : 0;
+      if (timer !== planned || !device.presence.getState().inFront) return;
+      if (pause === null) runIn(retryDelay(failures));
+      else runIn(pause, awaitNews);
+    }
   }
 
   async function afterQueueChange() {
@@ -48,7 +58,8 @@ export function schedule({ database, device, user }: SyncContext, round: () => P
   const subscriptions = [
     database.watch(['queue'], () => void afterQueueChange()),
     device.presence.subscribe(({ inFront, connected }, before) => {
-      if (inFront && (!before.inFront || connected !== before.connected)) runIn(0);
+      if (!inFront) rounds.stopWaiting();
+      else if (!before.inFront || connected !== before.connected) runIn(0);
     }),
     user.subscribe(({ householdId }, before) => {
       if (householdId !== before.householdId) runIn(AFTER_WRITE_MS);
@@ -59,6 +70,7 @@ export function schedule({ database, device, user }: SyncContext, round: () => P
   return () => {
     stopped = true;
     clearTimeout(timer);
+    rounds.stopWaiting();
     for (const unsubscribe of subscriptions) unsubscribe();
   };
 }

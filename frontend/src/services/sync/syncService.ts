@@ -2,9 +2,9 @@ import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { fileOwner } from '../database/facts';
 import { Problem } from '../problem';
-import { coalesce } from '../taskQueue';
+import { coalesce, createQueue } from '../taskQueue';
 import { dropHousehold } from './membership';
-import { pull } from './pull';
+import { awaitPage, pull } from './pull';
 import { push } from './push';
 import { countWaiting, requeueAll } from './queue';
 import { schedule } from './schedule';
@@ -32,24 +32,32 @@ interface SyncStatus {
 export function createSyncService(context: SyncContext) {
   const { database, user } = context;
   const status = createStore<SyncStatus>(() => ({ trouble: null, progress: null }));
+  const enqueue = createQueue();
   let stopper = new AbortController();
+  let interrupter = new AbortController();
 
   function report(next: SyncStatus) {
     if (!shallow(status.getState(), next)) status.setState(next);
   }
 
-  /** Pulling first means that a push knows of a restore, a removal and a wrong clock. */
-  async function runRound(signal: AbortSignal) {
+  /**
+   * Pulling first means that a push knows of a restore, a removal and a wrong clock. With
+   * `interrupted`, the round starts by waiting for news, and says whether it waited in vain.
+   */
+  async function runRound(signal: AbortSignal, interrupted?: AbortSignal) {
     const round: Round = {
       ...context,
       signal,
       onProgress: progress =>
         report({ trouble: progress > 0 ? null : status.getState().trouble, progress }),
     };
+    const awaited = interrupted && (await awaitPage({ ...round, signal: interrupted }));
+    if (interrupted?.aborted) return false;
     try {
-      do await pull(round);
-      while (await push(round));
+      await pull(round, awaited);
+      while (await push(round)) await pull(round);
       report({ trouble: null, progress: null });
+      return !awaited?.news;
     } catch (error) {
       report({ trouble: troubleOf(error), progress: null });
       throw error;
@@ -57,8 +65,21 @@ export function createSyncService(context: SyncContext) {
   }
 
   /** One full round that begins after this call. Rounds never overlap. */
-  const nextRound = coalesce(runRound);
+  const nextRound = coalesce(async (signal: AbortSignal) => {
+    stopWaiting();
+    await enqueue(() => runRound(signal));
+  });
   const now = () => nextRound(stopper.signal);
+
+  function stopWaiting() {
+    interrupter.abort();
+    interrupter = new AbortController();
+  }
+
+  function onNews() {
+    const signals = [stopper.signal, interrupter.signal] as const;
+    return enqueue(() => runRound(...signals));
+  }
 
   return {
     status,
@@ -66,7 +87,7 @@ export function createSyncService(context: SyncContext) {
     waiting: () => database.read(countWaiting),
 
     start() {
-      const unschedule = schedule(context, now);
+      const unschedule = schedule(context, { now, onNews, stopWaiting });
       return () => {
         unschedule();
         stopper.abort();
