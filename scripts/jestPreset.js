@@ -2,8 +2,7 @@
 module.exports = {
   testEnvironment: 'node',
   testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
-  // This one ships only ES modules.
-  transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes/)'],
+  moduleNameMapper: { '^@exodus/bytes/encoding-lite.js$': require.resolve('./jestEncoding') },
   transform: {
     '\\.m?[jt]s$': [
       'babel-jest',

@@ -1,8 +1,5 @@
 import { z } from 'zod';
-import { daySchema, idSchema } from './fields';
-
-/** One file that was imported. */
-export const importBatchSchema = z.object({ date: daySchema });
+import { idSchema } from './fields';
 
 /** What a file describes: a bank account, a credit card, or the books of a budget app. */
 export const importSourceSchema = z.enum(['account', 'card', 'app']);

@@ -2,7 +2,7 @@ import type { Steps } from '@evcek/core/src/rules/import';
 
 const FRAME_MS = 24;
 
-export const letScreenDraw = () => new Promise(resolve => setTimeout(resolve));
+const letScreenDraw = () => new Promise(resolve => setTimeout(resolve));
 
 /** Runs work to its end, and lets the screen draw whenever it has waited for about a frame. */
 export async function runSteps<Result>(steps: Steps<Result>): Promise<Result> {

@@ -12,6 +12,8 @@ export interface WrittenAmount {
 }
 
 const LONGEST_AMOUNT = 40;
+/** As Java prints a large number, and a spreadsheet one in a narrow column. */
+const EXPONENT = /^-?\d\.\d+e[+-]?\d\d?$/i;
 const PARTS = /^([^\d.,]*)(\d[\d.,' ]*\d|\d|[.,]\d+)(\D*)$/;
 const AROUND = new RegExp(`^[-+() ]*(${CURRENCY})?[-+(). ]*(b|a|dr|cr)?\\)?$`);
 const SPELLINGS = {
@@ -27,7 +29,8 @@ function minorOf(digits: string, mark: DecimalMark) {
 }
 
 /** `null` unless the whole cell is an amount. A letter after it says debit (B) or credit (A). */
-export function splitAmount(cell: Cell): WrittenAmount | null {
+export function splitAmount(given: Cell): WrittenAmount | null {
+  const cell = typeof given === 'string' && EXPONENT.test(given) ? Number(given) : given;
   if (typeof cell === 'number') {
     const minor = minorOf(Math.abs(cell).toFixed(3), '.');
     return { ',': minor, '.': minor, sign: cell < 0 ? '-' : '' };

@@ -82,8 +82,9 @@ function roleOf(column: Column): Role | null | undefined {
   if (column.values.length === 0) return role === 'amount' || role === 'date' ? null : role;
   if (role === 'date' || role === 'balance' || isMoney(role))
     return shareOf(column, cell => fitsRole(role, cell)) > 0.3 ? role : undefined;
-  if (role === 'currency' && shareOf(column, cell => /\d[.,]\d/.test(String(cell))) > 0.5)
-    return 'foreign';
+  const hasDecimals = column.values.some(cell => /\d[.,]\d/.test(String(cell)));
+  if (role === 'currency' && hasDecimals) return 'foreign';
+  if (role === 'account' && shareOf(column, splitAmount) > 0.5) return null;
   if (/^(islem|harcama)$/.test(plainName(column.name))) {
     if (shareOf(column, splitAmount) > 0.5) return undefined;
     if (column.values.every(cell => String(cell).length < LONGEST_CODE)) return null;

@@ -2,7 +2,7 @@ import { mapInSteps, type Steps } from '../steps';
 import { dependsOnMark, likelierMark, markOf, splitAmount, toMinor } from './amounts';
 import { checkBalance } from './balance';
 import { isBlank } from './columns';
-import type { Cell, DecimalMark, Role } from './types';
+import type { Cell, DecimalMark, Doubt, Role } from './types';
 
 /** A row's money. Of two columns, what goes out is negative. */
 export interface Figure {
@@ -79,12 +79,17 @@ export function* readFigures(
 
   const known = [...sides, balance].find(side => side.mark)?.mark;
   const open = sides.find(side => !side.mark && side.amounts.some(dependsOnMark));
-  if (!open) return { ...(yield* readWith(known ?? ',')), doubtful: undefined };
+  if (!open) return { ...(yield* readWith(known ?? ',')), doubt: undefined };
 
   const [comma, dot] = [yield* readWith(','), yield* readWith('.')];
   const lead = comma.check.fitting - dot.check.fitting;
   const proven = lead === 0 ? known : lead > 0 ? ',' : '.';
   const example = open.amounts.findIndex(dependsOnMark);
-  const mark = proven ?? chosen ?? likelierMark(open.amounts[example]);
-  return { ...(mark === ',' ? comma : dot), doubtful: proven ? undefined : open.cells[example] };
+  const readings = open.amounts[example];
+  const mark = proven ?? chosen ?? likelierMark(readings);
+  const doubt: Doubt | undefined =
+    readings && !proven
+      ? { about: 'mark', cell: String(open.cells[example]), readings }
+      : undefined;
+  return { ...(mark === ',' ? comma : dot), doubt };
 }

@@ -44,6 +44,7 @@ export function lineMaker({ roles, source }: Format, rows: readonly TableRow[], 
   const [categoryOf, labelOf, statusOf] = [under('category'), under('label'), under('status')];
   const [cardOf, propertyOf, foreignOf] = [under('card'), under('property'), under('foreign')];
   const [instalmentOf, transferOf] = [under('instalment'), under('transfer')];
+  const isOwnCsv = roles.includes('status') && roles.includes('instalment');
   const accounts = new Set(source === 'app' ? rows.map(accountOf) : []);
 
   const named = new Map<Cell, string | undefined>();
@@ -133,12 +134,10 @@ export function lineMaker({ roles, source }: Format, rows: readonly TableRow[], 
     return Object.assign(line, {
       kind: kindOf(line, direction, row.heading.holder ?? userName),
       instalment: instalmentIn(typed ? '' : folded, foldText(instalmentOf(row))),
-      ...(typed && {
-        planned,
-        card: cardOf(row),
-        property: propertyOf(row),
-        foreign: foreignOf(row),
-      }),
+      own:
+        typed && isOwnCsv
+          ? { planned, card: cardOf(row), property: propertyOf(row), foreign: foreignOf(row) }
+          : undefined,
     });
   };
 }

@@ -25,7 +25,8 @@ export function* readStatement(
 
   for (const table of tables) {
     const read = yield* readTable(table, corrections, fullName);
-    if (read?.lines.some(({ line }) => line)) {
+    // A layout stays whatever its correction has made of it, so that it can be corrected again.
+    if (read && (read.layout.corrected || read.lines.some(({ line }) => line))) {
       layouts.push(read.layout);
       placed.push(read.lines);
     } else unplaced.push(table.rows.filter(row => row.hasDate && row.hasAmount));

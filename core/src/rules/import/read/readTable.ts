@@ -10,17 +10,15 @@ import { lineMaker, textUnder } from './lines';
 import { chooseOutSign, soundsIncoming } from './signs';
 import { sourceOf } from './source';
 import type { Table } from './tables';
-import type { Cell, Corrections, Doubt, Layout, Role } from './types';
+import type { Corrections, Doubt, Layout, Role } from './types';
 import { directionOf, INCOMING } from './wording';
 
 /** Decides each column once, from all its values, and then reads the rows. */
 export function* readTable(table: Table, corrections: Corrections, userName?: string) {
   const { rows } = table;
-  const key = `${table.key} ${rows[0]?.heading.account ?? ''}`;
+  const key = [table.key, rows[0]?.heading.source, rows[0]?.heading.account].join(' ');
   const corrected = corrections[key] ?? {};
-  const doubts: Layout['doubts'] = [];
-  const doubt = (about: Doubt, example: Cell = '') =>
-    doubts.push({ about, example: String(example) });
+  const doubts: Doubt[] = [];
 
   alignColumns(table);
   const columns = sampleColumns(table);
@@ -33,13 +31,17 @@ export function* readTable(table: Table, corrections: Corrections, userName?: st
   }
 
   const twoSided = !roles.includes('amount');
-  const { figures, mark, check, doubtful } = yield* readFigures(column, twoSided, corrected.mark);
-  if (doubtful) doubt('mark', doubtful);
+  const { figures, mark, check, doubt } = yield* readFigures(column, twoSided, corrected.mark);
+  if (doubt) doubts.push(doubt);
 
   const dates = yield* mapInSteps(column('date'), splitDateInColumn);
   const found = chooseOrder(dates, mostlyFits(check));
   const order = found.sure ? found.order : (corrected.order ?? found.order);
-  if (!found.sure) doubt('order', column('date')[dates.findIndex(readsTwoWays)]);
+  if (!found.sure) {
+    const date = dates.find(readsTwoWays) ?? null;
+    const readings = { dayFirst: toDay(date, 'dayFirst'), monthFirst: toDay(date, 'monthFirst') };
+    doubts.push({ about: 'order', cell: String(column('date')[dates.indexOf(date)]), readings });
+  }
 
   const [textOf, directions] = [textUnder(roles, 'text'), column('direction')];
   const readings = yield* mapInSteps(rows, (row, index) => {
@@ -78,8 +80,9 @@ export function* readTable(table: Table, corrections: Corrections, userName?: st
       ? ({ outSign: 'negative', sure: true } as const)
       : yield* chooseOutSign(moving, stated);
   const outSign = corrected.outSign ?? sign.outSign;
-  if (moving[0] && (!sign.sure || outSign !== sign.outSign))
-    doubt('outSign', moving[0].figure.cell);
+  const example = moving.find(({ folded }) => !soundsIncoming(folded) && !INCOMING.test(folded));
+  if (example && (!sign.sure || outSign !== sign.outSign))
+    doubts.push({ about: 'outSign', text: example.text, minor: example.minor });
   const source = stated ?? (outSign === 'positive' && !unsigned ? 'card' : 'account');
 
   const bareGoesOut = outSign === 'positive' || moving.some(row => (row.move ?? 0) < 0);
@@ -96,6 +99,8 @@ export function* readTable(table: Table, corrections: Corrections, userName?: st
     check.fitting + check.breaks.length > 0 ? check.breaks.map(at => rows[at]?.number ?? 0) : null;
   const layout: Layout = {
     ...{ key, roles, source, order, mark, outSign, doubts, balanceBreaks },
+    corrected: key in corrections,
+    guessedSign: sign.outSign,
     columns: columns.map(({ name, values }) => ({ name, example: String(values[0] ?? '') })),
   };
   const lineOf = lineMaker(layout, rows, userName);

@@ -39,7 +39,12 @@ export interface Format {
   mark: DecimalMark;
   outSign: OutSign;
 }
-export type Doubt = 'order' | 'mark' | 'outSign';
+
+/** What a table leaves open, with a cell that shows the difference. */
+export type Doubt =
+  | { about: 'order'; cell: string; readings: Record<DateOrder, Day | null> }
+  | { about: 'mark'; cell: string; readings: Record<DecimalMark, number | null> }
+  | { about: 'outSign'; text: string; minor: number };
 
 /** What the user has corrected, by the key of each table's layout. */
 export type Corrections = Record<string, Partial<Format>>;
@@ -47,8 +52,9 @@ export type Corrections = Record<string, Partial<Format>>;
 export interface Layout extends Format {
   key: string;
   columns: { name: string; example: string }[];
-  /** What the table leaves open, each with a cell that shows the difference. */
-  doubts: { about: Doubt; example: string }[];
+  doubts: Doubt[];
+  corrected: boolean;
+  guessedSign: OutSign;
   /** The rows at which the running balance does not follow. `null` where there is none. */
   balanceBreaks: number[] | null;
 }
@@ -86,11 +92,8 @@ export interface Line {
   category?: string;
   /** The cell that could not be read. */
   unread?: string;
-  /** These four come from Evcek's own CSV. */
-  planned?: boolean;
-  card?: string;
-  property?: string;
-  foreign?: string;
+  /** What only Evcek's own CSV holds. */
+  own?: { planned: boolean; card: string; property: string; foreign: string };
 }
 
 export interface Statement {

@@ -2,8 +2,11 @@ import * as codePages from '@e965/xlsx/dist/cpexcel';
 import { type CellObject, read, set_cptable, SSF, type WorkSheet } from '@e965/xlsx';
 import type { Cell, Sheet } from '@evcek/core/src/rules/import';
 import { MAX_SHEET_ROWS, type RefusalCause } from '../refusal';
+import { checkedStream } from './oldWorkbook';
 
 set_cptable(codePages);
+
+const OLD_OFFICE = 0xd0;
 
 /** SheetJS declares this as `any`. */
 const formats = SSF as {
@@ -26,7 +29,9 @@ const rowsOf = (sheet: WorkSheet | undefined) =>
 /** Every sheet of an xlsx or xls file. The result is plain data, so that it can leave a worker. */
 export function parseWorkbook(bytes: Uint8Array): Sheet[] | RefusalCause {
   try {
-    const { SheetNames, Sheets, Workbook } = read(bytes, {
+    const content = bytes[0] === OLD_OFFICE ? checkedStream(bytes) : bytes;
+    if (!content) return 'noTable';
+    const { SheetNames, Sheets, Workbook } = read(content, {
       dense: true,
       raw: true,
       // A file may state a smaller range than it fills.

@@ -1,0 +1,158 @@
+import type { Day } from '../../../model';
+import { foldText } from '../../../text';
+import { addTo } from '../lists';
+import { forEachInSteps } from '../steps';
+import { dayNumber, daysApart, DUE_DAYS, TYPED_DAYS } from './days';
+import { isSameAccount } from './identity';
+import { ODD_KURUS } from './instalments';
+import { type Name, nameOf, namesAgree } from './names';
+import type { Candidate, Entry, Reason } from './types';
+
+/** Categories whose rows are bills and little else. */
+const BILL_CATEGORY = /^(bills|rent|dues|salary|pension|rentalIncome)$/;
+const NO_CATEGORY = /^other(Income|Expense)$/;
+
+const isBill = (row: Candidate) => Boolean(row.templateId ?? row.reminderId);
+
+const isWithin = ({ amountMinor }: Entry, row: Candidate, factor: number) =>
+  row.amountMinor === null ||
+  (amountMinor <= row.amountMinor * factor && row.amountMinor <= amountMinor * factor);
+
+/** The rules of what can be one. Names are worked out once, and only where they are needed. */
+function rulesOn(today: Day) {
+  const names = new Map<string, Name>();
+  function named(text: string) {
+    const name = names.get(text) ?? nameOf(foldText(text));
+    names.set(text, name);
+    return name;
+  }
+  const agree = (entry: Entry, row: Candidate) =>
+    namesAgree(named(entry.line.text), named(row.note));
+
+  /** The same purchase in another file: on the same day, and kept in an app or worded alike. */
+  const isInOtherFile = (entry: Entry, row: Candidate) =>
+    entry.date === row.date &&
+    row.lines?.every(stored =>
+      (stored.source === 'app') === (entry.line.source === 'app')
+        ? isSameAccount(entry, stored) && agree(entry, row)
+        : true
+    );
+
+  function canBe(entry: Entry, row: Candidate) {
+    const { source, instalment, own } = entry.line;
+    if (row.exactOnly || entry.type !== row.type) return false;
+    if (source !== 'app' && row.cardId && row.cardId !== entry.cardId) return false;
+    if (instalment && row.instalment && instalment.number !== row.instalment.number) return false;
+    // Nothing is paid in the future.
+    if (row.status === 'planned' && entry.date > today && !own?.planned) return false;
+    return !row.lines || isInOtherFile(entry, row);
+  }
+
+  /** A bill is not paid by a purchase of another kind that happens to cost the same. */
+  const isOtherKind = (entry: Entry, row: Candidate) =>
+    isBill(row) &&
+    !(
+      agree(entry, row) ??
+      [entry, row].some(
+        one =>
+          NO_CATEGORY.test(one.categoryId ?? 'otherExpense') || entry.categoryId === row.categoryId
+      )
+    );
+
+  function answersBill(entry: Entry, row: Candidate) {
+    const named = agree(entry, row);
+    if (named !== undefined)
+      return named && isWithin(entry, row, BILL_CATEGORY.test(entry.categoryId ?? '') ? 3 : 1.5);
+    return (
+      entry.categoryId === row.categoryId &&
+      BILL_CATEGORY.test(row.categoryId ?? '') &&
+      row.amountMinor !== null &&
+      isWithin(entry, row, 1.25) &&
+      daysApart(entry, row) <= TYPED_DAYS
+    );
+  }
+
+  function answersPart(entry: Entry, row: Candidate) {
+    const mark = entry.line.instalment;
+    const isClose = Math.abs(entry.amountMinor - (row.amountMinor ?? 0)) < ODD_KURUS;
+    if (!mark)
+      return (
+        daysApart(entry, row) <= TYPED_DAYS &&
+        (isClose || (agree(entry, row) && isWithin(entry, row, 1.1)))
+      );
+    if ((mark.count ?? row.instalment?.count) !== row.instalment?.count) return false;
+    return isWithin(entry, row, agree(entry, row) ? 1.25 : 1.05);
+  }
+
+  return {
+    isCopy: ({ line }: Entry, row: Candidate) =>
+      line.own !== undefined &&
+      line.own.planned === (row.status === 'planned') &&
+      foldText(row.note) === line.folded,
+    isNamesake: (entry: Entry, row: Candidate) => canBe(entry, row) && agree(entry, row),
+    isSameAmount: (entry: Entry, row: Candidate) => canBe(entry, row) && !isOtherKind(entry, row),
+    isAnswer: (entry: Entry, row: Candidate) =>
+      canBe(entry, row) && (row.instalment ? answersPart(entry, row) : answersBill(entry, row)),
+  };
+}
+
+const reasonFor = (row: Candidate): Reason =>
+  row.lines ? 'otherFile' : row.instalment ? 'instalment' : isBill(row) ? 'bill' : 'typed';
+
+/** Pairs entries with what the books hold, one to one and nearest date first. */
+export function* pairUp(entries: readonly Entry[], candidates: readonly Candidate[], today: Day) {
+  const rules = rulesOn(today);
+  const open = new Set(entries);
+  const byAmount = new Map<string, Map<number, Set<Candidate>>>();
+  const amountKey = (one: Entry | Candidate) => `${one.type} ${one.amountMinor ?? ''}`;
+  const onItsDay = (row: Candidate) => byAmount.get(amountKey(row))?.get(dayNumber(row.date));
+  yield* forEachInSteps(candidates, row => {
+    const byDay = byAmount.get(amountKey(row)) ?? new Map<number, Set<Candidate>>();
+    byAmount.set(
+      amountKey(row),
+      byDay.set(dayNumber(row.date), (onItsDay(row) ?? new Set()).add(row))
+    );
+  });
+
+  function pair(entry: Entry, row: Candidate, isCopy = false) {
+    open.delete(entry);
+    onItsDay(row)?.delete(row);
+    entry.group = isCopy ? 'known' : 'matched';
+    entry.reason = isCopy ? 'identical' : reasonFor(row);
+    entry.match = row;
+  }
+
+  const pairAt = (distance: number, fits: (entry: Entry, row: Candidate) => unknown) =>
+    forEachInSteps(open, entry => {
+      const byDay = byAmount.get(amountKey(entry));
+      if (!byDay) return;
+      for (const offset of new Set([-distance, distance]))
+        for (const row of byDay.get(dayNumber(entry.date) + offset) ?? [])
+          if (fits(entry, row)) return pair(entry, row, fits === rules.isCopy);
+    });
+
+  yield* pairAt(0, rules.isCopy);
+  for (let distance = 0; distance <= TYPED_DAYS && byAmount.size > 0; distance++) {
+    yield* pairAt(distance, rules.isNamesake);
+    yield* pairAt(distance, rules.isSameAmount);
+  }
+
+  // What is left of the bills and instalments may have come to another amount.
+  const due = new Map<number, Candidate[]>();
+  for (const row of candidates) {
+    if (!(row.instalment ?? isBill(row)) || row.lines || !onItsDay(row)?.has(row)) continue;
+    for (let offset = -DUE_DAYS; offset <= DUE_DAYS; offset++)
+      addTo(due, dayNumber(row.date) + offset, row);
+  }
+  const answers: { entry: Entry; row: Candidate; cost: number }[] = [];
+  yield* forEachInSteps(open, entry => {
+    for (const row of due.get(dayNumber(entry.date)) ?? []) {
+      if (entry.line.own || !rules.isAnswer(entry, row)) continue;
+      const gap = Math.abs(1 - entry.amountMinor / (row.amountMinor ?? entry.amountMinor + 1));
+      // The very amount comes first. After that the nearest date does, and then the nearest amount.
+      answers.push({ entry, row, cost: daysApart(entry, row) + (gap ? DUE_DAYS + gap / 3 : 0) });
+    }
+  });
+  for (const { entry, row } of answers.sort((a, b) => a.cost - b.cost))
+    if (open.has(entry) && onItsDay(row)?.has(row)) pair(entry, row);
+}
