@@ -1,5 +1,8 @@
 import {
   addDays,
+  addMonths,
+  addMonthsToDay,
+  AT_HAND_ID,
   MAX_AMOUNT_MINOR,
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
@@ -40,6 +43,26 @@ export async function seedExtremes(phone: Phone) {
       repeat: 'monthly',
       leadDays: 7,
     });
+    await writer.put('reminder', {
+      ...big,
+      id: 'lease',
+      scope: 'personal',
+      type: 'income',
+      categoryId: 'rentalIncome',
+      propertyId: 'big',
+      dueDate: addMonthsToDay(date, -2),
+      leaseStart: addMonthsToDay(date, -12),
+      repeat: 'monthly',
+      leadDays: 0,
+    });
+    await writer.put('card', { ...big, name: longest(MAX_NAME_LENGTH), closingDay: 28, dueDay: 8 });
+    await writer.put('atHand', {
+      id: AT_HAND_ID,
+      scope: 'personal',
+      amountMinor: -most,
+      typedAt: date,
+      whose: 'ours',
+    });
     await writer.put('budget', {
       ...big,
       id: `${periodOf(date)}:big`,
@@ -52,6 +75,23 @@ export async function seedExtremes(phone: Phone) {
       { ...big, id: 'received', type: 'income', categoryId: 'salary', status: 'realised' },
       { ...big, id: 'expected', type: 'income', categoryId: 'salary', status: 'planned' },
       ...['a', 'b', 'c'].map(id => ({ ...big, id, status: 'realised' as const })),
+      {
+        ...big,
+        id: 'charged',
+        note,
+        status: 'realised',
+        date: `${addMonths(periodOf(date), -1)}-10`,
+        cardId: 'big',
+        propertyId: 'big',
+      },
+      {
+        ...big,
+        id: 'refunded',
+        type: 'refund',
+        status: 'realised',
+        cardId: 'big',
+        foreign: { currency: 'JPY', amountMinor: most, rate: '1' },
+      },
       { ...big, note, status: 'planned', instalment: { planId: 'big', number: 35, count: 36 } },
     ]);
     await writer.putMany('holding', [
