@@ -8,6 +8,7 @@ import { useAccount } from '../../hooks/session/useAccount';
 import { useAccountActions } from '../../hooks/session/useAccountActions';
 import { useNavigate } from '../../hooks/useNavigate';
 import { usePurchase } from '../../hooks/usePremium';
+import { ConsentSetting } from '../assistant/ConsentSetting';
 import { LanguagePicker } from './LanguagePicker';
 import { PrivacySettings } from './PrivacySettings';
 
@@ -32,6 +33,7 @@ export function SettingsScreen() {
         <LanguagePicker />
       </Section>
       <PrivacySettings />
+      <ConsentSetting />
       <Section title={t('premium.subscription')}>
         <RowsCard>
           <MenuRow
