@@ -5,6 +5,7 @@ import { useServices } from '../../context/services';
 import type { RouteParams } from '../../navigation/routes';
 import type { CardUse, CardValues } from '../../services/cards/cardService';
 import { ask } from '../../stores/question';
+import { typedDayOfMonth } from '../form/typedFields';
 import { useFormScreen } from '../form/useFormScreen';
 import { useOpened } from '../form/useOpened';
 import { useAction } from '../useAction';
@@ -12,14 +13,9 @@ import { useToday } from '../useDates';
 import { useLive } from '../useLive';
 import { debtText, optionalTypedDebt } from './useStatementForms';
 
-export const typedDay = z
-  .string()
-  .transform(Number)
-  .refine(day => cardSchema.shape.dueDay.safeParse(day).success, 'dayOfMonth');
-
 const formSchema = cardSchema.pick({ name: true }).extend({
-  closingDay: typedDay,
-  dueDay: typedDay,
+  closingDay: typedDayOfMonth,
+  dueDay: typedDayOfMonth,
   openingMinor: optionalTypedDebt,
   openingDate: daySchema,
   leadDays: z.int(),

@@ -19,7 +19,7 @@ export const atHand = {
     income: 'Income received',
     refund: 'Refunds received',
     expense: 'Paid from cash or account',
-    statements: 'Statement payments',
+    cardPayment: 'Statement payments',
   },
   meaning: 'Card purchases come off when their statement is paid. Last typed on {{date}}.',
   entries: 'In and out',

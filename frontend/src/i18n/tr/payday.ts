@@ -19,7 +19,7 @@ export const atHand = {
     income: 'Alınan gelir',
     refund: 'Alınan iade',
     expense: 'Nakit veya hesaptan ödenen',
-    statements: 'Ekstre ödemeleri',
+    cardPayment: 'Ekstre ödemeleri',
   },
   meaning: 'Kartla yapılan harcamalar, ekstre ödenince düşer. Tutarın son girildiği gün: {{date}}',
   entries: 'Giren ve çıkanlar',

@@ -20,12 +20,8 @@ import { LoadedRecord } from '../../components/Loaded/LoadedRecord';
 import { Row, Stack } from '../../components/ui/Layout';
 import { Notice } from '../../components/ui/Notice';
 import { Detail } from '../../components/ui/Text';
-import {
-  type CardSubject,
-  typedDay,
-  useCardForm,
-  useCardSubject,
-} from '../../hooks/cards/useCardForm';
+import { type CardSubject, useCardForm, useCardSubject } from '../../hooks/cards/useCardForm';
+import { typedDayOfMonth } from '../../hooks/form/typedFields';
 import { useDates } from '../../hooks/useDates';
 import { useScope } from '../../hooks/useScope';
 import type { RouteProps } from '../../navigation/routes';
@@ -39,7 +35,7 @@ function OpeningDate({ control }: FieldsProps) {
   const { t } = useTranslation();
   const dates = useDates();
   const [date, ...days] = useWatch({ control, name: ['openingDate', 'closingDay', 'dueDay'] });
-  const [closingDay, dueDay] = days.map(day => typedDay.safeParse(day).data);
+  const [closingDay, dueDay] = days.map(day => typedDayOfMonth.safeParse(day).data);
   const calendar = closingDay && dueDay ? { card: { closingDay, dueDay }, corrections: [] } : null;
   const lastClosing =
     calendar && closingDateOf(calendar, addMonths(statementPeriodOn(calendar, dates.today), -1));

@@ -32,7 +32,7 @@ import type { AtHandSheet } from '../../services/payday/atHand';
 import { space } from '../../styles/tokens';
 import { NotTyped } from './NotTyped';
 
-const MOVES = ['income', 'refund', 'expense', 'statements'] as const;
+const MOVES = ['income', 'refund', 'expense', 'cardPayment'] as const;
 
 function Sheet({ sheet }: { sheet: AtHandSheet }) {
   const { t } = useTranslation();

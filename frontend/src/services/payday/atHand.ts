@@ -5,16 +5,14 @@ import {
   firstDayOf,
   periodOf,
   type Scope,
-  signedAmount,
   sumOf,
-  type TransactionType,
   type User,
   type Whose,
 } from '@evcek/core';
 import { selectCards, type StoredCard } from '../cards/cardQueries';
 import { findLive, type Stored } from '../database/records';
 import type { Sql } from '../database/sqlDriver';
-import { selectMovedSums, selectPaymentsSince } from './paydayQueries';
+import { type MovedSum, selectMovedSums } from './paydayQueries';
 
 /** What decides whether something moves this user's Eldeki para. */
 export interface Wallet {
@@ -31,12 +29,14 @@ export interface AtHandSheet {
   /** The day of Devreden: the month's first, or the day that the amount was typed. */
   since: Day;
   /** Signed, and adding up to `totalMinor`. */
-  lines: Record<'broughtForward' | TransactionType | 'statements', number>;
+  lines: Record<'broughtForward' | MovedSum['type'], number>;
   totalMinor: number;
 }
 
-interface Realised {
+interface Movement {
+  type: MovedSum['type'];
   scope: Scope;
+  cardId?: string;
   realisedBy?: string;
   createdBy?: string | null;
 }
@@ -49,42 +49,38 @@ export async function findWallet(sql: Sql, user: User): Promise<Wallet | null> {
   return { typed, cards: await selectCards(sql), whose: typed.whose ?? 'mine', userId: user.id };
 }
 
-const isFollowed = ({ whose, userId }: Wallet, { scope, realisedBy, createdBy }: Realised) =>
+const isFollowed = ({ whose, userId }: Wallet, { scope, realisedBy, createdBy }: Movement) =>
   whose === 'ours' || scope === 'personal' || (realisedBy ?? createdBy) === userId;
 
 /** A shared row on a card that this user cannot see is paid by the card's owner, whoever ticks it. */
 export const isOnAnothersCard = ({ cards }: Wallet, row: Parameters<typeof cardOf>[0]) =>
   row.scope === 'household' && row.type !== 'income' && Boolean(row.cardId) && !cardOf(row, cards);
 
-export const rowMoves = (wallet: Wallet, row: Parameters<typeof cardOf>[0] & Realised) =>
-  !cardOf(row, wallet.cards) &&
-  (isOnAnothersCard(wallet, row) ? wallet.whose === 'ours' : isFollowed(wallet, row));
-
-export const paymentMoves = (wallet: Wallet, payment: Stored<'cardPayment'>) =>
-  wallet.cards.some(({ id, scope }) => id === payment.cardId && scope === payment.scope) &&
-  isFollowed(wallet, payment) &&
-  !wallet.typed.includedIds.includes(payment.id);
+/** Whether a row, a card payment or a sum of either leaves or enters this user's money. */
+export function moves(wallet: Wallet, { type, ...moved }: Movement) {
+  const row = { ...moved, type: type === 'cardPayment' ? 'expense' : type } as const;
+  const card = cardOf(row, wallet.cards);
+  if (type === 'cardPayment') return card?.scope === row.scope && isFollowed(wallet, row);
+  if (card) return false;
+  return isOnAnothersCard(wallet, row) ? wallet.whose === 'ours' : isFollowed(wallet, row);
+}
 
 export async function selectSheet(sql: Sql, wallet: Wallet, today: Day): Promise<AtHandSheet> {
   const { typed } = wallet;
   const month = periodOf(today);
-  const sums = (await selectMovedSums(sql, month)).filter(sum => rowMoves(wallet, sum));
-  const payments = (await selectPaymentsSince(sql, typed.typedAt)).filter(payment =>
-    paymentMoves(wallet, payment)
-  );
-  const moved = (type: TransactionType) =>
-    sumOf(sums, sum => (sum.type === type ? signedAmount(sum) : 0));
-  const paid = (earlier: boolean) =>
-    sumOf(payments, one => (one.realisedAt < month === earlier ? -one.amountMinor : 0));
-  const earlier = sumOf(sums, sum => signedAmount({ ...sum, amountMinor: sum.earlierMinor }));
-
   const lines = {
-    broughtForward: typed.amountMinor + earlier + paid(true),
-    income: moved('income'),
-    refund: moved('refund'),
-    expense: moved('expense'),
-    statements: paid(false),
+    broughtForward: typed.amountMinor,
+    income: 0,
+    refund: 0,
+    expense: 0,
+    cardPayment: 0,
   };
+  for (const sum of await selectMovedSums(sql, month)) {
+    if (!moves(wallet, sum)) continue;
+    const sign = sum.type === 'income' || sum.type === 'refund' ? 1 : -1;
+    lines.broughtForward += sign * sum.earlierMinor;
+    lines[sum.type] += sign * sum.amountMinor;
+  }
   const typedOn = typedDayOf(typed);
   return {
     typedOn,

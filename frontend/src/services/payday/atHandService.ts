@@ -14,7 +14,7 @@ import { findLive, type Stored } from '../database/records';
 import type { RecordWriter } from '../database/recordWriter';
 import type { Sql } from '../database/sqlDriver';
 import type { LedgerRow } from '../ledger/ledgerQueries';
-import { findWallet, paymentMoves, rowMoves, selectSheet, typedDayOf } from './atHand';
+import { findWallet, moves, selectSheet, typedDayOf } from './atHand';
 import { selectPaymentsSince, selectRealisedSince } from './paydayQueries';
 
 const KEY = { id: AT_HAND_ID, scope: 'personal' } as const;
@@ -67,12 +67,14 @@ export function createAtHandService({ database, clock, user, newId, i18n }: Serv
         const month = periodOf(clock.today());
         const since = typedAt > month ? typedAt : month;
         const rows = (await selectRealisedSince(sql, since))
-          .filter(row => rowMoves(found, row) && !includedIds.includes(row.id))
+          .filter(row => moves(found, row))
           .map(row => ({ id: row.id, realisedAt: row.realisedAt ?? row.date, row }));
         const payments = (await selectPaymentsSince(sql, since))
-          .filter(payment => paymentMoves(found, payment))
+          .filter(payment => moves(found, { ...payment, type: 'cardPayment' }))
           .map(payment => ({ id: payment.id, realisedAt: payment.realisedAt, payment }));
-        return [...rows, ...payments].sort((a, b) => comparePlain(b.realisedAt, a.realisedAt));
+        return [...rows, ...payments]
+          .filter(({ id }) => !includedIds.includes(id))
+          .sort((a, b) => comparePlain(b.realisedAt, a.realisedAt));
       }),
 
     set: ({ amountMinor, whose, enterDifference }: TypedAmount) =>

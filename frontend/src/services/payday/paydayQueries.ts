@@ -13,7 +13,7 @@ import { filterCondition } from '../ledger/ledgerFilter';
 import { NET_AMOUNT } from '../ledger/ledgerQueries';
 
 export interface MovedSum {
-  type: TransactionType;
+  type: TransactionType | 'cardPayment';
   scope: Scope;
   /** Empty for none. */
   cardId: string;

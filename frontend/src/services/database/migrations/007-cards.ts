@@ -1,56 +1,4 @@
-type Row = 'OLD' | 'NEW' | 'entry';
-
-const field = (row: Row, name: string) => `${row}.data ->> '${name}'`;
-const amountOf = (row: Row) => `${row === 'OLD' ? -1 : 1} * (${field(row, 'amountMinor')})`;
-
-/** Runs `body` for what a record held before each change, and for what it holds after. */
-function triggers(name: string, when: (row: Row) => string, body: (row: Row) => string) {
-  const differs =
-    '(NEW.data, NEW.scope, NEW.createdBy) IS NOT (OLD.data, OLD.scope, OLD.createdBy)';
-  const update = 'UPDATE OF data, scope, createdBy';
-  const trigger = (suffix: string, event: string, row: Row) => `
-CREATE TRIGGER ${name}_${suffix} AFTER ${event} ON records
-WHEN ${when(row)} ${event === update ? `AND ${differs}` : ''} BEGIN ${body(row)} END;`;
-  return [
-    trigger('added', 'INSERT', 'NEW'),
-    trigger('before', update, 'OLD'),
-    trigger('after', update, 'NEW'),
-    trigger('dropped', 'DELETE', 'OLD'),
-  ].join('');
-}
-
-const noteChange = (cardId: string, since: string) => `
-  INSERT INTO changedCards VALUES (${cardId}, ${since})
-  ON CONFLICT DO UPDATE SET since = min(since, excluded.since);`;
-
 const ADD_AMOUNT = 'ON CONFLICT DO UPDATE SET amountMinor = amountMinor + excluded.amountMinor;';
-
-const countCharge = (row: Row, table: string, length: number) => `
-  INSERT INTO ${table}
-  SELECT ${field(row, 'cardId')}, substr(${field(row, 'date')}, 1, ${length}), ${row}.scope,
-    ${field(row, 'status')}, iif(${field(row, 'type')} = 'refund', -1, 1) * ${amountOf(row)}
-  WHERE ${field(row, 'type')} <> 'income' AND ${field(row, 'statementPeriod')} IS NULL
-  ${ADD_AMOUNT}`;
-
-const movedAt = (row: Row) => `coalesce(${field(row, 'realisedAt')}, ${field(row, 'date')})`;
-
-const countMovement = (row: Row, source = '') => `
-  INSERT INTO movedTotals
-  SELECT substr(${movedAt(row)}, 1, 7), ${field(row, 'type')}, ${row}.scope,
-    coalesce(${field(row, 'cardId')}, ''),
-    coalesce(${field(row, 'realisedBy')}, ${row}.createdBy, ''), ${amountOf(row)}
-  FROM records AS typed ${source}
-  WHERE typed.kind = 'atHand' AND ${field(row, 'status')} = 'realised'
-    AND ${movedAt(row)} >= typed.data ->> 'typedAt'
-    AND NOT instr(typed.data -> 'includedIds', json_quote(${row}.id))
-  ${ADD_AMOUNT}`;
-
-const TICKED_LATE = `kind = 'transaction' AND substr(data ->> 'realisedAt', 1, 10) > data ->> 'date'`;
-
-const ROWS_SINCE_TYPED = `CROSS JOIN records AS entry ON entry.seq IN (
-  SELECT seq FROM ledger WHERE date >= substr(typed.data ->> 'typedAt', 1, 10)
-  UNION SELECT seq FROM records INDEXED BY records_tickedLate
-  WHERE ${TICKED_LATE} AND data ->> 'realisedAt' >= typed.data ->> 'typedAt')`;
 
 const chargeTotals = (table: string, span: string) => `
 CREATE TABLE ${table} (
@@ -62,10 +10,58 @@ CREATE TABLE ${table} (
   PRIMARY KEY (cardId, ${span}, scope, status)
 ) WITHOUT ROWID;`;
 
+const countCharge = (table: string, length: number) => `
+  INSERT INTO ${table}
+  SELECT NEW.data ->> 'cardId', substr(NEW.data ->> 'date', 1, ${length}), NEW.scope,
+    NEW.data ->> 'status',
+    iif(NEW.data ->> 'type' = 'refund', -NEW.sign, NEW.sign) * (NEW.data ->> 'amountMinor')
+  WHERE NEW.data ->> 'type' <> 'income' AND NEW.data ->> 'statementPeriod' IS NULL
+  ${ADD_AMOUNT}`;
+
+const noteChange = (cardId: string, since: string) => `
+  INSERT INTO changedCards VALUES (${cardId}, ${since})
+  ON CONFLICT DO UPDATE SET since = min(since, excluded.since);`;
+
+/** `row` is a transaction or a card payment. */
+function countMovement(row: string, sign: string, source = '') {
+  const movedAt = `coalesce(${row}.data ->> 'realisedAt', ${row}.data ->> 'date')`;
+  return `
+  INSERT INTO movedTotals
+  SELECT substr(${movedAt}, 1, 7), coalesce(${row}.data ->> 'type', ${row}.kind), ${row}.scope,
+    coalesce(${row}.data ->> 'cardId', ''),
+    coalesce(${row}.data ->> 'realisedBy', ${row}.createdBy, ''),
+    ${sign} * (${row}.data ->> 'amountMinor')
+  FROM records AS typed ${source}
+  WHERE typed.kind = 'atHand' AND ${row}.data ->> 'status' IS NOT 'planned'
+    AND ${movedAt} >= typed.data ->> 'typedAt'
+    AND NOT instr(typed.data -> 'includedIds', json_quote(${row}.id))
+  ${ADD_AMOUNT}`;
+}
+
+const TICKED_LATE = `kind = 'transaction' AND substr(data ->> 'realisedAt', 1, 10) > data ->> 'date'`;
+
+const SINCE_TYPED = `CROSS JOIN records AS moved ON moved.seq IN (
+  SELECT seq FROM ledger WHERE date >= substr(typed.data ->> 'typedAt', 1, 10)
+  UNION SELECT seq FROM records WHERE kind = 'cardPayment'
+  UNION SELECT seq FROM records INDEXED BY records_tickedLate
+  WHERE ${TICKED_LATE} AND data ->> 'realisedAt' >= typed.data ->> 'typedAt')`;
+
+/** A quick test that spares the rows of someone with no card and no Eldeki para any further work. */
+const mayCount = (row: string) => `(${row}.kind IN ('card', 'atHand')
+  OR instr(${row}.data, '"cardId"') OR EXISTS (SELECT 1 FROM records WHERE kind = 'atHand'))`;
+
+const count = (row: 'OLD' | 'NEW') => `
+  INSERT INTO counted SELECT ${row === 'OLD' ? -1 : 1}, ${row}.kind, ${row}.id, ${row}.scope,
+    ${row}.createdBy, ${row}.data
+  WHERE ${row}.data IS NOT NULL;`;
+
 /**
  * Sums that triggers keep, so that no figure reads rows. `cardDays` and `cardMonths` hold each card's
  * charges. `movedTotals` holds what was realised since Eldeki para was typed, and is empty without
  * it. `changedCards` lists the cards whose unentered spending must be worked out again.
+ *
+ * SQLite has no procedures, so the view `counted` serves as one. A record is inserted into it with
+ * -1 for what it held and with 1 for what it holds.
  */
 export const cards = `
 ${chargeTotals('cardDays', 'date')}
@@ -87,31 +83,37 @@ CREATE INDEX records_tickedLate ON records (data ->> 'realisedAt') WHERE ${TICKE
 CREATE INDEX records_unentered ON records (data ->> 'cardId', data ->> 'statementPeriod')
 WHERE kind = 'transaction' AND data ->> 'statementPeriod' IS NOT NULL;
 
-${triggers(
-  'charge',
-  row => `${row}.kind = 'transaction' AND ${field(row, 'cardId')} IS NOT NULL`,
-  row =>
-    countCharge(row, 'cardDays', 10) +
-    countCharge(row, 'cardMonths', 7) +
-    noteChange(field(row, 'cardId'), `substr(${field(row, 'date')}, 1, 7)`)
-)}
-${triggers(
-  'card',
-  row => `${row}.kind IN ('card', 'statement', 'cardPayment') AND ${row}.data IS NOT NULL`,
-  row =>
-    noteChange(
-      `coalesce(${field(row, 'cardId')}, ${row}.id)`,
-      `coalesce(${field(row, 'period')}, '1900-01')`
-    )
-)}
-${triggers(
-  'movement',
-  row => `${row}.kind = 'transaction' AND EXISTS (SELECT 1 FROM records WHERE kind = 'atHand')`,
-  row => countMovement(row)
-)}
-${triggers(
-  'atHand',
-  row => `${row}.kind = 'atHand'`,
-  () => `DELETE FROM movedTotals; ${countMovement('entry', ROWS_SINCE_TYPED)}`
-)}
+CREATE VIEW counted (sign, kind, id, scope, createdBy, data) AS
+SELECT NULL, NULL, NULL, NULL, NULL, NULL;
+
+CREATE TRIGGER count_added AFTER INSERT ON records WHEN ${mayCount('NEW')}
+BEGIN ${count('NEW')} END;
+
+CREATE TRIGGER count_changed AFTER UPDATE OF data, scope, createdBy ON records
+WHEN (NEW.data, NEW.scope, NEW.createdBy) IS NOT (OLD.data, OLD.scope, OLD.createdBy)
+BEGIN ${count('OLD')} ${count('NEW')} END;
+
+CREATE TRIGGER count_dropped AFTER DELETE ON records WHEN ${mayCount('OLD')}
+BEGIN ${count('OLD')} END;
+
+CREATE TRIGGER count_charge INSTEAD OF INSERT ON counted
+WHEN NEW.kind = 'transaction' AND NEW.data ->> 'cardId' IS NOT NULL BEGIN
+  ${countCharge('cardDays', 10)}
+  ${countCharge('cardMonths', 7)}
+  ${noteChange("NEW.data ->> 'cardId'", "substr(NEW.data ->> 'date', 1, 7)")}
+END;
+
+CREATE TRIGGER count_card INSTEAD OF INSERT ON counted
+WHEN NEW.kind IN ('card', 'statement', 'cardPayment') BEGIN
+  ${noteChange("coalesce(NEW.data ->> 'cardId', NEW.id)", "coalesce(NEW.data ->> 'period', '1900-01')")}
+END;
+
+CREATE TRIGGER count_movement INSTEAD OF INSERT ON counted
+WHEN NEW.kind IN ('transaction', 'cardPayment')
+BEGIN ${countMovement('NEW', 'NEW.sign')} END;
+
+CREATE TRIGGER count_atHand INSTEAD OF INSERT ON counted WHEN NEW.kind = 'atHand' BEGIN
+  DELETE FROM movedTotals;
+  ${countMovement('moved', '1', SINCE_TYPED)}
+END;
 `;
