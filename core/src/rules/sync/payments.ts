@@ -1,7 +1,7 @@
 import { type Kind, rulesOf } from '../../model';
-import { cellText } from './cells';
+import { cellNames, cellText } from './cells';
 import { type Base, isTyped, type Side } from './claims';
-import { PRECEDENCE } from './stamps';
+import { compareStamps, PRECEDENCE, stampOf } from './stamps';
 
 /** Where a payment sets aside the usual order of two writes. */
 export interface PaymentRuling {
@@ -27,6 +27,7 @@ export function ruleOnPayment(kind: Kind, sides: [Side, Side], base: Base): Paym
 
   const payers = paid.filter(side => base.unknown || side.claim(status) > PRECEDENCE.app);
   const [payer] = payers;
+  const autoPaid = paid.find(side => side.claim(status) === PRECEDENCE.app);
   const other = sides.find(side => !payers.includes(side));
   if (!other) {
     listed.set(amount, true).set(date, !!base.unknown);
@@ -41,9 +42,12 @@ export function ruleOnPayment(kind: Kind, sides: [Side, Side], base: Base): Paym
     const putOff = cellText(other.cells.get(date)) > cellText(payer.cells.get(date));
     if (putOff) winners.set(date, payer);
     return { ...ruling, payer };
-  } else if (unpaid?.top.claim === PRECEDENCE.person && paid.length > 0) {
-    // Auto-pay did not know of the person's change, and will decide afresh.
-    winners.set(status, unpaid);
+  } else if (autoPaid && unpaid?.top.claim === PRECEDENCE.person) {
+    // Auto-pay did not know of the person's change, so all that it wrote goes. It decides afresh.
+    const paidAt = stampOf(autoPaid, status);
+    for (const name of cellNames(autoPaid)) {
+      if (compareStamps(stampOf(autoPaid, name), paidAt) === 0) winners.set(name, unpaid);
+    }
   }
   return ruling;
 }

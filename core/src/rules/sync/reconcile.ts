@@ -11,6 +11,8 @@ export interface Loss {
   cell: string | null;
   /** The row as the loser had it, or `null` if a delete lost. */
   data: object | null;
+  /** Where an edit met a delete, the cells that it wrote. */
+  edited?: string[];
 }
 
 interface Reconciled {
@@ -23,10 +25,12 @@ function decideWhole(kind: Kind, [mine, theirs]: [Side, Side], payer?: Side): Re
     mine.top.claim - theirs.top.claim || (mine.top.claim && mine.top.time - theirs.top.time);
   const mineWins = payer ? payer === mine : order ? order > 0 : laterRow(mine, theirs) === mine;
   const [winner, loser] = mineWins ? [mine, theirs] : [theirs, mine];
+  const editor = winner.data ? winner : loser;
+  const edited = cellNames(editor).filter(name => editor.claim(name) > PRECEDENCE.app);
   const least = loser.data ? PRECEDENCE.undo : PRECEDENCE.person;
   return {
     merged: winWhole(kind, winner, loser),
-    losses: loser.top.claim >= least ? [{ cell: null, data: loser.data }] : [],
+    losses: loser.top.claim >= least ? [{ cell: null, data: loser.data, edited }] : [],
   };
 }
 

@@ -66,31 +66,34 @@ export interface Writing {
   clock: number;
 }
 
-/** Only a person's write takes the clock. The app's, and an undo, go just above what they replace. */
-const timeOfWrite = ({ by, clock }: Writing, replaced: readonly (Stamped | undefined)[]) =>
+/** A whole row that the app or an undo writes goes just above what it replaces. */
+const timeOfRow = ({ by, clock }: Writing, replaced: readonly (Stamped | undefined)[]) =>
   Math.max(by === 'person' ? clock : 0, above(replaced));
 
 /** For a row that is new, or that returns in place of a tombstone. */
 export function stampsOfNewRow(writing: Writing, ...replaced: (Stamped | undefined)[]): Stamped {
-  const stamp = timeOfWrite(writing, replaced);
+  const stamp = timeOfRow(writing, replaced);
   const whole = stampAt(stamp, writing.by);
   return { stamp, stamps: whole === stamp ? null : { [OTHER_CELLS]: whole } };
 }
 
 /** It always has `stamps`, which tells it from a tombstone of format 1. */
 export function stampsOfDelete(writing: Writing, ...replaced: (Stamped | undefined)[]): Stamped {
-  const stamp = timeOfWrite(writing, replaced);
+  const stamp = timeOfRow(writing, replaced);
   return { stamp, stamps: { [OTHER_CELLS]: stampAt(stamp, writing.by) } };
 }
 
-/** For a change to some cells of `before`. The others keep their stamps. */
+/**
+ * For a change to some cells of `before`. The others keep their stamps. The app's takes the clock
+ * too, so that a bill's rows follow the same one of two changes as the bill does.
+ */
 export function stampsOfEdit(
   writing: Writing,
   cells: readonly string[],
   before: Stamped,
   alsoReplaced?: Stamped
 ): Stamped {
-  const stamp = timeOfWrite(writing, [before, alsoReplaced]);
+  const stamp = Math.max(writing.by === 'undo' ? 0 : writing.clock, above([before, alsoReplaced]));
   const stamps = spelledOut(before);
   for (const cell of cells) stamps[cell] = stampAt(stamp, writing.by);
   return { stamp, stamps };

@@ -1,18 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import type { Person } from '@evcek/backend/__tests__/support/client';
+import { memoryHardware } from '@evcek/dev/phone/memoryDevice';
 import { nodeDriver } from '@evcek/dev/phone/nodeDriver';
 import axios, { type AxiosResponse } from 'axios';
 import Sqlite from 'better-sqlite3';
 import { createStore } from 'zustand/vanilla';
 import { createApi } from '../../../src/services/api/api';
-import { createClock } from '../../../src/services/clock';
+import { createServices } from '../../../src/services/createServices';
 import { createDatabase } from '../../../src/services/database/database';
 import { fileOwner } from '../../../src/services/database/facts';
 import { migrate } from '../../../src/services/database/migrate';
 import { selectRaw } from '../../../src/services/database/records';
 import type { SqlDriver } from '../../../src/services/database/sqlDriver';
-import { createHouseholdServices } from '../../../src/services/household';
-import { createSyncServices } from '../../../src/services/sync';
 
 type Network = (send: () => Promise<AxiosResponse>, path: string) => Promise<AxiosResponse>;
 
@@ -24,7 +23,7 @@ interface Mishaps {
   clockErrorMs?: number;
 }
 
-/** The real database, write path and sync code, with a network, disk and clock that can fail. */
+/** The app's real services, with a network, disk and clock that can fail. */
 export async function openSyncPhone(
   server: { url: string; now: () => Date },
   { session }: Pick<Person, 'session'>,
@@ -43,12 +42,11 @@ export async function openSyncPhone(
   await migrate(sql);
   await fileOwner.write(sql, session.user.id);
 
-  const clock = createClock(() => server.now().getTime() + (mishaps.clockErrorMs ?? 0));
-  const presence = createStore(() => ({ inFront: true, connected: true, today: clock.today() }));
+  const hardware = memoryHardware(() => server.now().getTime() + (mishaps.clockErrorMs ?? 0));
 
   function launch({ token, user: record }: Person['session']) {
     const user = createStore(() => record);
-    const database = createDatabase(driver, clock, user.getState);
+    const database = createDatabase(driver, hardware.clock, user.getState);
     const api = createApi({
       baseUrl: server.url,
       token,
@@ -57,9 +55,8 @@ export async function openSyncPhone(
         return mishaps.network?.(send, config.url ?? '') ?? send();
       },
     });
-    const context = { api, clock, database, user, newId, device: { presence } };
-    const syncing = createSyncServices(context);
-    return { token, ...context, ...syncing, ...createHouseholdServices(context, syncing.sync) };
+    const context = { ...hardware, api, database, user, newId };
+    return { token, ...context, ...createServices(context) };
   }
 
   const phone = {

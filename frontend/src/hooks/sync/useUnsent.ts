@@ -1,3 +1,4 @@
+import { KIND_NAMES } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/services';
 import type { UnsentEntry } from '../../services/sync/unsentService';
@@ -7,7 +8,7 @@ import { useAction } from '../useAction';
 import { useLive } from '../useLive';
 
 export const useUnsent = () =>
-  useLive(['unsent'], ['unsent', 'goal'], ({ unsent }) => unsent.list());
+  useLive(['unsent'], ['unsent', ...KIND_NAMES], ({ unsent }) => unsent.list());
 
 export const useUnsentCount = () =>
   useLive(['unsentCount'], ['unsent'], ({ unsent }) => unsent.count()).data ?? 0;

@@ -9,8 +9,8 @@ export interface Clash extends Loss {
   scope: Scope;
   /** The stamp of this phone's write, if that is what won. Undoing it gives the loser back. */
   wonAt?: number;
-  /** Nothing has lost yet: this payment and those together exceed their bill. */
-  rivalIds?: string[];
+  /** Nothing has lost yet: this payment and others together exceed their bill. */
+  overpaid?: boolean;
 }
 export type ListedClash = Clash & { seq: number };
 

@@ -3,6 +3,7 @@ import type { RecordWriter } from '../database/recordWriter';
 import { gatherNews } from '../household/news';
 import { followHousehold } from './membership';
 import { mergeRows } from './merge';
+import { listOverpaid } from './overpaid';
 import { requeueAll } from './queue';
 import { repair } from './repair';
 import { caughtUp, pullCursor, writeIfChanged } from './syncFacts';
@@ -14,6 +15,7 @@ export async function savePage(writer: RecordWriter, page: SyncPage, user: User)
   await gatherNews(writer, page, user);
   await followHousehold(writer, page, user);
   await mergeRows(writer, rows);
+  if (await caughtUp.read(writer)) await listOverpaid(writer, rows);
   // Repair writes as the user, whose record learns of a new household only after this page.
   const complete = !page.more && user.householdId === page.user.householdId;
   await repair(writer, { rows, complete });

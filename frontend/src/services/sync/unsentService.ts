@@ -1,19 +1,30 @@
-import { KINDS } from '@evcek/core';
-import { groupedByKind, heldCopiesOf, selectLive } from '../database/records';
+import { KINDS, parentsOf } from '@evcek/core';
+import { applyEdits } from '../database/edits';
+import { groupedByKind, heldCopiesOf } from '../database/records';
 import type { RecordWriter } from '../database/recordWriter';
 import type { Sql } from '../database/sqlDriver';
 import type { SyncContext } from './syncContext';
 import { selectUnsent, type Unsent } from './unsent';
 
-export type UnsentEntry = Unsent & { canKeep: boolean };
+export type UnsentEntry = Unsent & { canKeep: boolean; leavesHousehold: boolean };
 
 const CHOSEN = 'WHERE seq IN (SELECT value FROM json_each(?))';
 
-/** A contribution can be personal only in a personal goal. */
-async function keepableRule(sql: Sql) {
-  const goals = await selectLive(sql, 'goal', "scope = 'personal'");
-  return (entry: Unsent) =>
-    entry.kind !== 'contribution' || goals.some(goal => goal.id === entry.data.goalId);
+/**
+ * A row counts once, so keeping one that the household also holds takes it out of there, which only
+ * its creator may do. A row that lives with its parent can be personal only if the parent is.
+ */
+async function withKeepable(sql: Sql, entries: Unsent[], userId: string): Promise<UnsentEntry[]> {
+  const ownersOf = ({ kind, data }: Unsent) => parentsOf(kind, data, 'owner');
+  const held = await heldCopiesOf(sql, [...entries, ...entries.flatMap(ownersOf)]);
+  return entries.map(entry => {
+    const shared = KINDS[entry.kind].sharing === 'moved' ? held(entry, 'household') : undefined;
+    const leavesHousehold = !!shared?.data;
+    const canKeep =
+      (!leavesHousehold || shared.createdBy === userId) &&
+      ownersOf(entry).every(owner => held(owner, 'personal')?.data);
+    return { ...entry, canKeep, leavesHousehold };
+  });
 }
 
 async function strikeOff(writer: RecordWriter, seqs: readonly number[]) {
@@ -22,7 +33,7 @@ async function strikeOff(writer: RecordWriter, seqs: readonly number[]) {
 }
 
 /** The "not sent" list. Its entries are named by their `seq`. */
-export function createUnsentService({ database, newId }: SyncContext) {
+export function createUnsentService({ database, user }: SyncContext) {
   return {
     count: () =>
       database.read(async sql => {
@@ -30,30 +41,20 @@ export function createUnsentService({ database, newId }: SyncContext) {
         return row?.count ?? 0;
       }),
 
-    list: (): Promise<UnsentEntry[]> =>
-      database.read(async sql => {
-        const canKeep = await keepableRule(sql);
-        const entries = await selectUnsent(sql, 'ORDER BY seq DESC', []);
-        return entries.map(entry => ({ ...entry, canKeep: canKeep(entry) }));
-      }),
+    list: () =>
+      database.read(async sql =>
+        withKeepable(sql, await selectUnsent(sql, 'ORDER BY seq DESC', []), user.getState().id)
+      ),
 
     /** What cannot be kept stays on the list. */
     keepAsPersonal: (seqs: readonly number[]) =>
       database.write(async writer => {
         const chosen = await selectUnsent(writer, `${CHOSEN} ORDER BY seq`, [JSON.stringify(seqs)]);
-        const held = await heldCopiesOf(writer, chosen);
-        // Under its old id, the row would take the household's copy away from the others.
-        const idOf = (entry: Unsent) =>
-          KINDS[entry.kind].sharing === 'moved' && held(entry, 'household')?.data
-            ? newId()
-            : entry.id;
-
-        for (const [kind, entries] of groupedByKind(chosen)) {
-          const kept = entries.filter(await keepableRule(writer));
-          await writer.putMany(
-            kind,
-            kept.map(entry => ({ ...entry.data, id: idOf(entry), scope: 'personal' as const }))
-          );
+        for (const [kind, ofKind] of groupedByKind(chosen)) {
+          const entries = await withKeepable(writer, ofKind, writer.user.id);
+          const kept = entries.filter(entry => entry.canKeep);
+          const edits = kept.map(({ id, data }) => ({ id, data, scope: 'personal' as const }));
+          await applyEdits(writer, kind, edits, { by: 'person', exact: true });
           await strikeOff(
             writer,
             kept.map(entry => entry.seq)
