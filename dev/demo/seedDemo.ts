@@ -1,4 +1,5 @@
 import { type MailingServer, type Phone, signInPhone } from '../phone/nodePhone';
+import { seedCards } from './cards';
 import { seedLedger, seedReminders } from './ledger';
 import { seedPlanning } from './planning';
 import { seedPortfolio } from './portfolio';
@@ -19,6 +20,7 @@ export async function seedHousehold(owner: Phone, member: Phone) {
   await seedReminders(owner);
   await seedPlanning(owner);
   await seedPortfolio(owner);
+  await seedCards(owner);
   await owner.sync.now();
 }
 

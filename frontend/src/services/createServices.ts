@@ -32,7 +32,7 @@ export function createServices(context: ServiceContext) {
     ...syncing,
     ...figures,
     ...createHouseholdServices(context, syncing.sync),
-    ...createCardServices(context, books),
+    ...createCardServices(context),
     ...createPaydayServices(context),
     ...createPropertyServices(context),
     ...createImportServices(context, books),

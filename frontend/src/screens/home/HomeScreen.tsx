@@ -14,6 +14,7 @@ import { useNavigate } from '../../hooks/useNavigate';
 import { useMonthFollowsToday, usePeriod } from '../../hooks/usePeriod';
 import { NetWorthCard } from '../portfolio/NetWorthCard';
 import { RenewalOffers } from '../property/RenewalOffers';
+import { ClashLine } from '../sync/ClashLine';
 import { FirstSteps } from './FirstSteps';
 import { MonthFigures } from './MonthFigures';
 import { ExpectedIncome, NextPayments, TemplateOffer } from '../bills/Upcoming';
@@ -47,6 +48,7 @@ export function HomeScreen() {
       }
     >
       <SyncStrip />
+      <ClashLine />
       <Downloaded>
         <MonthPicker {...shown} />
         <ScopePicker />
