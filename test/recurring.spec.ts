@@ -13,6 +13,7 @@ test('acceptance 3: a day-31 template applied twice to February gives one row on
   await expect(app.toast()).toHaveText('Şubat 2027 için 1 işlem eklendi.');
   await app.tap('Tümünü ekle');
   await expect(app.toast()).toHaveText('Şubat 2027 için eklenecek yeni işlem yok.');
+  await expect(app.button('Seçili aya ekle')).toBeHidden();
   await app.back();
   await app.tab('İşlemler');
   await expect(app.heading('28 Şubat, Pazar')).toBeVisible();
@@ -35,7 +36,10 @@ test('acceptance 4: a sixth template opens the paywall and saves nothing, until 
 
   await app.tap('Şablon ekle');
   await app.tap("Premium'a geç");
-  await ledger.addTemplate(RENT);
+  await app.fill('Tutar', RENT.amount);
+  await app.fill('Ad', RENT.title);
+  await ledger.chooseCategory(RENT.category);
+  await app.save();
   await expect(app.card('Ev kirası')).toHaveCount(6);
   await app.back();
   await app.tab('İşlemler');
@@ -67,11 +71,8 @@ test('acceptance 11: marking a reminder paid makes an expense and moves it a mon
 test('a double tap on a reminder pays one month', async ({ app, ledger }) => {
   await app.tap('Hatırlatıcılar');
   await ledger.addReminder({ title: 'Su', amount: '850', category: 'Faturalar' });
-  await app.button('Ödendi olarak işaretle').evaluate(async (button: HTMLElement) => {
-    button.click();
-    while (!document.body.innerText.includes('15 Şubat')) await new Promise(requestAnimationFrame);
-    button.click();
-  });
+  await app.button('Ödendi olarak işaretle').dblclick({ delay: 60 });
+  await expect(app.card('Su')).toContainText('15 Şubat');
   await app.back();
   await expect(app.row('Su')).toContainText('15 Şub');
   await expect(app.figure('remaining')).toHaveText('-₺850,00');

@@ -1,4 +1,3 @@
 export * from './bill';
 export * from './changes';
 export * from './occurrences';
-export * from './recurring';

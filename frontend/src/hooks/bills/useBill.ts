@@ -1,4 +1,4 @@
-import { type Bill, type Occurrence, type Period, periodOf } from '@evcek/core';
+import { type Bill, type Occurrence, type Period, periodOf, yearOf } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/services';
 import { joinDetails } from '../../i18n/joinDetails';
@@ -24,12 +24,15 @@ export function useSkipActions(shown?: Period) {
       offerUndo(`${t('bills.skipped')}: ${joinDetails(bill.title, months)}`, undo);
     });
 
+  function skipLabel(period: Period) {
+    if (period === (shown ?? periodOf(dates.today))) return t('bills.skip');
+    const name = yearOf(period) === yearOf(dates.today) ? dates.monthName : dates.month;
+    return t('bills.skipMonth', { month: name(period) });
+  }
+
   return {
-    skip: ({ bill, period }: Occurrence) => ({
-      label:
-        period === (shown ?? periodOf(dates.today))
-          ? t('bills.skip')
-          : t('bills.skipMonth', { month: dates.monthName(period) }),
+    skip: ({ bill, period, state }: Occurrence) => ({
+      label: state === 'partPaid' ? t('bills.skipRest') : skipLabel(period),
       onPress: skipMonths(bill, [period], dates.month(period)),
     }),
 

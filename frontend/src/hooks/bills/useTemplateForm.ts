@@ -1,11 +1,10 @@
 import { type Bill, dayOfMonthOf, flowOf, nextDueOf, templateSchema } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { useServices } from '../../context/services';
 import type { LedgerRow } from '../../services/ledger/ledgerQueries';
 import { isProblem } from '../../services/problem';
 import { showToast } from '../../stores/toast';
-import { amountText, chosenCategory, typedAmount } from '../form/typedFields';
+import { amountText, chosenCategory, typedAmount, typedDayOfMonth } from '../form/typedFields';
 import { useFormScreen } from '../form/useFormScreen';
 import { useOpened } from '../form/useOpened';
 import { useToday } from '../useDates';
@@ -18,10 +17,7 @@ const formSchema = templateSchema.pick({ type: true, title: true }).extend({
   ...termsSchema.shape,
   amountMinor: typedAmount,
   categoryId: chosenCategory,
-  dayOfMonth: z
-    .string()
-    .transform(Number)
-    .refine(day => templateSchema.shape.dayOfMonth.safeParse(day).success, 'dayOfMonth'),
+  dayOfMonth: typedDayOfMonth,
 });
 
 export interface TemplateSubject {

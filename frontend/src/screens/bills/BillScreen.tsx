@@ -27,6 +27,7 @@ import type { RouteProps } from '../../navigation/routes';
 import { foldArrears } from '../../services/bills/arrears';
 import { expectedOccurrence } from '../../services/bills/expected';
 import type { LedgerRow } from '../../services/ledger/ledgerQueries';
+import { LeaseLink } from '../property/LeaseLink';
 import { ExpectedRow } from './DueRows';
 import { SectionList } from './SectionList';
 import { StatePill } from './StatePill';
@@ -125,6 +126,7 @@ function Page({ bill }: { bill: Bill }) {
           }}
           note={words.terms(bill) && <Text colour="onHero">{words.terms(bill)}</Text>}
         />
+        <LeaseLink bill={bill} />
         {bill.reminder && looksLikeStatement(bill) && (
           <RowsCard>
             <MenuRow

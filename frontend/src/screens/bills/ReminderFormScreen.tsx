@@ -1,4 +1,11 @@
-import { type Bill, MAX_LEAD_DAYS, MAX_TITLE_LENGTH, reminderSchema } from '@evcek/core';
+import {
+  type Bill,
+  firstPeriodOf,
+  MAX_LEAD_DAYS,
+  MAX_TITLE_LENGTH,
+  occurrenceIn,
+  reminderSchema,
+} from '@evcek/core';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Amount } from '../../components/Amount/Amount';
@@ -72,6 +79,10 @@ function Form(subject: ReminderSubject) {
   const { control } = form;
   const [repeat, ownScope] = useWatch({ control, name: ['repeat', 'scope'] });
   const scope = linked?.scope ?? ownScope;
+  const isPaidOneOff =
+    bill?.repeat === 'none' &&
+    reminder &&
+    occurrenceIn(bill, firstPeriodOf(reminder)).state === 'paid';
   const moves = reminder && scope !== reminder.scope;
 
   return (
@@ -117,6 +128,7 @@ function Form(subject: ReminderSubject) {
           label={t('reminders.dueDate')}
           shortcuts={[0, 1]}
         />
+        {isPaidOneOff && repeat === 'none' && <Detail>{t('reminders.staysPaid')}</Detail>}
         <ChipField
           control={control}
           name="repeat"

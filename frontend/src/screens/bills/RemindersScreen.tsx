@@ -16,16 +16,15 @@ import { useNavigate } from '../../hooks/useNavigate';
 import { joinDetails } from '../../i18n/joinDetails';
 import { expectedOccurrence } from '../../services/bills/expected';
 import type { ListedReminder } from '../../services/bills/reminderService';
+import { RenewalOffers } from '../property/RenewalOffers';
 import { BillCard } from './BillCard';
 import { CardList } from './CardList';
 import { StatePill } from './StatePill';
 
-function PermissionBanner({
-  permission,
-  ask,
-  openSettings,
-}: ReturnType<typeof useNoticePermission>) {
+function PermissionBanner() {
   const { t } = useTranslation();
+  const { permission, ask, openSettings } = useNoticePermission();
+  if (!permission || permission === 'granted') return null;
   if (permission === 'unsupported')
     return <Notice icon="notifications-off" text={t('reminders.noNotices')} />;
   const action =
@@ -42,8 +41,8 @@ function ReminderCard({ reminder }: { reminder: ListedReminder }) {
   const navigate = useNavigate();
   const dates = useDates();
   const tick = usePayRow();
-  const { skip, unskip } = useSkipActions();
-  const { id, title, bill, next, current, skipped } = reminder;
+  const { skip, skipAll, unskip } = useSkipActions();
+  const { id, title, bill, next, current, arrears, skipped } = reminder;
   const shown = next ?? (bill.repeat === 'none' ? current : undefined);
   const amountMinor = next ? next.owedMinor : bill.amountMinor;
 
@@ -55,7 +54,10 @@ function ReminderCard({ reminder }: { reminder: ListedReminder }) {
       state={
         shown ? <StatePill occurrence={shown} /> : <Pill tone="accent" label={t('bills.ended')} />
       }
-      skips={[next && skip(next), skipped && unskip(skipped)]}
+      skips={[
+        arrears ? skipAll(bill, arrears.periods) : next && skip(next),
+        skipped && unskip(skipped),
+      ]}
       action={
         next && {
           label: t(`ledger.tick.${bill.type}`),
@@ -69,7 +71,9 @@ function ReminderCard({ reminder }: { reminder: ListedReminder }) {
         <Detail>
           {joinDetails(
             t(`reminders.dueOn.${bill.type}`, { date: dates.long(shown.date) }),
-            next && dates.distance(next.date)
+            arrears
+              ? t('bills.monthsLate', { count: arrears.periods.length })
+              : next && dates.distance(next.date)
           )}
         </Detail>
       )}
@@ -87,7 +91,6 @@ export function RemindersScreen() {
   const { t } = useTranslation();
   const navigate = useNavigate();
   const live = useReminders();
-  const notices = useNoticePermission();
   const add = {
     label: t('reminders.add'),
     icon: 'add',
@@ -102,12 +105,12 @@ export function RemindersScreen() {
     >
       <CardList
         live={live}
-        header={
-          (notices.permission ?? 'granted') === 'granted' ? null : <PermissionBanner {...notices} />
-        }
         empty={<EmptyState icon="notifications" text={t('reminders.empty')} action={add} />}
         card={reminder => <ReminderCard reminder={reminder} />}
-      />
+      >
+        <PermissionBanner />
+        <RenewalOffers />
+      </CardList>
     </Screen>
   );
 }

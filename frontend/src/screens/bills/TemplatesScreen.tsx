@@ -7,9 +7,11 @@ import { Screen } from '../../components/Screen/Screen';
 import { Button } from '../../components/ui/Button';
 import { IconButton } from '../../components/ui/IconButton';
 import { Pill } from '../../components/ui/Pill';
+import { Detail } from '../../components/ui/Text';
 import { useSkipActions } from '../../hooks/bills/useBill';
 import { useTemplateActions, useTemplates } from '../../hooks/bills/useTemplates';
 import { useToday } from '../../hooks/useDates';
+import { useMoney } from '../../hooks/useMoney';
 import { useNavigate } from '../../hooks/useNavigate';
 import { usePeriod } from '../../hooks/usePeriod';
 import { lacksRow, type MonthTemplate } from '../../services/bills/templateService';
@@ -20,6 +22,7 @@ import { StatePill } from './StatePill';
 function TemplateCard({ template, onAdd }: { template: MonthTemplate; onAdd: () => void }) {
   const { t } = useTranslation();
   const navigate = useNavigate();
+  const money = useMoney();
   const today = useToday();
   const { id, type, title, active, occurrence } = template;
   const { bill, period, state, row, notAdded } = occurrence;
@@ -46,7 +49,11 @@ function TemplateCard({ template, onAdd }: { template: MonthTemplate; onAdd: () 
         lacksRow(occurrence) && { label: t('templates.addToMonth'), icon: 'add', onPress: onAdd }
       }
       onEdit={() => navigate('TemplateForm', { id })}
-    />
+    >
+      {state === 'partPaid' && (
+        <Detail>{t('bills.rest', { amount: money.lira(occurrence.owedMinor ?? 0) })}</Detail>
+      )}
+    </BillCard>
   );
 }
 
@@ -69,12 +76,13 @@ export function TemplatesScreen() {
     >
       <CardList
         live={live}
-        header={any ? <MonthPicker {...shown} /> : null}
         empty={<EmptyState icon="repeat" text={t('templates.empty')} action={add} />}
         card={template => (
           <TemplateCard template={template} onAdd={() => addToMonth(shown.period, [template.id])} />
         )}
-      />
+      >
+        {any && <MonthPicker {...shown} />}
+      </CardList>
     </Screen>
   );
 }

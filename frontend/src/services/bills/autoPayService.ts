@@ -28,7 +28,7 @@ async function payDueBills(writer: RecordWriter, context: BillContext) {
     return [[row, { status: 'realised', autoPay: true, realisedAt: date, realisedBy, partOf }]];
   });
   await writer.patchMany('transaction', payments, { automatic: true });
-  await writer.removeMany('transaction', replaced);
+  await writer.removeMany('transaction', replaced, { automatic: true });
 }
 
 /** Pays what pays itself, and clears planned rows that another phone's payment has replaced. */

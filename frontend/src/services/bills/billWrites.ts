@@ -33,14 +33,16 @@ export async function mayBeActive(sql: Sql, { user }: BillContext, id?: string) 
 function notedTerms(
   bill: Bill,
   opened: Partial<BillTerms>,
-  { amountMinor = opened.amountMinor, active = opened.active }: Partial<BillTerms>,
+  { amountMinor = opened.amountMinor, active }: Partial<BillTerms>,
   { clock }: BillContext,
   from = [periodOf(clock.today()), bill.earlierAmounts?.at(-1)?.before ?? ''].sort()[1]
 ) {
   return {
     ...(from &&
       amountMinor !== opened.amountMinor && { earlierAmounts: amountsBefore(bill, from) }),
-    ...(active !== opened.active && { pausedOn: active ? undefined : clock.today() }),
+    ...(active === undefined || active === (opened.active ?? true)
+      ? { active: opened.active }
+      : { pausedOn: active ? undefined : clock.today() }),
   };
 }
 
@@ -69,9 +71,10 @@ export async function changeTemplate(
   await writer.patch('template', opened, { ...values, ...noted });
 
   const { reminder } = before;
-  const { dayOfMonth = opened.dayOfMonth } = values;
-  if (reminder && dayOfMonth !== opened.dayOfMonth)
-    await writer.patch('reminder', reminder, onDayOfMonth(reminder, dayOfMonth));
+  const day =
+    values.dayOfMonth === opened.dayOfMonth ? before.template.dayOfMonth : values.dayOfMonth;
+  if (reminder && day && day !== before.dayOfMonth)
+    await writer.patch('reminder', reminder, onDayOfMonth(reminder, day));
   const madePersonal = values.scope === 'personal' && opened.scope === 'household';
   // Another member's reminder cannot follow its template out of the household.
   if (madePersonal && reminder && reminder.createdBy !== context.user.getState().id)

@@ -87,6 +87,9 @@ export async function followChange(
 ) {
   const bill = await findBill(writer, link);
   if (!bill) return;
+  const { template, dayOfMonth } = bill;
+  if (template) await writer.patch('template', template, { dayOfMonth });
+
   const today = context.clock.today();
   const occurrences = occurrencesOf(bill, today);
   const gone = occurrences.flatMap(({ replaced }) => replaced);
@@ -96,7 +99,7 @@ export async function followChange(
     const was = before.find(({ rows }) => rows.some(({ id }) => id === row?.id));
     if (!row || !was) continue;
     const dropped = fallsIn(was, period) && !fallsIn(bill, period);
-    if (dropped || (!bill.active && row.date >= today)) gone.push(row);
+    if (dropped || (was.active && !bill.active && row.date >= today)) gone.push(row);
     else patches.push([row, followBill(row, period, was, bill, today)]);
   }
   await writer.patchMany('transaction', patches, { automatic: true });

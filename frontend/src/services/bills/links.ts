@@ -40,10 +40,8 @@ export async function joinTemplate(
     linkedTemplateId: templateId,
     ...(sameDay && onDayOfMonth(reminder, template.dayOfMonth)),
   });
-  await writer.patch('template', template, {
-    ...Object.fromEntries(OFFERED.map(term => [term, template[term] ?? reminder[term]])),
-    ...(!sameDay && { dayOfMonth: own.dayOfMonth }),
-  });
+  const taken = OFFERED.map(term => [term, template[term] ?? reminder[term]] as const);
+  await writer.patch('template', template, Object.fromEntries(taken));
   await followChange(writer, { templateId }, [own, other], context);
 }
 

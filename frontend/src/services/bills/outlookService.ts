@@ -1,5 +1,6 @@
 import {
   type Bill,
+  firstPeriodOf,
   type Flow,
   isInScope,
   LAST_DAY,
@@ -38,9 +39,12 @@ export function createOutlookService({ database, clock }: ServiceContext, bills:
     const filter = { scope, type, through, from: isCurrent ? undefined : period };
     const outlook = await outlookOf(sql, period);
 
+    // A bill with no row shows beyond the month only if its reminder owes nothing sooner.
     const nextDue = new Map<Bill | undefined, Period>();
-    for (const { bill, notAdded, period: month } of outlook.unpaid)
-      if (!notAdded && !nextDue.has(bill)) nextDue.set(bill, month);
+    for (const { bill, notAdded, period: month } of outlook.unpaid) {
+      const isOwn = !notAdded && month >= (bill.reminder ? firstPeriodOf(bill.reminder) : '');
+      if (isOwn && !nextDue.has(bill)) nextDue.set(bill, month);
+    }
     const withNoRow = outlook.withNoRow.filter(
       item =>
         !item.occurrence?.notAdded &&

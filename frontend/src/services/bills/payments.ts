@@ -7,6 +7,7 @@ import type { LedgerRow } from '../ledger/ledgerQueries';
 import { Problem } from '../problem';
 import { findBill } from './billQueries';
 import { type Expected, expectedOccurrence, expectedRow } from './expected';
+import { withdrawRows } from './skips';
 
 export type BillContext = Pick<ServiceContext, 'clock' | 'newId' | 'user'>;
 
@@ -91,7 +92,7 @@ export async function payExpected(
     const id = restOwed ? context.newId() : row.id;
     const partOf = occurrence.paidMinor + amountMinor + rest;
     await writer.put('transaction', { ...row, ...paid, id, partOf });
-    if (expected.row) await writer.remove('transaction', row);
+    if (restOwed) await withdrawRows(writer, [occurrence]);
     return id;
   }
   // The planned row comes first, so that only what the person did counts as their change.

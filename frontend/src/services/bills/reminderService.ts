@@ -14,8 +14,10 @@ import {
 import type { ServiceContext } from '../context';
 import type { Stored } from '../database/records';
 import type { Draft, RecordKey } from '../database/recordWriter';
+import { type DueLine, foldArrears } from './arrears';
 import { findBill, selectBills } from './billQueries';
 import { addReminder, changeReminder, type ReminderValues } from './billWrites';
+import { expectedOccurrence } from './expected';
 import { shareHistory } from './links';
 
 export interface ListedReminder extends Stored<'reminder'> {
@@ -24,6 +26,8 @@ export interface ListedReminder extends Stored<'reminder'> {
   next: Occurrence | null;
   /** This month's occurrence, or a one-off's only one. */
   current?: Occurrence;
+  /** Its overdue months, where they are many. */
+  arrears: DueLine['arrears'];
   /** The latest month from this one on that was skipped. */
   skipped?: Occurrence;
 }
@@ -35,13 +39,15 @@ export function createReminderService(context: ServiceContext) {
     if (!bill.reminder) return [];
     const month = periodOf(clock.today());
     const owed = occurrencesOf(bill, clock.today()).filter(({ notAdded }) => !notAdded);
-    const next = owed.find(isUnpaid) ?? null;
+    const unpaid = owed.filter(isUnpaid);
+    const [next = null] = unpaid;
+    const arrears = foldArrears(unpaid.map(expectedOccurrence), clock.today())[0]?.arrears;
     const current =
       bill.repeat === 'none'
         ? occurrenceIn(bill, firstPeriodOf(bill.reminder))
         : owed.find(({ period }) => period === month);
     const skipped = owed.filter(one => one.state === 'skipped' && one.period >= month).at(-1);
-    return [{ ...bill.reminder, bill, next, current, skipped }];
+    return [{ ...bill.reminder, bill, next, current, arrears, skipped }];
   }
 
   return {

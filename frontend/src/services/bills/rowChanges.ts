@@ -56,11 +56,7 @@ export const afterRowsChanged = (
       if (before.status === 'planned') return;
       await reopen(writer, row, occurrence);
       const amountMinor = row.partOf ?? row.amountMinor;
-      await writer.patch('transaction', row, {
-        amountMinor,
-        partOf: undefined,
-        autoPay: undefined,
-      });
+      await writer.patch('transaction', row, { amountMinor, partOf: undefined });
       return;
     }
     if (row.date > clock.today() && row.date !== before.date) throw new Problem('futurePayment');

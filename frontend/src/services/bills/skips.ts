@@ -3,10 +3,11 @@ import {
   derivedIds,
   type Occurrence,
   type Period,
+  rowOfBill,
   type Skip,
   skipsIn,
 } from '@evcek/core';
-import type { RecordWriter } from '../database/recordWriter';
+import type { RecordKey, RecordWriter } from '../database/recordWriter';
 
 export const skipOf = (bill: Bill, fields: Pick<Skip, 'period' | 'through' | 'reopened'>) => ({
   ...fields,
@@ -16,15 +17,25 @@ export const skipOf = (bill: Bill, fields: Pick<Skip, 'period' | 'through' | 're
   reminderId: bill.reminderId,
 });
 
+/** Deletes the planned rows, and stops any that another phone adds or pays by itself meanwhile. */
+export function withdrawRows(writer: RecordWriter, occurrences: readonly Occurrence[]) {
+  const rows = occurrences.flatMap<RecordKey>(({ bill, period, row }) => {
+    const derived = rowOfBill(bill, period);
+    return row ?? (bill.rows.some(({ id }) => id === derived.id) ? [] : derived);
+  });
+  return writer.removeMany('transaction', rows, { evenIfAbsent: true });
+}
+
 /** Skips unpaid occurrences that follow one another. One record covers them, however many. */
 export async function skipOccurrences(writer: RecordWriter, occurrences: readonly Occurrence[]) {
   const [first, ...later] = occurrences;
   if (!first) return;
   const { bill, period } = first;
   const months = new Set(occurrences.map(occurrence => occurrence.period));
-  await writer.removeMany(
-    'transaction',
-    occurrences.flatMap(({ row }) => row ?? [])
+  // No phone adds a row by itself to an old month that does not pay itself.
+  await withdrawRows(
+    writer,
+    occurrences.filter(one => one.row ?? (one.paysItself || one === occurrences.at(-1)))
   );
   await writer.removeMany(
     'skip',
