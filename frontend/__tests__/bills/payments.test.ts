@@ -24,6 +24,7 @@ describe('part payments', () => {
     expect(await phone.outlook.expectedIncome('2027-03', 'all', 3)).toMatchObject([
       { amountMinor: 1_000_000 },
     ]);
+    expect((await phone.outlook.estimate('2027-03', 'all'))?.restMinor.income).toBe(1_000_000);
     expect(await phone.templates.addToMonth('2027-03')).toBe(0);
     await undo();
     expect(await allRows(phone)).toMatchObject([{ status: 'planned', amountMinor: 2_500_000 }]);

@@ -1,4 +1,4 @@
-import { parseAmount, periodOf } from '@evcek/core';
+import { LIRA, parseAmount, periodOf } from '@evcek/core';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../i18n/joinDetails';
@@ -54,7 +54,10 @@ export function useAwaitedOffer(form: TransactionForm) {
     const answers = offered.map(value => ({ value, label: nameOf(value) }));
     const chosen = only ?? (await ask({ title: t('bills.whichAwaited'), answers }));
     if (!chosen) return;
-    if (typed === '') form.setValue('amountMinor', amountText(chosen.amountMinor));
+    if (typed === '') {
+      form.setValue('currency', LIRA);
+      form.setValue('amountMinor', amountText(chosen.amountMinor));
+    }
     await form.handleSubmit(async values => {
       if (await pay(chosen, entryAsPayment(values, chosen))) form.close();
     })();

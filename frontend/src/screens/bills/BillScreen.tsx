@@ -21,6 +21,7 @@ import { Text } from '../../components/ui/Text';
 import { useBill, useSkipActions } from '../../hooks/bills/useBill';
 import { useBillWords } from '../../hooks/bills/useBillWords';
 import { useDates } from '../../hooks/useDates';
+import { useLeaveWhen } from '../../hooks/useLeaveWhen';
 import { useNavigate, useStack } from '../../hooks/useNavigate';
 import { joinDetails } from '../../i18n/joinDetails';
 import type { RouteProps } from '../../navigation/routes';
@@ -70,7 +71,8 @@ const historyRows = (occurrence: Occurrence) => [
   ...occurrence.payments.map(row => <PaidRow key={row.id} occurrence={occurrence} row={row} />),
 ];
 
-function Page({ bill }: { bill: Bill }) {
+function Page({ bill, deleted }: { bill: Bill; deleted: boolean }) {
+  useLeaveWhen(deleted);
   const { t } = useTranslation();
   const navigate = useNavigate();
   const stack = useStack();
@@ -145,9 +147,10 @@ function Page({ bill }: { bill: Bill }) {
 /** One bill: what it still owes, and its past payments. */
 export function BillScreen({ route }: RouteProps<'Bill'>) {
   const { t } = useTranslation();
+  const live = useBill(route.params?.id);
   return (
-    <LoadedRecord title={t('bills.history')} live={useBill(route.params?.id)}>
-      {bill => <Page bill={bill} />}
+    <LoadedRecord title={t('bills.history')} live={live}>
+      {bill => <Page bill={bill} deleted={live.data === null} />}
     </LoadedRecord>
   );
 }

@@ -77,13 +77,13 @@ function Form(subject: ReminderSubject) {
   const { t } = useTranslation();
   const { form, linked, link, remove } = useReminderForm(subject);
   const { control } = form;
-  const [repeat, ownScope] = useWatch({ control, name: ['repeat', 'scope'] });
+  const [title, repeat, ownScope] = useWatch({ control, name: ['title', 'repeat', 'scope'] });
   const scope = linked?.scope ?? ownScope;
   const isPaidOneOff =
     bill?.repeat === 'none' &&
     reminder &&
     occurrenceIn(bill, firstPeriodOf(reminder)).state === 'paid';
-  const moves = reminder && scope !== reminder.scope;
+  const moves = reminder ? scope !== reminder.scope : linked?.scope === 'household';
 
   return (
     <FormProvider {...form}>
@@ -96,7 +96,7 @@ function Form(subject: ReminderSubject) {
               tone="warning"
               icon="people"
               text={t(scope === 'household' ? 'reminders.shared' : 'reminders.unshared', {
-                name: reminder.title,
+                name: title,
               })}
             />
           )

@@ -1,4 +1,4 @@
-import { fallsIn, isUnpaid, signedAmount } from '@evcek/core';
+import { amountIn, fallsIn, isUnpaid, type Occurrence, periodOf, signedAmount } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
 import { Amount } from '../../components/Amount/Amount';
 import { MonthPicker } from '../../components/Calendar/MonthPicker';
@@ -19,28 +19,40 @@ import { BillCard } from './BillCard';
 import { CardList } from './CardList';
 import { StatePill } from './StatePill';
 
+/** What became of a template in a month. It says nothing of one that is only waiting to be added. */
+function MonthState({ occurrence }: { occurrence: Occurrence }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { bill, period, state, row, notAdded } = occurrence;
+  if (row && row.date >= today) return <Pill tone="income" label={t('templates.added')} />;
+  if (row || state !== 'due' || (!notAdded && fallsIn(bill, period)))
+    return <StatePill occurrence={occurrence} />;
+  return period > (bill.lastPeriod ?? period) && <Pill tone="accent" label={t('bills.ended')} />;
+}
+
 function TemplateCard({ template, onAdd }: { template: MonthTemplate; onAdd: () => void }) {
   const { t } = useTranslation();
   const navigate = useNavigate();
   const money = useMoney();
-  const today = useToday();
+  const thisMonth = periodOf(useToday());
   const { id, type, title, active, occurrence } = template;
-  const { bill, period, state, row, notAdded } = occurrence;
+  const { bill, period, state, notAdded } = occurrence;
   const { skip, unskip } = useSkipActions(period);
-  const isOwed = state !== 'due' || !!row || fallsIn(bill, period);
+  const amountMinor = amountIn(bill, period) ?? template.amountMinor;
+  const isOwed = fallsIn(bill, period) && (!notAdded || period >= thisMonth);
 
   return (
     <BillCard
       bill={bill}
       title={title}
-      amount={<Amount signed minor={signedAmount(template)} colour={active ? type : 'muted'} />}
-      state={
-        row && row.date >= today ? (
-          <Pill tone="income" label={t('templates.added')} />
-        ) : (
-          isOwed && (!notAdded || state === 'skipped') && <StatePill occurrence={occurrence} />
-        )
+      amount={
+        <Amount
+          signed
+          minor={signedAmount({ type, amountMinor })}
+          colour={active ? type : 'muted'}
+        />
       }
+      state={<MonthState occurrence={occurrence} />}
       skips={[
         isOwed && isUnpaid(occurrence) && skip(occurrence),
         state === 'skipped' && unskip(occurrence),

@@ -1,6 +1,7 @@
 import {
   addMonths,
   type Day,
+  type Flow,
   isInScope,
   lastDayOf,
   type Period,
@@ -24,6 +25,8 @@ export interface Estimate extends Record<BillLine, DueLine[]> {
   /** Signed, and adding up to `totalMinor`. */
   lines: Record<RowLine | BillLine, number>;
   totalMinor: number;
+  /** What the month's part-paid bills still owe. It has no row, and belongs to Planlanan too. */
+  restMinor: Record<Flow, number>;
   uncounted: { overdueIncomeMinor: number; reminders: DueLine[] };
 }
 
@@ -58,6 +61,12 @@ export async function selectEstimate(
       signedAmount({ type, amountMinor: amountMinor ?? 0 })
     );
 
+  const partPaid = items.filter(
+    item => item.occurrence?.state === 'partPaid' && item.date >= period
+  );
+  const rest = (flow: Flow) =>
+    sumOf(partPaid, ({ type, amountMinor }) => (type === flow ? (amountMinor ?? 0) : 0));
+
   const lines = {
     remaining: remainingOf(month),
     expectedIncome: month.income.planned - unowedNow.income.planned + sum('expectedIncome'),
@@ -70,6 +79,7 @@ export async function selectEstimate(
   return {
     lines,
     totalMinor: sumOf(Object.values(lines), line => line),
+    restMinor: { income: rest('income'), expense: rest('expense') },
     reminders: foldArrears(on('reminders'), today),
     otherBills: foldArrears(on('otherBills'), today),
     templates: on('templates'),

@@ -52,8 +52,10 @@ export async function moveBill(
 ) {
   const { template, reminder, autoPayFrom } = bill;
   const { start, rows, skips } = movingHistory(bill, clock.today(), from);
+  const earlierAmounts = bill.earlierAmounts?.filter(({ before }) => before > start);
   const terms = {
     scope,
+    earlierAmounts,
     ...(autoPayFrom && autoPayFrom < start && { autoPayFrom: firstDayOf(start) }),
   };
   if (template) await writer.patch('template', template, terms);
@@ -98,7 +100,7 @@ export async function followChange(
   for (const { row, period } of occurrences) {
     const was = before.find(({ rows }) => rows.some(({ id }) => id === row?.id));
     if (!row || !was) continue;
-    const dropped = fallsIn(was, period) && !fallsIn(bill, period);
+    const dropped = period >= periodOf(today) && fallsIn(was, period) && !fallsIn(bill, period);
     if (dropped || (was.active && !bill.active && row.date >= today)) gone.push(row);
     else patches.push([row, followBill(row, period, was, bill, today)]);
   }
