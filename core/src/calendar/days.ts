@@ -32,18 +32,15 @@ export const dayOfMonthOf = (day: Day) => Number(day.slice(8, 10));
 export const localTimeOn = (day: Day, hour: number) =>
   new Date(yearOf(day), monthOf(day) - 1, dayOfMonthOf(day), hour);
 
-/** A fixed zone and locale keep luxon to plain arithmetic, away from clock changes and `Intl`. */
-export const asDateTime = (dayOrPeriod: string) =>
-  DateTime.fromISO(dayOrPeriod, { zone: 'utc', locale: 'en-US' });
+/** `Date.parse` reads a day as midnight in UTC, where every day is this long. */
+const DAY_MS = 86_400_000;
 
-export function addDays(day: Day, days: number): Day {
-  const moved = asDateTime(day).plus({ days });
-  return dayFrom(moved.year, moved.month, moved.day);
-}
+export const addDays = (day: Day, days: number): Day =>
+  new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
 
 /** Negative when `to` is the earlier day. */
-export const daysBetween = (from: Day, to: Day) =>
-  asDateTime(to).diff(asDateTime(from), 'days').days;
+export const daysBetween = (from: Day, to: Day) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
-/** Monday is 1 and Sunday is 7. */
-export const weekdayOf = (day: Day): number => asDateTime(day).weekday;
+/** Monday is 1 and Sunday is 7. A fixed zone and locale keep luxon away from `Intl`. */
+export const weekdayOf = (day: Day): number =>
+  DateTime.fromISO(day, { zone: 'utc', locale: 'en-US' }).weekday;

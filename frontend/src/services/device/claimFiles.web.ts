@@ -1,7 +1,7 @@
 import { Problem } from '../problem';
 
-/** Long enough for the page that a reload replaces to let go. */
-const WAIT_MS = 2000;
+/** Long enough for the page that a reload replaces to let go, on a busy machine too. */
+const WAIT_MS = 6000;
 
 let claimed = false;
 
