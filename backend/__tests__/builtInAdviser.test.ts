@@ -55,7 +55,7 @@ describe('the built-in adviser', () => {
   it.each([
     [
       'ne arttı',
-      '(artanlar)\n• [food]: ₺2.000,00 → ₺3.000,00 (+₺1.000,00)\n• [custom1]: ₺0,00 → ₺700,00',
+      '(artanlar)\n• [food]: ₺1.000,00 arttı\n   ₺2.000,00 → ₺3.000,00\n• [custom1]: ₺700,00 arttı',
     ],
     ['ne azaldı', '(azalanlar)\nBu yönde değişen bir kategori yok.'],
     [

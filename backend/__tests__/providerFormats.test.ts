@@ -153,6 +153,14 @@ test("fault, feed: a price carries the feed's own time, however lately it was re
   ]);
 });
 
+test('fault, feed: with no time described, a price is as old as the file that holds it', async () => {
+  provider.answers.coins = {
+    ...coins(['ada', 0.45]),
+    headers: { 'last-modified': 'Fri, 08 Jan 2027 12:30:00 GMT' },
+  };
+  expect(await ratesOf('ADA')).toMatchObject([{ fetchedAt: '2027-01-08T12:30:00.000Z' }]);
+});
+
 test('fault, feed: rates quoted per euro are turned round, into lira where the feed has it', async () => {
   provider.answers.ecb = ecb({ USD: '1.25', JPY: '160.00', TRY: '50.0000' });
   expect(await quotesOf('USD,JPY,EUR,TRY')).toEqual(['USD 40 TRY', 'JPY 0.3125 TRY', 'EUR 50 TRY']);

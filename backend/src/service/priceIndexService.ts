@@ -6,11 +6,11 @@ import {
   periodOf,
   SHIPPED_INDEX,
 } from '@evcek/core';
-import { type IndexFeed, indexMonthFrom, periodIn } from '../gateway/feeds/indexFeed';
-import type { createPriceIndexRepository } from '../repository/priceIndexRepository';
+import { indexMonthFrom, periodIn } from '../gateway/feeds/indexFeed';
+import type { ServerContext } from './context';
 import { pacedFeed } from './pacedFeed';
 
-/** Wide of any month since 2003. A figure outside it is a typing slip, or on another base. */
+/** No month since 2003 comes near these. A figure outside them is a typing slip, or on another base. */
 const MONTHLY_FACTOR = { least: 0.95, most: 1.25 };
 
 const isServed = ({ period }: IndexMonth) => period >= FIRST_SERVED_INDEX_MONTH;
@@ -19,11 +19,7 @@ export function createPriceIndexService({
   store,
   now,
   indexFeed,
-}: {
-  store: { priceIndex: ReturnType<typeof createPriceIndexRepository> };
-  now: () => Date;
-  indexFeed?: IndexFeed;
-}) {
+}: Pick<ServerContext, 'store' | 'now' | 'indexFeed'>) {
   /** A wrong figure would reach every user as a wrong legal cap, so each is checked first. */
   async function checkAndSave(month: IndexMonth, source: { typed: boolean }) {
     const { period, index } = month;

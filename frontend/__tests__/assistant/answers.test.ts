@@ -60,10 +60,11 @@ test("fault, assistant: a question about an earlier month's budget gets that mon
   );
 });
 
-test("the month's end is Home's estimate, with bills that have no row, arrears of any age and refunds", async () => {
+test("the month's end is Home's estimate, with bills that have no row, a paused one, old arrears and refunds", async () => {
   const phone = await signIn();
   await phone.database.write(async writer => {
     await writer.put('template', RENT);
+    await writer.put('template', { ...RENT, id: 'paused', active: false });
     await writer.put('template', {
       ...RENT,
       id: 'pay',
@@ -76,6 +77,7 @@ test("the month's end is Home's estimate, with bills that have no row, arrears o
     await writer.put('reminder', { ...BILL, id: 'open', dueDate: '2027-01-25', amountMinor: null });
   });
   await spend(phone, 100_000);
+  await spend(phone, 900, { status: 'planned', templateId: 'paused', billPeriod: '2027-01' });
   await spend(phone, 20_000, { status: 'planned', date: '2024-05-01' });
   await spend(phone, 3000, { status: 'planned', type: 'refund', date: '2027-01-28' });
   await spend(phone, 400, {

@@ -37,14 +37,21 @@ function secondsToWait(retryAfter: string, now: Date) {
   return seconds > 0 ? seconds : undefined;
 }
 
+export interface FeedAnswer {
+  body: string;
+  /** By its `Last-Modified`, or else now. */
+  writtenAt: Date;
+}
+
 export async function fetchFeed(
   { url, headers, timeoutSeconds }: z.output<typeof requestSchema>,
   now: Date
-) {
+): Promise<FeedAnswer> {
   const signal = AbortSignal.timeout(Math.ceil(timeoutSeconds * 1000));
   const response = await fetch(url, { headers, signal });
   const body = await response.text();
-  if (response.ok) return body;
+  const modifiedAt = new Date(response.headers.get('last-modified') ?? now);
+  if (response.ok) return { body, writtenAt: modifiedAt < now ? modifiedAt : now };
 
   const message = `It answered with status ${response.status}.`;
   const seconds = secondsToWait(response.headers.get('retry-after') ?? '', now);

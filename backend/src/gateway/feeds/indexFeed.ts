@@ -37,7 +37,8 @@ export async function loadIndexFeed(file: string | undefined): Promise<IndexFeed
     name: 'price index',
     cacheSeconds: settings.cacheSeconds,
     async read(now) {
-      const rows = at(JSON.parse(await fetchFeed(settings, now)), settings.rows);
+      const { body } = await fetchFeed(settings, now);
+      const rows = at(JSON.parse(body), settings.rows);
       const months = [rows]
         .flat()
         .flatMap(row => indexMonthFrom(at(row, settings.month), at(row, settings.value)) ?? []);

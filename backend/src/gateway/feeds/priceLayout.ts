@@ -10,6 +10,7 @@ import {
 import { XMLParser } from 'fast-xml-parser';
 import { IANAZone } from 'luxon';
 import { z } from 'zod';
+import type { FeedAnswer } from './feed';
 import { at, isObject, numberFrom, timeFrom } from './values';
 
 /** A dotted path inside a row, or a value that holds for every row. */
@@ -80,7 +81,8 @@ function inWholeUnits(price: { digits: string; currency?: string }, described: s
     : { price: price.digits, currency: normaliseCode(currency) };
 }
 
-function quotesIn(answer: unknown, layout: PriceLayout, now: Date): Quote[] {
+function quotesIn({ body, writtenAt }: FeedAnswer, layout: PriceLayout, now: Date): Quote[] {
+  const answer: unknown = layout.format === 'xml' ? xml.parse(body) : JSON.parse(body);
   const renamed = new Map(Object.entries(layout.rename));
   function symbolFrom(text: string) {
     const suffix = layout.dropSuffixes.find(one => text.endsWith(one)) ?? '';
@@ -100,7 +102,7 @@ function quotesIn(answer: unknown, layout: PriceLayout, now: Date): Quote[] {
     const currency = pick(layout.currency);
     const price = numberFrom(pick(layout.price), layout.decimalMark);
     const units = numberFrom(pick(layout.unit), layout.decimalMark)?.digits;
-    const time = layout.time ? timeFrom(pick(layout.time), layout, now) : now;
+    const time = layout.time ? timeFrom(pick(layout.time), layout, now) : writtenAt;
     if (typeof symbol !== 'string' || typeof currency !== 'string') return [];
     if (!price || !units || !time) return [];
     const quoted = inWholeUnits(price, renamed.get(currency) ?? currency);
@@ -135,12 +137,8 @@ function turnedRound(quotes: Quote[]): Quote[] {
  * A row that makes no sense is left out, and the others still count. `doubled` has the symbols
  * that were left out because two rows give them different prices.
  */
-export function ratesIn(body: string, layout: PriceLayout, now: Date) {
-  const quotes = quotesIn(
-    layout.format === 'xml' ? xml.parse(body) : JSON.parse(body),
-    layout,
-    now
-  );
+export function ratesIn(answer: FeedAnswer, layout: PriceLayout, now: Date) {
+  const quotes = quotesIn(answer, layout, now);
   const rates = new Map<string, Rate>();
   const doubled = new Set<string>();
   for (const quote of layout.inverse ? turnedRound(quotes) : quotes) {

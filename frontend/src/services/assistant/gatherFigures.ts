@@ -4,19 +4,16 @@ import {
   type CategoryAliases,
   dayAt,
   type Flow,
-  flowOf,
   isInScope,
-  lastDayOf,
   monthsSentOn,
-  netAmount,
   periodOf,
   type ScopeFilter,
 } from '@evcek/core';
-import { selectExpected } from '../bills/expected';
 import type { createBudgetService } from '../budgets/budgetService';
 import type { ServiceContext } from '../context';
 import type { LedgerServices } from '../ledger';
 import type { PortfolioServices } from '../portfolio';
+import { selectPlannedSums } from './plannedSums';
 
 export type FigureSources = LedgerServices &
   PortfolioServices & { budgets: ReturnType<typeof createBudgetService> };
@@ -46,9 +43,9 @@ export async function gatherFigures(
   const to = periodOf(today);
   const months = monthsSentOn(today);
   const [from = to] = months;
-  const [realised, expected, budgets, worth] = await Promise.all([
+  const [realised, planned, budgets, worth] = await Promise.all([
     sources.ledger.categorySums({ scope, from, to, status: 'realised' }),
-    database.read(sql => selectExpected(sql, { scope, today, through: lastDayOf(to) })),
+    database.read(sql => selectPlannedSums(sql, scope, today)),
     Promise.all(months.map(month => sources.budgets.list(month))),
     sources.portfolio.netWorth(),
   ]);
@@ -56,25 +53,16 @@ export async function gatherFigures(
     aliases.codeOf(id ?? OTHER[type]) ?? OTHER[type];
   const pricesFrom = worth.pricedAt === null ? today : dayAt(worth.pricedAt);
 
-  const planned = expected.flatMap(({ date, type, categoryId, amountMinor }): Total | [] =>
-    amountMinor === null
-      ? []
-      : {
-          // The estimate needs older arrears too, so they go together under the month before the first.
-          period: date < from ? addMonths(from, -1) : periodOf(date),
-          type: flowOf(type),
-          status: 'planned',
-          category: codeOf(categoryId, flowOf(type)),
-          amountMinor: netAmount({ type, amountMinor }),
-        }
-  );
-
   return {
     today,
-    totals: addUp([
-      ...realised.map(sum => ({ ...sum, category: codeOf(sum.categoryId, sum.type) })),
-      ...planned,
-    ]),
+    totals: addUp(
+      [...realised, ...planned].map(sum => ({
+        ...sum,
+        // The estimate needs older arrears too, so they go together under the month before the first.
+        period: sum.period < from ? addMonths(from, -1) : sum.period,
+        category: codeOf(sum.categoryId, sum.type),
+      }))
+    ).filter(({ status, amountMinor }) => status === 'realised' || amountMinor !== 0),
     budgets: budgets
       .flat()
       .filter(budget => isInScope(budget, scope))

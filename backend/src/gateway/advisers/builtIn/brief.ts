@@ -20,6 +20,9 @@ export const linesOf = (...lines: (string | false | undefined)[]) =>
 
 export const bullet = (text: string) => `• ${text}`;
 
+/** How many categories an answer lists when the question did not ask for them. */
+export const SHORT_LIST = 5;
+
 /** The first of a ranking as a list, with a word on those that are left out. */
 export const topOf = ({ say }: Brief, lines: readonly string[], most = 25) => [
   ...lines.slice(0, most).map(bullet),

@@ -1,13 +1,14 @@
 import { categoryTag, type Flow, type Period, periodOf, writeLira } from '@evcek/core';
 import { sumsIn } from '../figures';
-import { type Brief, bullet, linesOf, nameMonths, topOf } from './brief';
+import { type Brief, bullet, linesOf, nameMonths, SHORT_LIST, topOf } from './brief';
 import { amountIn, flowOf, lateStart, subjectOf } from './sumAnswers';
 
-const SHORT_LIST = 5;
-
-/** ₺8.000,00 → ₺8.300,00 (+₺300,00) */
-const step = (before: number, after: number) =>
-  `${writeLira(before)} → ${writeLira(after)} (${writeLira(after - before, { signed: true })})`;
+/** The direction is a word, since a line can break between a sign and its amount. */
+function step({ say }: Brief, before: number, after: number) {
+  const size = writeLira(Math.abs(after - before));
+  const change = after === before ? say.unchanged : (after > before ? say.rose : say.fell)(size);
+  return `${change}\n   ${writeLira(before)} → ${writeLira(after)}`;
+}
 
 /** The categories that changed in the direction asked, or in either, by the size of the change. */
 function changeLines(brief: Brief, against: readonly Period[]) {
@@ -25,7 +26,7 @@ function changeLines(brief: Brief, against: readonly Period[]) {
     .sort((a, b) => Math.abs(b.to - b.from) - Math.abs(a.to - a.from))
     .map(
       ({ code, from, to }) =>
-        `${categoryTag(code)}: ${step(from, to)}${planned.has(code) ? `, ${say[flow].moreToCome}` : ''}`
+        `${categoryTag(code)}: ${step(brief, from, to)}${planned.has(code) ? `\n   ${say[flow].moreToCome}` : ''}`
     );
   return lines.length > 0
     ? topOf(brief, lines, query.view ? undefined : SHORT_LIST)
@@ -39,6 +40,7 @@ export function comparisonAnswer(brief: Brief, against: readonly Period[]) {
   const flowLine = (flow: Flow) =>
     say[flow].total(
       step(
+        brief,
         sumsIn(figures, against, query)[flow].realised,
         sumsIn(figures, months, query)[flow].realised
       )
@@ -52,7 +54,7 @@ export function comparisonAnswer(brief: Brief, against: readonly Period[]) {
   const body =
     measure === 'remaining'
       ? [
-          say.remaining(step(before, after)),
+          say.remaining(step(brief, before, after)),
           bullet(flowLine('income')),
           bullet(flowLine('expense')),
         ]

@@ -11,9 +11,7 @@ import {
   writeLira,
 } from '@evcek/core';
 import { fullMonths, sumsIn, withRecords } from '../figures';
-import { type Brief, bullet, linesOf, nameMonths, nameSubject, topOf } from './brief';
-
-const SHORT_LIST = 5;
+import { type Brief, bullet, linesOf, nameMonths, nameSubject, SHORT_LIST, topOf } from './brief';
 
 export const flowOf = ({ query }: Brief): Flow =>
   query.measure === 'income' ? 'income' : 'expense';

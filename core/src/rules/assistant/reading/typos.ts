@@ -1,4 +1,5 @@
 const KEY_ROWS = ['qwertyuiop', 'asdfghjkl', 'zxcvbnm'];
+const LONGEST_WORD = 30;
 const KEYS = KEY_ROWS.join(' ');
 
 /**
@@ -16,6 +17,7 @@ export const separated = (word: string) => RUN_TOGETHER.exec(word)?.slice(1) ?? 
 
 /** What a word may have been before one slip: a letter doubled, added, dropped, swapped or missed by a key. */
 export function respellings(word: string) {
+  if (word.length > LONGEST_WORD) return [];
   const slips = Array.from({ length: word.length }, (_, index) => {
     const [head, letter, tail] = [
       word.slice(0, index + 1),
