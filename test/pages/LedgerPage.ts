@@ -4,7 +4,7 @@ import type { AppPage } from './AppPage';
 interface TypedEntry {
   amount: string;
   category: string;
-  type?: 'Gelir' | 'Gider';
+  type?: 'Gelir' | 'Gider' | 'İade';
   scope?: 'Kişisel' | 'Ortak';
 }
 

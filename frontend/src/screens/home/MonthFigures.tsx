@@ -34,6 +34,9 @@ export function MonthFigures({ period }: { period: Period }) {
   const [remainingId, estimateId] = [useFigureId('remaining'), useFigureId('month-estimate')];
   const totals = live.data;
 
+  /** The rest of a part-paid bill has no row, and is planned all the same. */
+  const planned = (type: Flow) =>
+    totals ? plannedOf(totals, type) + (estimate?.restMinor[type] ?? 0) : 0;
   const rowsOf = (filter: LedgerFilter) => () =>
     navigate('Rows', { ...filter, from: period, to: period });
   const realised = (type: Flow) => ({
@@ -70,21 +73,19 @@ export function MonthFigures({ period }: { period: Period }) {
         halves={[realised('income'), realised('expense')]}
       />
       {live.error && <LoadFailure {...live} />}
-      <PaydayCard period={period} />
+      {totals && <PaydayCard period={period} />}
       <Card style={styles.plan}>
         {flowSchema.options.map(type => (
           <Tap key={type} label={null} onPress={rowsOf({ type })} style={styles.line}>
             <Row spread>
               <Text>{t(`flow.${type}`)}</Text>
               {totals && (
-                <Detail>
-                  {t('home.planned', { amount: money.lira(plannedOf(totals, type)) })}
-                </Detail>
+                <Detail>{t('home.planned', { amount: money.lira(planned(type)) })}</Detail>
               )}
             </Row>
             <ProgressBar
               part={totals?.[type].realised ?? 0}
-              whole={totals ? plannedOf(totals, type) : 0}
+              whole={planned(type)}
               fill={palette[type]}
             />
           </Tap>

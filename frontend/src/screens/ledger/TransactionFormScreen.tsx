@@ -1,4 +1,4 @@
-import { flowOf, type Instalment, MAX_NOTE_LENGTH } from '@evcek/core';
+import { flowOf, type Instalment, MAX_NOTE_LENGTH, PROPERTY_CATEGORIES } from '@evcek/core';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CategoryField } from '../../components/Form/CategoryField';
@@ -79,6 +79,10 @@ function Form(subject: FormSubject) {
   const form = useTransactionForm(subject);
   const { control } = form;
   const [type, categoryId] = useWatch({ control, name: ['type', 'categoryId'] });
+  const suggestsProperty = PROPERTY_CATEGORIES.some(id => id === categoryId);
+  const propertyField = (
+    <PropertyField control={control} name="propertyId" categoryId={categoryId} />
+  );
 
   return (
     <FormScreen
@@ -99,6 +103,7 @@ function Form(subject: FormSubject) {
       )}
       <MoneyFields form={form} row={row} />
       <CategoryField control={control} name="categoryId" type={flowOf(type)} />
+      {suggestsProperty && propertyField}
       <DateField
         control={control}
         name="date"
@@ -126,7 +131,7 @@ function Form(subject: FormSubject) {
         onSubmitEditing={form.submit}
       />
       <NoteSuggestions form={form} row={row} />
-      <PropertyField control={control} name="propertyId" categoryId={categoryId} />
+      {!suggestsProperty && propertyField}
       {row && <Reuse row={row} />}
     </FormScreen>
   );
