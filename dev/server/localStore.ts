@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { PGlite } from '@electric-sql/pglite';
 import { openStore, type Store } from '@evcek/backend/src/repository/store';
 import { lock } from 'proper-lockfile';
+import { emptyPglite } from './emptyPglite';
 import { pgliteDialect } from './pgliteDialect';
 
 /** A running server renews its lock each second, so one left by a killed process soon lapses. */
@@ -24,7 +25,7 @@ async function createDatabaseAt(folder: string) {
 
 /** PGlite under `dataDir`, or in memory. Two processes on one folder would corrupt it. */
 export async function openLocalStore(dataDir?: string): Promise<Store> {
-  if (!dataDir) return openStore(pgliteDialect(new PGlite()));
+  if (!dataDir) return openStore(pgliteDialect(await emptyPglite()));
 
   const folder = join(dataDir, 'database');
   await mkdir(dataDir, { recursive: true });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { PGlite } from '@electric-sql/pglite';
+import { emptyPglite } from '@evcek/dev/server/emptyPglite';
 import { pgliteDialect } from '@evcek/dev/server/pgliteDialect';
 import { Client } from 'pg';
 import type { ListeningDialect } from '../../src/repository/changeNotices';
@@ -16,7 +16,7 @@ export interface TestDatabase {
 const ADMIN_URL = process.env.TEST_DATABASE_URL ?? '';
 
 async function pgliteDatabase(): Promise<TestDatabase> {
-  const pglite = await PGlite.create();
+  const pglite = await emptyPglite();
   return {
     dialect: () => pgliteDialect(pglite),
     run: async script => (await pglite.exec(script)).at(-1)?.rows ?? [],

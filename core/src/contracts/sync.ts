@@ -12,6 +12,27 @@ export const MAX_WAIT_SECONDS = 50;
 
 const cursorSchema = z.string().max(400);
 
+/** Some of a space's numbered changes. */
+const changeRangeSchema = z.object({
+  space: idSchema,
+  after: z.coerce.number().int().min(0),
+  upTo: z.coerce.number().int().min(0),
+});
+export type ChangeRange = z.infer<typeof changeRangeSchema>;
+
+export const writeRanges = (ranges: readonly ChangeRange[]) =>
+  ranges.map(({ space, after, upTo }) => `${space}.${after}.${upTo}`).join();
+
+const writtenRangesSchema = z
+  .string()
+  .transform((text): unknown =>
+    text.split(',').map(range => {
+      const [space, after, upTo] = range.split('.');
+      return { space, after, upTo };
+    })
+  )
+  .pipe(z.array(changeRangeSchema));
+
 /** What the deletion of an account took out of a household. */
 const erasureSchema = z.object({
   userId: idSchema,
@@ -46,7 +67,12 @@ export const syncRoutes = {
     compressed: true,
     // A malformed row becomes `null`, so that it does not hold up the rest.
     body: z.object({ rows: z.array(pushedRowSchema.nullable().catch(null)).max(MAX_PUSH_ROWS) }),
-    answer: z.object({ results: z.array(pushResultSchema), serverTime: instantSchema }),
+    answer: z.object({
+      results: z.array(pushResultSchema),
+      /** The changes that hold just what was offered, so that a pull can `skip` them. */
+      unaltered: z.array(changeRangeSchema).optional(),
+      serverTime: instantSchema,
+    }),
   },
   pull: {
     method: 'GET',
@@ -54,6 +80,7 @@ export const syncRoutes = {
     summary: 'Read a page of the changes after a cursor, waiting up to `wait` seconds for one',
     query: z.object({
       since: cursorSchema.optional(),
+      skip: writtenRangesSchema.optional(),
       wait: z.coerce.number<number>().min(0).max(MAX_WAIT_SECONDS).optional(),
     }),
     answer: pageSchema,

@@ -5,7 +5,7 @@ import { accountRoutes, FORMAT, SESSION_IDLE_DAYS } from '@evcek/core';
 import type { AxiosResponse } from 'axios';
 import { createApi } from '../../src/services/api/api';
 import { expense, expenses, partnersOnAServer, put, syncInTurn } from './support/partners';
-import { openSyncPhone, type SyncPhone } from './support/syncPhone';
+import { interrupt, openSyncPhone, type SyncPhone } from './support/syncPhone';
 
 const partners = partnersOnAServer();
 
@@ -125,6 +125,35 @@ describe('the queue stays whole, and the status says why', () => {
     member.restart(again.session);
     await member.sync.now();
     expect(await again.rows()).toHaveLength(1);
+  });
+});
+
+describe('a long push', () => {
+  it("is not pulled back, and skips none of a partner's rows that fall between its batches", async () => {
+    const { owner, member } = await partners();
+    const call = jest.spyOn(member.api, 'call');
+    await put(member, 'transaction', ...expenses(2500));
+    await member.sync.now();
+    expect(await call.mock.results.at(-1)?.value).toMatchObject({ rows: [], more: false });
+
+    await put(member, 'transaction', ...expenses(2500, { amountMinor: 1 }));
+    await put(owner, 'transaction', expense({ amountMinor: 1 }));
+    interrupt(member, '/sync/push', owner.sync.now);
+    await syncInTurn(member, owner);
+    const all = { count: 2501, amountMinor: 2501 };
+    expect([owner.paid(), member.paid()]).toEqual([all, all]);
+  });
+
+  it('moves every row once, though the answer to one batch is lost', async () => {
+    const { owner, member } = await partners();
+    await put(member, 'transaction', ...expenses(1500, { scope: 'personal' }));
+    await member.sync.now();
+    await put(member, 'transaction', ...expenses(1500));
+    interrupt(member, '/sync/push', () => Promise.reject(new Error('Lost')));
+    await expect(member.sync.now()).rejects.toThrow('offline');
+    await syncInTurn(member, owner);
+    expect([owner.paid(), member.paid()]).toMatchObject([{ count: 1500 }, { count: 1500 }]);
+    expect(await stateOf(member)).toEqual([null, 0]);
   });
 });
 

@@ -1,4 +1,4 @@
-import { FORMAT, type SyncPage, type SyncRow } from '@evcek/core';
+import { type ChangeRange, FORMAT, type SyncPage, type SyncRow } from '@evcek/core';
 import type { Overview } from '../../repository/overviewRepository';
 import type { SpaceHead, StoredRow } from '../../repository/spaceRepository';
 import type { Repositories, Store } from '../../repository/store';
@@ -27,15 +27,24 @@ export function requireFormat({ format }: Caller, heads: readonly Pick<SpaceHead
   if (heads.some(head => head.format > format)) throw new Refusal('updateRequired');
 }
 
+interface Reader {
+  caller: Caller;
+  since?: Cursor;
+  /** Changes that the caller already has. They count only where they follow the cursor at once. */
+  skip: ChangeRange[];
+}
+
 /** The caller's account, and how far the cursor has read in each of its spaces, their own first. */
-async function readPosition({ overviews }: Repositories, caller: Caller, since?: Cursor) {
+async function readPosition({ overviews }: Repositories, { caller, since, skip }: Reader) {
   const account = await overviews.bySession(caller.sessionHash);
   if (!account) throw new Refusal('unauthorised');
   requireFormat(caller, account.heads);
 
   const feeds = account.heads.map(({ id, lastSeq }) => {
     const name = id === account.id ? id : (account.membershipId ?? '');
-    return { space: id, name, read: since?.read[name] ?? 0, last: lastSeq };
+    const read = since?.read[name] ?? 0;
+    const skipped = skip.find(({ space, after }) => space === id && after === read);
+    return { space: id, name, read: skipped?.upTo ?? read, last: lastSeq };
   });
   const reset =
     !!since && (since.epoch !== account.epoch || feeds.some(({ read, last }) => read > last));
@@ -81,14 +90,13 @@ async function pageFrom({ spaces }: Repositories, { account, reset, feeds }: Pos
  */
 export async function readPage(
   store: Store,
-  caller: Caller,
-  since: Cursor | undefined,
+  reader: Reader,
   now: Date
 ): Promise<Omit<SyncPage, 'serverTime'>> {
-  const position = await readPosition(store, caller, since);
+  const position = await readPosition(store, reader);
   if (position.feeds.every(({ read, last }) => read === last))
     return pageFrom(store, position, now);
   return store.snapshot(async repositories =>
-    pageFrom(repositories, await readPosition(repositories, caller, since), now)
+    pageFrom(repositories, await readPosition(repositories, reader), now)
   );
 }

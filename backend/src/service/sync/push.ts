@@ -1,4 +1,5 @@
-import type { PushedRow } from '@evcek/core';
+import { isDeepStrictEqual } from 'node:util';
+import type { ChangeRange, PushedRow } from '@evcek/core';
 import { keyOf, type SpaceHead, type StoredRow } from '../../repository/spaceRepository';
 import type { Repositories } from '../../repository/store';
 import type { Caller, ServerContext } from '../context';
@@ -31,6 +32,12 @@ async function eraseAgain({ deletions }: Repositories, head: SpaceHead, returned
   return deleted;
 }
 
+const isAsOffered = (stored: StoredRow, offer: PushedRow | undefined) =>
+  stored.createdBy === offer?.createdBy &&
+  stored.stamp === Date.parse(offer.updatedAt) &&
+  isDeepStrictEqual(stored.stamps ?? null, offer.stamps ?? null) &&
+  isDeepStrictEqual(stored.data, offer.data ?? null);
+
 export const storePush = (
   { store, now, accountLimitBytes }: ServerContext,
   caller: Caller,
@@ -40,18 +47,29 @@ export const storePush = (
     requireFormat(caller, heads);
     const { spaces } = repositories;
     const { id: userId, householdId } = account;
-    const held = await spaces.find(
-      rows.filter(row => row !== null).filter(row => heads.some(({ id }) => id === row.space))
-    );
+    const offers = rows
+      .filter(row => row !== null)
+      .filter(row => heads.some(({ id }) => id === row.space));
+    const offered = new Map(offers.map(row => [keyOf(row), row]));
+    const held = await spaces.find(offers);
     const known = new Set(held.keys());
     const restoredAt = (await spaces.epoch()).startedAt.getTime();
     const pusher = { userId, householdId, restoredAt, now: now().getTime() };
     const { verdicts, accepted } = judge(rows, held, pusher);
 
     const deletedCreators: string[] = [];
+    const unaltered: ChangeRange[] = [];
     for (const head of heads) {
       const changes = accepted.filter(row => row.space === head.id);
+      if (changes.length === 0) continue;
       await spaces.append(head.id, changes, caller.format);
+      if (changes.every(row => isAsOffered(row, offered.get(keyOf(row))))) {
+        unaltered.push({
+          space: head.id,
+          after: head.lastSeq,
+          upTo: head.lastSeq + changes.length,
+        });
+      }
       const returned = changes.filter(row => row.createdBy !== userId && !known.has(keyOf(row)));
       deletedCreators.push(...(await eraseAgain(repositories, head, returned)));
     }
@@ -61,5 +79,5 @@ export const storePush = (
       status,
       winner: winner && syncRowOf(winner),
     }));
-    return { results, deletedCreators };
+    return { results, unaltered, deletedCreators };
   });

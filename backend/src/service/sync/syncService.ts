@@ -1,4 +1,4 @@
-import type { PushedRow, SyncPage } from '@evcek/core';
+import type { ChangeRange, PushedRow, SyncPage } from '@evcek/core';
 import type { Caller, ServerContext } from '../context';
 import { decodeCursor } from './cursor';
 import { readPage } from './page';
@@ -6,6 +6,7 @@ import { storePush } from './push';
 
 interface PullQuery {
   since?: string;
+  skip?: ChangeRange[];
   /** In seconds. */
   wait?: number;
 }
@@ -15,20 +16,24 @@ export function createSyncService(context: ServerContext, erase: (userId: string
 
   return {
     async push(caller: Caller, rows: (PushedRow | null)[]) {
-      const { results, deletedCreators } = await storePush(context, caller, rows);
+      const { deletedCreators, ...answer } = await storePush(context, caller, rows);
       for (const userId of deletedCreators) erase(userId);
-      return { results, serverTime: now().toISOString() };
+      return { ...answer, serverTime: now().toISOString() };
     },
 
     /** The watch starts before the first read, so that no change can fall between the two. */
-    async pull(caller: Caller, { since, wait }: PullQuery, signal: AbortSignal): Promise<SyncPage> {
-      const cursor = since ? decodeCursor(since) : undefined;
+    async pull(
+      caller: Caller,
+      { since, skip = [], wait }: PullQuery,
+      signal: AbortSignal
+    ): Promise<SyncPage> {
+      const reader = { caller, skip, since: since ? decodeCursor(since) : undefined };
       const { id, householdId } = caller.user;
       const spaces = householdId ? [id, householdId] : [id];
       const changes = wait ? store.changes.watch(spaces, wait * 1000, signal) : undefined;
       try {
         let page;
-        do page = await readPage(store, caller, cursor, now());
+        do page = await readPage(store, reader, now());
         while (page.cursor === since && (await changes?.next()));
         return { ...page, serverTime: now().toISOString() };
       } finally {

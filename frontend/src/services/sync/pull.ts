@@ -1,4 +1,4 @@
-import { FORMAT, MAX_WAIT_SECONDS, syncRoutes } from '@evcek/core';
+import { type ChangeRange, FORMAT, MAX_WAIT_SECONDS, syncRoutes, writeRanges } from '@evcek/core';
 import { shallow } from 'zustand/vanilla/shallow';
 import { TIMEOUT_MS } from '../api/api';
 import { clockOffset } from '../database/facts';
@@ -20,13 +20,14 @@ async function correctClock(sql: Sql, serverTime: number, sent: number, received
   }
 }
 
-async function pullPage({ api, clock, database, user, signal, onProgress }: Round, wait?: number) {
+async function pullPage(round: Round, { wait, skip }: { wait?: number; skip?: string } = {}) {
+  const { api, clock, database, user, signal, onProgress } = round;
   const since = (await database.read(pullCursor.read)) ?? undefined;
   if (!since) onProgress(0);
   const asker = user.getState();
   const sent = clock.now();
   const timeoutMs = TIMEOUT_MS + (wait ?? 0) * 1000;
-  const page = await api.call(syncRoutes.pull, { query: { since, wait }, timeoutMs, signal });
+  const page = await api.call(syncRoutes.pull, { query: { since, skip, wait }, timeoutMs, signal });
   const received = clock.now();
 
   await database.write(async writer => {
@@ -46,7 +47,8 @@ type Page = Awaited<ReturnType<typeof pullPage>>;
  * The next page, once the server has news or the wait is over. A wait that is cut gives none: a
  * proxy may have done that, so only an ordinary pull can tell whether the server is out of reach.
  */
-export const awaitPage = (round: Round) => pullPage(round, WAIT_SECONDS).catch(() => undefined);
+export const awaitPage = (round: Round) =>
+  pullPage(round, { wait: WAIT_SECONDS }).catch(() => undefined);
 
 /** Reads every change since the last pull. Each page is saved with its cursor in one transaction. */
 export async function pull(round: Round, first?: Page) {
@@ -58,3 +60,7 @@ export async function pull(round: Round, first?: Page) {
   // A format 1 server would answer a push with `ok`, and drop the newer fields.
   if ((page.format ?? 1) < FORMAT) throw new Problem('serverOutdated');
 }
+
+/** A pull that leaves out the changes which this phone has just pushed. */
+export const pullPast = async (round: Round, own: ChangeRange[]) =>
+  pull(round, await pullPage(round, { skip: writeRanges(own) || undefined }));

@@ -1,24 +1,30 @@
-import { MAX_PUSH_ROWS, syncRoutes } from '@evcek/core';
+import { type ChangeRange, MAX_PUSH_ROWS, syncRoutes } from '@evcek/core';
+import { TIMEOUT_MS } from '../api/api';
+import type { RawRecord } from '../database/records';
 import { isProblem, Problem } from '../problem';
 import { applyResults } from './pushResults';
-import { countWaiting, nextBatch, noteOffered } from './queue';
+import { type Batch, countWaiting, nextBatch, noteOffered } from './queue';
+import { repair } from './repair';
 import type { Round } from './syncContext';
 import { fromWire, toWire } from './wire';
 
 /** A full batch needs time on a weak signal. */
-const timeoutFor = (rows: number) => 15_000 + rows * 100;
+const timeoutFor = (rows: number) => TIMEOUT_MS + rows * 100;
 
-/** Returns how many rows it sent, or 0 if that did not move the queue on. */
-async function pushBatch({ api, database, user, signal }: Round, size: number) {
-  const { rows, householdId } = await database.write(async writer => {
-    const batch = await nextBatch(writer, size);
+const takeBatch = ({ database }: Round, size: number, inFlight: readonly RawRecord[]) =>
+  database.write(async writer => {
+    const batch = await nextBatch(writer, size, inFlight);
     await noteOffered(writer, batch.rows);
     return batch;
   });
-  if (rows.length === 0) return 0;
 
+async function sendBatch({ api, database, user, signal }: Round, { rows, householdId }: Batch) {
   const spaces = { personal: user.getState().id, household: householdId };
-  const { results, serverTime } = await api.call(syncRoutes.push, {
+  const {
+    results,
+    unaltered = [],
+    serverTime,
+  } = await api.call(syncRoutes.push, {
     body: { rows: rows.map(row => toWire(row, spaces[row.scope])) },
     timeoutMs: timeoutFor(rows.length),
     signal,
@@ -28,28 +34,64 @@ async function pushBatch({ api, database, user, signal }: Round, size: number) {
     if (!status) throw new Problem('badAnswer');
     return { sent, status, winner: winner && fromWire(winner, spaces.personal) };
   });
-  const movedOn = await database.write(writer =>
-    applyResults(writer, answers, Date.parse(serverTime))
-  );
-  return movedOn ? rows.length : 0;
+  const movedOn = await database.write(async writer => {
+    // No pull may bring these rows back, so what they leave at odds is noted here.
+    await repair(writer, { rows, complete: false });
+    return applyResults(writer, answers, Date.parse(serverTime));
+  });
+  return { movedOn, unaltered };
 }
 
-/** Sends what is queued, and says whether anything came of it. */
-export async function push(round: Round): Promise<boolean> {
-  const waiting = await round.database.read(countWaiting);
-  let size = MAX_PUSH_ROWS / 2;
-  let sent = 0;
-
-  while (sent < waiting) {
-    if (sent > 0) round.onProgress(sent / waiting);
-    try {
-      const count = await pushBatch(round, size);
-      if (count === 0) break;
-      sent += count;
-    } catch (error) {
-      if (!isProblem(error, 'tooLarge') || size === 1) throw error;
-      size = Math.ceil(size / 2);
-    }
+/** Each space's first unbroken run. A pull can pass over that, and must read what follows a gap. */
+function firstRuns(ranges: ChangeRange[]) {
+  const runs = new Map<string, ChangeRange>();
+  for (const range of ranges.sort((a, b) => a.after - b.after)) {
+    const run = runs.get(range.space);
+    if (!run) runs.set(range.space, range);
+    else if (run.upTo === range.after) run.upTo = range.upTo;
   }
-  return sent > 0;
+  return [...runs.values()];
+}
+
+/**
+ * Sends what is queued, two batches at a time, so that the phone and the server work side by side.
+ * If anything came of it, gives the changes that the next pull need not bring back.
+ */
+export async function push(round: Round, size = MAX_PUSH_ROWS): Promise<ChangeRange[] | undefined> {
+  const waiting = await round.database.read(countWaiting);
+  const own: ChangeRange[] = [];
+  const count = { sent: 0, stuck: 0 };
+
+  async function send(batch: Batch) {
+    const { movedOn, unaltered } = await sendBatch(round, batch);
+    own.push(...unaltered);
+    count[movedOn ? 'sent' : 'stuck'] += batch.rows.length;
+    if (movedOn && count.sent < waiting) round.onProgress(count.sent / waiting);
+  }
+
+  const requests: Promise<void>[] = [];
+  try {
+    let inFlight: RawRecord[] = [];
+    while (count.sent + inFlight.length < waiting && count.stuck === 0) {
+      const batch = await takeBatch(round, size, inFlight);
+      if (batch.rows.length + inFlight.length === 0) break;
+      const previous = requests.at(-1);
+      if (batch.rows.length > 0) requests.push(handled(send(batch)));
+      await previous;
+      inFlight = batch.rows;
+    }
+    await requests.at(-1);
+  } catch (error) {
+    // A page must not be saved while a request is still out.
+    await Promise.allSettled(requests);
+    if (!isProblem(error, 'tooLarge') || size === 1) throw error;
+    return push(round, Math.ceil(size / 2));
+  }
+  return count.sent > 0 ? firstRuns(own) : undefined;
+}
+
+/** For a promise that may fail before it is awaited, which would count as an unhandled rejection. */
+function handled(promise: Promise<void>) {
+  promise.catch(() => undefined);
+  return promise;
 }

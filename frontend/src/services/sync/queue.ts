@@ -1,8 +1,13 @@
-import { KIND_NAMES, kindsShared } from '@evcek/core';
+import { KIND_NAMES, kindsShared, MAX_PUSH_ROWS } from '@evcek/core';
 import { type RawRecord, selectRaw } from '../database/records';
 import type { RecordWriter } from '../database/recordWriter';
 import type { Sql } from '../database/sqlDriver';
 import { heldHousehold } from './syncFacts';
+
+export interface Batch {
+  rows: RawRecord[];
+  householdId: string;
+}
 
 /** The household that shared rows can be sent to, and SQL for the queued rows that can go. */
 async function sendable(sql: Sql) {
@@ -26,20 +31,31 @@ export async function anyQueued(sql: Sql, condition = 'TRUE'): Promise<boolean> 
 }
 
 /**
- * The oldest `size` queued rows, parents first. Each brings its copy in the other space, so that
- * the two halves of a move travel together, and a batch can be twice that size.
+ * The oldest queued rows, parents first. Each brings its copy in the other space, so that the two
+ * halves of a move travel together. While rows are `inFlight`, only others of their one kind may
+ * follow, since a later kind could overtake its parents.
  */
-export async function nextBatch(sql: Sql, size: number) {
+export async function nextBatch(
+  sql: Sql,
+  size: number,
+  inFlight: readonly RawRecord[]
+): Promise<Batch> {
   const { householdId, condition } = await sendable(sql);
+  const taken = JSON.stringify(inFlight.map(row => row.id));
   const rows: RawRecord[] = [];
   for (const kind of KIND_NAMES) {
     if (rows.length >= size) break;
-    const oldest = `SELECT id FROM records WHERE kind = ? AND ${condition} ORDER BY seq LIMIT ?`;
+    const oldest = `SELECT id FROM records WHERE kind = ? AND ${condition}
+      AND id NOT IN (SELECT value FROM json_each(?)) ORDER BY seq LIMIT ?`;
     // The plus keeps SQLite from walking the whole queue only to save a sort.
     const withTwins = `kind = ? AND id IN (${oldest}) AND ${condition} ORDER BY +seq`;
-    rows.push(...(await selectRaw(sql, withTwins, [kind, kind, size - rows.length])));
+    rows.push(...(await selectRaw(sql, withTwins, [kind, kind, taken, size - rows.length])));
   }
-  return { rows, householdId };
+  const kinds = new Set([...inFlight, ...rows].map(row => row.kind));
+  if (inFlight.length > 0 && kinds.size > 1) return { rows: [], householdId };
+  return rows.length > MAX_PUSH_ROWS
+    ? nextBatch(sql, MAX_PUSH_ROWS / 2, inFlight)
+    : { rows, householdId };
 }
 
 /** `assignments` is SQL over each row as it is now (`records`) and its stamp when `sent`. */

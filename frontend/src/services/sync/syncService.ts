@@ -4,7 +4,7 @@ import { fileOwner } from '../database/facts';
 import { Problem } from '../problem';
 import { coalesce, createQueue } from '../taskQueue';
 import { dropHousehold } from './membership';
-import { awaitPage, pull } from './pull';
+import { awaitPage, pull, pullPast } from './pull';
 import { push } from './push';
 import { countWaiting, requeueAll } from './queue';
 import { schedule } from './schedule';
@@ -55,7 +55,7 @@ export function createSyncService(context: SyncContext) {
     if (interrupted?.aborted) return false;
     try {
       await pull(round, awaited);
-      while (await push(round)) await pull(round);
+      for (let own; (own = await push(round));) await pullPast(round, own);
       report({ trouble: null, progress: null });
       return !awaited?.news;
     } catch (error) {
