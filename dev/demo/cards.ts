@@ -42,7 +42,8 @@ export async function seedCards(phone: Phone) {
       scope: 'personal',
     }),
   };
-  const from = firstDayOf(addMonths(periodOf(phone.hardware.clock.today()), -MONTHS_ON_CARDS));
+  const today = phone.hardware.clock.today();
+  const from = firstDayOf(addMonths(periodOf(today), -MONTHS_ON_CARDS));
   const { rows } = await phone.ledger.page({ from }, { size: MOST_ROWS });
   await phone.database.write(writer =>
     writer.patchMany(
@@ -57,4 +58,9 @@ export async function seedCards(phone: Phone) {
   const days = (await phone.payday.outlook())?.days ?? [];
   const needed = days.map((day, index) => DAILY_MINOR * (index + 1) - day.amountMinor);
   await phone.atHand.set({ amountMinor: Math.ceil(Math.max(0, ...needed) / 50_000) * 50_000 });
+  const cash = { type: 'expense', status: 'realised', scope: 'household', date: today } as const;
+  await phone.transactions.add([
+    { ...cash, categoryId: 'groceries', note: 'Semt pazarı', amountMinor: 58_000 },
+    { ...cash, categoryId: 'children', note: 'Harçlık', amountMinor: 20_000 },
+  ]);
 }

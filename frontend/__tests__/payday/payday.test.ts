@@ -42,7 +42,10 @@ test('overdue payments count, and overdue income does not', async () => {
   await enter(phone, 900, '2027-02-20', PLANNED);
   await enter(phone, 5000, '2027-03-01', { ...PLANNED, type: 'income' });
   await enter(phone, 700, '2027-03-15', PLANNED);
-  expect((await phone.payday.outlook())!.spendableMinor).toBe(lira(17_000));
+  await enter(phone, 1000, '2025-06-01', PLANNED);
+  const opening = { amountMinor: 0, date: '2027-01-01' };
+  await enter(phone, 300, '2025-06-01', { ...PLANNED, cardId: await addCard(phone, { opening }) });
+  expect((await phone.payday.outlook())!.spendableMinor).toBe(lira(16_000));
 });
 
 test('fault, payday: a salary ticked a day early moves payday to next month', async () => {

@@ -20,7 +20,13 @@ const formSchema = z.object({
 export const withSign = (minor: number, overdrawn: boolean) =>
   overdrawn && minor > 0 ? -minor : minor;
 
-export function useAtHandForm(sheet: AtHandSheet | null) {
+export interface AtHandSubject {
+  sheet: AtHandSheet | null;
+  /** The screen stays open after saving, to show the sheet in the form's place. */
+  inPlace?: boolean;
+}
+
+export function useAtHandForm({ sheet, inPlace }: AtHandSubject) {
   const { t } = useTranslation();
   const { atHand } = useServices();
   const money = useMoney();
@@ -50,6 +56,7 @@ export function useAtHandForm(sheet: AtHandSheet | null) {
       const enterDifference = await askToEnter(comparable ? amountMinor - sheet.totalMinor : 0);
       if (enterDifference === null) return false;
       await atHand.set({ amountMinor, enterDifference, whose: asksWhose ? whose : undefined });
+      return !inPlace;
     },
   });
 

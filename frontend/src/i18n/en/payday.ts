@@ -1,6 +1,5 @@
 export const atHand = {
-  empty:
-    'Type what you have today in cash and accounts, and see how much you can spend each day until payday.',
+  purpose: 'Type what you have once, and see how much you can spend each day until payday.',
   type: 'Enter the amount',
   update: 'Update the amount',
   formText:
@@ -42,6 +41,7 @@ export const payday = {
   days_other: '{{count}} days',
   on: 'Payday {{date}}',
   shortfall: 'The money runs out: {{date}}. You would be {{amount}} short.',
+  longOverdue: 'Overdue from older months',
   laterDebt: 'Later card debt',
   laterDebtText: 'Due on or after payday',
   laterDebtLine: 'Card debt after payday {{amount}}',

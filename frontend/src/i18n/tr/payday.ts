@@ -1,6 +1,6 @@
 export const atHand = {
-  empty:
-    'Bugün nakit ve hesaplarınızda ne kadar olduğunu yazın. Maaş gününe kadar günde ne kadar harcayabileceğinizi görün.',
+  purpose:
+    'Elinizdeki parayı bir kez yazın, maaş gününe kadar günde ne kadar harcayabileceğinizi görün.',
   type: 'Tutarı gir',
   update: 'Tutarı güncelle',
   formText:
@@ -41,6 +41,7 @@ export const payday = {
   days: '{{count}} gün',
   on: 'Maaş günü {{date}}',
   shortfall: 'Paranın biteceği gün: {{date}}. O gün {{amount}} eksik kalıyor.',
+  longOverdue: 'Eski aylardan gecikenler',
   laterDebt: 'Sonraki kart borcu',
   laterDebtText: 'Maaş gününde veya sonra ödenecek',
   laterDebtLine: 'Maaştan sonraki kart borcu {{amount}}',

@@ -8,22 +8,23 @@ import { Loaded } from '../../components/Loaded/Loaded';
 import { Screen } from '../../components/Screen/Screen';
 import { Notice } from '../../components/ui/Notice';
 import { Section } from '../../components/ui/Section';
-import { Detail } from '../../components/ui/Text';
-import { useAtHandForm, withSign } from '../../hooks/payday/useAtHandForm';
+import { Detail, Text } from '../../components/ui/Text';
+import { type AtHandSubject, useAtHandForm, withSign } from '../../hooks/payday/useAtHandForm';
 import { useAtHand, useWhoseOptions } from '../../hooks/payday/usePayday';
 import { useMoney } from '../../hooks/useMoney';
-import type { AtHandSheet } from '../../services/payday/atHand';
 
-function Form({ sheet }: { sheet: AtHandSheet | null }) {
+export function AtHandForm(subject: AtHandSubject) {
+  const { sheet } = subject;
   const { t } = useTranslation();
   const money = useMoney();
   const owners = useWhoseOptions();
-  const { form, asksWhose, remove } = useAtHandForm(sheet);
+  const { form, asksWhose, remove } = useAtHandForm(subject);
   const { control } = form;
   const [overdrawn, whose] = useWatch({ control, name: ['overdrawn', 'whose'] });
 
   return (
     <FormScreen title={t('more.AtHand')} form={form} onDelete={remove}>
+      {!sheet && <Text>{t('atHand.purpose')}</Text>}
       <AmountField
         autoFocus
         control={control}
@@ -56,7 +57,7 @@ function Form({ sheet }: { sheet: AtHandSheet | null }) {
 export function AtHandFormScreen() {
   const { t } = useTranslation();
   const live = useAtHand();
-  if (live.data !== undefined) return <Form sheet={live.data} />;
+  if (live.data !== undefined) return <AtHandForm sheet={live.data} />;
   return (
     <Screen title={t('more.AtHand')}>
       <Loaded live={live}>{() => null}</Loaded>

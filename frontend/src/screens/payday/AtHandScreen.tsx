@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Amount } from '../../components/Amount/Amount';
@@ -24,13 +25,14 @@ import {
 } from '../../hooks/payday/usePayday';
 import { useDates } from '../../hooks/useDates';
 import { useFigureId } from '../../hooks/useFigureId';
+import { useLeaveWhen } from '../../hooks/useLeaveWhen';
 import { useNavigate } from '../../hooks/useNavigate';
 import { useScope } from '../../hooks/useScope';
 import { joinDetails } from '../../i18n/joinDetails';
 import type { Stored } from '../../services/database/records';
 import type { AtHandSheet } from '../../services/payday/atHand';
 import { space } from '../../styles/tokens';
-import { NotTyped } from './NotTyped';
+import { AtHandForm } from './AtHandFormScreen';
 
 const MOVES = ['income', 'refund', 'expense', 'cardPayment'] as const;
 
@@ -41,7 +43,7 @@ function Sheet({ sheet }: { sheet: AtHandSheet }) {
   const owners = useWhoseOptions();
   const { inHousehold } = useScope();
   const { setWhose } = useAtHandActions();
-  const { lines, whose = 'mine' } = sheet;
+  const { lines, whose } = sheet;
   const total = { label: t('more.AtHand'), minor: sheet.totalMinor };
   return (
     <>
@@ -64,8 +66,8 @@ function Sheet({ sheet }: { sheet: AtHandSheet }) {
       />
       {inHousehold && (
         <Section title={owners.label}>
-          <Segments {...owners} value={whose} onChange={setWhose} />
-          <Detail>{t(`atHand.ownerText.${whose}`)}</Detail>
+          <Segments {...owners} value={whose} onChange={chosen => chosen && setWhose(chosen)} />
+          <Detail>{t(whose ? `atHand.ownerText.${whose}` : 'atHand.askWhose')}</Detail>
         </Section>
       )}
     </>
@@ -92,6 +94,11 @@ export function AtHandScreen() {
   const navigate = useNavigate();
   const live = useAtHand();
   const entries = useAtHandEntries().data ?? [];
+  const [wasTyped, setWasTyped] = useState(false);
+  if (live.data && !wasTyped) setWasTyped(true);
+  useLeaveWhen(wasTyped && live.data === null);
+  if (!wasTyped && live.data === null) return <AtHandForm inPlace sheet={null} />;
+
   return (
     <Screen
       ownScroll
@@ -115,7 +122,7 @@ export function AtHandScreen() {
         )}
         ListHeaderComponent={
           <Stack gap="m" style={styles.top}>
-            <Loaded live={live}>{sheet => (sheet ? <Sheet sheet={sheet} /> : <NotTyped />)}</Loaded>
+            <Loaded live={live}>{sheet => sheet && <Sheet sheet={sheet} />}</Loaded>
             {entries.length > 0 && <Section title={t('atHand.entries')} />}
           </Stack>
         }

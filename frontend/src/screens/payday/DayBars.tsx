@@ -58,7 +58,7 @@ export function DayBars({ days }: { days: readonly DatedAmount[] }) {
 
 const useStyles = themedStyles(palette => ({
   plot: { flexDirection: 'row', gap: 3, height: HEIGHT + THINNEST },
-  bar: { flex: 1, borderRadius: space.xs, backgroundColor: palette.hero },
+  bar: { flex: 1, borderRadius: space.xs, backgroundColor: palette.accent },
   lowest: { backgroundColor: palette.gold },
   below: { backgroundColor: palette.expense },
 }));

@@ -68,17 +68,19 @@ const Figures = memo(function Figures({ outlook }: { outlook: UntilPayday }) {
   return (
     <Card style={styles.card}>
       <Tap label={null} onPress={() => navigate('Payday')} style={styles.top}>
-        <Row spread>
-          <Text look="heading">{t('payday.title')}</Text>
-          <Pill tone="accent" label={joinDetails(dates.short(outlook.payday), wait)} />
-        </Row>
         <Row>
           <Stack grow>
-            <Detail>{t('payday.daily')}</Detail>
-            <Amount look="entry" minor={outlook.dailyMinor} testID={dailyId} />
+            <Text look="heading">{t('payday.title')}</Text>
           </Stack>
           <Icon name="chevron-forward" colour="muted" size={18} />
         </Row>
+        <Stack>
+          <Row spread>
+            <Detail>{t('payday.daily')}</Detail>
+            <Pill tone="accent" label={joinDetails(dates.short(outlook.payday), wait)} />
+          </Row>
+          <Amount look="entry" minor={outlook.dailyMinor} testID={dailyId} />
+        </Stack>
         <Shortfall shortfall={outlook.shortfall} />
         {laterDebtMinor > 0 && (
           <Detail>{t('payday.laterDebtLine', { amount: money.lira(laterDebtMinor) })}</Detail>

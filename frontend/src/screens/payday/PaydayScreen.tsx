@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { Loaded } from '../../components/Loaded/Loaded';
 import { PrivacyButton } from '../../components/PrivacyButton/PrivacyButton';
 import { PageList } from '../../components/Screen/PageList';
@@ -9,11 +10,11 @@ import { Stack } from '../../components/ui/Layout';
 import { Section } from '../../components/ui/Section';
 import { Detail } from '../../components/ui/Text';
 import { useUntilPayday } from '../../hooks/payday/usePayday';
-import type { PaydayItem } from '../../services/payday/paydayService';
+import { useNavigate } from '../../hooks/useNavigate';
+import type { PaydayItem } from '../../services/payday/paydayItems';
 import { space } from '../../styles/tokens';
 import { ExpectedRow } from '../bills/DueRows';
 import { DueStatementRow } from '../cards/DueStatementRow';
-import { NotTyped } from './NotTyped';
 import { COUNTED_LINES, PaydaySummary } from './PaydaySummary';
 
 const SECTIONS = [...COUNTED_LINES, 'uncounted'] as const;
@@ -55,7 +56,9 @@ const bySection = (items: readonly PaydayItem[]) =>
 
 export function PaydayScreen() {
   const { t } = useTranslation();
+  const navigate = useNavigate();
   const live = useUntilPayday();
+  const typeAmount = { label: t('atHand.type'), onPress: () => navigate('AtHandForm') };
   return (
     <Screen ownScroll title={t('payday.title')} actions={<PrivacyButton />}>
       <PageList
@@ -65,7 +68,13 @@ export function PaydayScreen() {
         ListHeaderComponent={
           <Stack gap="m">
             <Loaded live={live}>
-              {outlook => (outlook ? <PaydaySummary outlook={outlook} /> : <NotTyped />)}
+              {outlook =>
+                outlook ? (
+                  <PaydaySummary outlook={outlook} />
+                ) : (
+                  <EmptyState icon="wallet" text={t('atHand.purpose')} action={typeAmount} />
+                )
+              }
             </Loaded>
           </Stack>
         }

@@ -25,7 +25,7 @@ export function PaydaySummary({ outlook }: { outlook: UntilPayday }) {
   const money = useMoney();
   const navigate = useNavigate();
   const [atHandId, dailyId] = [useFigureId('at-hand'), useFigureId('daily-allowance')];
-  const { days, items, tightestDate, laterDebtMinor } = outlook;
+  const { days, items, tightestDate, longOverdueMinor, laterDebtMinor } = outlook;
   const atHand = { label: t('more.AtHand'), minor: outlook.atHand.totalMinor };
   const spendable = { label: t('payday.spendable'), minor: outlook.spendableMinor };
 
@@ -64,6 +64,7 @@ export function PaydaySummary({ outlook }: { outlook: UntilPayday }) {
       <SumLines
         lines={[
           { ...atHand, always: true },
+          { label: t('payday.longOverdue'), minor: -longOverdueMinor },
           ...COUNTED_LINES.map(line => ({
             label: t(`payday.lines.${line}`),
             minor: sumOf(items, item => (item.line === line ? item.amountMinor : 0)),
@@ -73,15 +74,26 @@ export function PaydaySummary({ outlook }: { outlook: UntilPayday }) {
         note={division()}
       />
       <DayBars days={days} />
-      {laterDebtMinor > 0 && (
+      {laterDebtMinor + longOverdueMinor > 0 && (
         <RowsCard>
-          <MenuRow
-            icon="card"
-            title={t('payday.laterDebt')}
-            detail={t('payday.laterDebtText')}
-            value={<Amount minor={laterDebtMinor} />}
-            onPress={() => navigate('Cards')}
-          />
+          {longOverdueMinor > 0 && (
+            <MenuRow
+              icon="time"
+              tone="expense"
+              title={t('payday.longOverdue')}
+              value={<Amount minor={longOverdueMinor} />}
+              onPress={() => navigate('DuePayments')}
+            />
+          )}
+          {laterDebtMinor > 0 && (
+            <MenuRow
+              icon="card"
+              title={t('payday.laterDebt')}
+              detail={t('payday.laterDebtText')}
+              value={<Amount minor={laterDebtMinor} />}
+              onPress={() => navigate('Cards')}
+            />
+          )}
         </RowsCard>
       )}
     </>

@@ -8,6 +8,7 @@ import {
 } from '@evcek/core';
 import { selectLive, type Stored, type StoredColumns, toStored } from '../database/records';
 import type { Sql } from '../database/sqlDriver';
+import { NET_AMOUNT } from '../ledger/ledgerQueries';
 
 export type StoredCard = Stored<'card'>;
 
@@ -38,7 +39,8 @@ export async function selectBook(sql: Sql, card: StoredCard): Promise<StoredBook
 /** A card's charges from one day to another, a line for each day. */
 export async function selectCharges(sql: Sql, card: StoredCard, from: Day, to: Day) {
   const days = await sql.query<{ date: Day; status: string; amountMinor: number }>(
-    `SELECT date, status, amountMinor FROM cardDays WHERE ${ON_CARD} AND date BETWEEN ? AND ?`,
+    `SELECT date, status, ${NET_AMOUNT} AS amountMinor FROM cardDays
+     WHERE ${ON_CARD} AND date BETWEEN ? AND ?`,
     [card.id, card.scope, from, to]
   );
   return days.map(({ status, ...day }): Charge => ({ ...day, planned: status === 'planned' }));
@@ -48,7 +50,7 @@ export async function selectCharges(sql: Sql, card: StoredCard, from: Day, to: D
 export async function selectChargeSum(sql: Sql, card: StoredCard, from: Day, to: Day) {
   if (from > to) return 0;
   const sum = (table: string, span: string) =>
-    `(SELECT coalesce(SUM(amountMinor), 0) FROM ${table} WHERE ${ON_CARD} AND ${span})`;
+    `(SELECT coalesce(SUM(${NET_AMOUNT}), 0) FROM ${table} WHERE ${ON_CARD} AND ${span})`;
   const [first, last, on] = [periodOf(from), periodOf(to), [card.id, card.scope]];
   const [row] = await sql.query<{ amountMinor: number }>(
     `SELECT ${sum('cardMonths', 'period BETWEEN ? AND ?')}

@@ -1,11 +1,10 @@
 import type { ServiceContext } from '../context';
-import type { LedgerServices } from '../ledger';
 import { createCardService } from './cardService';
 import { CARD_TABLES } from './statements';
 import { createStatementService } from './statementService';
 import { keepUnentered } from './unentered';
 
-export function createCardServices(context: ServiceContext, _books?: LedgerServices) {
+export function createCardServices(context: ServiceContext) {
   const { database, clock, i18n } = context;
   database.beforeCommit(async (writer, changed) => {
     if (CARD_TABLES.some(table => changed.has(table)))

@@ -49,6 +49,14 @@ export async function selectRealisedSince(sql: Sql, since: Moment) {
 export const selectPaymentsSince = (sql: Sql, since: Moment) =>
   selectLive(sql, 'cardPayment', "data ->> 'realisedAt' >= ?", [since]);
 
+/** The planned expenses before a month that name a card. */
+export const selectUnpaidOnCards = (sql: Sql, before: Period) =>
+  sql.query<{ type: 'expense'; scope: Scope; cardId: string; amountMinor: number }>(
+    `SELECT type, scope, cardId, SUM(amountMinor) AS amountMinor FROM cardMonths
+     WHERE status = 'planned' AND type = 'expense' AND period < ? GROUP BY cardId, scope`,
+    [before]
+  );
+
 export async function wasEverTyped(sql: Sql) {
   return (await sql.query("SELECT 1 FROM records WHERE kind = 'atHand'")).length > 0;
 }

@@ -3,42 +3,37 @@ import {
   addMonths,
   type Allowance,
   allowanceOf,
-  cardDebtOf,
   cardOf,
   type Day,
   dayOfMonthOf,
   foldText,
-  hasClosed,
   nextPayOf,
-  openPeriodOf,
   PAY_CATEGORIES,
   PAYDAY_HORIZON_DAYS,
   paydayOf,
   periodOf,
   remainingOf,
-  signedAmount,
   sumOf,
 } from '@evcek/core';
 import { z } from 'zod';
-import { byDate, type Expected, selectExpected } from '../bills/expected';
-import { selectBook, type StoredCard } from '../cards/cardQueries';
-import { type DueStatement, dueStatementsOf, selectStatements } from '../cards/statements';
+import { selectBills } from '../bills/billQueries';
+import { billsOutlook, byDate, type Expected, selectPlanned } from '../bills/expected';
+import { selectMainIds } from '../categories/categoryQueries';
 import type { ServiceContext } from '../context';
 import { defineFact } from '../database/facts';
 import type { Sql } from '../database/sqlDriver';
 import { selectTotals } from '../ledger/ledgerQueries';
-import { type AtHandSheet, findWallet, isOnAnothersCard, selectSheet, type Wallet } from './atHand';
+import { type AtHandSheet, findWallet, selectSheet, type Wallet } from './atHand';
+import {
+  concerns,
+  expectedItem,
+  type PaydayItem,
+  selectCardOutlook,
+  selectLongOverdue,
+} from './paydayItems';
 import { wasEverTyped } from './paydayQueries';
 
 const offerDeclined = defineFact('atHandDeclined', z.boolean(), false);
-
-/** Something that falls before payday. `amountMinor` is signed. */
-export type PaydayItem = { id: string; date: Day; amountMinor: number; line: PaydayLine } & (
-  { expected: Expected } | { expected?: undefined; statement: DueStatement }
-);
-
-/** `uncounted` holds overdue income and whatever has no amount yet. */
-export type PaydayLine = 'overdue' | 'due' | 'statements' | 'income' | 'uncounted';
 
 export interface UntilPayday extends Allowance {
   atHand: AtHandSheet;
@@ -47,104 +42,70 @@ export interface UntilPayday extends Allowance {
   pay: Expected | undefined;
   /** By date. */
   items: PaydayItem[];
+  /** Unpaid rows from before last month. They count, but are not among the items. */
+  longOverdueMinor: number;
   /** Card debt that falls due on or after payday. */
   laterDebtMinor: number;
 }
 
-const findPay = (expected: readonly Expected[], today: Day) =>
-  nextPayOf(
-    expected
-      .filter(
-        ({ type, categoryId }) => type === 'income' && PAY_CATEGORIES.includes(categoryId ?? '')
-      )
-      .map(item => ({
-        ...item,
-        amountMinor: item.amountMinor ?? 0,
-        series: item.occurrence?.bill.id ?? `${dayOfMonthOf(item.date)} ${foldText(item.title)}`,
-      })),
-    today
-  );
-
-/** Either member may have to pay a shared bill, but shared income comes to whoever entered it. */
-const concerns = (wallet: Wallet, item: Expected) =>
-  wallet.whose === 'ours' ||
-  item.scope === 'personal' ||
-  (item.type === 'expense' || item.cardId
-    ? !isOnAnothersCard(wallet, item)
-    : (item.occurrence?.bill ?? item).createdBy === wallet.userId);
-
-function expectedItem(expected: Expected, today: Day): PaydayItem {
-  const { id, date, type, amountMinor } = expected;
-  const late = date < today;
-  if (amountMinor === null || (late && type !== 'expense'))
-    return { id, date, amountMinor: 0, line: 'uncounted', expected };
-  const line = type !== 'expense' ? 'income' : late ? 'overdue' : 'due';
-  return { id, date, amountMinor: signedAmount({ type, amountMinor }), line, expected };
+/** What is expected until the latest possible payday, with the planned rows dated `from` or later. */
+async function selectAhead(sql: Sql, from: string, today: Day) {
+  const through = addDays(today, PAYDAY_HORIZON_DAYS);
+  const bills = billsOutlook(await selectBills(sql), today, periodOf(through));
+  const rows = await selectPlanned(sql, bills, { from, through });
+  return { bills, ahead: [...rows, ...bills.withNoRow] };
 }
 
-function statementItem(statement: DueStatement): PaydayItem {
-  const { id, date, amountMinor } = statement;
-  return amountMinor === null
-    ? { id, date, amountMinor: 0, line: 'uncounted', statement }
-    : { id, date, amountMinor: -amountMinor, line: 'statements', statement };
+async function findPay(sql: Sql, expected: readonly Expected[], today: Day) {
+  const mainIdOf = await selectMainIds(sql);
+  const payIds = PAY_CATEGORIES.map(mainIdOf);
+  const pays = expected
+    .filter(({ categoryId }) => payIds.includes(mainIdOf(categoryId ?? '')))
+    .map(item => ({
+      ...item,
+      amountMinor: item.amountMinor ?? 0,
+      series: item.occurrence?.bill.id ?? `${dayOfMonthOf(item.date)} ${foldText(item.title)}`,
+    }));
+  return nextPayOf(pays, today);
 }
 
-/** A card's statements that are due before payday, with the bills that they will hold by then. */
-async function selectCardOutlook(
-  sql: Sql,
-  card: StoredCard,
-  bills: readonly Expected[],
-  { today, payday }: { today: Day; payday: Day }
-) {
-  const book = await selectBook(sql, card);
-  const open = openPeriodOf(book, today);
-  const expected = bills
-    .filter(bill => !bill.row && cardOf(bill, [card]))
-    .map(({ date, amountMinor }) => ({ date, amountMinor: amountMinor ?? 0, planned: true }));
-  const span = { from: addMonths(open, -1), to: addMonths(open, 1), expected };
-  const run = await selectStatements(sql, book, span, today);
-  const due = dueStatementsOf(book, run, today).filter(({ date }) => date < payday);
-  // What is only planned is no debt yet, though a statement before payday will ask for it.
-  const debtDue = sumOf(run, one =>
-    one.dueDate < payday ? Math.max(0, one.dueMinor - (hasClosed(one) ? 0 : one.plannedMinor)) : 0
-  );
-  return { due, laterMinor: Math.max(0, cardDebtOf(run).debtMinor - debtDue) };
+async function selectUntilPayday(sql: Sql, wallet: Wallet, today: Day): Promise<UntilPayday> {
+  const lastMonth = addMonths(periodOf(today), -1);
+  const { bills, ahead } = await selectAhead(sql, lastMonth, today);
+  const expected = ahead.filter(item => concerns(wallet, item));
+  const pay = await findPay(sql, expected, today);
+  const payday = paydayOf(pay, today);
+
+  const cards = [];
+  for (const card of wallet.cards)
+    cards.push(await selectCardOutlook(sql, card, expected, { today, payday }));
+  const items = expected
+    .filter(item => item.date < payday && !cardOf(item, wallet.cards))
+    .map(item => expectedItem(item, today))
+    .concat(cards.flatMap(card => card.items))
+    .sort(byDate);
+  const longOverdueMinor = await selectLongOverdue(sql, wallet, bills, lastMonth);
+  const movements = [...items, { date: today, amountMinor: -longOverdueMinor }];
+  const atHand = await selectSheet(sql, wallet, today);
+  return {
+    ...allowanceOf(atHand.totalMinor, movements, { today, payday }),
+    atHand,
+    payday,
+    pay,
+    items,
+    longOverdueMinor,
+    laterDebtMinor: sumOf(cards, ({ laterMinor }) => laterMinor),
+  };
 }
 
 /** How much can be spent until payday. */
 export function createPaydayService({ database, clock, user }: ServiceContext) {
-  const selectAhead = (sql: Sql, today: Day) =>
-    selectExpected(sql, { today, through: addDays(today, PAYDAY_HORIZON_DAYS) });
-
   return {
     /** `null` until Eldeki para has been typed. */
     outlook: () =>
-      database.read(async (sql): Promise<UntilPayday | null> => {
+      database.read(async sql => {
         const wallet = await findWallet(sql, user.getState());
-        if (!wallet) return null;
-        const today = clock.today();
-        const expected = (await selectAhead(sql, today)).filter(item => concerns(wallet, item));
-        const pay = findPay(expected, today);
-        const days = { today, payday: paydayOf(pay, today) };
-
-        const cards = [];
-        for (const card of wallet.cards)
-          cards.push(await selectCardOutlook(sql, card, expected, days));
-        const items = [
-          ...expected
-            .filter(item => item.date < days.payday && !cardOf(item, wallet.cards))
-            .map(item => expectedItem(item, today)),
-          ...cards.flatMap(({ due }) => due.map(statementItem)),
-        ].sort(byDate);
-        const atHand = await selectSheet(sql, wallet, today);
-        return {
-          ...allowanceOf(atHand.totalMinor, items, days),
-          atHand,
-          payday: days.payday,
-          pay,
-          items,
-          laterDebtMinor: sumOf(cards, ({ laterMinor }) => laterMinor),
-        };
+        return wallet && selectUntilPayday(sql, wallet, clock.today());
       }),
 
     /** Eldeki para is offered when it helps: Kalan is below zero, and pay is on its way. */
@@ -153,9 +114,9 @@ export function createPaydayService({ database, clock, user }: ServiceContext) {
         if ((await wasEverTyped(sql)) || (await offerDeclined.read(sql))) return false;
         const today = clock.today();
         const month = await selectTotals(sql, { from: periodOf(today), to: periodOf(today) });
-        return (
-          remainingOf(month) < 0 && findPay(await selectAhead(sql, today), today) !== undefined
-        );
+        if (remainingOf(month) >= 0) return false;
+        const { ahead } = await selectAhead(sql, today, today);
+        return (await findPay(sql, ahead, today)) !== undefined;
       }),
 
     declineOffer: () =>
