@@ -3,6 +3,7 @@ import type { Choices } from '@evcek/core/src/rules/import';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/services';
+import type { StoredCard } from '../../services/cards/cardQueries';
 import type { Importer, OpenedFile, Preview } from '../../services/import/importer';
 import type { PastImport } from '../../services/import/importQueries';
 import {
@@ -24,6 +25,7 @@ export interface ImportDraft {
   file: OpenedFile;
   choices: Choices;
   preview: Preview;
+  cards: StoredCard[];
 }
 
 export type FinishedImport = PastImport & { period?: Period };
@@ -31,7 +33,7 @@ export type FinishedImport = PastImport & { period?: Period };
 /** Picking a file, and what became of the last one. */
 export function useImport() {
   const { t } = useTranslation();
-  const { imports, backups } = useServices();
+  const { imports, backups, cards } = useServices();
   const { run, runIfSure } = useAction();
   const restore = useRestore();
   const past = useLive(['pastImports'], ['importLine', 'transaction'], () => imports.past());
@@ -55,9 +57,9 @@ export function useImport() {
       if (await backups.recognises(picked)) return restore.open(picked);
       const [file, importer] = [await imports.open(picked), await imports.load()];
       const choices = await importer.firstChoices(file);
-      setOutcome({
-        draft: { importer, file, choices, preview: await importer.preview(file, choices) },
-      });
+      const preview = await importer.preview(file, choices);
+      const offered = (await cards.choices()).cards.filter(({ archived }) => !archived);
+      setOutcome({ draft: { importer, file, choices, preview, cards: offered } });
     } catch (error) {
       const cause = error instanceof Refusal ? error.reason : 'unopened';
       if (cause === 'unopened') console.warn(error);

@@ -1,7 +1,6 @@
 import type { Choices, Format, Item, LineChoice } from '@evcek/core/src/rules/import';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCardChoices } from '../cards/useCards';
 import { useDiscardGuard } from '../form/useDiscardGuard';
 import { useAction } from '../useAction';
 import { useProblemWords } from '../useProblemWords';
@@ -12,7 +11,7 @@ export function usePreview(opened: ImportDraft, onClose: (finished?: FinishedImp
   const { t } = useTranslation();
   const { run } = useAction();
   const wordProblem = useProblemWords();
-  const { importer } = opened;
+  const { importer, cards } = opened;
   const [choices, setChoices] = useState(opened.choices);
   const [{ file, preview }, setShown] = useState({ file: opened.file, preview: opened.preview });
   const [saving, setSaving] = useState<{ done?: number }>();
@@ -21,7 +20,6 @@ export function usePreview(opened: ImportDraft, onClose: (finished?: FinishedImp
   const latestFile = useRef(Promise.resolve(file));
 
   const isOfCard = file.layouts.some(({ source }) => source === 'card');
-  const cards = (useCardChoices().data?.cards ?? []).filter(({ archived }) => !archived);
   const edited = Object.keys({ ...choices.lines, ...choices.categories }).length > 0;
   const leave = useDiscardGuard(edited && !saving);
 

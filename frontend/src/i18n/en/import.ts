@@ -26,8 +26,8 @@ export const importing = {
 
   newRemaining: 'New remaining',
   now: 'Now',
-  income: 'Income to add',
-  expense: 'Expenses to add',
+  oneMonth: { income: 'Income to add', expense: 'Expenses to add' },
+  allMonths: { income: 'Income to add, all months', expense: 'Expenses to add, all months' },
   moreMonths_one: '{{count}} more month',
   moreMonths_other: '{{count}} more months',
   whichCard: 'Which card is this file for?',
@@ -43,7 +43,7 @@ export const importing = {
   unreadableRows_one: '{{count}} row could not be read and will not be added.',
   unreadableRows_other: '{{count}} rows could not be read and will not be added.',
   purchasesMissing:
-    'There is a card payment ({{amount}}), but that statement’s purchases are not in your books. Import the card’s file too, or save the payment as the statement’s total.',
+    'There is a card payment ({{amount}}), but that statement’s purchases are not in your books. Import that statement too, or save the payment as the statement’s total.',
   review: 'Review',
   tapHint: 'Tap a row to change its category or what becomes of it.',
   showAll_one: 'Show all ({{count}})',

@@ -24,8 +24,8 @@ export const importing = {
 
   newRemaining: 'Yeni kalan',
   now: 'Şu an',
-  income: 'Eklenecek gelir',
-  expense: 'Eklenecek gider',
+  oneMonth: { income: 'Eklenecek gelir', expense: 'Eklenecek gider' },
+  allMonths: { income: 'Eklenecek gelir, tüm aylar', expense: 'Eklenecek gider, tüm aylar' },
   moreMonths: '{{count}} ay daha',
   whichCard: 'Bu dosya hangi karta ait?',
   noCard: 'Hiçbiri',
@@ -36,7 +36,7 @@ export const importing = {
     'Tutarlar dosyadaki bakiyeyle {{count}} yerde tutmuyor (ilki satır {{row}}). Dosyada satır eksik olabilir veya bir sütun yanlış okunmuştur.',
   unreadableRows: '{{count}} satır okunamadı ve eklenmeyecek.',
   purchasesMissing:
-    'Bir kart ödemesi var ({{amount}}), ama o ekstrenin harcamaları kayıtlarınızda yok. Kartın dosyasını da aktarın veya ödemeyi ekstre tutarı olarak kaydedin.',
+    'Bir kart ödemesi var ({{amount}}), ama o ekstrenin harcamaları kayıtlarınızda yok. O ekstreyi de aktarın veya ödemeyi ekstre tutarı olarak kaydedin.',
   review: 'İncele',
   tapHint: 'Kategorisini veya ne olacağını değiştirmek için bir satıra dokunun.',
   showAll: 'Tümünü göster ({{count}})',

@@ -1,8 +1,6 @@
 import type { Doubt, Format, Layout } from '@evcek/core/src/rules/import';
 import { useTranslation } from 'react-i18next';
 import { Chips } from '../../components/ui/Chips';
-import { Stack } from '../../components/ui/Layout';
-import { Detail } from '../../components/ui/Text';
 import { useCellText } from '../../hooks/import/useLineWords';
 import { useDates } from '../../hooks/useDates';
 import { useMoney } from '../../hooks/useMoney';
@@ -49,14 +47,11 @@ export function DoubtQuestion({ doubt, layout, onAnswer }: DoubtQuestionProps) {
 
   const [question, answers] = wording();
   return (
-    <Stack gap="s">
-      <Chips<string>
-        label={question}
-        options={Object.entries(answers).map(([value, label]) => ({ value, label }))}
-        value={layout[doubt.about]}
-        onChange={answer => onAnswer({ [doubt.about]: answer })}
-      />
-      <Detail>{t('importing.doubts.hint')}</Detail>
-    </Stack>
+    <Chips<string>
+      label={question}
+      options={Object.entries(answers).map(([value, label]) => ({ value, label }))}
+      value={layout[doubt.about]}
+      onChange={answer => onAnswer({ [doubt.about]: answer })}
+    />
   );
 }

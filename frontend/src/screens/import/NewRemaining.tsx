@@ -22,6 +22,7 @@ export function NewRemaining({ preview: { months, totals } }: { preview: Preview
   const [shown, setShown] = useState(MONTHS_AT_FIRST);
   const [latest, ...earlier] = months;
   if (!latest) return null;
+  const span = earlier.length > 0 ? 'allMonths' : 'oneMonth';
   const titleOf = (period: string) => joinDetails(t('importing.newRemaining'), dates.month(period));
   const nowOf = (minor: number) => `${t('importing.now')} ${lira(minor)}`;
 
@@ -31,8 +32,12 @@ export function NewRemaining({ preview: { months, totals } }: { preview: Preview
         main={{ label: titleOf(latest.period), minor: latest.after, testID: 'import-remaining' }}
         note={<Text colour="onHero">{nowOf(latest.before)}</Text>}
         halves={[
-          { label: t('importing.income'), minor: totals.income.realised, colour: 'income' },
-          { label: t('importing.expense'), minor: totals.expense.realised, colour: 'expense' },
+          { label: t(`importing.${span}.income`), minor: totals.income.realised, colour: 'income' },
+          {
+            label: t(`importing.${span}.expense`),
+            minor: totals.expense.realised,
+            colour: 'expense',
+          },
         ]}
       />
       {earlier.length > 0 && (
@@ -40,7 +45,7 @@ export function NewRemaining({ preview: { months, totals } }: { preview: Preview
           {earlier.slice(0, shown).map(({ period, before, after }) => (
             <ListRow
               key={period}
-              title={dates.month(period)}
+              title={titleOf(period)}
               detail={nowOf(before)}
               value={<Amount minor={after} />}
             />

@@ -1,8 +1,10 @@
 import { scopeSchema } from '@evcek/core';
+import type { Group, Item } from '@evcek/core/src/rules/import';
 import { useTranslation } from 'react-i18next';
 import { Chips } from '../../components/ui/Chips';
-import { Stack } from '../../components/ui/Layout';
+import { Row, Stack } from '../../components/ui/Layout';
 import { Notice } from '../../components/ui/Notice';
+import { Pill } from '../../components/ui/Pill';
 import { Segments } from '../../components/ui/Segments';
 import { Detail } from '../../components/ui/Text';
 import type { PreviewState } from '../../hooks/import/usePreview';
@@ -12,6 +14,14 @@ import { Columns } from './Columns';
 import { DoubtQuestion } from './DoubtQuestion';
 import { NewRemaining } from './NewRemaining';
 
+const TONES = {
+  new: 'income',
+  matched: 'accent',
+  known: 'accent',
+  skipped: 'accent',
+  unreadable: 'warning',
+} as const;
+
 interface PreviewSummaryProps {
   state: PreviewState;
   onOpen: (index: number) => void;
@@ -20,7 +30,7 @@ interface PreviewSummaryProps {
 /** What stands above the lines: questions first, then the figures, then what needs a look. */
 export function PreviewSummary({ state, onOpen }: PreviewSummaryProps) {
   const { t } = useTranslation();
-  const { lira } = useMoney();
+  const { lira, count } = useMoney();
   const { inHousehold } = useScope();
   const { file, choices, preview, cards, choose, correct } = state;
   const { unreadable, skipped } = preview.groups;
@@ -56,6 +66,9 @@ export function PreviewSummary({ state, onOpen }: PreviewSummaryProps) {
           />
         )
       )}
+      {file.layouts.some(({ doubts }) => doubts.length > 0) && (
+        <Notice tone="warning" icon="help-circle" text={t('importing.doubts.hint')} />
+      )}
       {file.layouts.flatMap(layout =>
         layout.doubts.map(doubt => (
           <DoubtQuestion
@@ -71,6 +84,21 @@ export function PreviewSummary({ state, onOpen }: PreviewSummaryProps) {
       ) : (
         <Notice tone="income" text={t('importing.nothingNew')} />
       )}
+      <Card>
+        <Row wrap gap="xs">
+          {(Object.entries(preview.groups) as [Group, Item[]][]).map(
+            ([group, { length }]) =>
+              length > 0 && (
+                <Pill
+                  key={group}
+                  tone={TONES[group]}
+                  label={`${t(`importing.groups.${group}`)} ${count(length)}`}
+                />
+              )
+          )}
+        </Row>
+        <Detail>{t('importing.tapHint')}</Detail>
+      </Card>
       {firstUnreadable && (
         <Notice
           tone="warning"
@@ -92,7 +120,6 @@ export function PreviewSummary({ state, onOpen }: PreviewSummaryProps) {
           onCorrect={format => correct(layout.key, format)}
         />
       ))}
-      <Detail>{t('importing.tapHint')}</Detail>
     </Stack>
   );
 }

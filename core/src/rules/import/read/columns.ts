@@ -80,6 +80,9 @@ function roleOf(column: Column): Role | null | undefined {
   if (role !== 'text' && role !== 'category' && shareOf(column, directionOf) > 0.8)
     return 'direction';
   if (column.values.length === 0) return role === 'amount' || role === 'date' ? null : role;
+  // Evcek's own CSV gives a foreign amount with its rate.
+  if (role !== 'text' && shareOf(column, cell => /\d [A-Z]{3} \S \d/i.test(String(cell))) > 0.5)
+    return 'foreign';
   if (role === 'date' || role === 'balance' || isMoney(role))
     return shareOf(column, cell => fitsRole(role, cell)) > 0.3 ? role : undefined;
   const hasDecimals = column.values.some(cell => /\d[.,]\d/.test(String(cell)));

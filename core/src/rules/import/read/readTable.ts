@@ -87,6 +87,7 @@ export function* readTable(table: Table, corrections: Corrections, userName?: st
 
   const bareGoesOut = outSign === 'positive' || moving.some(row => (row.move ?? 0) < 0);
   function isOutflow({ minor, move, folded, direction }: (typeof readings)[number]) {
+    if (minor === 0) return direction?.outflow ?? true;
     if (byDirection)
       return ((direction?.outflow ?? true) === minor > 0) === (outSign === 'negative');
     if (!unsigned) return minor < 0 === (outSign === 'negative');

@@ -39,7 +39,7 @@ function tidyCell(cell: Cell): Cell {
   if (typeof cell === 'number' || cell === '') return cell;
   return cell
     .slice(0, LONGEST_CELL)
-    .replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060]/g, '')
+    .replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ue000-\ufaff]/g, '')
     .replace(/(?:\s|[^ -\uffff])+/g, ' ')
     .replace(/[\uff01-\uff5e]+/g, fullWidth => fullWidth.normalize('NFKC'))
     .trim()

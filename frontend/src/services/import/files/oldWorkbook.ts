@@ -32,7 +32,8 @@ const RECORD = {
   formulaText: 0x207,
 };
 const NEEDED = new Set(Object.values(RECORD));
-const UNUSED_RECORD = 0xfffe;
+/** Printer settings, which no reader looks into. */
+const UNUSED_RECORD = 0x4d;
 const FORMULA_HEAD = 22;
 const ONE_BYTE_TOKEN = 0x15;
 
@@ -106,8 +107,8 @@ export function checkedStream(bytes: Uint8Array) {
   checkLinks(viewOf(bytes));
   const file = compound.read(bytes, { type: 'buffer' });
   const content = (compound.find(file, '/Workbook') ?? compound.find(file, '/Book'))?.content;
-  // A locked xlsx comes in this container too, which SheetJS will say.
-  if (!content) return compound.find(file, '/EncryptedPackage') ? bytes : null;
+  // A locked xlsx comes in this container too.
+  if (!content) return compound.find(file, '/EncryptedPackage') ? 'locked' : 'noTable';
 
   const stream = Uint8Array.from(content);
   const view = viewOf(stream);
@@ -116,7 +117,7 @@ export function checkedStream(bytes: Uint8Array) {
   for (let offset = 0; sheets > 0;) {
     const [type, length] = [view.getUint16(offset, true), view.getUint16(offset + 2, true)];
     const body = stream.subarray(offset + 4, offset + 4 + length);
-    if (type === RECORD.password) return stream;
+    if (type === RECORD.password) return 'locked';
     if (type !== RECORD.continued) current = type;
     if (!NEEDED.has(current)) view.setUint16(offset, UNUSED_RECORD, true);
     if (current === RECORD.strings) strings.push(viewOf(body));

@@ -1,4 +1,3 @@
-import { parseWorkbook } from './workbook';
-
 /** SheetJS cannot pause. A phone draws on another thread, so its spinner keeps turning. */
-export const openWorkbook = (bytes: Uint8Array) => Promise.resolve(parseWorkbook(bytes));
+export const openWorkbook = async (bytes: Uint8Array) =>
+  (await import('./workbook')).parseWorkbook(bytes);

@@ -5,7 +5,6 @@ import { decodeText } from './decodeText';
 import { readDelimited } from './delimited';
 import { readHtmlTables } from './htmlTables';
 import { openWorkbook } from './openWorkbook';
-import { checkUnpackedSize } from './unpackedSize';
 
 const ZIP = 'PK\x03\x04';
 const OLD_OFFICE = '\xd0\xcf\x11\xe0';
@@ -22,7 +21,7 @@ export async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
   const start = String.fromCharCode(...bytes.subarray(0, 16));
   if (start.includes('%PDF')) throw new Refusal('pdf');
   if (PICTURE.test(start)) throw new Refusal('picture');
-  if (start.startsWith(ZIP)) await runSteps(checkUnpackedSize(bytes));
+
   if (start.startsWith(ZIP) || start.startsWith(OLD_OFFICE)) return readWorkbook(bytes);
 
   const text = decodeText(bytes);

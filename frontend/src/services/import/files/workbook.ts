@@ -3,10 +3,17 @@ import { type CellObject, read, set_cptable, SSF, type WorkSheet } from '@e965/x
 import type { Cell, Sheet } from '@evcek/core/src/rules/import';
 import { MAX_SHEET_ROWS, type RefusalCause } from '../refusal';
 import { checkedStream } from './oldWorkbook';
+import { uncompressed, unpacksTooLarge } from './unpack';
 
 set_cptable(codePages);
 
-const OLD_OFFICE = 0xd0;
+const FIRST_BYTE = { zip: 0x50, oldOffice: 0xd0 };
+
+function checkedContent(bytes: Uint8Array) {
+  if (bytes[0] === FIRST_BYTE.oldOffice) return checkedStream(bytes);
+  if (bytes[0] !== FIRST_BYTE.zip) return bytes;
+  return unpacksTooLarge(bytes) ? 'tooLargeUnpacked' : uncompressed(bytes);
+}
 
 /** SheetJS declares this as `any`. */
 const formats = SSF as {
@@ -29,8 +36,8 @@ const rowsOf = (sheet: WorkSheet | undefined) =>
 /** Every sheet of an xlsx or xls file. The result is plain data, so that it can leave a worker. */
 export function parseWorkbook(bytes: Uint8Array): Sheet[] | RefusalCause {
   try {
-    const content = bytes[0] === OLD_OFFICE ? checkedStream(bytes) : bytes;
-    if (!content) return 'noTable';
+    const content = checkedContent(bytes);
+    if (typeof content === 'string') return content;
     const { SheetNames, Sheets, Workbook } = read(content, {
       dense: true,
       raw: true,

@@ -1,3 +1,5 @@
 import { parseWorkbook } from './workbook';
 
-self.onmessage = ({ data }: MessageEvent<Uint8Array>) => self.postMessage(parseWorkbook(data));
+self.onmessage = ({ data, ports }: MessageEvent<Uint8Array>) =>
+  ports[0]?.postMessage(parseWorkbook(data));
+self.postMessage('ready');
