@@ -1,12 +1,10 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { Undo } from '../../services/database/database';
-import { confirm } from '../../stores/question';
 import { putToastAside } from '../../stores/toast';
 import { useAction } from '../useAction';
-import { useGoBack, useStack } from '../useNavigate';
+import { useGoBack } from '../useNavigate';
+import { useDiscardGuard } from './useDiscardGuard';
 import { type EntryFormOptions, useEntryForm } from './useEntryForm';
 
 /** A form that is a route. It closes once saved, and asks before anything typed is dropped. */
@@ -14,8 +12,6 @@ export function useFormScreen<Values extends FieldValues, Saved extends FieldVal
   save,
   ...options
 }: EntryFormOptions<Values, Saved>) {
-  const { t } = useTranslation();
-  const stack = useStack();
   const goBack = useGoBack();
   const { run, offerUndo } = useAction();
   const [closing, setClosing] = useState(false);
@@ -34,12 +30,7 @@ export function useFormScreen<Values extends FieldValues, Saved extends FieldVal
     },
   });
 
-  usePreventRemove(form.formState.isDirty && !closing, ({ data }) => {
-    const question = { title: t('common.discardTitle'), text: t('common.discardText') };
-    void confirm({ ...question, label: t('common.discard'), danger: true }).then(sure => {
-      if (sure) stack.dispatch(data.action);
-    });
-  });
+  useDiscardGuard(form.formState.isDirty && !closing);
 
   // An earlier toast would lie over the fields.
   useEffect(putToastAside, []);
