@@ -1,6 +1,7 @@
 import { scopeSchema } from '@evcek/core';
 import type { Group, Item } from '@evcek/core/src/rules/import';
 import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/ui/Card';
 import { Chips } from '../../components/ui/Chips';
 import { Row, Stack } from '../../components/ui/Layout';
 import { Notice } from '../../components/ui/Notice';
