@@ -16,6 +16,10 @@ const PHONE_TRAPS = [
     'MemberExpression > Identifier.property[name=/^(toLocale.*|localeCompare|toSorted|groupBy)$/]',
     'This differs or is missing under Hermes. Use the text and money helpers in core.'
   ),
+  forbid(
+    'JSXElement:not([openingElement.name.name=/Text$|^Detail$/]) > JSXExpressionContainer > Literal[value=" "]',
+    'On a phone, a string outside Text is an error.'
+  ),
   forbid('Property[key.name="textTransform"]', 'textTransform gets İ and ı wrong.'),
 ];
 const LOOSE_COLOUR = forbid('Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]', 'Use a colour token.');

@@ -43,6 +43,13 @@ export function CategoryField<Values extends FieldValues, Saved>({
     onChange(added.id);
   });
 
+  // One that is deleted elsewhere, or leaves with the household, is asked for again.
+  const lastChosen = useRef<string>(null);
+  useEffect(() => {
+    if (chosen) lastChosen.current = value;
+    else if (value && value === lastChosen.current && all.length > 0) onChange(null);
+  });
+
   const tile = ({ id, name, icon }: ShownCategory) => (
     <IconTile
       key={id}

@@ -33,7 +33,7 @@ export function ThemeProvider({ children }: PropsWithChildren) {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
     <ApplicationProvider mapping={mapping} theme={themes[scheme]}>
-      <SchemeContext value={scheme}>{children}</SchemeContext>{' '}
+      <SchemeContext value={scheme}>{children}</SchemeContext>
     </ApplicationProvider>
   );
 }
