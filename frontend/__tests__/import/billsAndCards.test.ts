@@ -96,6 +96,15 @@ describe('instalments', () => {
     expect(new Set(rows.map(row => row.instalment!.planId)).size).toBe(1);
   });
 
+  test('parts that have their own dates keep them in a file of several months', async () => {
+    const file = cardFile(
+      '1111',
+      ...[1, 2, 3].map(month => `15.0${month}.2027;HALI (${month + 1}/6);300,00`)
+    );
+    const { items } = await previewOf(await aprilPhone(), file);
+    expect(items.map(item => item.date)).toEqual(['2027-01-15', '2027-02-15', '2027-03-15']);
+  });
+
   test('a part too old for its statement shows that in a first file too', async () => {
     const file = cardFile(
       '1111',

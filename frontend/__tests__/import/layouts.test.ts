@@ -119,6 +119,34 @@ const LAYOUTS: [name: string, file: string, lines: string[]][] = [
     ['foreign 2027-03-05 120000'],
   ],
   [
+    'a title with a street, and a remark on pending rows',
+    `Hesap Şubesi;Bağdat Cad. Şubesi
+     Bekleyen Provizyon;0
+     Provizyondaki işlemler bakiyeye yansımaz.
+     Tarih;Açıklama / Referans;Tutar
+     05.03.2027;MANAV;-80,00`,
+    ['expense 2027-03-05 8000'],
+  ],
+  [
+    'a card that gives each row both a type and a sign',
+    `Kredi Kartı Hareketleri
+     Tarih;İşlem Tipi;İşyeri;Tutar
+     ${'05.03.2027;Harcama;MANAV;80,00\n'.repeat(4)}06.03.2027;İade;MANAV;-80,00
+     07.03.2027;Ödeme;MOBİL;-900,00`,
+    [
+      ...Array(4).fill('expense 2027-03-05 8000'),
+      'refund 2027-03-06 8000',
+      'cardPayment 2027-03-07 90000',
+    ],
+  ],
+  [
+    'numbers as a program prints them',
+    `Date,Payee,Amount
+     2027-03-05,Rent,-1.25E4
+     2027-03-06,Bread,-12.300000000001`,
+    ['expense 2027-03-05 1250000', 'expense 2027-03-06 1230'],
+  ],
+  [
     'Borç and Alacak under a merged Tutar',
     `Tarih;Açıklama;Tutar;
      ;;Borç;Alacak

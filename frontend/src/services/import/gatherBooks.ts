@@ -173,7 +173,7 @@ export async function gatherBooks(sql: Sql, request: BooksRequest): Promise<Book
 
   const offered = categories.filter(({ archived }) => !archived);
   const mainIds = new Map(offered.flatMap(({ id, ids }) => ids.map(one => [one, id] as const)));
-  const habits = (await queries.selectHabits(sql, request.userId)).flatMap(habit => {
+  const habits = (await queries.selectHabits(sql, request.userId, span.last)).flatMap(habit => {
     const categoryId = mainIds.get(habit.categoryId);
     return categoryId ? { ...habit, categoryId } : [];
   });

@@ -4,13 +4,13 @@ import { selectLive } from '../database/records';
 import type { RecordWriter } from '../database/recordWriter';
 import type { Sql } from '../database/sqlDriver';
 import { where } from '../ledger/ledgerFilter';
-import { selectRows } from '../ledger/ledgerQueries';
+import { FLOW, selectRows } from '../ledger/ledgerQueries';
 
 const LISTED = 'IN (SELECT value FROM json_each(?))';
 
 /** Categories are learnt from a bounded number of rows, so that a large ledger costs no more. */
-const HABIT_ROWS_BY_DATE = 2000;
-const HABIT_RECORDS_BY_ARRIVAL = 1000;
+const NEWEST_HABIT_ROWS = 2000;
+const NEARBY_HABIT_ROWS = 500;
 
 export async function selectLines(sql: Sql, field: 'key' | 'rowId', values: readonly string[]) {
   const rows = await sql.query<{ data: string }>(
@@ -53,16 +53,19 @@ export const selectDueRows = (sql: Sql, days: readonly Day[]) =>
 export const selectPlanRows = (sql: Sql, from: Day, to: Day) =>
   selectRows(sql, where("planId > '' AND +date BETWEEN ? AND ?", from, to));
 
-export const selectHabits = (sql: Sql, userId: string) =>
+const HABIT_COLUMNS = 'SELECT seq, folded, type, categoryId FROM ledger';
+
+/** From the newest rows, and from those up to the file's last day. */
+export const selectHabits = (sql: Sql, userId: string, last: Day) =>
   sql.query<Books['habits'][number]>(
-    `SELECT folded, iif(data ->> 'type' = 'income', 'income', 'expense') AS flow,
-       data ->> 'categoryId' AS categoryId, max(stamp) AS written
-     FROM (SELECT * FROM (SELECT seq FROM ledger ORDER BY date DESC LIMIT ${HABIT_ROWS_BY_DATE})
-       UNION SELECT * FROM (SELECT seq FROM records ORDER BY seq DESC LIMIT ${HABIT_RECORDS_BY_ARRIVAL}))
+    `SELECT habit.folded, flow, categoryId
+     FROM (SELECT folded, ${FLOW} AS flow, categoryId, max(seq) AS seq
+       FROM (SELECT * FROM (${HABIT_COLUMNS} ORDER BY date DESC LIMIT ${NEWEST_HABIT_ROWS}) UNION ALL
+         SELECT * FROM (${HABIT_COLUMNS} WHERE date <= ? ORDER BY date DESC LIMIT ${NEARBY_HABIT_ROWS}))
+       WHERE folded <> '' GROUP BY folded, categoryId) AS habit
      CROSS JOIN records USING (seq)
-     WHERE folded <> '' AND (scope = 'personal' OR createdBy = ?)
-     GROUP BY 1, 2 ORDER BY written`,
-    [userId]
+     WHERE scope = 'personal' OR createdBy = ? ORDER BY stamp`,
+    [last, userId]
   );
 
 export const selectCardless = (sql: Sql, days: readonly Day[]) =>

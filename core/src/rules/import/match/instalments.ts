@@ -69,11 +69,17 @@ export function* moveToOwnMonths(
   const siblingsOf = siblingsIn([...partsOf(candidates), ...inFile], ({ date, number }) => [
     date,
     firstMonthOf(date, number) + date.slice(7),
+    firstMonthOf(date, number),
   ]);
   const ownDate = ({ date, line }: Part) => addMonthsToDay(date, line.instalment.number - 1);
   const fitsFile = (part: Part) => dayNumber(ownDate(part)) <= end + MONTH_DAYS;
+  const fitsItsPlan = (part: Part) => {
+    const { number } = part.line.instalment;
+    return siblingsOf(part, firstMonthOf(part.date, number)).some(one => one.number !== number);
+  };
   const isTooOld = (part: Part) =>
     part.line.source === 'card' &&
+    !fitsItsPlan(part) &&
     dayNumber(part.date) < Math.min(end - STATEMENT_DAYS, first - TYPED_DAYS) &&
     fitsFile(part);
 

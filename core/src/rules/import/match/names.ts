@@ -25,7 +25,7 @@ const SHORTEST_STEM = 4;
 
 /** "Kira" and "kirası" are one word. */
 const isSameWord = (a: string, b: string) =>
-  a === b ||
+  (a === b && a.length > 2) ||
   (Math.min(a.length, b.length) >= SHORTEST_STEM && (a.startsWith(b) || b.startsWith(a)));
 
 /** A user names a bill for what it is, and a bank for who is paid. Model-labelled. */
@@ -33,11 +33,14 @@ const UTILITIES = [
   /elektrik|enerjisa|[bt]edas|ayedas|ck (bogazici|akdeniz|enerji)|electric/,
   /\bga[sz]\b|dogal ?gaz|igdas|(baskent|izmir|bursa)gaz/,
   /\b(su|iski|aski|izsu|buski|asat|water)\b/,
-  /internet(?! (sube|sb|bank))|ttnet|superonline|turknet|turksat|telekom/,
+  /internet|ttnet|superonline|turknet|turksat|telekom/,
   /telefon|\b(gsm|phone)\b|turkcell|vodafone|telekom/,
 ];
 
-export function nameOf(folded: string) {
+const CHANNEL = /\b(internet|mobil|cep)\w*[ -]+(sube|sb|bank|alisveris|pos|eft|fast|havale)\w*/g;
+
+export function nameOf(whole: string) {
+  const folded = whole.replace(CHANNEL, ' ');
   return { words: wordsOf(folded), utilities: UTILITIES.filter(pattern => pattern.test(folded)) };
 }
 export type Name = ReturnType<typeof nameOf>;

@@ -9,6 +9,7 @@ const MONEY = 'tutar|meblag|miktar|amount|bedel|fiyat';
  * columns with one role, the lower rank wins.
  */
 const NAMES: [pattern: RegExp, role: Role | null, rank?: number][] = [
+  [/acikl|descr/, 'text'],
   [/puan|bonus|chip|\bmil\b|point|limit|asgari|bloke|split|kalan (taksit|borc)/, null],
   [/kesim|son odeme|baslangic|bitis|(ekstre|rapor|olusturma) tarih|(donem|ekstre) borcu/, null],
   [/dekont|\bfis\b|referans|reference|\bsira\b|\bid\b|islem (no|kodu)|\bkuru?\b|ek hesap/, null],
@@ -38,10 +39,7 @@ const NAMES: [pattern: RegExp, role: Role | null, rank?: number][] = [
   [/^(gayrimenkul|property)$/, 'property'],
   [/^(accounts?|wallet|hesap|cuzdan)( name| adi)?$|kart n|card n/, 'account'],
   [/etiket|sektor|\b(tipi?|turu?|type)$/, 'label'],
-  [
-    /acikl|descr|detay|detail|is ?yeri|magaza|firma|merchant|payee|alici|gonderen|karsi taraf/,
-    'text',
-  ],
+  [/detay|detail|is ?yeri|magaza|firma|merchant|payee|alici|gonderen|karsi taraf/, 'text'],
   [/^(notes?|not|notlar|memo|title|baslik|islem|islemler|islem adi|harcama)$/, 'text'],
 ];
 

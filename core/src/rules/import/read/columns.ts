@@ -9,7 +9,7 @@ import type { Cell, Role } from './types';
 import { directionOf } from './wording';
 
 const SAMPLE_ROWS = 200;
-const LONGEST_CODE = 3;
+const LONGEST_CODE = 2;
 
 /** A dash stands for nothing. */
 export const isBlank = (cell: Cell | undefined) =>
@@ -90,7 +90,7 @@ function roleOf(column: Column): Role | null | undefined {
   if (role === 'account' && shareOf(column, splitAmount) > 0.5) return null;
   if (/^(islem|harcama)$/.test(plainName(column.name))) {
     if (shareOf(column, splitAmount) > 0.5) return undefined;
-    if (column.values.every(cell => String(cell).length < LONGEST_CODE)) return null;
+    if (column.values.every(cell => plainName(cell).length <= LONGEST_CODE)) return null;
   }
   return role;
 }

@@ -1,5 +1,6 @@
 import type { Day } from '../../../model';
 import { foldText } from '../../../text';
+import { splitAmount } from './amounts';
 import { currencyIn, LIRA } from './currencies';
 import { splitDate, toDay } from './dates';
 import type { Cell } from './types';
@@ -25,6 +26,12 @@ const NUMBER = /[\d*x•][\d*x• -]{4,38}\d/;
 const OF_A_CARD =
   /kredi karti|credit card|kesim tarihi|asgari|kart.{0,20}ekstre|donem ici|kart turu/;
 const OF_AN_ACCOUNT = /\biban\b|vadesiz|hesap (hareket|no|numara)/;
+const ABOUT_MONEY =
+  /^\S+$|doviz|birim|currency|vadesiz|hesa[pb]|ekstre|islem|harcama|hareket|bakiye|borc|kart|provizyon|iban|account|balance/;
+/** "Cad." is short for a street, and the code of the Canadian dollar. */
+const STREET = /\bcad(\.| (sube|sb|no))/;
+/** A sentence about pending rows, not a heading above them. */
+const A_REMARK = /dahil|haric|(maz|mez|[dtl]ir)\.?$/;
 const HOLDER =
   /^(?:sayin|adi? soyadi?|hesap sahibi|musteri(?: adi| unvani)?)[ :]+([a-z]+(?: [a-z]+){1,3}),?$/;
 
@@ -58,8 +65,11 @@ function accountAfter({ account, source }: Heading, folded: string) {
 export function withHeading(known: Heading, cells: readonly Cell[]): Heading {
   const folded = foldText(joinCells(cells));
   const hasFigure = folded.replace(DATES, '').search(FIGURES) >= 0;
-  const currency = currencyIn(folded);
-  const startsSection = !hasFigure && /provizyon|pending|islem|hareket|ekstre|harcama/.test(folded);
+  const currency = ABOUT_MONEY.test(folded) ? currencyIn(folded.replace(STREET, '')) : undefined;
+  const startsSection =
+    !hasFigure &&
+    !cells.some(splitAmount) &&
+    /provizyon|pending|islem|hareket|ekstre|harcama/.test(folded);
   const ofAnAccount = known.source === 'account' && !/kesim tarihi|asgari/.test(folded);
   return {
     source:
@@ -70,9 +80,7 @@ export function withHeading(known: Heading, cells: readonly Cell[]): Heading {
     currency: hasFigure ? known.currency : (currency ?? known.currency),
     figuresIn:
       hasFigure && known.figuresIn !== LIRA ? (currency ?? known.figuresIn) : known.figuresIn,
-    pending: startsSection
-      ? PENDING.test(folded) && !/dahil|haric|yer alma/.test(folded)
-      : known.pending,
+    pending: startsSection ? PENDING.test(folded) && !A_REMARK.test(folded) : known.pending,
     holder: known.holder ?? HOLDER.exec(folded)?.[1],
     closingDate: known.closingDate ?? dateAfter(/kesim tarihi|ekstre tarihi/, folded),
     dueDate: known.dueDate ?? dateAfter(/son odeme tarihi/, folded),

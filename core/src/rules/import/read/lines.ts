@@ -19,6 +19,7 @@ export interface RowReading {
   outflow: boolean;
   text: string;
   folded: string;
+  label: string;
   direction?: Direction;
 }
 
@@ -41,7 +42,7 @@ const spillsOver = ({ cells, names }: TableRow) =>
 export function lineMaker({ roles, source }: Format, rows: readonly TableRow[], userName?: string) {
   const under = (role: Role) => textUnder(roles, role);
   const [dateOf, currencyCell, accountOf] = [under('date'), under('currency'), under('account')];
-  const [categoryOf, labelOf, statusOf] = [under('category'), under('label'), under('status')];
+  const [categoryOf, statusOf] = [under('category'), under('status')];
   const [cardOf, propertyOf, foreignOf] = [under('card'), under('property'), under('foreign')];
   const [instalmentOf, transferOf] = [under('instalment'), under('transfer')];
   const isOwnCsv = roles.includes('status') && roles.includes('instalment');
@@ -96,7 +97,7 @@ export function lineMaker({ roles, source }: Format, rows: readonly TableRow[], 
       source,
       account: accountIn(row),
       currency: currency === LIRA ? undefined : currency,
-      category: categoryOf(row) || labelOf(row) || undefined,
+      category: categoryOf(row) || (source !== 'app' && reading.label) || undefined,
     };
     // In an app that states each row's type, a note is the user's own and proves nothing.
     const typed = source === 'app' && direction !== undefined;

@@ -1,17 +1,16 @@
 import { foldText } from '../../../text';
-import { countOf } from '../lists';
 import { mapInSteps } from '../steps';
 import { mostlyFits } from './balance';
 import { isMoney } from './columnNames';
 import { alignColumns, chooseRoles, sampleColumns } from './columns';
 import { chooseOrder, readsTwoWays, splitDateInColumn, toDay } from './dates';
+import { chooseDirections } from './directions';
 import { readFigures } from './figures';
 import { lineMaker, textUnder } from './lines';
-import { chooseOutSign, soundsIncoming } from './signs';
 import { sourceOf } from './source';
 import type { Table } from './tables';
 import type { Corrections, Doubt, Layout, Role } from './types';
-import { directionOf, INCOMING } from './wording';
+import { directionOf } from './wording';
 
 /** Decides each column once, from all its values, and then reads the rows. */
 export function* readTable(table: Table, corrections: Corrections, userName?: string) {
@@ -43,7 +42,8 @@ export function* readTable(table: Table, corrections: Corrections, userName?: st
     doubts.push({ about: 'order', cell: String(column('date')[dates.indexOf(date)]), readings });
   }
 
-  const [textOf, directions] = [textUnder(roles, 'text'), column('direction')];
+  const [textOf, labelOf] = [textUnder(roles, 'text'), textUnder(roles, 'label')];
+  const sideOf = textUnder(roles, 'direction');
   const readings = yield* mapInSteps(rows, (row, index) => {
     const [text, figure = { minor: 0, cell: '' }] = [textOf(row), figures[index]];
     const [minor, move] = [figure.minor ?? 0, check.moves[index]];
@@ -57,7 +57,8 @@ export function* readTable(table: Table, corrections: Corrections, userName?: st
       minor,
       move: proves ? move : undefined,
       date: toDay(dates[index] ?? null, order),
-      direction: directionOf(directions[index] ?? ''),
+      direction: directionOf(sideOf(row)),
+      label: labelOf(row) || sideOf(row),
     };
   });
 
@@ -68,40 +69,26 @@ export function* readTable(table: Table, corrections: Corrections, userName?: st
       roles,
       readings.map(row => row.folded)
     );
-  const moving = readings.filter(row => row.date && row.minor);
-  const outs = moving.filter(row => row.direction?.outflow);
-  const unsigned = !twoSided && moving.every(row => row.minor > 0);
-  const byDirection =
-    !twoSided &&
-    moving.some(row => row.direction?.outflow !== undefined) &&
-    countOf(outs, row => row.minor < 0) * 2 <= outs.length;
-  const sign =
-    twoSided || byDirection || outs.length > 0
-      ? ({ outSign: 'negative', sure: true } as const)
-      : yield* chooseOutSign(moving, stated);
-  const outSign = corrected.outSign ?? sign.outSign;
-  const example = moving.find(({ folded }) => !soundsIncoming(folded) && !INCOMING.test(folded));
-  if (example && (!sign.sure || outSign !== sign.outSign))
-    doubts.push({ about: 'outSign', text: example.text, minor: example.minor });
-  const source = stated ?? (outSign === 'positive' && !unsigned ? 'card' : 'account');
-
-  const bareGoesOut = outSign === 'positive' || moving.some(row => (row.move ?? 0) < 0);
-  function isOutflow({ minor, move, folded, direction }: (typeof readings)[number]) {
-    if (minor === 0) return direction?.outflow ?? true;
-    if (byDirection)
-      return ((direction?.outflow ?? true) === minor > 0) === (outSign === 'negative');
-    if (!unsigned) return minor < 0 === (outSign === 'negative');
-    if (move) return move < 0;
-    const comesIn = soundsIncoming(folded) || (source !== 'card' && INCOMING.test(folded));
-    return !comesIn && bareGoesOut;
-  }
+  const { source, outSign, guessedSign, isOutflow, ...signs } = yield* chooseDirections(readings, {
+    twoSided,
+    source: stated,
+    outSign: corrected.outSign,
+  });
+  if (signs.doubt) doubts.push(signs.doubt);
 
   const balanceBreaks =
     check.fitting + check.breaks.length > 0 ? check.breaks.map(at => rows[at]?.number ?? 0) : null;
   const layout: Layout = {
-    ...{ key, roles, source, order, mark, outSign, doubts, balanceBreaks },
+    key,
+    roles,
+    source,
+    order,
+    mark,
+    outSign,
+    doubts,
+    balanceBreaks,
     corrected: key in corrections,
-    guessedSign: sign.outSign,
+    guessedSign,
     columns: columns.map(({ name, values }) => ({ name, example: String(values[0] ?? '') })),
   };
   const lineOf = lineMaker(layout, rows, userName);

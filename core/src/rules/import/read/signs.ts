@@ -53,5 +53,5 @@ export function* chooseOutSign(
   const outSign = signOf(votes || usual);
   if (source === 'card')
     return { outSign, sure: votes * majority > 0 || (!votes && majority !== 0) };
-  return { outSign, sure: outSign === 'negative' ? negatives > 0 : negatives > 0 && votes < -1 };
+  return { outSign, sure: outSign === 'negative' ? negatives > 0 : votes < 0 && majority < 0 };
 }

@@ -11,7 +11,11 @@ const spanOf = (given = '') => Math.min(Math.max(Math.trunc(Number(given)) || 1,
 
 /** The page's tables as one sheet. Text between them becomes rows, since it holds the headings. */
 export function* readHtmlTables(html: string): Steps<Sheet> {
-  if (!/<\/table\s*>/i.test(html.slice(Math.max(html.lastIndexOf('<tr'), html.lastIndexOf('<TR')))))
+  if (
+    !/<\/(table|html)\s*>/i.test(
+      html.slice(Math.max(html.lastIndexOf('<tr'), html.lastIndexOf('<TR')))
+    )
+  )
     throw new Refusal('damaged');
 
   const rows: string[][] = [];
