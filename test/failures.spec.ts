@@ -52,7 +52,7 @@ test('a screen that throws says so, and the rest of the app goes on', async ({
   await expect(app.figure('remaining')).toHaveText('-₺10,00');
 });
 
-test('damaged settings fall back to the defaults and lose no row', async ({
+test('damaged settings fall back to the defaults, and those that 1.0 stored still apply', async ({
   app,
   ledger,
   page,
@@ -63,6 +63,11 @@ test('damaged settings fall back to the defaults and lose no row', async ({
     await page.reload();
     await expect(app.row('Kalan')).toContainText('-₺10,00');
   }
+  const stored = '{"locale":"en","privacyDefault":true,"viewScope":"all","formScope":"household"}';
+  await page.evaluate(text => localStorage.setItem('preferences', text), stored);
+  await page.reload();
+  await expect(app.button('Show amounts')).toBeVisible();
+  expect(await page.evaluate(() => localStorage.getItem('preferences'))).toBe(stored);
 });
 
 test('a server that answers with HTML gets a clear message at sign-in', async ({

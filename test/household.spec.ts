@@ -186,6 +186,8 @@ test('a phone shows progress while a long ledger comes back', async ({ app, seed
   await seed(async ({ database, newId, sync }) => {
     const rows = sampleRows(5000, '2027-01-15').map(row => ({ ...row, id: newId() }));
     await app.page.route('**/sync/pull*', route => route.abort());
+    // A pull that was already waiting would get the first rows.
+    await app.page.reload();
     await database.write(writer => writer.putMany('transaction', rows));
     await sync.now();
   });

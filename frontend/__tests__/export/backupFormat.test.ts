@@ -23,10 +23,7 @@ function fileOf(text: string, onRead?: (bytes: number) => void) {
 
 async function read(text: string) {
   const rows: BackupRow[] = [];
-  const reading = await readBackup(fileOf(text), async step => {
-    rows.push(...step);
-    return step.length;
-  });
+  const reading = await readBackup(fileOf(text), async step => rows.push(...step));
   return { rows, reading };
 }
 
@@ -97,7 +94,6 @@ test('fault, restore: a file of any size is read, and never held whole', async (
   const reading = await readBackup({ ...file, size: 2_000_000_000 }, async ({ length }) => {
     mostHeld = Math.max(mostHeld, bytesRead - (rowsKept * file.size) / 8000);
     rowsKept += length;
-    return length;
   });
   expect([reading.problem, rowsKept]).toEqual([undefined, 8000]);
   expect(mostHeld).toBeLessThan(700_000);

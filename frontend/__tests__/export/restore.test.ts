@@ -51,7 +51,7 @@ test('a backup carries every kind under its format number, and into another acco
   await restore(target, text);
 
   const contentOf = async (phone: Phone) =>
-    (await recordsOf(phone)).map(({ kind, id, data }) => ({ kind, id, data }));
+    (await recordsOf(phone)).flatMap(({ kind, id, data }) => (data ? { kind, id, data } : []));
   const restored = await contentOf(target);
   expect(new Set(restored.map(({ kind }) => kind))).toEqual(new Set(KIND_NAMES));
   expect(restored).toEqual(

@@ -1,5 +1,7 @@
+import type { Kind } from '@evcek/core';
 import type { Phone } from '@evcek/dev/phone/nodePhone';
-import { entry } from '../ledger/support';
+import { selectLive } from '../../src/services/database/records';
+import { BILL, entry, RENT } from '../ledger/support';
 import { couple, server } from './support';
 
 const newsOf = (phone: Phone) => phone.sync.now().then(phone.household.news);
@@ -60,4 +62,41 @@ test.each([
   const limits = (await owner.budgets.list('2027-01')).map(({ limitMinor }) => limitMinor);
   expect(limits.toSorted((a, b) => a - b)).toEqual([50_000, limit]);
   expect(await newsOf(owner)).toEqual(NO_NEWS);
+});
+
+test('fault, household: forms on shared records that were open at a removal save as personal', async () => {
+  const { owner, member } = await couple();
+  const [shared, personal] = [{ scope: 'household' }, { scope: 'personal' }] as const;
+  const limit = { categoryId: 'food', period: '2027-01', limitMinor: 1 };
+  const goal = { id: 'goal', title: 'Tatil', targetMinor: 1 };
+  await owner.transactions.add([entry(shared)]);
+  await owner.templates.save({ ...RENT, ...shared });
+  await owner.reminders.save({ ...BILL, ...shared });
+  await owner.budgets.save({ ...limit, ...shared });
+  await owner.goals.save({ ...goal, ...shared });
+  for (const phone of [owner, member]) await phone.sync.now();
+  const first = async <K extends Kind>(kind: K) =>
+    (await member.database.read(sql => selectLive(sql, kind)))[0];
+  const opened = {
+    transaction: await first('transaction'),
+    template: await first('template'),
+    reminder: await first('reminder'),
+    budget: await first('budget'),
+    goal: await first('goal'),
+  };
+  await owner.household.removeMember(member.user.getState().id);
+  await member.sync.now();
+
+  const typed = { ...personal, amountMinor: 777 };
+  const saves = await Promise.allSettled([
+    member.transactions.update(opened.transaction, entry(typed)),
+    member.templates.update(opened.template, typed),
+    member.reminders.update(opened.reminder, typed),
+    member.budgets.save({ ...limit, ...personal, limitMinor: 777 }, opened.budget),
+    member.goals.save({ ...goal, ...personal, targetMinor: 777 }, null, opened.goal),
+  ]);
+  expect(saves).toMatchObject(Array(5).fill({ status: 'fulfilled' }));
+  await member.sync.now();
+  for (const kind of Object.keys(opened) as Kind[])
+    expect(Object.values(await first(kind))).toEqual(expect.arrayContaining(['personal', 777]));
 });

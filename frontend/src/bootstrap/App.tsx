@@ -1,6 +1,6 @@
 import { hideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
+import { type PropsWithChildren, useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -20,8 +20,17 @@ import { SessionGate } from './SessionGate';
 /** Outside React, since Android may mount the root again while the services go on running. */
 const launching = launch();
 
-export function App() {
+/** In a wide browser the app is a centred column of phone width. */
+function Column({ children }: PropsWithChildren) {
   const styles = useStyles();
+  return (
+    <View style={styles.window}>
+      <View style={styles.column}>{children}</View>
+    </View>
+  );
+}
+
+export function App() {
   const [launched, setLaunched] = useState<Awaited<typeof launching>>();
   useEffect(() => {
     void launching.then(setLaunched).then(hideAsync);
@@ -29,19 +38,19 @@ export function App() {
   if (!launched) return null;
 
   return (
-    <GestureHandlerRootView style={styles.window}>
+    <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <I18nextProvider i18n={launched.i18n}>
             <AppServicesContext value={launched.app}>
               <ThemeProvider>
-                <View style={styles.column}>
+                <Column>
                   <CrashGuard>
                     {launched.onDeletionPage ? <DeletionPage /> : <SessionGate />}
                     <QuestionHost />
                     <ToastHost />
                   </CrashGuard>
-                </View>
+                </Column>
               </ThemeProvider>
             </AppServicesContext>
           </I18nextProvider>

@@ -18,8 +18,11 @@ function amountOf(data: AnyRecord['data']) {
   return 'limitMinor' in data ? data.limitMinor : null;
 }
 
-/** Names a record of any kind for a list: what it is called, what it is, when and how much. */
-export function useRecordWords() {
+/**
+ * Names a record of any kind for a list: what it is called, what it is, when and how much.
+ * `beside` are records listed with it, which may hold a category that the phone does not.
+ */
+export function useRecordWords(beside: readonly AnyRecord[] = []) {
   const { t } = useTranslation();
   const dates = useDates();
   const holdingWords = useHoldingWords();
@@ -34,9 +37,11 @@ export function useRecordWords() {
 
   return (record: AnyRecord) => {
     const { data } = record;
-    const category = 'categoryId' in data && data.categoryId ? categoryOf(data.categoryId) : null;
+    const categoryId = 'categoryId' in data ? data.categoryId : null;
+    const category = categoryId ? categoryOf(categoryId) : null;
+    const listed = beside.find(other => other.kind === 'category' && other.id === categoryId);
     const kind = t(`unsent.kinds.${record.kind}`);
-    const name = ownNameOf(record) || category?.name;
+    const name = ownNameOf(record) || (listed ? ownNameOf(listed) : category?.name);
     return {
       icon: category?.icon ?? ('document-text' as const),
       title: name || kind,

@@ -5,9 +5,7 @@ import { type FieldProps, useField } from '../../hooks/form/useField';
 import { useAccount } from '../../hooks/session/useAccount';
 import { setPreferences } from '../../stores/preferences';
 import { RowsCard } from '../ui/Card';
-import { Chip } from '../ui/Chip';
-import { Row } from '../ui/Layout';
-import { Section } from '../ui/Section';
+import { Chips } from '../ui/Chips';
 import { type ChoiceProps, Segments } from '../ui/Segments';
 import { SwitchRow } from '../ui/SwitchRow';
 import { Detail } from '../ui/Text';
@@ -45,22 +43,7 @@ export function SegmentField<Values extends FieldValues, const Value, Saved>(
 export function ChipField<Values extends FieldValues, const Value, Saved>(
   props: ChoiceFieldProps<Values, Value, Saved>
 ) {
-  const { label, options, value, onChange } = useChoice(props);
-  return (
-    <Section title={label}>
-      <Row wrap role="radiogroup" aria-label={label}>
-        {options.map(option => (
-          <Chip
-            key={option.label}
-            label={option.label}
-            icon={option.icon}
-            selected={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
-      </Row>
-    </Section>
-  );
+  return <Chips {...useChoice(props)} />;
 }
 
 type SwitchFieldProps<Values extends FieldValues, Saved> = FieldProps<Values, boolean, Saved> & {

@@ -5,8 +5,8 @@ Data controller: {{operator}}
 Contact: {{contact}}
 
 What do we store?
-Your account: your e-mail address, your display name if you set one, when the account was opened, your household membership and when your Premium ends.
-Your records: transactions with their notes, categories, templates, reminders, budgets, goals, the names you give cards and their statement totals, money at hand, holdings and property. They are kept on your device and copied to our server. We never ask for a card number or a bank password.
+Your account: your e-mail address, your display name if you set one, when the account was opened, your household membership, when your Premium ends and a hash of your purchase receipt.
+Your records: transactions with their notes, categories, templates, reminders, budgets, goals, the names you give cards and their statement totals, money at hand, holdings, property and the history of their value. They are kept on your device and copied to our server. We never ask for a card number or a bank password.
 Security: when your sessions were opened and last used, and short-lived counters tied to your e-mail and IP address that limit sign-in attempts.
 
 Why, and on what legal ground?
@@ -34,8 +34,8 @@ The connection between your device and the server is encrypted. Records are not 
 
 How long is it kept?
 Your data is kept until you delete your account. A session ends after {{sessionDays}} days without use.
-You can delete your account in Settings, on the web version's deletion page, or by writing to us. Your personal records, the transactions you added to a household and the holdings you shared are erased. Shared bills and their payments, budgets, goals and categories stay with the household, without your name. Your other devices erase their copy when they next connect.
-Copies in server backups last until those backups are deleted. So that no backup brings the account back, we keep only its random id and the time of deletion.
+You can delete your account in Settings, on the web version's deletion page, or by writing to us. Your personal records, the transactions you added to a household and the holdings you shared are erased. Shared bills and their payments, cards and plans that another member also used, budgets, goals and categories stay with the household, without your name. Your other devices erase their copy when they next connect.
+Copies in server backups last until those backups are deleted. So that no backup brings the account back, we keep for good only the random ids of the account and its household, and the time of deletion.
 
 Your rights
 Under article 11 of the KVKK you may learn whether your data is processed, why, and who has received it. You may have it corrected or erased, and have its recipients told. You may object to a result against you that comes from automated analysis alone, and claim compensation for harm.

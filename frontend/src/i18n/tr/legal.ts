@@ -6,8 +6,8 @@ Veri sorumlusu: {{operator}}
 İletişim: {{contact}}
 
 Hangi verileri saklıyoruz?
-Hesabınız: e-posta adresiniz, yazdıysanız görünen adınız, hesabın açıldığı tarih, hane üyeliğiniz ve Premium bitiş tarihiniz.
-Kayıtlarınız: açıklamalarıyla birlikte işlemler, kategoriler, şablonlar, hatırlatıcılar, bütçeler, hedefler, kartlara verdiğiniz adlar ve ekstre tutarları, eldeki para, varlıklar ve gayrimenkuller. Bunlar cihazınızda tutulur ve sunucumuza kopyalanır. Kart numarası veya banka şifresi istemeyiz.
+Hesabınız: e-posta adresiniz, yazdıysanız görünen adınız, hesabın açıldığı tarih, hane üyeliğiniz, Premium bitiş tarihiniz ve satın alma belgenizin özet değeri.
+Kayıtlarınız: açıklamalarıyla birlikte işlemler, kategoriler, şablonlar, hatırlatıcılar, bütçeler, hedefler, kartlara verdiğiniz adlar ve ekstre tutarları, eldeki para, varlıklar, gayrimenkuller ve bunların değer geçmişi. Bunlar cihazınızda tutulur ve sunucumuza kopyalanır. Kart numarası veya banka şifresi istemeyiz.
 Güvenlik: oturumlarınızın açıldığı ve son kullanıldığı tarih; giriş denemelerini sınırlamak için e-posta ve IP adresinize bağlı kısa ömürlü sayaçlar.
 
 Neden ve hangi hukuki sebeple?
@@ -35,8 +35,8 @@ Cihazınızla sunucu arasındaki bağlantı şifrelidir. Kayıtlar uçtan uca ş
 
 Ne kadar saklanır?
 Verileriniz hesabınızı silene kadar saklanır. {{sessionDays}} gün kullanılmayan oturum kapanır.
-Hesabınızı Ayarlar'dan, web sürümündeki hesap silme sayfasından veya bize yazarak silebilirsiniz. Kişisel kayıtlarınız, haneye eklediğiniz işlemler ve paylaştığınız varlıklar silinir. Ortak faturalar ve ödemeleri, bütçeler, hedefler ve kategoriler adınız olmadan hanede kalır. Diğer cihazlarınız kendi kopyasını ilk bağlantıda siler.
-Sunucu yedeklerindeki kopyalar, o yedekler silinene kadar durur. Hesabın bir yedekle geri gelmemesi için yalnızca rastgele hesap numarasını ve silinme zamanını saklarız.
+Hesabınızı Ayarlar'dan, web sürümündeki hesap silme sayfasından veya bize yazarak silebilirsiniz. Kişisel kayıtlarınız, haneye eklediğiniz işlemler ve paylaştığınız varlıklar silinir. Ortak faturalar ve ödemeleri, başka bir üyenin de kullandığı kart ve taksitler, bütçeler, hedefler ve kategoriler adınız olmadan hanede kalır. Diğer cihazlarınız kendi kopyasını ilk bağlantıda siler.
+Sunucu yedeklerindeki kopyalar, o yedekler silinene kadar durur. Hesabın bir yedekle geri gelmemesi için yalnızca rastgele hesap ve hane numaralarını ve silinme zamanını süresiz saklarız.
 
 Haklarınız
 KVKK'nın 11. maddesine göre verilerinizin işlenip işlenmediğini, amacını ve kimlere aktarıldığını öğrenebilirsiniz. Düzeltilmesini, silinmesini ve bunun aktarılan kişilere bildirilmesini isteyebilirsiniz. Yalnızca otomatik analizle aleyhinize çıkan bir sonuca itiraz edebilir, zararınızın giderilmesini talep edebilirsiniz.

@@ -20,7 +20,7 @@ interface NamedRecordsProps {
 
 export function NamedRecords({ title, rows, total }: NamedRecordsProps) {
   const { t } = useTranslation();
-  const describe = useRecordWords();
+  const describe = useRecordWords(rows);
   const [whole, setWhole] = useState(rows.length <= SHOWN_AT_FIRST);
   if (rows.length === 0) return null;
   return (

@@ -47,9 +47,16 @@ export function RestoreSheet({ backup, preview, onRestore, onClose }: RestoreShe
 
   const countOf = (standing: Standing) =>
     sumOf(KIND_NAMES, kind => preview[standing].counts[kind] ?? 0);
-  const returning: ('deleted' | 'missing')[] = withDeleted ? ['deleted', 'missing'] : ['missing'];
+  const returning: Standing[] = withDeleted ? ['deleted', 'missing'] : ['missing'];
   const coming = (kind: Kind) => sumOf(returning, standing => preview[standing].counts[kind] ?? 0);
   const total = sumOf(KIND_NAMES, coming);
+  const named = (standing: 'deleted' | 'missing') => (
+    <NamedRecords
+      title={t(`backup.names.${standing}`)}
+      rows={preview[standing].named}
+      total={countOf(standing)}
+    />
+  );
 
   return (
     <Sheet title={t('backup.restoreTitle')} onClose={onClose}>
@@ -90,19 +97,13 @@ export function RestoreSheet({ backup, preview, onRestore, onClose }: RestoreShe
           />
         </RowsCard>
       )}
-      {returning.map(standing => (
-        <NamedRecords
-          key={standing}
-          title={t(`backup.names.${standing}`)}
-          rows={preview[standing].named}
-          total={countOf(standing)}
-        />
-      ))}
+      {withDeleted && named('deleted')}
       <Button
         label={t('backup.restore')}
         disabled={total === 0}
         onPress={() => onRestore(backup, withDeleted)}
       />
+      {named('missing')}
     </Sheet>
   );
 }

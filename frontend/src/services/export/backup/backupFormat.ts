@@ -98,26 +98,20 @@ export async function looksLikeBackup(file: BackupFile) {
   return (await source.next().finally(source.close)).includes(`"${FORMAT}"`);
 }
 
-/**
- * Checks a whole file. One bad row refuses all of it. `keep` gets the sound rows as they are read,
- * and answers with how many it took before meeting one that it already had.
- */
+/** Checks a whole file, and gives `keep` its rows as they are read. One bad row refuses all of it. */
 export async function readBackup(
   file: BackupFile,
-  keep: (rows: BackupRow[]) => Promise<number>,
+  keep: (rows: BackupRow[], earlier: number) => Promise<unknown>,
   onProgress?: OnProgress
 ): Promise<BackupReading> {
-  let read = 0;
   let kept = 0;
+  let badRow: number | undefined;
   async function take(candidates: unknown[]) {
-    if (kept < read) return;
-    const rows: BackupRow[] = [];
-    for (const row of candidates.map(checkedRow)) {
-      if (!row) break;
-      rows.push(row);
-    }
-    read += candidates.length;
-    kept += await keep(rows);
+    if (badRow) return;
+    const rows = candidates.map(checkedRow);
+    if (rows.every(row => row !== undefined)) await keep(rows, kept);
+    else badRow = kept + rows.indexOf(undefined) + 1;
+    kept += rows.length;
   }
   const json = await streamBackup(file, take, onProgress);
 
@@ -131,5 +125,5 @@ export async function readBackup(
   if (letters !== LETTERS) return { problem: 'encoding' };
 
   await take(rows);
-  return kept < read ? { problem: 'badRow', row: kept + 1 } : { value: backup };
+  return badRow ? { problem: 'badRow', row: badRow } : { value: backup };
 }

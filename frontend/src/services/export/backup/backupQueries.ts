@@ -36,27 +36,33 @@ export async function createStaged(sql: Sql) {
   await dropStaged(sql);
   await sql.query(
     `CREATE TABLE staged (
-       seq INTEGER PRIMARY KEY, kind TEXT, id TEXT, stamp INTEGER, data TEXT, UNIQUE (kind, id))`
+       seq INTEGER PRIMARY KEY, kind TEXT, id TEXT, stamp INTEGER, data TEXT)`
   );
 }
 
 /** Each kind has its own range of `seq`, so that reading in that order puts parents first. */
 const SEQS_PER_KIND = 100_000_000;
 
-/** Gives how many rows it took before the first repeated one. `earlier` counts those staged so far. */
-export async function stageRows(sql: Sql, rows: readonly BackupRow[], earlier: number) {
+/** `earlier` counts the rows of the file before these. */
+export function stageRows(sql: Sql, rows: readonly BackupRow[], earlier: number) {
   const values = rows.map(({ kind, id, stamp, data }, index) => {
     const seq = KIND_NAMES.indexOf(kind) * SEQS_PER_KIND + earlier + index + 1;
-    return [seq, kind, id, stamp, data] as const;
+    return [seq, kind, id, stamp, data];
   });
-  const taken = await sql.query<{ seq: number }>(
-    `INSERT OR IGNORE INTO staged
-     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?)
-     RETURNING seq`,
+  return sql.query(
+    `INSERT INTO staged
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?)`,
     [JSON.stringify(values)]
   );
-  if (taken.length === rows.length) return rows.length;
-  return values.findIndex(([seq]) => !taken.some(row => row.seq === seq));
+}
+
+/** Its number in the file. One sort at the end costs far less than keeping a unique index. */
+export async function findRepeatedRow(sql: Sql) {
+  const [repeated] = await sql.query<{ place: number }>(
+    `SELECT max(seq) % ${SEQS_PER_KIND} AS place FROM staged
+     GROUP BY id, kind HAVING count(*) > 1 ORDER BY place LIMIT 1`
+  );
+  return repeated?.place;
 }
 
 export type LiveBillRow = BillLink &
@@ -68,11 +74,15 @@ export type LiveBillRow = BillLink &
 
 export const selectLiveBillRows = (sql: Sql) =>
   sql.query<LiveBillRow>(
-    `SELECT date, status, categoryId, amountMinor, ledger.folded, templateId, reminderId,
-       billPeriod, partOf, templateId IS NOT NULL AND NOT EXISTS (
-         SELECT 1 FROM staged WHERE (kind = 'template' AND staged.id = templateId)
-           OR (kind = 'transaction' AND staged.id = records.id)) AS isNew
-     FROM ledger CROSS JOIN records USING (seq) WHERE billPeriod IS NOT NULL`
+    `WITH live AS (
+       SELECT id, date, status, categoryId, amountMinor, ledger.folded, templateId, reminderId,
+         billPeriod, partOf
+       FROM ledger CROSS JOIN records USING (seq) WHERE billPeriod IS NOT NULL
+     ), known AS MATERIALIZED (
+       SELECT id FROM staged WHERE kind = 'template' OR id IN (SELECT id FROM live)
+     )
+     SELECT *, templateId IS NOT NULL AND templateId NOT IN known AND id NOT IN known AS isNew
+     FROM live`
   );
 
 export async function selectPlanLengths(sql: Sql) {

@@ -4,12 +4,19 @@ import type { OnProgress } from '../steps';
 import { fileName } from '../wording';
 import {
   type Backup,
+  type BackupReading,
   type BackupRow,
   backupWriter,
   looksLikeBackup,
   readBackup,
 } from './backupFormat';
-import { createStaged, dropStaged, personalRowsInSteps, stageRows } from './backupQueries';
+import {
+  createStaged,
+  dropStaged,
+  findRepeatedRow,
+  personalRowsInSteps,
+  stageRows,
+} from './backupQueries';
 import type { BackupFile } from './backupStream';
 import { judgeRows, type Standing } from './standings';
 import { templateGate } from './templateGate';
@@ -54,15 +61,15 @@ export function createBackupService({ database, device, clock, i18n, user }: Ser
     recognises: looksLikeBackup,
 
     /** Checks a file, and keeps its rows for `preview` and `restore` in place of the last file's. */
-    async open(file: BackupFile, onProgress?: OnProgress) {
-      let staged = 0;
-      async function keep(rows: BackupRow[]) {
-        const count = await database.write(sql => stageRows(sql, rows, staged));
-        staged += count;
-        return count;
-      }
+    async open(file: BackupFile, onProgress?: OnProgress): Promise<BackupReading> {
       await database.write(createStaged);
-      return readBackup(file, keep, onProgress);
+      const reading = await readBackup(
+        file,
+        (rows, earlier) => database.write(sql => stageRows(sql, rows, earlier)),
+        onProgress
+      );
+      const row = !reading.problem && (await database.read(findRepeatedRow));
+      return row ? { problem: 'badRow', row } : reading;
     },
 
     preview: (backup: Backup, onProgress?: OnProgress) =>
