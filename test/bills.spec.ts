@@ -100,3 +100,31 @@ test('fault, bill: a new plan is not offered as a payment that the month expects
   await app.choose('9 taksit');
   await expect(app.text(/iki kez sayılmasın/)).toBeHidden();
 });
+
+test('fault, bill: linking a personal reminder to a shared template says that it becomes shared', async ({
+  app,
+  seed,
+}) => {
+  await seed(async phone => {
+    await phone.premium.purchase('yearly');
+    await phone.household.create();
+    await phone.reminders.save(WATER);
+    await phone.templates.save({
+      ...WATER,
+      id: 'shared',
+      scope: 'household',
+      title: 'İSKİ',
+      type: 'expense',
+      dayOfMonth: 20,
+    });
+  });
+  await expect(app.figure('month-estimate')).toHaveText('-₺1.700,00');
+  await app.tap('Hatırlatıcılar');
+  await app.row('Su').click();
+  await app.row('Bağlı şablon').click();
+  await app.choose('İSKİ');
+  await expect(app.text(/^Hatırlatıcı ortak olur: Su\./)).toBeVisible();
+  await app.save();
+  await app.back();
+  await expect(app.figure('month-estimate')).toHaveText('-₺850,00');
+});

@@ -114,3 +114,26 @@ test('a form opened earlier writes only what it changed', async () => {
     dayOfMonth: 5,
   });
 });
+
+test('saving an unchanged form does not bring back a template that was deleted meanwhile', async () => {
+  const phone = await billsPhone(TODAY);
+  await phone.templates.save(RENT);
+  const opened = (await phone.templates.find(RENT.id))!;
+  await phone.templates.remove(RENT);
+  await phone.templates.update(opened, RENT);
+  expect(await phone.templates.list('2027-01')).toEqual([]);
+});
+
+test("a shared bill's payment that is made personal stays so, and the household is not asked for it", async () => {
+  const phone = await billsPhone(TODAY, IN_HOUSEHOLD);
+  await phone.templates.save({ ...RENT, scope: 'household' });
+  await phone.templates.addToMonth('2027-01');
+  await phone.payNext();
+  const [row] = await allRows(phone);
+  await phone.transactions.update(row, { ...row, scope: 'personal' });
+  await phone.reminders.save({ ...BILL, linkedTemplateId: RENT.id });
+  expect(await phone.find()).toMatchObject({
+    rows: [{ scope: 'personal' }],
+    skips: [{ scope: 'household', period: '2027-01' }],
+  });
+});

@@ -35,14 +35,15 @@ function notedTerms(
   opened: Partial<BillTerms>,
   { amountMinor = opened.amountMinor, active }: Partial<BillTerms>,
   { clock }: BillContext,
-  from = [periodOf(clock.today()), bill.earlierAmounts?.at(-1)?.before ?? ''].sort()[1]
+  from?: Period
 ) {
+  const thisMonth = periodOf(clock.today());
+  const latestRise = bill.earlierAmounts?.at(-1)?.before ?? thisMonth;
+  const start = from ?? (latestRise > thisMonth ? latestRise : thisMonth);
+  const switched = active !== undefined && active !== (opened.active ?? true);
   return {
-    ...(from &&
-      amountMinor !== opened.amountMinor && { earlierAmounts: amountsBefore(bill, from) }),
-    ...(active === undefined || active === (opened.active ?? true)
-      ? { active: opened.active }
-      : { pausedOn: active ? undefined : clock.today() }),
+    ...(amountMinor !== opened.amountMinor && { earlierAmounts: amountsBefore(bill, start) }),
+    ...(switched ? { pausedOn: active ? undefined : clock.today() } : { active: opened.active }),
   };
 }
 
@@ -64,9 +65,9 @@ export async function changeTemplate(
   from?: Period
 ) {
   const before = await findBill(writer, { templateId: opened.id });
-  if (!before?.template) return addTemplate(writer, { ...opened, ...values }, context);
   if (values.active && !opened.active && !(await mayBeActive(writer, context, opened.id)))
     throw new Problem('templateLimit');
+  if (!before?.template) return writer.patch('template', opened, values);
   const noted = notedTerms(before, opened, values, context, from);
   await writer.patch('template', opened, { ...values, ...noted });
 
@@ -112,7 +113,7 @@ export async function changeReminder(
   if (linked) await leaveTemplate(writer, linked, { linkedTemplateId: null });
 
   const before = await findBill(writer, link);
-  if (!before?.reminder) return addReminder(writer, { ...opened, ...values }, context);
+  if (!before?.reminder) return writer.patch('reminder', opened, values);
   const { reminder } = before;
   const today = context.clock.today();
   await writer.patch('reminder', opened, {

@@ -3,6 +3,7 @@ import {
   addMonths,
   type Bill,
   type BillLink,
+  type BillRow,
   type Day,
   dueDateIn,
   fallsIn,
@@ -80,6 +81,8 @@ export async function moveBill(
   );
 }
 
+const holds = ({ rows }: Bill, row: BillRow) => rows.some(({ id }) => id === row.id);
+
 /** `before` holds the bill as it was, or its two halves where they have just been linked. */
 export async function followChange(
   writer: RecordWriter,
@@ -98,7 +101,7 @@ export async function followChange(
   const patches: Patch<'transaction'>[] = [];
 
   for (const { row, period } of occurrences) {
-    const was = before.find(({ rows }) => rows.some(({ id }) => id === row?.id));
+    const was = before.find(half => row && holds(half, row));
     if (!row || !was) continue;
     const dropped = period >= periodOf(today) && fallsIn(was, period) && !fallsIn(bill, period);
     if (dropped || (was.active && !bill.active && row.date >= today)) gone.push(row);
@@ -115,6 +118,10 @@ export async function followChange(
     );
     await skipOccurrences(writer, missed);
   }
-  const moved = before.some(({ scope }) => scope !== bill.scope) && (await findBill(writer, link));
-  if (moved) await moveBill(writer, moved, bill.scope, context);
+  const left = before.find(({ scope }) => scope !== bill.scope);
+  const moved = left && (await findBill(writer, link));
+  if (!moved) return;
+  // A row that the user made personal on the half that was already shared stays so.
+  const rows = moved.rows.filter(row => holds(left, row));
+  await moveBill(writer, { ...moved, rows }, bill.scope, context);
 }
