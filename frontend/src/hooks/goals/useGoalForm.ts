@@ -50,6 +50,8 @@ export function useGoalForm(goal?: TrackedGoal) {
       (() =>
         form.closeAfter(() => goals.remove(goal.id), t('goals.deleted', { title: goal.title }))),
     staysShared:
-      goal?.scope === 'household' && goal.steps.some(step => step.createdBy !== account.id),
+      account.householdId !== null &&
+      goal?.scope === 'household' &&
+      goal.steps.some(step => step.createdBy !== account.id),
   };
 }

@@ -91,7 +91,8 @@ export function createBudgetService({ database, user }: ServiceContext) {
         if (opened && isSameRow(row, opened))
           return writer.patch('budget', opened, { limitMinor: row.limitMinor });
         const unshared = opened?.scope === 'household' && row.scope === 'personal';
-        if (unshared && opened.createdBy !== user.getState().id) throw new Problem('notCreator');
+        const { id, householdId } = user.getState();
+        if (unshared && householdId && opened.createdBy !== id) throw new Problem('notCreator');
         const replaced = (await selectRivals(writer, budget)).filter(one => !isSameRow(one, row));
         await writer.removeMany('budget', opened ? [opened, ...replaced] : replaced);
         await writer.put('budget', row);
