@@ -26,23 +26,18 @@ export function createAssistantService({ store, now, adviser }: ServerContext) {
     return () => store.counters.giveBack(key);
   }
 
-  const takeQuestion = async (user: User) => (user.isPremium ? undefined : take('question', user));
-
   return {
+    /** Counts before it asks, so that questions sent at once cannot pass a limit together. */
     async answer(user: User, consultation: Consultation): Promise<Advice> {
-      const { model, builtIn } = adviser;
-      if (!model || consultation.consent === 'refused') {
-        const advice = builtIn(consultation);
-        if (!advice.offers) await takeQuestion(user);
-        return advice;
-      }
-      if (consultation.consent === 'unasked') throw new Refusal('consentRequired');
+      const model = consultation.consent === 'refused' ? undefined : adviser.model;
+      if (model && consultation.consent === 'unasked') throw new Refusal('consentRequired');
 
-      // Counted before the call, so that questions sent at once cannot pass a limit together.
-      const giveBack = await takeQuestion(user);
+      const giveBack = user.isPremium ? undefined : await take('question', user);
       try {
-        await take('modelCall', user);
-        return await model(consultation);
+        if (model) await take('modelCall', user);
+        const advice = await (model ?? adviser.builtIn)(consultation);
+        if (advice.offers) await giveBack?.();
+        return advice;
       } catch (cause) {
         await giveBack?.();
         throw cause instanceof Refusal ? cause : new Refusal('assistantUnavailable', { cause });

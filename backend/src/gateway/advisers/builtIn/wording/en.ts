@@ -47,7 +47,7 @@ export const en: typeof tr = {
   remainingNoun: 'what is left of the income',
   remaining: amount => `Remaining: ${amount}`,
   estimateNoun: 'month-end estimate',
-  estimate: amount => `Left if all goes as planned: ${amount}`,
+  estimate: amount => `Left if all goes as planned:\n${amount}`,
 
   extremes: (most, least) => `Highest: ${most}\nLowest: ${least}`,
   average: (average, total) => `Average: ${average}\nTotal for the period: ${total}`,

@@ -49,7 +49,7 @@ export const tr = {
   remainingNoun: 'gelirden kalan',
   remaining: (amount: string) => `Kalan: ${amount}`,
   estimateNoun: 'ay sonu tahmini',
-  estimate: (amount: string) => `Planlananlar gerçekleşirse kalan: ${amount}`,
+  estimate: (amount: string) => `Planlananlar gerçekleşirse kalan:\n${amount}`,
 
   extremes: (most: string, least: string) => `En yüksek: ${most}\nEn düşük: ${least}`,
   average: (average: string, total: string) => `Ortalama: ${average}\nDönemin toplamı: ${total}`,
