@@ -157,6 +157,7 @@ export const selection = {
   none: 'Select transactions',
   count: '{{count}} selected',
   all: 'Select all',
+  changeAll: 'Change the selected',
   change: 'Change: {{field}}',
   card: 'Card',
   property: 'Property',

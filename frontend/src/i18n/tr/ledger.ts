@@ -155,6 +155,7 @@ export const selection = {
   none: 'İşlem seçin',
   count: '{{count}} işlem seçildi',
   all: 'Tümünü seç',
+  changeAll: 'Seçilenleri değiştir',
   change: '{{field}} değiştir',
   card: 'Kart',
   property: 'Gayrimenkul',
