@@ -72,6 +72,20 @@ describe.each(ENGINES)('a waiting pull on $engine', ({ createDatabase }) => {
     expect((await owner.awaitNews(cursor)).body.household.members).toHaveLength(1);
   }, 30_000);
 
+  it('hears of a change that falls between its read and its wait', async () => {
+    const { id, owner, member } = await server.household();
+    const { cursor } = await member.pull();
+    const { overviews } = server.store;
+    const { bySession } = overviews;
+    jest.spyOn(overviews, 'bySession').mockImplementationOnce(async hash => {
+      const account = await bySession(hash);
+      await owner.push(rowIn(id));
+      await owner.pull();
+      return account;
+    });
+    expect((await member.awaitNews(cursor, 20)).body.rows).toHaveLength(1);
+  });
+
   it('refuses a wait past the limit', async () => {
     expect(await (await server.signIn()).awaitNews('', 51)).toEqual(refusal(400, 'badRequest'));
   });

@@ -41,6 +41,7 @@ export async function startTestServer(
   return {
     ...local,
     database,
+    store,
     operator,
     now,
     signIn,

@@ -20,8 +20,8 @@ type Handler<R extends Route> = (
 
 export type Serve = <R extends Route>(route: R, handler: Handler<R>) => void;
 
+/** Both refuse while the database must not be served. */
 interface Guards {
-  /** Refuses while the database must not be served. */
   checkDatabase: () => Promise<void>;
   identify: (token: string) => Promise<Omit<Caller, 'format'>>;
 }
@@ -48,8 +48,7 @@ export function createServe(app: FastifyInstance, { checkDatabase, identify }: G
 
   async function admit(request: FastifyRequest, { open }: Route) {
     const format = formatOf(request);
-    await checkDatabase();
-    if (open) return;
+    if (open) return checkDatabase();
     const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
     request.setDecorator('caller', { ...(await identify(token)), format });
   }
@@ -79,8 +78,12 @@ export function createServe(app: FastifyInstance, { checkDatabase, identify }: G
           query: request.query,
           body: request.body,
           caller: request.getDecorator('caller'),
-          ip: callerAddress(request),
-          signal: request.signal,
+          get ip() {
+            return callerAddress(request);
+          },
+          get signal() {
+            return request.signal;
+          },
         } as unknown as Checked<typeof route>);
         return reply.code(answer ? 200 : 204).send(result);
       },

@@ -12,19 +12,11 @@ export const selectAccounts = (db: Db) =>
     .select(['households.ownerId', 'owner.premiumUntil as ownerPremiumUntil']);
 
 export function createAccountRepository(db: Db) {
-  const accounts = selectAccounts(db);
-
   return {
-    byId: (id: string) => accounts.where('users.id', '=', id).executeTakeFirst(),
+    byId: (id: string) => selectAccounts(db).where('users.id', '=', id).executeTakeFirst(),
 
-    byEmail: (email: string) => accounts.where('users.email', '=', email).executeTakeFirst(),
-
-    bySession: (tokenHash: string) =>
-      accounts
-        .innerJoin('sessions', 'sessions.userId', 'users.id')
-        .select('sessions.usedAt')
-        .where('sessions.tokenHash', '=', tokenHash)
-        .executeTakeFirst(),
+    byEmail: (email: string) =>
+      selectAccounts(db).where('users.email', '=', email).executeTakeFirst(),
 
     async anyOf(ids: string[]): Promise<boolean> {
       const named = db

@@ -8,6 +8,9 @@ export interface ListeningDialect extends Dialect {
   listen(onNotice: (id: string) => void): Promise<() => Promise<void>>;
 }
 
+/** Longer than any request takes between its first read and its wait. */
+const REMEMBERED_MS = 30_000;
+
 interface Watcher {
   wake(): void;
   end(): void;
@@ -16,15 +19,29 @@ interface Watcher {
 /** Lets requests wait for a change. All of them share the process's one listening connection. */
 export function createChangeNotices() {
   const watchers = new Map<string, Set<Watcher>>();
+  /** When each recent notice came, by `performance.now()`. Oldest first. */
+  const heardAt = new Map<string, number>();
   let closed = false;
+
+  function deliver(id: string) {
+    const now = performance.now();
+    heardAt.delete(id);
+    heardAt.set(id, now);
+    for (const [oldest, time] of heardAt) {
+      if (time > now - REMEMBERED_MS) break;
+      heardAt.delete(oldest);
+    }
+    for (const watcher of watchers.get(id) ?? []) watcher.wake();
+  }
 
   function endWaits() {
     for (const group of watchers.values()) for (const watcher of group) watcher.end();
   }
 
-  /** Hears of changes to these users and households from now on, until `end` or the time is up. */
-  function watch(ids: readonly string[], milliseconds: number, signal: AbortSignal) {
-    let [changed, ended] = [false, false];
+  /** Hears of changes to these users and households `since` a moment, until `end` or time is up. */
+  function watch(ids: readonly string[], since: number, milliseconds: number, signal: AbortSignal) {
+    let changed = ids.some(id => (heardAt.get(id) ?? 0) >= since);
+    let ended = false;
     let resume: (() => void) | undefined;
     const watcher: Watcher = {
       wake() {
@@ -61,8 +78,7 @@ export function createChangeNotices() {
   return {
     watch,
     endWaits,
-
-    deliver: (id: string) => watchers.get(id)?.forEach(watcher => watcher.wake()),
+    deliver,
 
     /** Ends later waits too, so that none holds up a shutdown. */
     close() {

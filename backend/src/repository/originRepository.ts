@@ -11,16 +11,18 @@ const fingerprint = (transactionId: RawBuilder<unknown>) => sql<string>`concat_w
   (SELECT oid FROM pg_database WHERE datname = current_database()),
   ${transactionId})`;
 
+/** `null` until a server has claimed the database. */
+export const IS_ORIGINAL = sql<boolean | null>`(
+  SELECT fingerprint = ${fingerprint(sql`origin.xmin`)} FROM origin LIMIT 1
+)`;
+
 /** Tells the database that the server was serving from a copy of it. */
 export function createOriginRepository(db: Db) {
   return {
     async read(): Promise<'unclaimed' | 'original' | 'copy'> {
-      const row = await db
-        .selectFrom('origin')
-        .select(sql<boolean | null>`fingerprint = ${fingerprint(sql`origin.xmin`)}`.as('same'))
-        .executeTakeFirst();
-      if (row?.same === null) return 'unclaimed';
-      return row?.same ? 'original' : 'copy';
+      const { same } = await db.selectNoFrom(IS_ORIGINAL.as('same')).executeTakeFirstOrThrow();
+      if (same === null) return 'unclaimed';
+      return same ? 'original' : 'copy';
     },
 
     /** Makes this database the original. */

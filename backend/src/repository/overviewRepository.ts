@@ -1,6 +1,7 @@
 import type { Erasure } from '@evcek/core';
-import { sql } from 'kysely';
+import { type CompiledQuery, type InferResult, sql } from 'kysely';
 import { selectAccounts } from './accountRepository';
+import { IS_ORIGINAL } from './originRepository';
 import type { SpaceHead } from './spaceRepository';
 import type { Db } from './tables';
 
@@ -23,29 +24,34 @@ const ERASURES = sql<Erasure[]>`to_json(ARRAY(
   WHERE space = households.id AND at >= memberships.joined_at ORDER BY at
 ))`;
 
+const selectOverviews = (db: Db) =>
+  selectAccounts(db).select([
+    'households.inviteCode',
+    'households.inviteExpiresAt',
+    sql<string>`(SELECT id FROM epoch LIMIT 1)`.as('epoch'),
+    IS_ORIGINAL.as('inOriginalDatabase'),
+    HEADS.as('heads'),
+    MEMBERS.as('members'),
+    ERASURES.as('erasures'),
+  ]);
+export type Overview = InferResult<ReturnType<typeof selectOverviews>>[number];
+
+/** Every request runs it, so it is compiled once. */
+let bySession: CompiledQuery<Overview & { usedAt: Date }> | undefined;
+
 /** An account with all that a pull says of it, in one statement. */
 export function createOverviewRepository(db: Db) {
-  const overviews = () =>
-    selectAccounts(db).select([
-      'households.inviteCode',
-      'households.inviteExpiresAt',
-      sql<string>`(SELECT id FROM epoch LIMIT 1)`.as('epoch'),
-      HEADS.as('heads'),
-      MEMBERS.as('members'),
-      ERASURES.as('erasures'),
-    ]);
-
   return {
-    of: (userId: string) => overviews().where('users.id', '=', userId).executeTakeFirst(),
+    of: (userId: string) => selectOverviews(db).where('users.id', '=', userId).executeTakeFirst(),
 
-    bySession: (tokenHash: string) =>
-      overviews()
+    async bySession(tokenHash: string) {
+      bySession ??= selectOverviews(db)
         .innerJoin('sessions', 'sessions.userId', 'users.id')
-        .where('sessions.tokenHash', '=', tokenHash)
-        .executeTakeFirst(),
+        .select('sessions.usedAt')
+        .where('sessions.tokenHash', '=', '')
+        .compile();
+      const query: typeof bySession = { ...bySession, parameters: [tokenHash] };
+      return (await db.executeQuery(query)).rows[0];
+    },
   };
 }
-
-export type Overview = NonNullable<
-  Awaited<ReturnType<ReturnType<typeof createOverviewRepository>['of']>>
->;

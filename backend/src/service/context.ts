@@ -5,6 +5,7 @@ import type { IndexFeed } from '../gateway/feeds/indexFeed';
 import type { Mailer } from '../gateway/mailer';
 import type { PriceFeeds } from '../gateway/priceFeeds';
 import type { PurchaseVerifier } from '../gateway/purchaseVerifier';
+import type { Overview } from '../repository/overviewRepository';
 import type { Store } from '../repository/store';
 
 /** What the operator's commands share with the server. */
@@ -29,6 +30,9 @@ export interface ServerContext extends StoreContext {
 export interface Caller {
   user: User;
   sessionHash: string;
+  /** Their account as the request found it, and when, by `performance.now()`. */
+  account: Overview;
+  foundAt: number;
   /** The highest format that their app knows. */
   format: number;
 }

@@ -4,6 +4,7 @@ import { AddressRefused } from '../gateway/mailer';
 import type { Caller, ServerContext } from './context';
 import { throttle } from './rateLimits';
 import { Refusal } from './refusal';
+import { requireOriginalDatabase } from './restores';
 import { hashOf, randomCode, randomToken } from './secrets';
 import { SIGN_IN_MAIL } from './signInMail';
 import { addMinutes, isRunning } from './time';
@@ -74,13 +75,15 @@ export function createSignInService(context: ServerContext) {
     /** A session's use is noted once a day, so that reading costs no write. */
     async identify(token: string) {
       const sessionHash = hashOf(token);
-      const account = await store.accounts.bySession(sessionHash);
+      const foundAt = performance.now();
+      const account = await store.overviews.bySession(sessionHash);
+      if (!account?.inOriginalDatabase) await requireOriginalDatabase(context);
       if (!account) throw new Refusal('unauthorised');
       const usedWithin = (days: number) =>
         isRunning(addMinutes(account.usedAt, days * DAY_MINUTES), now());
       if (!usedWithin(SESSION_IDLE_DAYS)) throw new Refusal('sessionLapsed');
       if (!usedWithin(1)) await credentials.noteUse(sessionHash, now());
-      return { user: userRecordOf(account, now()), sessionHash };
+      return { user: userRecordOf(account, now()), sessionHash, account, foundAt };
     },
 
     closeSession: ({ sessionHash }: Caller) => credentials.dropSession(sessionHash),

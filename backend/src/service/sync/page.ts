@@ -34,10 +34,16 @@ interface Reader {
   skip: ChangeRange[];
 }
 
-/** The caller's account, and how far the cursor has read in each of its spaces, their own first. */
-async function readPosition({ overviews }: Repositories, { caller, since, skip }: Reader) {
-  const account = await overviews.bySession(caller.sessionHash);
+/** The session may have ended since the request began. */
+export async function readAccountAgain({ overviews }: Repositories, { sessionHash }: Caller) {
+  const account = await overviews.bySession(sessionHash);
   if (!account) throw new Refusal('unauthorised');
+  if (!account.inOriginalDatabase) throw new Refusal('serverPaused');
+  return account;
+}
+
+/** How far the reader has come in each of the account's spaces, their own first. */
+function positionIn(account: Overview, { caller, since, skip }: Reader) {
   requireFormat(caller, account.heads);
 
   const feeds = account.heads.map(({ id, lastSeq }) => {
@@ -50,7 +56,7 @@ async function readPosition({ overviews }: Repositories, { caller, since, skip }
     !!since && (since.epoch !== account.epoch || feeds.some(({ read, last }) => read > last));
   return { account, reset, feeds: reset ? feeds.map(feed => ({ ...feed, read: 0 })) : feeds };
 }
-type Position = Awaited<ReturnType<typeof readPosition>>;
+type Position = ReturnType<typeof positionIn>;
 
 const viewOf = (account: Overview, now: Date) => ({
   user: userRecordOf(account, now),
@@ -88,15 +94,17 @@ async function pageFrom({ spaces }: Repositories, { account, reset, feeds }: Pos
  * The next changes in the caller's spaces. Membership and both spaces are read at one moment, so a
  * page never shows half a move. With no rows to read, one statement is that moment.
  */
-export async function readPage(
+export function readPage(
   store: Store,
+  account: Overview,
   reader: Reader,
   now: Date
 ): Promise<Omit<SyncPage, 'serverTime'>> {
-  const position = await readPosition(store, reader);
-  if (position.feeds.every(({ read, last }) => read === last))
-    return pageFrom(store, position, now);
-  return store.snapshot(async repositories =>
-    pageFrom(repositories, await readPosition(repositories, reader), now)
-  );
+  const position = positionIn(account, reader);
+  const isCurrent = position.feeds.every(({ read, last }) => read === last);
+  if (isCurrent) return pageFrom(store, position, now);
+  return store.snapshot(async repositories => {
+    const current = await readAccountAgain(repositories, reader.caller);
+    return pageFrom(repositories, positionIn(current, reader), now);
+  });
 }

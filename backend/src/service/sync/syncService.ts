@@ -1,7 +1,7 @@
 import type { ChangeRange, PushedRow, SyncPage } from '@evcek/core';
 import type { Caller, ServerContext } from '../context';
 import { decodeCursor } from './cursor';
-import { readPage } from './page';
+import { readAccountAgain, readPage } from './page';
 import { storePush } from './push';
 
 interface PullQuery {
@@ -21,20 +21,21 @@ export function createSyncService(context: ServerContext, erase: (userId: string
       return { ...answer, serverTime: now().toISOString() };
     },
 
-    /** The watch starts before the first read, so that no change can fall between the two. */
     async pull(
       caller: Caller,
       { since, skip = [], wait }: PullQuery,
       signal: AbortSignal
     ): Promise<SyncPage> {
       const reader = { caller, skip, since: since ? decodeCursor(since) : undefined };
-      const { id, householdId } = caller.user;
-      const spaces = householdId ? [id, householdId] : [id];
-      const changes = wait ? store.changes.watch(spaces, wait * 1000, signal) : undefined;
+      const spaces = caller.account.heads.map(head => head.id);
+      const changes = wait
+        ? store.changes.watch(spaces, caller.foundAt, wait * 1000, signal)
+        : undefined;
       try {
-        let page;
-        do page = await readPage(store, reader, now());
-        while (page.cursor === since && (await changes?.next()));
+        let page = await readPage(store, caller.account, reader, now());
+        while (page.cursor === since && (await changes?.next())) {
+          page = await readPage(store, await readAccountAgain(store, caller), reader, now());
+        }
         return { ...page, serverTime: now().toISOString() };
       } finally {
         changes?.end();
