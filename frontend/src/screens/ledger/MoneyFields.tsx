@@ -1,4 +1,4 @@
-import { LIRA, parseAmountIn, writeForeign } from '@evcek/core';
+import { LIRA, parseAmountIn, parseUnitPrice, writeForeign } from '@evcek/core';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AmountField } from '../../components/Form/AmountField';
@@ -58,6 +58,7 @@ function RateField({ form: { control }, currency }: EntryProps & { currency: str
     <DecimalField
       control={control}
       name="rate"
+      problem={parseUnitPrice(useWatch({ control, name: 'rate' }), LIRA).problem}
       label={t('foreign.rate')}
       hint={
         typed
