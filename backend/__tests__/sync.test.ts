@@ -24,6 +24,38 @@ describe.each(ENGINES)('sync on $engine', ({ createDatabase }) => {
       ]);
     });
 
+    it('merges rows that carry stamps by field, whichever comes first', async () => {
+      const person = await server.signIn();
+      const change = (id: string, field: string, value: unknown, second: number) =>
+        rowIn(person.id, {
+          id,
+          updatedAt: at(second),
+          stamps: { '*': Date.parse(at(10)), [field]: Date.parse(at(second)) },
+          data: { ...EXPENSE, [field]: value },
+        });
+      const changes = (id: string) => [
+        change(id, 'amountMinor', 935, 20),
+        change(id, 'note', 'Su', 30),
+      ];
+      await person.push(...changes('a'), ...changes('b').reverse());
+      const merged = { data: { amountMinor: 935, note: 'Su' } };
+      expect(await person.rows()).toMatchObject([merged, merged]);
+      expect(await person.push(...changes('a'))).toEqual(['stale', 'stale']);
+    });
+
+    it('sends a row back, on request, if it holds a copy that the caller has not seen', async () => {
+      const person = await server.signIn();
+      const row = rowIn(person.id);
+      await person.push(row);
+      const edits = [undefined, at(9), at(10)].map(confirmedAt => ({
+        ...row,
+        updatedAt: at(20),
+        confirmedAt,
+        ifUnchanged: true,
+      }));
+      expect(await person.push(...edits)).toEqual(['stale', 'stale', 'ok']);
+    });
+
     it('keeps no data in a tombstone, and takes one row twice in a batch', async () => {
       const person = await server.signIn();
       const row = rowIn(person.id);
@@ -41,6 +73,8 @@ describe.each(ENGINES)('sync on $engine', ({ createDatabase }) => {
         ['invalid', rowIn(id, { updatedAt: 'dün' })],
         ['invalid', rowIn(id, { updatedAt: '0001-01-01T00:00:00.000Z' })],
         ['invalid', rowIn(id, { data: null })],
+        ['invalid', rowIn(id, { stamps: { note: Date.parse(at(11)) } })],
+        ['invalid', rowIn(id, { stamps: { 'a\0b': 1 } })],
         ['invalid', rowIn(id, { data: { ...EXPENSE, amountMinor: 10.5 } })],
         ['invalid', rowIn(id, { kind: 'budget', data: budget })],
         ['invalid', tombstoneOf(rowIn(id, { kind: 'snapshot' }), at(1))],

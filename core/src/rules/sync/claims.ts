@@ -42,13 +42,14 @@ export function sideOf(kind: Kind, version: Version, base: Base): Side {
     const cell = side.cells.get(name);
     const byCell = base.unknown || (base.data && side.data);
     const age = byCell ? timeOf(stamp) - timeOf(stampOf(base, name)) : side.stamp - base.stamp;
-    if (base.unknown) return age > 0 ? PRECEDENCE[originOf(stamp)] : 0;
 
     const differs = base.data
       ? !side.data || cellText(cell) !== cellText(before.get(name))
-      : !isBlank(cell);
+      : base.unknown
+        ? !!cell
+        : !isBlank(cell);
     // Bookkeeping alone changes a cell without stamping it.
-    if (age === 0 && differs) return PRECEDENCE.app;
+    if (age === 0 && differs && base.data) return PRECEDENCE.app;
     const meant = side.data ? isTyped(side, name) : originOf(stamp) === 'person';
     return age > 0 && (differs || meant) ? PRECEDENCE[originOf(stamp)] : 0;
   }

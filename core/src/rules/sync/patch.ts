@@ -42,3 +42,14 @@ export function changedSince(kind: Kind, wrote: Version, current: Version) {
   );
   return { all, byPeople: all.filter(name => originAt(name) !== 'app') };
 }
+
+/** Whether an undo has brought these cells back to what they were in `base`. */
+export function isUndone(kind: Kind, row: Version, names: readonly string[], base: object | null) {
+  const [now, then] = [cellsOf(kind, row.data), cellsOf(kind, base)];
+  return (
+    names.every(
+      name =>
+        originOf(stampOf(row, name)) === 'undo' && looksSame(kind, now.get(name), then.get(name))
+    ) && names.length > 0
+  );
+}

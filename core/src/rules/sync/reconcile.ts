@@ -1,6 +1,6 @@
 import { type Kind, rulesOf } from '../../model';
-import { cellNames, looksSame, spread } from './cells';
-import { type Base, type Side, sideOf } from './claims';
+import { cellNames, cellsOf, looksSame, spread } from './cells';
+import { type Base, isTyped, type Side, sideOf } from './claims';
 import { compareCell, isSameContent, laterRow, mergeCells, mergeVersions, winWhole } from './merge';
 import { ruleOnPayment } from './payments';
 import { compareStamps, PRECEDENCE, stampOf, stampsOfEdit, type Version } from './stamps';
@@ -50,6 +50,7 @@ export function reconcile(kind: Kind, own: Version, pulled: Version, base: Base)
   const { payer, winners, listed } = ruleOnPayment(kind, sides, base);
   if (!mine.data || !theirs.data) return decideWhole(kind, sides, payer);
 
+  const before = cellsOf(kind, base.data);
   const losses: Loss[] = [];
   const agreed: string[] = [];
   for (const name of cellNames(mine, theirs)) {
@@ -66,7 +67,10 @@ export function reconcile(kind: Kind, own: Version, pulled: Version, base: Base)
     winners.set(name, winner);
 
     if (!looksSame(kind, mine.cells.get(name), theirs.cells.get(name))) {
-      const matters = listed.get(name) ?? loser.claim(name) > PRECEDENCE.app;
+      // An undo of what both had written takes back nothing.
+      const wroteItToo = looksSame(kind, winner.cells.get(name), before.get(name));
+      const least = wroteItToo ? PRECEDENCE.person : PRECEDENCE.undo;
+      const matters = listed.get(name) ?? loser.claim(name) >= least;
       if (matters) losses.push({ cell: name, data: loser.data });
     } else if (Math.min(myClaim, theirClaim) === PRECEDENCE.person) {
       if (!base.unknown && compareCell(mine, theirs, name) !== 0) agreed.push(name);
@@ -76,7 +80,8 @@ export function reconcile(kind: Kind, own: Version, pulled: Version, base: Base)
   const merged = mergeCells(kind, sides, name => winners.get(name));
   if (!merged) return decideWhole(kind, sides, payer);
   // What both wrote is stamped again, so that neither one's undo takes it from the other.
-  const again = agreed.length > 0 && stampsOfEdit({ by: 'person', clock: 0 }, agreed, merged);
+  const shared = agreed.filter(name => losses.length === 0 || isTyped(mine, name));
+  const again = shared.length > 0 && stampsOfEdit({ by: 'person', clock: 0 }, shared, merged);
   return { merged: { ...merged, ...again }, losses };
 }
 

@@ -1,46 +1,63 @@
+/** What the users typed, dropped on purpose and were told, kept apart from the code under test. */
+import { cellsOf, type Kind } from '@evcek/core';
 import type { RawRecord } from '../../../src/services/database/records';
 import type { SyncPhone } from '../support/syncPhone';
 
-/** One row or tombstone, as a user's action wrote it. */
-export interface Write extends RawRecord {
-  /** The action's place in the history. The two halves of a move share one. */
-  action: number;
-  space: string;
-  /** Stamped in the server's future, so that it may have been stamped again since. */
-  ahead: boolean;
-  /** How many changes of membership its phone had heard of. */
-  era: number;
+/** Every typed amount and text holds a number of its own from here up, by which it is traced. */
+export const FIRST_MARK = 7_770_000;
+const MARKS = /(?<![\w-])777\d{4}(?![\w-])/g;
+
+interface Named {
+  kind: Kind;
+  id: string;
+  data?: unknown;
+}
+export const nameOf = ({ kind, id }: Named) => `${kind} ${id}`;
+
+/** Each traced value in a row, and that it is paid. Amounts that the app notes beside them are left out. */
+export function valuesIn(row: Named): string[] {
+  const text = JSON.stringify({
+    ...(row.data as object),
+    earlierAmounts: undefined,
+    partOf: undefined,
+  });
+  const marks = [...(text.match(MARKS) ?? []), ...(text.includes('"realised"') ? ['paid'] : [])];
+  return marks.map(mark => `${nameOf(row)} ${mark}`);
 }
 
-/** No two versions are alike, since each write uses an amount of its own. */
-export const versionOf = ({ kind, id, data }: { kind: string; id: string; data?: unknown }) =>
-  `${kind} ${id} ${JSON.stringify(data)}`;
+/** The household's copy of a holding is no place to get a value back from. */
+export const originalsOn = (phone: SyncPhone) =>
+  phone.rows("data IS NOT NULL AND (kind <> 'holding' OR scope = 'personal')");
 
-/** All that the users wrote and were told, kept apart from the code under test. */
-export function createHistory(now: () => Date) {
-  const writes: Write[] = [];
-  const listedAsUnsent = new Set<string>();
-  let actions = 0;
+export interface Action {
+  name: string;
+  typed: string[];
+  /** Values that the user had in sight and meant to replace or delete. */
+  dropped: string[];
+  /** The rows and tombstones that it wrote. */
+  wrote: RawRecord[];
+  /** How many changes of membership and restores its phone had heard of. */
+  era: number;
+  phone: SyncPhone;
+}
+
+export function createHistory() {
+  const actions: Action[] = [];
+  /** Values that a list offered back, and the rows of deletes that it said had lost. */
+  const listed = new Set<string>();
 
   return {
-    writes,
-    listedAsUnsent,
+    actions,
+    listed,
 
-    async record(phone: SyncPhone, era: number, act: () => Promise<unknown>) {
-      const user = phone.user.getState();
-      const household = (await phone.household.current())?.id ?? user.householdId ?? '';
-      const before = new Set((await phone.rows()).map(row => JSON.stringify(row)));
-      await act();
-      actions += 1;
-      for (const row of await phone.rows('queued')) {
-        if (before.has(JSON.stringify(row))) continue;
-        const space = row.scope === 'personal' ? user.id : household;
-        writes.push({ ...row, action: actions, space, era, ahead: row.stamp > now().getTime() });
+    async noteLists(phone: SyncPhone) {
+      const shown: Named[] = await phone.unsent.list();
+      for (const { kind, id, data, cells, current } of await phone.clashes.list()) {
+        const lost = cellsOf(kind, data);
+        if (!data) listed.add(nameOf({ kind, id }));
+        shown.push({ kind, id, data: current ? cells.map(cell => lost.get(cell)) : data });
       }
-    },
-
-    async noteUnsent(phone: SyncPhone) {
-      for (const entry of await phone.unsent.list()) listedAsUnsent.add(versionOf(entry));
+      for (const value of shown.flatMap(valuesIn)) listed.add(value);
     },
   };
 }

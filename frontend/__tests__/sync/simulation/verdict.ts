@@ -1,19 +1,24 @@
 /** What must hold once every phone has synced in peace. Each check lists what breaks it. */
-import { isDefaultCategoryId, KINDS, type SyncRow } from '@evcek/core';
+import { cellsOf, KINDS, parentsOf, rulesOf, type SyncRow } from '@evcek/core';
 import type { RawRecord } from '../../../src/services/database/records';
-import { versionOf, type Write } from './history';
+import { type Action, nameOf, originalsOn, valuesIn } from './history';
 import type { Handset, World } from './world';
-
-type Named = { kind: string; id: string };
-const isSameRow = (one: Named, other: Named) => one.kind === other.kind && one.id === other.id;
 
 async function differences({ people }: World, phone: Handset) {
   const person = people[phone.role];
+  const textOf = (row: SyncRow | RawRecord, ...more: unknown[]) =>
+    JSON.stringify([
+      nameOf(row),
+      [...cellsOf(row.kind, row.data as object).values()],
+      row.stamps,
+      row.createdBy,
+      ...more,
+    ]);
   const onServer = (await person.rows()).map(row =>
-    [versionOf(row), row.space === person.id, Date.parse(row.updatedAt), row.createdBy].join()
+    textOf(row, row.space === person.id, Date.parse(row.updatedAt))
   );
   const onPhone = (await phone.rows()).map(row =>
-    [versionOf(row), row.scope === 'personal', row.queued || row.stamp, row.createdBy].join()
+    textOf(row, row.scope === 'personal', row.queued || row.stamp)
   );
   return [
     ...onServer.filter(row => !onPhone.includes(row)).map(row => `only the server: ${row}`),
@@ -24,76 +29,83 @@ async function differences({ people }: World, phone: Handset) {
 const doubles = (live: RawRecord[]) =>
   live
     .filter(row => KINDS[row.kind].sharing === 'moved')
-    .filter(row => live.some(other => other !== row && isSameRow(other, row)));
+    .map(nameOf)
+    .filter((name, place, all) => all.indexOf(name) < place);
 
-const orphans = (live: RawRecord[]) =>
-  live.filter(({ data, scope }) => {
-    const { goalId, categoryId } = data as { goalId?: string; categoryId?: string };
-    const id = goalId ?? categoryId;
-    return (
-      id && !isDefaultCategoryId(id) && !live.some(row => row.id === id && row.scope === scope)
-    );
-  });
+const actionsOn = ({ history }: World, name: string) =>
+  history.actions.filter(({ wrote }) => wrote.some(row => nameOf(row) === name));
+
+const deletes = ({ wrote }: Action, name: string) =>
+  wrote.every(row => nameOf(row) !== name || !row.data);
 
 /** Only a phone that still holds a deleted category can bring it back, and there may be none. */
-const hadItsCategoryDeleted = ({ history }: World, { data }: RawRecord) =>
-  history.writes.some(
-    write => !write.data && data && 'categoryId' in data && data.categoryId === write.id
+const orphans = (world: World, live: RawRecord[]) =>
+  live
+    .filter(({ kind, scope, data }) =>
+      parentsOf(kind, data!).some(parent => {
+        const name = nameOf(parent);
+        const wasDeleted = actionsOn(world, name).some(action => deletes(action, name));
+        if (parent.tie === 'link' || (parent.tie === 'copied' && wasDeleted)) return false;
+        return !live.some(row => nameOf(row) === name && row.scope === scope);
+      })
+    )
+    .map(nameOf);
+
+/** A typed value must be in the final record, or knowingly replaced, or offered back in a list. */
+function lost(world: World, kept: string[]) {
+  const { actions, listed } = world.history;
+  const dropped = actions.flatMap(action => action.dropped);
+  const known = new Set([...kept, ...dropped, ...listed, ...world.excused]);
+  const hadRival = (value: string, { phone }: Action) =>
+    actionsOn(world, value.replace(/ \w+$/, '')).some(other => other.phone !== phone);
+
+  return actions.flatMap(action =>
+    action.typed
+      .filter(
+        value => !known.has(value) && !(world.forgotten.has(value) && hadRival(value, action))
+      )
+      .map(value => `${value}, typed in "${action.name}"`)
   );
-
-/** A version may go only if a user replaced it, or was told that it was not sent. */
-function lost({ history, beyondRecovery }: World, onServer: SyncRow[]) {
-  const known = new Set([...onServer.map(versionOf), ...history.listedAsUnsent, ...beyondRecovery]);
-  const isOnServer = (write: Write) => onServer.some(row => versionOf(row) === versionOf(write));
-  const replaces = (other: Write, write: Write) =>
-    other.stamp > write.stamp ||
-    (other.stamp === write.stamp && isOnServer(other)) ||
-    (write.ahead && (other.ahead || other.action > write.action));
-
-  return history.writes
-    .filter(({ kind, scope, data }) => data && (kind !== 'holding' || scope === 'personal'))
-    .filter(write => !known.has(versionOf(write)))
-    .filter(write => {
-      const rivals = history.writes.filter(other => other.action !== write.action);
-      return !rivals.some(other => isSameRow(other, write) && replaces(other, write));
-    });
 }
 
-/** A deleted row is back only if a user wrote it later, or the delete had lost its household. */
-function resurrected({ history: { writes }, era }: World, onServer: SyncRow[]) {
-  const isHalfOfMove = (write: Write) =>
-    writes.some(other => other.action === write.action && other.data && isSameRow(other, write));
-  return writes
-    .filter(write => !write.data && !write.ahead && !isHalfOfMove(write))
-    .filter(write => write.scope === 'personal' || write.era === era)
-    .filter(write => {
-      const row = onServer.find(row => isSameRow(row, write) && row.space === write.space);
-      return row?.data && Date.parse(row.updatedAt) < write.stamp;
-    });
+/** A row whose last change was a delete is back only if a list said so, or it is in another space. */
+function resurrected(world: World, phone: Handset, live: RawRecord[]) {
+  return live
+    .filter(row => valuesIn(row).length > 0 && row.kind !== 'category')
+    .filter(row => {
+      const name = nameOf(row);
+      const last = actionsOn(world, name).at(-1);
+      if (last?.phone !== phone || last.era !== world.era || !last.name.endsWith('remove'))
+        return false;
+      const here = last.wrote.some(one => nameOf(one) === name && one.scope === row.scope);
+      return here && deletes(last, name) && !world.history.listed.has(name);
+    })
+    .map(nameOf);
 }
 
-/** The household holds only what was written to it, and each holding is its owner's to unshare. */
-function leaked({ history, households, leaks }: World, onServer: SyncRow[]) {
-  const shared = history.writes.filter(write => write.space === households.owner).map(versionOf);
-  const unasked = onServer
-    .filter(row => row.space === households.owner && row.data)
-    .filter(row => ['transaction', 'holding'].includes(row.kind))
-    .filter(row => !shared.includes(versionOf(row)));
-  const hasOriginal = (copy: SyncRow) =>
-    onServer.some(row => isSameRow(row, copy) && row.space === copy.createdBy);
-  const usurped = onServer.filter(row => row.kind === 'holding' && !hasOriginal(row));
-  return [...leaks, ...unasked, ...usurped];
+/** The household holds only what someone put there, or what must live with such a row. */
+function leaked(world: World, onServer: SyncRow[]) {
+  const wasShared = (row: Pick<SyncRow, 'kind' | 'id'>) =>
+    world.history.actions.some(({ wrote }) =>
+      wrote.some(one => nameOf(one) === nameOf(row) && one.scope === 'household' && one.data)
+    );
+  const shared = onServer.filter(row => row.space === world.households.owner && row.data);
+  const needed = shared.flatMap(row => parentsOf(row.kind, row.data!, 'copied')).map(nameOf);
+  const unasked = shared
+    .filter(row => ![row, ...parentsOf(row.kind, row.data!, 'owner')].some(wasShared))
+    .filter(row => !needed.includes(nameOf(row)) && !rulesOf(row.kind).isComputed?.(row.data!));
+  return [...world.leaks, ...unasked].map(nameOf);
 }
 
 export async function faultsIn(world: World) {
-  const onServer = [...(await world.people.owner.rows()), ...(await world.people.member.rows())];
-  const live = await Promise.all(world.phones.map(phone => phone.rows('data IS NOT NULL')));
+  const { people, phones } = world;
+  const live = await Promise.all(phones.map(originalsOn));
   return {
-    different: (await Promise.all(world.phones.map(phone => differences(world, phone)))).flat(),
+    different: (await Promise.all(phones.map(phone => differences(world, phone)))).flat(),
     doubled: live.flatMap(doubles),
-    orphaned: live.flatMap(orphans).filter(row => !hadItsCategoryDeleted(world, row)),
-    lost: lost(world, onServer),
-    resurrected: resurrected(world, onServer),
-    leaked: leaked(world, onServer),
+    orphaned: live.flatMap(rows => orphans(world, rows)),
+    lost: lost(world, live.flat().flatMap(valuesIn)),
+    resurrected: phones.flatMap((phone, place) => resurrected(world, phone, live[place])),
+    leaked: leaked(world, await people.owner.rows()),
   };
 }

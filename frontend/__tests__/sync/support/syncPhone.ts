@@ -27,10 +27,9 @@ interface Mishaps {
 export async function openSyncPhone(
   server: { url: string; now: () => Date },
   { session }: Pick<Person, 'session'>,
-  newId: () => string = randomUUID
+  { newId = randomUUID as () => string, file = new Sqlite(':memory:') } = {}
 ) {
   const mishaps: Mishaps = {};
-  const file = new Sqlite(':memory:');
   const sql = nodeDriver(file);
   const driver: SqlDriver = {
     ...sql,

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { Loaded } from '../../components/Loaded/Loaded';
+import { PrivacyButton } from '../../components/PrivacyButton/PrivacyButton';
 import { PageList } from '../../components/Screen/PageList';
 import { Screen } from '../../components/Screen/Screen';
 import { Button } from '../../components/ui/Button';
@@ -38,7 +39,12 @@ export function UnsentScreen() {
   const empty = () => <EmptyState icon="cloud-done" tone="income" text={t('unsent.empty')} />;
 
   return (
-    <Screen ownScroll title={t(onlyUnsent ? 'unsent.title' : 'clashes.title')} footer={footer}>
+    <Screen
+      ownScroll
+      title={t(onlyUnsent ? 'unsent.title' : 'clashes.title')}
+      actions={clashes.length > 0 && <PrivacyButton />}
+      footer={footer}
+    >
       <PageList
         data={[...clashes, ...unsent]}
         keyExtractor={item => `${'reason' in item} ${item.seq}`}

@@ -9,6 +9,8 @@ export interface Clash extends Loss {
   scope: Scope;
   /** The stamp of this phone's write, if that is what won. Undoing it gives the loser back. */
   wonAt?: number;
+  /** The row before either write, if this phone's is the one that lost. */
+  base?: object | null;
   /** Nothing has lost yet: this payment and others together exceed their bill. */
   overpaid?: boolean;
 }

@@ -16,6 +16,7 @@ import { applyEdits, copyParents, queuedOver } from '../database/edits';
 import { groupedByKind, heldCopies, otherScope, type RawRecord } from '../database/records';
 import type { RecordWriter } from '../database/recordWriter';
 import { parentsInUse } from '../database/relations';
+import { reviveLosers } from './undoneClashes';
 
 /** Not so for a row that is only being offered again after a restore. */
 export const isEdited = (row: RawRecord) => row.queued && row.stamp !== row.confirmedStamp;
@@ -47,11 +48,17 @@ interface Outcome {
   clashes: Clash[];
 }
 
-function outcomeOf(row: RawRecord, mine: RawRecord, { losses }: ReturnType<typeof reconcile>) {
+function outcomeOf(
+  row: RawRecord,
+  mine: RawRecord,
+  base: Base,
+  { losses }: ReturnType<typeof reconcile>
+) {
   const { kind, id, scope } = row;
-  const wonAt = (data: object | null) => (data === mine.data ? undefined : mine.stamp);
+  const forUndo = (lost: object | null) =>
+    lost === mine.data ? { base: base.data } : { wonAt: mine.stamp };
   const computed = !!row.data && rulesOf(kind).isComputed?.(row.data);
-  const clashes = losses.map(loss => ({ kind, id, scope, ...loss, wonAt: wonAt(loss.data) }));
+  const clashes = losses.map(loss => ({ kind, id, scope, ...loss, ...forUndo(loss.data) }));
   return { rows: [row], clashes: computed ? [] : clashes };
 }
 
@@ -71,7 +78,7 @@ function meet(mine: RawRecord, theirs: RawRecord, twin?: RawRecord): Outcome {
   const wasMoved = twin?.data && !isEdited(twin) && base.data && wasMovedSince(kind, twin, base);
   if (wasMoved && mine.data && !theirs.data) {
     const result = reconcile(kind, mine, twin, base);
-    const { rows, clashes } = outcomeOf(onTopOf(twin, mine, result.merged), mine, result);
+    const { rows, clashes } = outcomeOf(onTopOf(twin, mine, result.merged), mine, base, result);
     return { rows: [theirs, ...rows], clashes };
   }
 
@@ -81,10 +88,10 @@ function meet(mine: RawRecord, theirs: RawRecord, twin?: RawRecord): Outcome {
   if (!mine.data && twin?.data && isEdited(twin) && theirs.data && base.data && !staysShared) {
     const carried = reconcile(kind, twin, theirs, base);
     const next = successorOf(kind, twin, twin, carried.merged);
-    const { rows, clashes } = outcomeOf(next ? queuedOver(twin, next) : twin, twin, carried);
+    const { rows, clashes } = outcomeOf(next ? queuedOver(twin, next) : twin, twin, base, carried);
     return { rows: [onTopOf(theirs, mine, placedOver(mine, theirs)), ...rows], clashes };
   }
-  return outcomeOf(onTopOf(theirs, mine, result.merged), mine, result);
+  return outcomeOf(onTopOf(theirs, mine, result.merged), mine, base, result);
 }
 
 const isEcho = (theirs: RawRecord, mine: RawRecord) =>
@@ -134,6 +141,8 @@ export async function mergeRows(writer: RecordWriter, pulled: readonly RawRecord
       if (was?.data) deleted.push(was);
     }
   }
+
+  await reviveLosers(writer, pulled);
 
   // A phone deletes only a category that it sees no use of. If this one knows of a use, it stays.
   for (const [kind, needed] of groupedByKind(await parentsInUse(writer, deleted))) {
