@@ -124,5 +124,3 @@ export type PositionClass = Position['assetClass'];
 
 export const holdingSchema = z.discriminatedUnion('assetClass', [propertySchema, positionSchema]);
 export type Holding = z.infer<typeof holdingSchema>;
-
-export * from './snapshot';

@@ -166,7 +166,7 @@ describe('a let flat', () => {
     expect(await phone.leases.renewals(today)).toEqual([]);
   });
 
-  test('has its tax in May and November, until its bills are ended with the sale', async () => {
+  test('has its tax in May and November, and its bills end for as long as it is sold', async () => {
     await phone.properties.addTaxReminder('flat');
     expect(await expected('2028-06-30')).toEqual([
       '2027-05-31 null',
@@ -174,9 +174,11 @@ describe('a let flat', () => {
       '2028-05-31 null',
     ]);
     await letIt('2026-04-01', '2027-03-05');
-    await phone.properties.endBills('flat', today);
+    await phone.holdings.editProperty('flat', { sale: valued(today, 7_000_000) });
     expect(await expected('2028-06-30')).toEqual(['2027-03-05 25000']);
     expect([(await books()).bills, await phone.leases.renewals(today)]).toEqual([[], []]);
+    await phone.holdings.editProperty('flat', { sale: null });
+    expect(await expected('2027-05-31')).toHaveLength(4);
   });
 
   test('can take over an existing template, which is then owed once and can fall behind', async () => {

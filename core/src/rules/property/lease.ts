@@ -12,6 +12,10 @@ export const canBeLease = ({ categoryId, repeat, leaseStart }: Bill) =>
 export const isRunning = (bill: Bill, day: Day) =>
   bill.repeat !== 'none' && (!bill.lastPeriod || dueDateIn(bill, bill.lastPeriod) > day);
 
+/** The last month in which a bill's day is not after `day`. */
+export const lastPeriodBy = (bill: Bill, day: Day): Period =>
+  addMonths(periodOf(day), dueDateIn(bill, periodOf(day)) <= day ? 0 : -1);
+
 /** The first rent day that is in or after a month, and not before the lease starts. */
 export function firstRentDay(leaseStart: Day, dayOfMonth: number, from: Period): Day {
   const month = periodOf(leaseStart) > from ? periodOf(leaseStart) : from;

@@ -44,7 +44,10 @@ export function PropertyField<Values extends FieldValues, Saved>({
       label={t('assetClasses.property')}
       options={[
         { value: null, label: t('links.none') },
-        ...choices.map(({ id, name }) => ({ value: id, label: name })),
+        ...choices.map(({ id, name }, place) => {
+          const namesakes = choices.slice(0, place).filter(other => other.name === name).length;
+          return { value: id, label: namesakes > 0 ? `${name} (${namesakes + 1})` : name };
+        }),
       ]}
       onChanged={() => setOpened(true)}
     />

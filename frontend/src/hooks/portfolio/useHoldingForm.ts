@@ -127,6 +127,7 @@ export function useHoldingForm(shown?: ShownPosition) {
     draft: position && dated(position, held, today),
     resetSymbol(assetClass: PositionClass) {
       form.setValue('symbol', FIRST_SYMBOL[assetClass] ?? '');
+      form.setValue('manualPrice', '');
       form.clearErrors();
     },
     remove:

@@ -1,5 +1,4 @@
 import { isRunning } from '@evcek/core';
-import { BILL_TABLES } from '../../services/bills/billQueries';
 import { useToday } from '../useDates';
 import { useLive } from '../useLive';
 
@@ -18,13 +17,6 @@ export function useRenewal(billId = '') {
     return renewal ? { ...renewal, index: await services.priceIndex.read() } : null;
   });
 }
-
-export const useLeaseBill = (id = '') =>
-  useLive(
-    ['leaseBill', id],
-    BILL_TABLES,
-    async ({ leases }) => (await leases.bills()).find(bill => bill.id === id) ?? null
-  );
 
 /** Rent that is expected already and belongs to no property. Letting again would count it twice. */
 export function useUnlinkedRents() {

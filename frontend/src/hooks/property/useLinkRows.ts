@@ -1,7 +1,8 @@
 import { PROPERTY_CATEGORIES } from '@evcek/core';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/services';
+import { putToastAside } from '../../stores/toast';
 import { useSelection } from '../ledger/useSelection';
 import { useAction } from '../useAction';
 import { useDebounced } from '../useDebounced';
@@ -20,6 +21,7 @@ export function useLinkRows({ id, name }: { id: string; name: string }) {
   const filter = { withoutProperty: true, categoryId, text: useDebounced(typed.trim()) } as const;
   const selection = useSelection(filter);
   const { rows, picked } = selection;
+  useEffect(putToastAside, []);
 
   return {
     filter,

@@ -1,4 +1,4 @@
-import type { Day, Property } from '@evcek/core';
+import type { Property } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/services';
 import { useCorrection } from '../portfolio/useCorrection';
@@ -19,10 +19,6 @@ export function usePropertyActions({ id, name }: { id: string; name: string }) {
     addTaxReminder: () =>
       run(async () =>
         offerUndo(t('propertyTax.added', { name }), await properties.addTaxReminder(id))
-      ),
-    endBills: (left: Day) =>
-      run(async () =>
-        offerUndo(t('lease.billsEnded', { name }), await properties.endBills(id, left))
       ),
     putAway: () =>
       run(async () => offerUndo(t('putAway.done', { name }), await holdings.putAway(id))),

@@ -225,7 +225,7 @@ export const sale = {
   mark: 'Mark as sold',
   edit: 'Edit the sale',
   date: 'Sale date',
-  hint: 'It leaves the total from the sale date, and its history is kept. You can add the money you received as lira savings.',
+  hint: 'From the sale date it leaves the total, and its rent and bills end. Its history is kept. You can add the money you received as lira savings.',
   soldOn: 'Sold on {{date}}. It is not in net worth.',
   saved: 'Sale saved.',
   cancel: 'Cancel the sale',
@@ -261,7 +261,7 @@ export const correction = {
   },
   delete: {
     title: 'Why is this property being deleted?',
-    text: 'If it is no longer yours, it leaves the total today and its past stays. If it was a mistake, it also leaves the chart from {{date}}.',
+    text: 'If it is no longer yours, it leaves the total today, its bills end and its past stays. If it was a mistake, it also leaves the chart from {{date}}.',
     keep: 'It is no longer mine',
     correct: 'I entered it by mistake',
   },

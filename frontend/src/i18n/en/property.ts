@@ -80,9 +80,6 @@ export const lease = {
   added: 'Let: {{name}}',
   saved: 'Lease saved: {{name}}',
   removed: 'Lease start deleted: {{name}}',
-  billsRunning: "This property's rent or bills are still expected.",
-  endBills: 'End them all',
-  billsEnded: 'Bills ended: {{name}}',
 };
 
 export const renewal = {

@@ -217,7 +217,7 @@ export const sale = {
   mark: 'Satıldı olarak işaretle',
   edit: 'Satışı düzenle',
   date: 'Satış tarihi',
-  hint: 'Satış tarihinden itibaren toplama girmez, geçmişi saklanır. Aldığınız parayı portföye Mevduat olarak ekleyebilirsiniz.',
+  hint: 'Satış tarihinden itibaren toplama girmez, kirası ve düzenli ödemeleri biter. Geçmişi saklanır. Aldığınız parayı portföye Mevduat olarak ekleyebilirsiniz.',
   soldOn: 'Satıldı: {{date}}. Toplam varlığa dahil değil.',
   saved: 'Satış kaydedildi.',
   cancel: 'Satışı iptal et',
@@ -253,7 +253,7 @@ export const correction = {
   },
   delete: {
     title: 'Bu gayrimenkul neden siliniyor?',
-    text: 'Artık sizin değilse bugün toplamdan çıkar, geçmişi kalır. Yanlışlıkla girdiyseniz grafiğin geçmişinden de silinir. Grafikteki ilk günü: {{date}}',
+    text: 'Artık sizin değilse bugün toplamdan çıkar, düzenli ödemeleri biter, geçmişi kalır. Yanlışlıkla girdiyseniz grafiğin geçmişinden de silinir. Grafikteki ilk günü: {{date}}',
     keep: 'Artık benim değil',
     correct: 'Yanlışlıkla girmiştim',
   },

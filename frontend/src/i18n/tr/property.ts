@@ -74,9 +74,6 @@ export const lease = {
   added: 'Kiraya verildi: {{name}}',
   saved: 'Sözleşme kaydedildi: {{name}}',
   removed: 'Sözleşme tarihi silindi: {{name}}',
-  billsRunning: 'Bu gayrimenkulün kirası veya düzenli ödemeleri hâlâ bekleniyor.',
-  endBills: 'Hepsini bitir',
-  billsEnded: 'Düzenli ödemeler bitirildi: {{name}}',
 } as const;
 
 export const renewal = {

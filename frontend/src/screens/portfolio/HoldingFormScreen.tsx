@@ -71,7 +71,7 @@ function Form({ held }: { held?: ShownPosition }) {
           <Detail>{t('holding.amountHint')}</Detail>
         </>
       ) : (
-        <QuantityFields {...entry} held={held} />
+        <QuantityFields key={assetClass} {...entry} held={held} />
       )}
       <SharingField control={control} name="shared" />
     </FormScreen>

@@ -35,7 +35,6 @@ function Details({ property, deleted }: { property: ShownProperty; deleted: bool
   const { id, sale, removedOn, countedFrom } = property;
   const live = usePropertyBooks(id);
   const books = live.data;
-  const left = leavingDay(property);
   const isOwn = property.scope === 'personal';
   useLeaveWhen(deleted);
 
@@ -61,7 +60,7 @@ function Details({ property, deleted }: { property: ShownProperty; deleted: bool
       }
       footer={
         isOwn &&
-        !left && (
+        !leavingDay(property) && (
           <Button label={t('valuation.add')} onPress={() => navigate('ValuationForm', { id })} />
         )
       }
@@ -71,13 +70,6 @@ function Details({ property, deleted }: { property: ShownProperty; deleted: bool
       )}
       {sale && <Notice text={t('sale.soldOn', { date: dates.long(sale.date) })} />}
       {!sale && removedOn && <Notice text={t('putAway.since', { date: dates.long(removedOn) })} />}
-      {isOwn && left && books && books.bills.length > 0 && (
-        <Notice
-          tone="warning"
-          text={t('lease.billsRunning')}
-          action={{ label: t('lease.endBills'), onPress: () => actions.endBills(left) }}
-        />
-      )}
       {isOwn && needsValuation(property, dates.today) && (
         <Notice tone="warning" icon="time" text={t('property.stale')} />
       )}

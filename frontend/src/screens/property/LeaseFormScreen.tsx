@@ -11,9 +11,10 @@ import { LoadedRecord } from '../../components/Loaded/LoadedRecord';
 import { RowsCard } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
+import { useBill } from '../../hooks/bills/useBill';
 import type { ShownProperty } from '../../hooks/portfolio/usePortfolio';
 import { useLeaseStartForm, useLettingForm } from '../../hooks/property/useLeaseForm';
-import { useLeaseBill, useUnlinkedRents } from '../../hooks/property/useLeases';
+import { useUnlinkedRents } from '../../hooks/property/useLeases';
 import { usePropertyBooks } from '../../hooks/property/useProperties';
 import { useDates, useToday } from '../../hooks/useDates';
 import { useMoney } from '../../hooks/useMoney';
@@ -124,7 +125,7 @@ function Letting({ property }: { property: ShownProperty }) {
 function OfBill({ id }: { id: string }) {
   const { t } = useTranslation();
   return (
-    <LoadedRecord title={t('lease.title')} live={useLeaseBill(id)}>
+    <LoadedRecord title={t('lease.title')} live={useBill(id)}>
       {bill => <StartForm bill={bill} />}
     </LoadedRecord>
   );

@@ -22,7 +22,7 @@ function BillRow({ bill }: { bill: Bill }) {
       icon={bill.categoryId ? categoryOf(bill.categoryId).icon : 'notifications'}
       tone={bill.type}
       title={bill.title}
-      detail={next && t('lease.nextDue', { date: dates.due(next.date) })}
+      detail={next && t('lease.nextDue', { date: dates.relative(next.date) })}
       value={amountMinor !== null && <Amount minor={amountMinor} />}
       onPress={() => navigate('Bill', { id: bill.id })}
     />

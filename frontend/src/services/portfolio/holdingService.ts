@@ -2,6 +2,7 @@ import {
   type Day,
   firstChangedDay,
   type KindInput,
+  leavingDay,
   type Property,
   type Valuation,
 } from '@evcek/core';
@@ -9,7 +10,7 @@ import type { ServiceContext } from '../context';
 import { findLive, type Stored } from '../database/records';
 import type { RecordWriter } from '../database/recordWriter';
 import { Problem } from '../problem';
-import { unlinkAll } from '../property/links';
+import { followLeaving, unlinkAll } from '../property/links';
 import { firstSnapshot } from './portfolioQueries';
 import { removeWithCopy, updateCopy } from './sharedCopies';
 
@@ -37,11 +38,14 @@ function createWrites(context: ServiceContext, mayChangePast: boolean) {
     database.writeUndoable(async writer => {
       const before = await findProperty(writer, id);
       await work(writer);
-      const first = !mayChangePast && (await firstSnapshot(writer));
-      if (!first) return;
       const after = await findProperty(writer, id);
-      const changed = firstChangedDay([before, after], first.date, clock.today());
+      const first = mayChangePast ? undefined : await firstSnapshot(writer);
+      const changed = first && firstChangedDay([before, after], first.date, clock.today());
       if (changed) throw new CorrectionNeeded(changed);
+
+      if (before && after)
+        await followLeaving(writer, id, [before, after].map(leavingDay), context);
+      else if (before) await unlinkAll(writer, id, context);
     });
 
   const change = (id: string, how: (property: Property) => PropertyValues, shared?: boolean) =>
@@ -65,11 +69,7 @@ function createWrites(context: ServiceContext, mayChangePast: boolean) {
         await updateCopy(writer, opened.id, shared);
       }),
 
-    remove: (id: string) =>
-      write(id, async writer => {
-        if (await findProperty(writer, id)) await unlinkAll(writer, id, context);
-        await removeWithCopy(writer, id);
-      }),
+    remove: (id: string) => write(id, writer => removeWithCopy(writer, id)),
 
     editProperty: (id: string, details: PropertyValues, shared?: boolean) =>
       change(id, () => details, shared),

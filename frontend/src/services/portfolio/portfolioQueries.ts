@@ -54,11 +54,3 @@ export const snapshotsAsOf = (sql: Sql, days: readonly Day[]): Promise<Snapshot[
      ) FROM json_each(?) AS day) ORDER BY id`,
     [JSON.stringify(days)]
   );
-
-export const lastChangedAt = async (sql: Sql, kind: string, scope: string) =>
-  (
-    await sql.query<{ at: number | null }>(
-      'SELECT MAX(stamp) AS at FROM records WHERE kind = ? AND scope = ?',
-      [kind, scope]
-    )
-  )[0]?.at ?? 0;

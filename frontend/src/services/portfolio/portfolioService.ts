@@ -3,7 +3,6 @@ import type { ServiceContext } from '../context';
 import type { Sql } from '../database/sqlDriver';
 import { findShown, firstSnapshot, selectOwnHoldings, selectShown } from './portfolioQueries';
 import { rateCache, type RateService } from './rateService';
-import { alignCopies } from './sharedCopies';
 import { type HistoryRange, readHistory, recordSnapshot } from './snapshots';
 
 async function readOverview(sql: Sql, userId: string) {
@@ -31,7 +30,7 @@ async function readOverview(sql: Sql, userId: string) {
     rates: {
       latest,
       previous,
-      /** As they were before each one's last change of day. */
+      /** What each holding's percent is measured from. */
       earlier: { ...latest, ...previous },
       /** The time of the oldest price on show, other members' holdings included. */
       asOf: oldestPriceTime(holdings, latest),
@@ -46,12 +45,8 @@ export function createPortfolioService(
   { database, clock, device, user }: ServiceContext,
   rates: RateService
 ) {
-  /** Brings the shared copies and today's snapshot in line with the holdings. */
-  const keepCurrent = () =>
-    database.write(async writer => {
-      await alignCopies(writer, user.getState().id);
-      await recordSnapshot(writer, clock.today());
-    });
+  /** Brings today's snapshot in line with the holdings and the rates. */
+  const keepCurrent = () => database.write(writer => recordSnapshot(writer, clock.today()));
 
   return {
     keepCurrent,

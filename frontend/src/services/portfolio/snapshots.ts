@@ -10,12 +10,12 @@ import {
   withoutOutdated,
   worthPoints,
 } from '@evcek/core';
+import { lastChangedAt } from '../database/records';
 import type { RecordWriter } from '../database/recordWriter';
 import type { Sql } from '../database/sqlDriver';
 import { caughtUp } from '../sync/syncFacts';
 import {
   firstSnapshot,
-  lastChangedAt,
   lastSnapshot,
   lastSnapshotWithLots,
   selectOwnHoldings,

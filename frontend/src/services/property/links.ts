@@ -1,4 +1,4 @@
-import type { Bill } from '@evcek/core';
+import { type Bill, type Day, isRunning, lastPeriodBy } from '@evcek/core';
 import { selectBills } from '../bills/billQueries';
 import { changeBill } from '../bills/billWrites';
 import type { ServiceContext } from '../context';
@@ -32,5 +32,25 @@ export async function unlinkAll(writer: RecordWriter, id: string, context: Servi
   await setProperty(writer, await selectLinkedRows(writer, id));
   for (const bill of await selectBills(writer)) {
     if (bill.propertyId === id) await changeBill(writer, bill, { propertyId: undefined }, context);
+  }
+}
+
+/**
+ * Ends a property's bills with what fell due by the day that it left. Those that an earlier
+ * leaving day had ended follow the new one, and go on if there is none.
+ */
+export async function followLeaving(
+  writer: RecordWriter,
+  id: string,
+  [before, after]: readonly (Day | undefined)[],
+  context: ServiceContext
+) {
+  if (before === after) return;
+  for (const bill of await selectBills(writer)) {
+    const follows = before
+      ? bill.lastPeriod === lastPeriodBy(bill, before)
+      : after && isRunning(bill, after);
+    if (bill.propertyId !== id || !follows) continue;
+    await changeBill(writer, bill, { lastPeriod: after && lastPeriodBy(bill, after) }, context);
   }
 }

@@ -1,18 +1,15 @@
 import {
   addDays,
-  addMonths,
   compareTurkish,
   type Day,
-  dueDateIn,
   isGone,
   isRunning,
   MAX_LEAD_DAYS,
   netYieldOf,
   nextTaxDay,
-  periodOf,
 } from '@evcek/core';
 import { selectBills } from '../bills/billQueries';
-import { addReminder, changeBill } from '../bills/billWrites';
+import { addReminder } from '../bills/billWrites';
 import { selectExpected } from '../bills/expected';
 import type { ServiceContext } from '../context';
 import type { Sql } from '../database/sqlDriver';
@@ -39,13 +36,12 @@ async function readYields(sql: Sql, today: Day) {
   return yields.sort((a, b) => b.ratio - a.ratio);
 }
 
-const runningBills = async (sql: Sql, propertyId: string, day: Day) =>
-  (await selectBills(sql)).filter(bill => bill.propertyId === propertyId && isRunning(bill, day));
-
 /** What the ledger and the bills hold on one property. */
 const readBooks = async (sql: Sql, propertyId: string, today: Day) => ({
   months: await selectEarnings(sql, propertyId),
-  bills: await runningBills(sql, propertyId, today),
+  bills: (await selectBills(sql)).filter(
+    bill => bill.propertyId === propertyId && isRunning(bill, today)
+  ),
   overdue: await selectExpected(sql, {
     today,
     through: addDays(today, -1),
@@ -90,15 +86,5 @@ export function createPropertyService(context: ServiceContext) {
           context
         )
       ),
-
-    /** Ends a property's bills with what fell due up to the day that it left. */
-    endBills: (id: string, left: Day) =>
-      database.writeUndoable(async writer => {
-        const month = periodOf(left);
-        for (const bill of await runningBills(writer, id, left)) {
-          const lastPeriod = dueDateIn(bill, month) <= left ? month : addMonths(month, -1);
-          await changeBill(writer, bill, { lastPeriod }, context);
-        }
-      }),
   };
 }
