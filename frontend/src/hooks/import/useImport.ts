@@ -54,7 +54,10 @@ export function useImport() {
     setOutcome({});
     setReading(true);
     try {
-      if (await backups.recognises(picked)) return restore.open(picked);
+      if (await backups.recognises(picked)) {
+        restore.open(picked);
+        return;
+      }
       const [file, importer] = [await imports.open(picked), await imports.load()];
       const choices = await importer.firstChoices(file);
       const preview = await importer.preview(file, choices);

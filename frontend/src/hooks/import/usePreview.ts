@@ -1,6 +1,7 @@
 import type { Choices, Format, Item, LineChoice } from '@evcek/core/src/rules/import';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { guardLastTap } from '../../stores/tapGuard';
 import { useDiscardGuard } from '../form/useDiscardGuard';
 import { useAction } from '../useAction';
 import { useProblemWords } from '../useProblemWords';
@@ -35,13 +36,17 @@ export function usePreview(opened: ImportDraft, onClose: (finished?: FinishedImp
   }
 
   async function save() {
-    if (isOfCard && cards.length > 0 && choices.cardId === undefined)
-      return setFailure(t('importing.cardNeeded'));
+    if (isOfCard && cards.length > 0 && choices.cardId === undefined) {
+      setFailure(t('importing.cardNeeded'));
+      return;
+    }
     setSaving({});
     try {
       const saved = await importer.save(await latestFile.current, choices, done =>
         setSaving({ done })
       );
+      // Dosya seç takes this button's place.
+      guardLastTap();
       onClose({ ...saved, period: preview.months[0]?.period });
     } catch (error) {
       setSaving(undefined);

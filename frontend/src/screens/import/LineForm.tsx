@@ -25,7 +25,7 @@ export function LineForm({ item, onAdd }: { item: Item; onAdd: (values: LineChoi
       date: item.date ? dates.numeric(item.date) : '',
       amountMinor: amountText(item.line.currency ? null : item.amountMinor),
     },
-    save: values => Promise.resolve(onAdd(values)),
+    save: values => Promise.resolve(values).then(onAdd),
   });
   return (
     <>

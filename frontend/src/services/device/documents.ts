@@ -56,7 +56,6 @@ export const documents: Documents = {
       // On Android the address ends in a document's id, not in its name.
       name: picked.name,
       size: file.size,
-      text: () => file.text(),
       arrayBuffer: () => file.arrayBuffer(),
       stream: () => file.stream(),
     };

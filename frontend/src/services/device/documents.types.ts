@@ -10,7 +10,7 @@ export interface OutgoingFile {
 }
 
 /** `stream` gives a large file in pieces. */
-export type PickedFile = Pick<File, 'name' | 'size' | 'text' | 'arrayBuffer' | 'stream'>;
+export type PickedFile = Pick<File, 'name' | 'size' | 'arrayBuffer' | 'stream'>;
 
 /** The way files leave and enter the app. Names come without an extension. */
 export interface Documents {

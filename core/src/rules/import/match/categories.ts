@@ -16,7 +16,9 @@ const OTHER = { income: 'otherIncome', expense: 'otherExpense' };
 
 /** Apps put an emoji before a category's name. */
 const nameIn = (cell = '') =>
-  tidyText(cell.replace(/^[\s\u2000-\u2bff\ud800-\udfff\ufe0f]+/, '').slice(0, MAX_NAME_LENGTH));
+  tidyText(
+    cell.replace(/^(?:[\s\u2000-\u2bff\ud800-\udfff]|\ufe0f)+/, '').slice(0, MAX_NAME_LENGTH)
+  );
 
 /**
  * Gives each entry a category: the one chosen in the preview, an app's own, the user's last for the

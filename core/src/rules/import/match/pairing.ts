@@ -12,6 +12,9 @@ import type { Candidate, Entry, Reason } from './types';
 const BILL_CATEGORY = /^(bills|rent|dues|salary|pension|rentalIncome)$/;
 const NO_CATEGORY = /^other(Income|Expense)$/;
 
+/** Further off than this, a line is another month's payment, unless the bill is still unpaid. */
+const BILL_DAYS = 10;
+
 const isBill = (row: Candidate) => Boolean(row.templateId ?? row.reminderId);
 
 const isWithin = ({ amountMinor }: Entry, row: Candidate, factor: number) =>
@@ -49,20 +52,20 @@ function rulesOn(today: Day) {
   }
 
   /** A bill is not paid by a purchase of another kind that happens to cost the same. */
-  const isOtherKind = (entry: Entry, row: Candidate) =>
-    isBill(row) &&
-    !(
-      agree(entry, row) ??
-      [entry, row].some(
-        one =>
-          NO_CATEGORY.test(one.categoryId ?? 'otherExpense') || entry.categoryId === row.categoryId
-      )
+  function isOtherKind(entry: Entry, row: Candidate) {
+    if (!isBill(row)) return false;
+    const isVague = [entry, row].some(
+      ({ categoryId }) => !categoryId || NO_CATEGORY.test(categoryId)
     );
+    return !(agree(entry, row) ?? (isVague || entry.categoryId === row.categoryId));
+  }
 
   function answersBill(entry: Entry, row: Candidate) {
-    const named = agree(entry, row);
-    if (named !== undefined)
-      return named && isWithin(entry, row, BILL_CATEGORY.test(entry.categoryId ?? '') ? 3 : 1.5);
+    const isLate = row.status === 'planned' && entry.date > row.date;
+    if (!isLate && daysApart(entry, row) > BILL_DAYS) return false;
+    const alike = agree(entry, row);
+    if (alike !== undefined)
+      return alike && isWithin(entry, row, BILL_CATEGORY.test(entry.categoryId ?? '') ? 3 : 1.5);
     return (
       entry.categoryId === row.categoryId &&
       BILL_CATEGORY.test(row.categoryId ?? '') &&
@@ -128,7 +131,10 @@ export function* pairUp(entries: readonly Entry[], candidates: readonly Candidat
       if (!byDay) return;
       for (const offset of new Set([-distance, distance]))
         for (const row of byDay.get(dayNumber(entry.date) + offset) ?? [])
-          if (fits(entry, row)) return pair(entry, row, fits === rules.isCopy);
+          if (fits(entry, row)) {
+            pair(entry, row, fits === rules.isCopy);
+            return;
+          }
     });
 
   yield* pairAt(0, rules.isCopy);
