@@ -47,7 +47,7 @@ const BILL = { templateId: linkTo('template'), reminderId: linkTo('reminder') };
 const SPENDING = { categoryId: CATEGORY, cardId: linkTo('card'), propertyId: linkTo('holding') };
 
 /** The one table of what syncs, how each kind relates to others, and how it merges. */
-export const KINDS: { [K in Kind]: KindRules<Kind, KindData[K], string> } = {
+export const KINDS: { [K in Kind]: KindRules<Kind, KindData[K]> } = {
   category: { schema: SCHEMAS.category, sharing: 'perSpace', relations: { mergedInto: CATEGORY } },
   card: { schema: SCHEMAS.card, sharing: 'moved' },
   statement: {

@@ -165,6 +165,25 @@ describe('two phones at once', () => {
     expect(await live(member)).toMatchObject([{ id: 'saving' }, { id: 'tatil' }]);
   });
 
+  it('come to rest when a card is made personal while the partner types its total', async () => {
+    const { owner, member } = await partners();
+    const card = { name: 'Bonus', closingDay: 20, dueDay: 30 };
+    const cardId = await owner.cards.add({ ...card, scope: 'household' });
+    const statement = { cardId, period: '2026-03' };
+    await syncInTurn(owner, member);
+    await owner.cards.update((await owner.cards.choices()).cards[0], {
+      ...card,
+      scope: 'personal',
+    });
+    await member.statements.correct(statement, { bankTotalMinor: 300 });
+    await member.sync.now();
+    await owner.statements.correct(statement, { bankTotalMinor: 400 });
+
+    await syncInTurn(owner, member, owner, member);
+    expect(await live(member)).toEqual([]);
+    expect(owner.paid()).toEqual({ count: 1, amountMinor: 400 });
+  });
+
   it('tell a member whose contribution missed a goal that left the household', async () => {
     const { owner, member } = await partners();
     const goal = { id: 'tatil', title: 'Tatil', targetMinor: 500_000 };

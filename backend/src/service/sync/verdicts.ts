@@ -79,7 +79,9 @@ export function judge(rows: (PushedRow | null)[], held: Map<string, StoredRow>, 
   /** A change of scope stands or falls whole, so that a row's only copy is never the one deleted. */
   function objectionToMove(from: Offer, to: Offer): Status | undefined {
     const source = held.get(keyOf(from));
-    if (source?.data && source.createdBy !== userId) return 'forbidden';
+    // A computed row follows what it is computed from, whichever phone first wrote it.
+    const isTyped = source?.data && !rulesOf(from.kind).isComputed?.(source.data);
+    if (isTyped && source.createdBy !== userId) return 'forbidden';
     return objectionTo(to) ?? objectionTo(from);
   }
 

@@ -2,8 +2,7 @@
 import type { Kind } from '../../model';
 import { cellNames, SCOPE_CELL, spread, withCells } from './cells';
 import { type Base, sideOf } from './claims';
-import { compareCell } from './merge';
-import { originOf, stampOf, timeOf, type Version } from './stamps';
+import { compareStamps, originOf, OTHER_CELLS, stampOf, type Version } from './stamps';
 
 export const wasMovedSince = (kind: Kind, version: Version, base: Base) =>
   sideOf(kind, version, base).claim(SCOPE_CELL) > 0;
@@ -11,14 +10,12 @@ export const wasMovedSince = (kind: Kind, version: Version, base: Base) =>
 export const isAppsAlone = (kind: Kind, version: Version) =>
   cellNames(spread(kind, version)).every(name => originOf(stampOf(version, name)) === 'app');
 
-/** The `own` copy, with the household's value wherever its owner has not typed one since parting. */
+/** The `own` copy, with the household's value in each cell that no one has typed on the own one. */
 export function withOwnChanges<Row extends Version>(kind: Kind, shared: Row, own: Row): Row {
-  const [theirs, mine] = [spread(kind, shared), spread(kind, own)];
-  const partedAt = timeOf(stampOf(own, SCOPE_CELL));
-  const untouched = cellNames(theirs, mine).filter(name => {
+  const madeAt = stampOf(shared, OTHER_CELLS);
+  const untouched = cellNames(spread(kind, shared), spread(kind, own)).filter(name => {
     const stamp = stampOf(own, name);
-    const isOwn = timeOf(stamp) >= partedAt && originOf(stamp) !== 'app';
-    return !isOwn && compareCell(theirs, mine, name) > 0;
+    return originOf(stamp) === 'app' || compareStamps(stamp, madeAt) === 0;
   });
   const data = own.data && shared.data && withCells(kind, own.data, untouched, shared.data);
   return data ? { ...own, data } : own;

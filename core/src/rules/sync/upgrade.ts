@@ -26,8 +26,6 @@ const IMPLIED: Partial<Record<Kind, (id: string, data: Fields) => Fields>> = {
     assetClass === 'fund' ? { priceCurrency: currency } : {},
 };
 
-export const UPGRADED_KINDS = Object.keys(IMPLIED) as Kind[];
-
 /**
  * Brings a format 1 row up to date. It only adds what the row already meant, and stamps nothing, so
  * it gives the same on every phone and outranks no edit. A row with `stamps` is of format 2.

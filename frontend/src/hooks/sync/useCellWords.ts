@@ -21,18 +21,36 @@ import { useLive } from '../useLive';
 import { useMoney } from '../useMoney';
 
 type Data = KindData[Kind];
+type Typed = KindData[Exclude<Kind, 'snapshot' | 'importLine'>];
+/** Bookkeeping, what never changes, and what another field's words include. Any other needs words. */
+type Unworded =
+  | 'anchorDay'
+  | 'goalId'
+  | 'idDay'
+  | 'includedIds'
+  | 'pausedOn'
+  | 'priceCurrency'
+  | 'pricedOn'
+  | 'realisedAt'
+  | 'realisedBy'
+  | 'rowDeleted'
+  | 'statementPeriod'
+  | 'typedAt';
 type FieldsOf<Row> = Row extends unknown ? keyof Row : never;
 type ValuesOf<Row, Field> = Row extends unknown ? NonNullable<Row[Field & keyof Row]> : never;
 
 /** A cell of a dated list holds one entry. */
 type Values = {
-  [Field in Exclude<FieldsOf<Data>, 'valuations' | 'shareChanges'>]: ValuesOf<Data, Field>;
+  [Field in Exclude<FieldsOf<Typed>, Unworded | 'valuations' | 'shareChanges'>]: ValuesOf<
+    Data,
+    Field
+  >;
 } & {
   valuations: Valuation;
   shareChanges: { date: string; share: Share };
 };
 type Writers = {
-  [Field in keyof Values]?: (value: Values[Field], row: Partial<Values>) => string | undefined;
+  [Field in keyof Values]: (value: Values[Field], row: Partial<Values>) => string | undefined;
 };
 
 const isLabelled = (field: string): field is keyof typeof clashes.fields => field in clashes.fields;

@@ -3,6 +3,7 @@ import {
   isAppsAlone,
   type Kind,
   KIND_NAMES,
+  parentsOf,
   RELATIONS,
   rulesOf,
   skipMeantBy,
@@ -11,7 +12,7 @@ import {
 import { applyEdits, type Edit, idsOf } from '../database/edits';
 import {
   groupedByKind,
-  heldCopies,
+  heldCopiesOf,
   otherScope,
   type RawRecord,
   selectRaw,
@@ -36,20 +37,22 @@ const mend = (writer: RecordWriter, kind: Kind, edits: readonly Edit[]) =>
 
 const deleted = (row: RawRecord): Edit => ({ ...row, data: null });
 
-/** The household's copy stays, unless only the app has written it and a person the other. */
+/** The household's copy stays, unless its parent has left, or only the app has written it. */
 async function repairDoubles(writer: RecordWriter, kind: Kind) {
   const doubles = await selectRaw(writer, DOUBLED, [kind]);
-  const held = await heldCopies(writer, kind, idsOf(doubles));
-  const [losers, unsent]: [RawRecord[], RawRecord[]] = [[], []];
+  const ownersOf = ({ data }: RawRecord) => (data ? parentsOf(kind, data, 'owner') : []);
+  const held = await heldCopiesOf(writer, [...doubles, ...doubles.flatMap(ownersOf)]);
+  const isPersons = (row: RawRecord) => !isAppsAlone(kind, row);
+  const [ownLosers, sharedLosers]: [RawRecord[], RawRecord[]] = [[], []];
   for (const own of doubles) {
-    const shared = held(own.id, 'household') ?? own;
-    const isPersons = !isAppsAlone(kind, own);
-    const sharedGivesWay = isPersons && isAppsAlone(kind, shared);
-    losers.push(sharedGivesWay ? shared : own);
-    if (isPersons && !sharedGivesWay) unsent.push(withOwnChanges(kind, shared, own));
+    const shared = held(own, 'household') ?? own;
+    const parentLeft = ownersOf(own).some(owner => !held(owner, 'household')?.data);
+    if (parentLeft || (isPersons(own) && !isPersons(shared))) sharedLosers.push(shared);
+    else ownLosers.push(withOwnChanges(kind, shared, own));
   }
-  await listAsUnsent(writer, unsent, 'keptShared');
-  await mend(writer, kind, losers.map(deleted));
+  await listAsUnsent(writer, ownLosers.filter(isPersons), 'keptShared');
+  await listAsUnsent(writer, sharedLosers.filter(isPersons), 'parentGone');
+  await mend(writer, kind, [...ownLosers, ...sharedLosers].map(deleted));
 }
 
 /** A row made while its parent was leaving the space follows it, if its maker can. */
