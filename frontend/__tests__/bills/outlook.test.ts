@@ -53,7 +53,9 @@ test('a reminder and its template are one payment at every step', async () => {
   }
 
   await expectOnce('2027-01-31');
+  expect(await phone.outlook.waitingTemplates('2027-01', 'all')).toEqual([RENT.id]);
   await phone.templates.addToMonth('2027-01');
+  expect(await phone.outlook.waitingTemplates('2027-01', 'all')).toEqual([]);
   await expectOnce('2027-01-31');
 
   const { undo: untick } = await phone.bills.pay((await allRows(phone))[0]);

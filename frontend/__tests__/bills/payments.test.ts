@@ -85,7 +85,7 @@ test('deleting any payment makes its month due again, even one before the first 
   await phone.payNext();
   await phone.editReminder({ dueDate: '2027-06-15' });
   await phone.transactions.remove((await allRows(phone))[0]);
-  expect(await phone.due()).toEqual(['2027-02-15 85000']);
+  expect(await phone.due()).toEqual(['2027-02-15 85000', '2027-06-15 85000']);
 });
 
 test('long arrears are one line, and one skip covers them', async () => {

@@ -1,15 +1,37 @@
-import { type Bill, type Occurrence, type Period, periodOf, yearOf } from '@evcek/core';
+import {
+  type Bill,
+  type Occurrence,
+  occurrencesOf,
+  type Period,
+  periodOf,
+  unpaidOf,
+  yearOf,
+} from '@evcek/core';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/services';
 import { joinDetails } from '../../i18n/joinDetails';
+import { foldArrears } from '../../services/bills/arrears';
 import { BILL_TABLES } from '../../services/bills/billQueries';
+import { expectedOccurrence } from '../../services/bills/expected';
 import { useAction } from '../useAction';
-import { useDates } from '../useDates';
+import { useDates, useToday } from '../useDates';
 import { useLive } from '../useLive';
 
 /** By the id of either half. */
 export const useBill = (id?: string) =>
   useLive(['bill', id], BILL_TABLES, ({ bills }) => bills.find({ templateId: id, reminderId: id }));
+
+/** What a bill's page lists: what is owed now or next, and every month, the latest first. */
+export function useBillMonths(bill: Bill) {
+  const today = useToday();
+  const owed = unpaidOf(bill, today).filter(
+    ({ row, period }, place) => place === 0 || row || period <= periodOf(today)
+  );
+  return {
+    lines: foldArrears(owed.map(expectedOccurrence), today),
+    months: occurrencesOf(bill, today).reverse(),
+  };
+}
 
 /** The buttons that skip a bill's months and take a skip back. */
 export function useSkipActions(shown?: Period) {

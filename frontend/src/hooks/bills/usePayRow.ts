@@ -1,8 +1,8 @@
-import { addMonthsToDay, paymentDate } from '@evcek/core';
+import { addMonthsToDay, type Occurrence, paymentDate } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/services';
 import { joinDetails } from '../../i18n/joinDetails';
-import type { Expected } from '../../services/bills/expected';
+import { type Expected, expectedOccurrence } from '../../services/bills/expected';
 import type { Payable, Payment } from '../../services/bills/payments';
 import { ask, confirm } from '../../stores/question';
 import { useCategories } from '../categories/useCategories';
@@ -74,9 +74,9 @@ export function usePayRow() {
     });
   }
 
-  return (ticked: Payable) =>
+  return (ticked: Payable | Occurrence) =>
     run(async () => {
-      const item = await bills.findExpected(ticked);
+      const item = await bills.findExpected('bill' in ticked ? expectedOccurrence(ticked) : ticked);
       if (!item) return;
       const { amountMinor, categoryId, occurrence } = item;
       if (amountMinor && categoryId) {

@@ -1,12 +1,4 @@
-import {
-  amountIn,
-  type Bill,
-  isUnpaid,
-  looksLikeStatement,
-  type Occurrence,
-  occurrencesOf,
-  periodOf,
-} from '@evcek/core';
+import { amountIn, type Bill, looksLikeStatement, type Occurrence, periodOf } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
 import { Amount } from '../../components/Amount/Amount';
 import { HeroCard } from '../../components/HeroCard/HeroCard';
@@ -18,15 +10,13 @@ import { IconButton } from '../../components/ui/IconButton';
 import { ListRow, MenuRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
-import { useBill, useSkipActions } from '../../hooks/bills/useBill';
+import { useBill, useBillMonths, useSkipActions } from '../../hooks/bills/useBill';
 import { useBillWords } from '../../hooks/bills/useBillWords';
 import { useDates } from '../../hooks/useDates';
 import { useLeaveWhen } from '../../hooks/useLeaveWhen';
 import { useNavigate, useStack } from '../../hooks/useNavigate';
 import { joinDetails } from '../../i18n/joinDetails';
 import type { RouteProps } from '../../navigation/routes';
-import { foldArrears } from '../../services/bills/arrears';
-import { expectedOccurrence } from '../../services/bills/expected';
 import type { LedgerRow } from '../../services/ledger/ledgerQueries';
 import { LeaseLink } from '../property/LeaseLink';
 import { ExpectedRow } from './DueRows';
@@ -79,12 +69,8 @@ function Page({ bill, deleted }: { bill: Bill; deleted: boolean }) {
   const { today } = useDates();
   const words = useBillWords();
   const { skip } = useSkipActions();
-  const occurrences = occurrencesOf(bill, today);
-  const owed = bill.active ? occurrences.filter(isUnpaid) : [];
-  const [next] = owed;
-  const listed = owed.filter(one => one === next || one.row || one.period <= periodOf(today));
-  const lines = foldArrears(listed.map(expectedOccurrence), today);
-  const history = occurrences.reverse().flatMap(historyRows);
+  const { lines, months } = useBillMonths(bill);
+  const history = months.flatMap(historyRows);
 
   const due = lines.flatMap(item => [
     <ExpectedRow

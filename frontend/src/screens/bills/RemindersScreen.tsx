@@ -14,7 +14,6 @@ import { useNoticePermission, useReminders } from '../../hooks/bills/useReminder
 import { useDates } from '../../hooks/useDates';
 import { useNavigate } from '../../hooks/useNavigate';
 import { joinDetails } from '../../i18n/joinDetails';
-import { expectedOccurrence } from '../../services/bills/expected';
 import type { ListedReminder } from '../../services/bills/reminderService';
 import { RenewalOffers } from '../property/RenewalOffers';
 import { BillCard } from './BillCard';
@@ -62,7 +61,7 @@ function ReminderCard({ reminder }: { reminder: ListedReminder }) {
         next && {
           label: t(`ledger.tick.${bill.type}`),
           icon: 'checkmark',
-          onPress: () => tick(expectedOccurrence(next)),
+          onPress: () => tick(next),
         }
       }
       onEdit={() => navigate('ReminderForm', { id })}

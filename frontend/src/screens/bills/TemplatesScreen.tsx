@@ -14,7 +14,7 @@ import { useToday } from '../../hooks/useDates';
 import { useMoney } from '../../hooks/useMoney';
 import { useNavigate } from '../../hooks/useNavigate';
 import { usePeriod } from '../../hooks/usePeriod';
-import { lacksRow, type MonthTemplate } from '../../services/bills/templateService';
+import type { MonthTemplate } from '../../services/bills/templateService';
 import { BillCard } from './BillCard';
 import { CardList } from './CardList';
 import { StatePill } from './StatePill';
@@ -58,7 +58,7 @@ function TemplateCard({ template, onAdd }: { template: MonthTemplate; onAdd: () 
         state === 'skipped' && unskip(occurrence),
       ]}
       action={
-        lacksRow(occurrence) && { label: t('templates.addToMonth'), icon: 'add', onPress: onAdd }
+        template.canBeAdded && { label: t('templates.addToMonth'), icon: 'add', onPress: onAdd }
       }
       onEdit={() => navigate('TemplateForm', { id })}
     >

@@ -18,6 +18,7 @@ import { foldArrears } from './arrears';
 import { BILL_TABLES } from './billQueries';
 import { selectEstimate } from './estimate';
 import { billsOutlook, byDate, expectedOccurrence, matches, selectPlanned } from './expected';
+import { lacksRow } from './templateService';
 import type { CachedBills } from './watchBills';
 
 /** The tables that the due payments are read from. */
@@ -73,11 +74,12 @@ export function createOutlookService({ database, clock }: ServiceContext, bills:
 
     /** The ids of the templates that a month expects and has no row for. */
     waitingTemplates: (period: Period, scope: ScopeFilter) =>
-      database.read(async sql =>
-        (await outlookOf(sql, period)).withNoRow
-          .filter(item => matches(item, { scope, from: period, through: lastDayOf(period) }))
-          .flatMap(({ occurrence }) => (occurrence?.notAdded ? occurrence.bill.id : []))
-      ),
+      database.read(async sql => {
+        if (period < periodOf(clock.today())) return [];
+        return (await outlookOf(sql, period)).unpaid
+          .filter(one => one.period === period && lacksRow(one) && !one.paysItself)
+          .flatMap(({ bill }) => (bill.template && isInScope(bill, scope) ? bill.id : []));
+      }),
 
     /** What a new entry may be: what its month expects in its category, or a bill's oldest arrear. */
     awaited: (period: Period, categoryId: string) =>

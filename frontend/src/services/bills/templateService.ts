@@ -19,6 +19,7 @@ import { unskip } from './skips';
 
 export interface MonthTemplate extends Stored<'template'> {
   occurrence: Occurrence;
+  canBeAdded: boolean;
 }
 
 /** The month could take a row from the template, and has none. It may have been skipped. */
@@ -28,9 +29,12 @@ export const lacksRow = ({ bill, period, row, state, paidMinor }: Occurrence) =>
 async function selectMonthTemplates(sql: Sql, period: Period): Promise<MonthTemplate[]> {
   return (await selectBills(sql, period))
     .sort((a, b) => a.dayOfMonth - b.dayOfMonth || compareTurkish(a.title, b.title))
-    .flatMap(bill =>
-      bill.template ? { ...bill.template, occurrence: occurrenceIn(bill, period) } : []
-    );
+    .flatMap(bill => {
+      const occurrence = occurrenceIn(bill, period);
+      return bill.template
+        ? { ...bill.template, occurrence, canBeAdded: lacksRow(occurrence) }
+        : [];
+    });
 }
 
 /** A row of a bill or a plan already stands for something, and another member's row is theirs. */
