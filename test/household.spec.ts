@@ -44,7 +44,6 @@ test('an invite is shared and renewed, and its code is read typed or pasted whol
   const oldCode = await household.create();
   await app.tap('Yeni kod oluştur');
   await expect(household.code()).not.toHaveText(oldCode);
-  const code = await household.code().innerText();
   await app.page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await app.tap('Paylaş');
   await expect(app.toast()).toContainText('Davet panoya kopyalandı.');
@@ -202,4 +201,24 @@ test('a phone shows progress while a long ledger comes back', async ({ app, seed
   await firstPageShown;
   await expect(progress).toBeHidden();
   await expect(app.figure('remaining')).not.toHaveText('₺0,00');
+});
+
+test('each lasting refusal of a push has its own words, and the write waits', async ({
+  app,
+  ledger,
+  page,
+}) => {
+  let code = 'updateRequired';
+  await page.route('**/sync/push', route => route.fulfill({ status: 426, json: { code } }));
+  await ledger.add({ amount: '10', category: 'Market' });
+  await expect(app.text('Güncelleme gerekli')).toBeVisible();
+  for (const [next, title] of [
+    ['serverOutdated', 'Sunucu henüz güncellenmedi'],
+    ['accountFull', 'Hesabınızda yer kalmadı'],
+  ]) {
+    code = next;
+    await app.tap('Şimdi eşitle');
+    await expect(app.text(title)).toBeVisible();
+  }
+  await expect(app.text('1 kayıt bekliyor')).toBeVisible();
 });

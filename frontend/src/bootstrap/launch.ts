@@ -16,7 +16,7 @@ import { watchPresence } from '../services/device/presence';
 import { secrets } from '../services/device/secrets';
 import { speech } from '../services/device/speech';
 import { storage } from '../services/device/storage';
-import { forgetScopes, loadPreferences, usePreferences } from '../stores/preferences';
+import { forgetChoices, loadPreferences, usePreferences } from '../stores/preferences';
 import { useView } from '../stores/view';
 import { apiAddress } from './apiAddress';
 
@@ -54,7 +54,7 @@ export async function launch() {
     biometrics,
   });
   app.session.state.subscribe(({ phase }) => {
-    if (phase === 'signedOut') forgetScopes();
+    if (phase === 'signedOut') forgetChoices();
   });
   const onDeletionPage = addressBar.path() === DELETION_PATH;
   if (!onDeletionPage) void app.session.open();

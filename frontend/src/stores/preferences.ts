@@ -1,4 +1,4 @@
-import { localeSchema, scopeFilterSchema, scopeSchema } from '@evcek/core';
+import { idSchema, localeSchema, scopeFilterSchema, scopeSchema } from '@evcek/core';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { storage } from '../services/device/storage';
@@ -10,6 +10,8 @@ const preferencesSchema = z.object({
   privacyDefault: z.boolean().catch(false),
   viewScope: scopeFilterSchema.catch('all'),
   formScope: scopeSchema.catch('personal'),
+  /** The card of the last new transaction. */
+  formCardId: idSchema.nullable().catch(null),
 });
 type Preferences = z.infer<typeof preferencesSchema>;
 
@@ -27,5 +29,6 @@ export function setPreferences(changes: Partial<Preferences>) {
   stored.write(usePreferences.getState()).catch(console.warn);
 }
 
-/** The scopes were one account's choice. Whoever signs in next must not share a row by accident. */
-export const forgetScopes = () => setPreferences({ viewScope: 'all', formScope: 'personal' });
+/** These were one account's choices. Whoever signs in next must not share a row by accident. */
+export const forgetChoices = () =>
+  setPreferences({ viewScope: 'all', formScope: 'personal', formCardId: null });

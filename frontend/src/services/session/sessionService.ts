@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import type { SessionEnd } from '../api/api';
 import type { Services } from '../createServices';
 import type { SqlFiles } from '../database/sqlDriver';
 import type { Hashing } from '../device/types';
@@ -9,15 +10,8 @@ import type { Credentials, CredentialStore } from './credentials';
 import { keepTrying } from './keepTrying';
 import { type AccountNeeds, isNewFile, type OpenAccount, openAccount } from './openAccount';
 
-/** The first three are the server's reasons for refusing a token. */
-export type SignOutCause =
-  | 'unauthorised'
-  | 'sessionLapsed'
-  | 'accountDeleted'
-  | 'deleted'
-  | 'wrongPins'
-  | 'forgotPin'
-  | 'reinstalled';
+/** `deleted` is by this device's own request. */
+export type SignOutCause = SessionEnd | 'deleted' | 'wrongPins' | 'forgotPin' | 'reinstalled';
 
 /** After these the device keeps neither the account's file nor its address. */
 const ERASING: readonly SignOutCause[] = ['accountDeleted', 'deleted', 'reinstalled'];
@@ -80,9 +74,9 @@ export function createSessionService(
     });
     account = await openAccount(driver, current.user, { ...needs, api, newId: hashing.newId });
     if (!account.formerOwner) return run(account);
-    if (!(await gateway.wasDeleted(account.formerOwner))) return show({ phase: 'inherited' });
-    await eraseFile(current);
-    show({ phase: 'erased' });
+    const deleted = await gateway.wasDeleted(account.formerOwner);
+    if (deleted) await eraseFile(current);
+    show({ phase: deleted ? 'erased' : 'inherited' });
   }
 
   async function open() {
