@@ -1,7 +1,7 @@
 import { newAddress } from '@evcek/backend/__tests__/support/client';
 import { anyDatabase } from '@evcek/backend/__tests__/support/databases';
 import { startTestServer, type TestServer } from '@evcek/backend/__tests__/support/testServer';
-import { signInPhone } from '@evcek/dev/phone/nodePhone';
+import { type Phone, signInPhone } from '@evcek/dev/phone/nodePhone';
 
 /** Runs a server for the test file. Each household's phones share its clock, which ticks when read. */
 export function householdsOnAServer() {
@@ -23,6 +23,12 @@ export function householdsOnAServer() {
       for (const phone of [owner, member, owner, member]) await phone.sync.now();
     }
     await syncBoth();
-    return { owner, member, syncBoth, passDays: (days: number) => (time += days * 86_400_000) };
+    return {
+      owner,
+      member,
+      syncBoth,
+      signInAgain: (phone: Phone) => signInPhone(server, phone.user.getState().email, { now }),
+      passDays: (days: number) => (time += days * 86_400_000),
+    };
   };
 }

@@ -1,4 +1,16 @@
-import { addCard, dueOn, enter, lira, phoneFrom, rowOf, rowsOf, spent, unentered } from './support';
+import { backupOf, restore } from '../export/support';
+import {
+  addCard,
+  atHandOf,
+  dueOn,
+  enter,
+  lira,
+  phoneFrom,
+  rowOf,
+  rowsOf,
+  spent,
+  unentered,
+} from './support';
 
 async function march() {
   const phone = await phoneFrom('2027-03-10');
@@ -175,6 +187,18 @@ test('deleting a card keeps its rows, and undo brings everything back', async ()
   await undo();
   expect(await spent(phone)).toBe(3400);
   expect(await dueOn(phone)).toEqual([['2027-03-30', 400]]);
+});
+
+test('a backup restored into another account gives the same debt and money at hand', async () => {
+  const { phone, key } = await march();
+  await phone.atHand.set({ amountMinor: lira(10_000) });
+  phone.goTo('2027-03-25');
+  await phone.statements.correct(key, { bankTotalMinor: lira(3400) });
+  await phone.statements.pay(key, { amountMinor: lira(3000) });
+  const other = await phoneFrom('2027-03-26', { user: { id: 'another-user' } });
+  await restore(other, await backupOf(phone));
+  expect([await spent(other), await atHandOf(other)]).toEqual([3400, 7000]);
+  expect(await dueOn(other)).toEqual([['2027-03-30', 400]]);
 });
 
 test('a statement reminder becomes a card that owes the same, and leaves the estimate', async () => {

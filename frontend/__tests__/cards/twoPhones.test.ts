@@ -1,6 +1,16 @@
 import { liveAtRandom } from './everyLira';
 import { householdsOnAServer } from './household';
-import { addCard, addTemplate, atHandOf, dueOn, enter, lira, spent, unentered } from './support';
+import {
+  addCard,
+  addTemplate,
+  atHandOf,
+  dueOn,
+  enter,
+  lira,
+  rowsOf,
+  spent,
+  unentered,
+} from './support';
 
 const newHousehold = householdsOnAServer();
 const SHARED = { scope: 'household' } as const;
@@ -85,6 +95,28 @@ test('sharing a card takes its rows, totals and payments along, and it can be ta
   await move('personal');
   expect([await spent(member), await dueOn(member)]).toEqual([2750, []]);
   expect([await spent(owner), await dueOn(owner)]).toEqual([3400, [['2027-03-30', 400]]]);
+});
+
+test("a user's second phone gives the same figures", async () => {
+  const { owner, member, syncBoth, key, signInAgain } = await withSharedCard();
+  await enter(owner, 800, '2027-02-01', { status: 'planned' });
+  await owner.atHand.set({ amountMinor: lira(10_000), whose: 'mine' });
+  await owner.bills.pay(
+    (await rowsOf(owner)).find(row => row.status === 'planned')!,
+    { date: '2027-02-01' }
+  );
+  await member.statements.correct(key, { bankTotalMinor: lira(3400) });
+  await owner.statements.pay(key, { amountMinor: lira(3000) });
+  await syncBoth();
+
+  const second = await signInAgain(owner);
+  await second.sync.now();
+  for (const phone of [owner, second])
+    expect([await atHandOf(phone), await unentered(phone), await dueOn(phone)]).toEqual([
+      6200,
+      [['2027-03-20', 650]],
+      [['2027-03-30', 400]],
+    ]);
 });
 
 // Last, since these move the clock on by months.

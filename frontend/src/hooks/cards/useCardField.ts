@@ -1,7 +1,6 @@
 import { cardTakes, type Scope } from '@evcek/core';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { type UseFormReturn, useController, useWatch } from 'react-hook-form';
-import { useServices } from '../../context/services';
 import { setPreferences } from '../../stores/preferences';
 import { useCardChoices } from './useCards';
 
@@ -15,23 +14,20 @@ export type CardForm<Values extends PaidWith = PaidWith, Saved = Values> = Pick<
   'control' | 'setValue' | 'resetField'
 >;
 
-/** Keeps a form's card and scope in step. With `remember`, it starts from the last choice. */
+/** Keeps a form's card and scope in step. With `remember`, the next new form starts from the choice. */
 export function useCardField({ control, setValue, resetField }: CardForm, remember: boolean) {
-  const services = useServices();
   const choices = useCardChoices().data;
   const { field } = useController({ control, name: 'cardId' });
   const scope = useWatch({ control, name: 'scope' });
   const cards = choices?.cards ?? [];
   const chosen = cards.find(({ id }) => id === field.value);
 
-  const startsFromLast = useRef(remember && !field.value);
+  const lastIsGone = remember && Boolean(choices && field.value) && (chosen?.archived ?? true);
   useEffect(() => {
-    if (!choices || !startsFromLast.current) return;
-    startsFromLast.current = false;
-    const last = choices.cards.find(({ id }) => id === choices.lastId);
-    if (last && !last.archived && cardTakes(last, scope))
-      resetField('cardId', { defaultValue: last.id });
-  }, [choices, scope, resetField]);
+    if (!lastIsGone) return;
+    resetField('cardId', { defaultValue: null });
+    setPreferences({ formCardId: null });
+  }, [lastIsGone, resetField]);
 
   const refused = chosen && !cardTakes(chosen, scope);
   useEffect(() => {
@@ -48,7 +44,7 @@ export function useCardField({ control, setValue, resetField }: CardForm, rememb
         if (remember) setPreferences({ formScope: card.scope });
       }
       field.onChange(card?.id ?? null);
-      if (remember) services.cards.remember(card?.id ?? null).catch(console.warn);
+      if (remember) setPreferences({ formCardId: card?.id ?? null });
     },
   };
 }

@@ -1,4 +1,4 @@
-import { periodSchema } from '@evcek/core';
+import { hasClosed, periodSchema } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/services';
 import { CARD_TABLES, type DueStatement, type StatementKey } from '../../services/cards/statements';
@@ -9,7 +9,7 @@ import { useLive } from '../useLive';
 import { useNavigate } from '../useNavigate';
 
 export const useCardChoices = () =>
-  useLive(['cardChoices'], ['card', 'facts'], ({ cards }) => cards.choices());
+  useLive(['cardChoices'], ['card'], ({ cards }) => cards.choices());
 
 /** The name of a row's card. One that this phone cannot see has none. */
 export const useCardName = (cardId?: string) =>
@@ -43,19 +43,21 @@ export function useStatementActions() {
   const navigate = useNavigate();
   const today = useToday();
 
+  async function payWhole(key: StatementKey, name: string) {
+    const undo = await statements.pay(key);
+    const change = () => run(() => undo().then(() => navigate('StatementPayment', key)));
+    offerUndo(t('statements.paid', { name }), undo, [
+      { label: t('bills.changeAmount'), onPress: change },
+    ]);
+  }
+
   return {
     /** One tap pays a statement that is simply due. Any other needs its amount or its date first. */
     tick({ cardId, period, title, date, amountMinor, state }: DueStatement) {
       const key = { cardId, period };
-      if (amountMinor === null) return navigate('StatementForm', key);
-      if (state === 'open' || date < today) return navigate('StatementPayment', key);
-      run(async () => {
-        const undo = await statements.pay(key);
-        const change = () => run(() => undo().then(() => navigate('StatementPayment', key)));
-        offerUndo(t('statements.paid', { name: title }), undo, [
-          { label: t('statements.changeAmount'), onPress: change },
-        ]);
-      });
+      if (amountMinor === null) navigate('StatementForm', key);
+      else if (!hasClosed({ state }) || date < today) navigate('StatementPayment', key);
+      else run(() => payWhole(key, title));
     },
 
     removePayment: (payment: RecordKey, name: string) =>

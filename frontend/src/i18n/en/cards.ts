@@ -98,7 +98,6 @@ export const statements = {
   exceeds: 'That is {{amount}} more than is owed. It comes off the next statement.',
   noExpense: 'Paying a statement is no expense. The purchases counted on their own days.',
   paid: 'Statement paid: {{name}}',
-  changeAmount: 'Change amount',
   deletePayment: 'Delete payment: {{date}}',
   paymentDeleted: 'Statement payment deleted: {{name}}',
   wrong: {

@@ -95,7 +95,6 @@ export const statements = {
   exceeds: 'Borçtan {{amount}} fazla. Fazlası sonraki ekstreden düşülür.',
   noExpense: 'Ekstre ödemesi gider sayılmaz; harcamalar yapıldıkları gün sayıldı.',
   paid: 'Ekstre ödendi: {{name}}',
-  changeAmount: 'Tutarı değiştir',
   deletePayment: 'Ödemeyi sil: {{date}}',
   paymentDeleted: 'Ekstre ödemesi silindi: {{name}}',
   wrong: {

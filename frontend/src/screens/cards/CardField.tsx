@@ -7,7 +7,7 @@ import { type CardForm, type PaidWith, useCardField } from '../../hooks/cards/us
 
 interface CardFieldProps<Values extends PaidWith, Saved> {
   form: CardForm<Values, Saved>;
-  /** For a new transaction: it starts from the last choice, and stores this one. */
+  /** For a new transaction, whose form starts from the last choice. */
   remember?: boolean;
 }
 

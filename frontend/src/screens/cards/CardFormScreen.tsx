@@ -57,7 +57,7 @@ function OpeningDate({ control }: FieldsProps) {
 function Sharing({ control, use }: FieldsProps) {
   const { t } = useTranslation();
   const scope = useWatch({ control, name: 'scope' });
-  if (!useScope().inHousehold) return null;
+  if (!useScope().inHousehold) return <ScopeField control={control} name="scope" />;
   if (use?.card.scope === 'personal' && use.personalBills.length > 0)
     return <Detail>{t('cards.staysPersonal', { names: use.personalBills.join(', ') })}</Detail>;
   if (use?.usedByOthers) return <Detail>{t('cards.staysShared')}</Detail>;

@@ -28,12 +28,23 @@ const ON_CARD = "cardId = ? AND scope IN (?, 'household')";
 export const selectCards = async (sql: Sql) =>
   (await selectLive(sql, 'card')).sort((a, b) => compareTurkish(a.name, b.name));
 
-export async function selectBook(sql: Sql, card: StoredCard): Promise<StoredBook> {
-  const inItsSpace = [`${OF_CARD} AND scope = ?`, [card.id, card.scope]] as [string, string[]];
-  const corrections = await selectLive(sql, 'statement', ...inItsSpace);
-  const payments = await selectLive(sql, 'cardPayment', ...inItsSpace);
+export async function selectBooks(sql: Sql, cards: readonly StoredCard[]): Promise<StoredBook[]> {
+  if (cards.length === 0) return [];
+  const ids = cards.map(({ id }) => id);
+  const ofCards = `data ->> 'cardId' IN (${ids.map(() => '?').join()})`;
+  const corrections = await selectLive(sql, 'statement', ofCards, ids);
+  const payments = await selectLive(sql, 'cardPayment', ofCards, ids);
   payments.sort((a, b) => comparePlain(a.realisedAt, b.realisedAt));
-  return { card, corrections, payments };
+  return cards.map(card => {
+    const belongs = ({ cardId, scope }: Stored<'statement' | 'cardPayment'>) =>
+      cardId === card.id && scope === card.scope;
+    return { card, corrections: corrections.filter(belongs), payments: payments.filter(belongs) };
+  });
+}
+
+export async function selectBook(sql: Sql, card: StoredCard): Promise<StoredBook> {
+  const [book] = await selectBooks(sql, [card]);
+  return book ?? { card, corrections: [], payments: [] };
 }
 
 /** A card's charges from one day to another, a line for each day. */

@@ -12,11 +12,9 @@ import {
   statementDueDate,
   sumOf,
 } from '@evcek/core';
-import { z } from 'zod';
 import { findBill, selectBills } from '../bills/billQueries';
 import { removeBill } from '../bills/billWrites';
 import type { ServiceContext } from '../context';
-import { defineFact } from '../database/facts';
 import type { RecordWriter } from '../database/recordWriter';
 import type { Sql } from '../database/sqlDriver';
 import {
@@ -29,8 +27,6 @@ import {
 } from './cardQueries';
 import { findBook, requireBook } from './statements';
 import { correctStatement } from './statementWrites';
-
-const lastChosen = defineFact('lastCard', z.string().nullable(), null);
 
 export type CardValues = Pick<Card, 'name' | 'closingDay' | 'dueDay'> &
   Partial<Card> & { scope: Scope };
@@ -100,18 +96,7 @@ async function selectUse(sql: Sql, { card, corrections, payments }: StoredBook):
 
 export function createCardService({ database, clock, newId }: ServiceContext) {
   return {
-    /** Every card, and the one that the form was last given. */
-    choices: () =>
-      database.read(async sql => ({
-        cards: await selectCards(sql),
-        lastId: await lastChosen.read(sql),
-      })),
-
-    remember: (cardId: string | null) =>
-      database.write(async writer => {
-        await lastChosen.write(writer, cardId);
-        writer.touch('facts');
-      }),
+    choices: async () => ({ cards: await database.read(selectCards) }),
 
     use: (id: string) =>
       database.read(async sql => {

@@ -14,7 +14,7 @@ import type { ServiceContext } from '../context';
 import type { RecordKey } from '../database/recordWriter';
 import type { Sql } from '../database/sqlDriver';
 import {
-  selectBook,
+  selectBooks,
   selectCards,
   selectChargedDays,
   type StoredBook,
@@ -75,8 +75,8 @@ export function createStatementService({ database, clock, user, newId }: Service
     accounts: () =>
       database.read(async sql => {
         const accounts: CardAccount[] = [];
-        for (const card of await selectCards(sql))
-          accounts.push(await selectAccount(sql, await selectBook(sql, card), 1, clock.today()));
+        for (const book of await selectBooks(sql, await selectCards(sql)))
+          accounts.push(await selectAccount(sql, book, 1, clock.today()));
         return accounts;
       }),
 

@@ -21,6 +21,7 @@ import type { Sql } from '../database/sqlDriver';
 import { Problem } from '../problem';
 import {
   selectBook,
+  selectBooks,
   selectCards,
   selectCharges,
   selectChargeSum,
@@ -114,8 +115,7 @@ export function dueStatementsOf(book: StoredBook, run: readonly CardStatement[],
 /** Each card's last closed statement and its open one, and `monthsAhead` more, if they ask for money. */
 export async function selectDueStatements(sql: Sql, today: Day, monthsAhead = 0) {
   const due: DueStatement[] = [];
-  for (const card of await selectCards(sql)) {
-    const book = await selectBook(sql, card);
+  for (const book of await selectBooks(sql, await selectCards(sql))) {
     const open = openPeriodOf(book, today);
     const run = { from: addMonths(open, -1), to: addMonths(open, monthsAhead) };
     due.push(...dueStatementsOf(book, await selectStatements(sql, book, run, today), today));

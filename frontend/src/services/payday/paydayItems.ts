@@ -10,7 +10,7 @@ import {
   sumOf,
 } from '@evcek/core';
 import type { BillsOutlook, Expected } from '../bills/expected';
-import { selectBook, type StoredCard } from '../cards/cardQueries';
+import type { StoredBook } from '../cards/cardQueries';
 import { type DueStatement, dueStatementsOf, selectStatements } from '../cards/statements';
 import type { Sql } from '../database/sqlDriver';
 import { selectTotals } from '../ledger/ledgerQueries';
@@ -52,14 +52,13 @@ function statementItem(statement: DueStatement): PaydayItem {
 /** A card's statements that are due before payday, with the bills that they will hold by then. */
 export async function selectCardOutlook(
   sql: Sql,
-  card: StoredCard,
+  book: StoredBook,
   bills: readonly Expected[],
   { today, payday }: { today: Day; payday: Day }
 ) {
-  const book = await selectBook(sql, card);
   const open = openPeriodOf(book, today);
   const expected = bills
-    .filter(bill => !bill.row && cardOf(bill, [card]))
+    .filter(bill => !bill.row && cardOf(bill, [book.card]))
     .map(({ date, amountMinor }) => ({ date, amountMinor: amountMinor ?? 0, planned: true }));
   const span = { from: addMonths(open, -1), to: addMonths(open, 1), expected };
   const run = await selectStatements(sql, book, span, today);

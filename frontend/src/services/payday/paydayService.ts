@@ -18,6 +18,7 @@ import {
 import { z } from 'zod';
 import { selectBills } from '../bills/billQueries';
 import { billsOutlook, byDate, type Expected, selectPlanned } from '../bills/expected';
+import { selectBooks } from '../cards/cardQueries';
 import { selectMainIds } from '../categories/categoryQueries';
 import type { ServiceContext } from '../context';
 import { defineFact } from '../database/facts';
@@ -77,8 +78,8 @@ async function selectUntilPayday(sql: Sql, wallet: Wallet, today: Day): Promise<
   const payday = paydayOf(pay, today);
 
   const cards = [];
-  for (const card of wallet.cards)
-    cards.push(await selectCardOutlook(sql, card, expected, { today, payday }));
+  for (const book of await selectBooks(sql, wallet.cards))
+    cards.push(await selectCardOutlook(sql, book, expected, { today, payday }));
   const items = expected
     .filter(item => item.date < payday && !cardOf(item, wallet.cards))
     .map(item => expectedItem(item, today))
