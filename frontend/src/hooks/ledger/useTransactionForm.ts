@@ -11,6 +11,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/services';
 import type { LedgerRow } from '../../services/ledger/ledgerQueries';
+import { usePreferences } from '../../stores/preferences';
 import { showToast } from '../../stores/toast';
 import { useConfirmPayment } from '../bills/useConfirmPayment';
 import { amountText } from '../form/typedFields';
@@ -63,7 +64,7 @@ export function useTransactionForm({ row, original, ...subject }: FormSubject) {
       currency: source?.foreign?.currency ?? LIRA,
       rate: writeTypedDecimal(source?.foreign?.rate),
       categoryId: row?.categoryId ?? subject.categoryId ?? null,
-      cardId: source?.cardId ?? null,
+      cardId: source ? (source.cardId ?? null) : usePreferences.getState().formCardId,
       propertyId: source?.propertyId ?? subject.propertyId ?? null,
       note: source?.note ?? '',
       scope: source?.scope ?? formScope,
