@@ -41,16 +41,16 @@ type ValuesOf<Row, Field> = Row extends unknown ? NonNullable<Row[Field & keyof 
 
 /** A cell of a dated list holds one entry. */
 type Values = {
-  [Field in Exclude<FieldsOf<Typed>, Unworded | 'valuations' | 'shareChanges'>]: ValuesOf<
-    Data,
-    Field
-  >;
+  [Field in Exclude<FieldsOf<Typed>, 'valuations' | 'shareChanges'>]: ValuesOf<Data, Field>;
 } & {
   valuations: Valuation;
   shareChanges: { date: string; share: Share };
 };
 type Writers = {
-  [Field in keyof Values]: (value: Values[Field], row: Partial<Values>) => string | undefined;
+  [Field in Exclude<keyof Values, Unworded>]: (
+    value: Values[Field],
+    row: Partial<Values>
+  ) => string | undefined;
 };
 
 const isLabelled = (field: string): field is keyof typeof clashes.fields => field in clashes.fields;
