@@ -1,4 +1,4 @@
-import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
+import { mkdtemp, readdir, readFile, rename, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { personOf, signInAt } from '@evcek/backend/__tests__/support/client';
@@ -30,7 +30,7 @@ describe('the local server on disk', () => {
     expect(mail).toMatch(/^To: uye@example.com\n[^]*Doğrulama kodunuz: \d{8}/);
   });
 
-  it('refuses a folder in use, and opens it with its rows once that server is killed', async () => {
+  it('refuses a folder in use, and opens it with its rows, even elsewhere, once that server is killed', async () => {
     const { id, session } = await signInOnce();
     const row = rowIn(id);
     const other = runNode(['--eval', START, dataDir]);
@@ -41,6 +41,7 @@ describe('the local server on disk', () => {
       await other.stop('SIGKILL');
     }
 
+    await rename(dataDir, (dataDir += '-moved'));
     const { url, close } = await start();
     expect(await personOf(url, session).rows().finally(close)).toMatchObject([row]);
   });

@@ -47,7 +47,9 @@ export function createDeletionService(context: StoreContext, onFault: (error: un
     /** Sweeps now and at intervals. Returns the way to stop. */
     start() {
       let sweeping = sweep();
-      const timer = setInterval(() => (sweeping = sweeping.then(sweep)), SWEEP_MINUTES * 60_000);
+      const timer = setInterval(() => {
+        sweeping = sweeping.then(sweep);
+      }, SWEEP_MINUTES * 60_000);
       return () => {
         clearInterval(timer);
         stopper.abort();
