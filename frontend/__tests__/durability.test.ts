@@ -86,7 +86,7 @@ test('a 1.0 phone database opens whole', async () => {
     phone.goals.list(),
     phone.unsent.list(),
   ];
-  expect((await Promise.all(lists)).map(list => list.length)).toEqual([25, 8, 4, 4, 3, 1]);
+  expect((await Promise.all(lists)).map(list => list.length)).toEqual([27, 8, 4, 4, 3, 1]);
 
   const rows = await phone.database.read(sql => selectRaw(sql, 'data IS NOT NULL'));
   expect(new Set(rows.map(({ kind }) => kind)).size).toBe(9);

@@ -27,7 +27,7 @@ describe.each(['A', 'B'])('when %s reconnects first', first => {
       today,
       month,
       later: () => server.skipMinutes(1),
-      reconnect: () => (first === 'A' ? syncInTurn(a, b, a) : syncInTurn(b, a, b)),
+      reconnect: () => (first === 'A' ? syncInTurn(a, b, a, b) : syncInTurn(b, a, b, a)),
       clashes: async () => (await both(phone => phone.clashes.list())).flat(),
       /** The phone that meets the other's change while its own is unsent. */
       finder: first === 'A' ? b : a,
@@ -346,6 +346,17 @@ describe.each(['A', 'B'])('when %s reconnects first', first => {
         expect(await t.clashes()).toEqual([]);
       }
     );
+  });
+
+  it('a payment stays when a form that still shows it unpaid deletes it', async () => {
+    const { a, b, ...t } = await twoPhones();
+    const row = await t.sharedRow(40_000);
+    await a.bills.pay(row);
+    await t.reconnect();
+    await b.transactions.remove(row);
+    await t.reconnect();
+    await t.expectOnBoth([{ status: 'realised' }]);
+    expect(await b.clashes.list()).toMatchObject([{ data: null }]);
   });
 
   it('a row that was put off stays unpaid when auto-pay later pays it elsewhere', async () => {

@@ -43,11 +43,11 @@ export function sideOf(kind: Kind, version: Version, base: Base): Side {
     const byCell = base.unknown || (base.data && side.data);
     const age = byCell ? timeOf(stamp) - timeOf(stampOf(base, name)) : side.stamp - base.stamp;
 
+    // In a row of format 1 a blank may have been typed, though an absent field cannot have been.
+    const saysSomething = base.unknown ? !!cell : !isBlank(cell);
     const differs = base.data
       ? !side.data || cellText(cell) !== cellText(before.get(name))
-      : base.unknown
-        ? !!cell
-        : !isBlank(cell);
+      : saysSomething;
     // Bookkeeping alone changes a cell without stamping it.
     if (age === 0 && differs && base.data) return PRECEDENCE.app;
     const meant = side.data ? isTyped(side, name) : originOf(stamp) === 'person';

@@ -15,7 +15,7 @@ export interface Loss {
   edited?: string[];
 }
 
-interface Reconciled {
+export interface Reconciled {
   merged: Version;
   losses: Loss[];
 }

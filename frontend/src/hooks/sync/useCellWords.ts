@@ -156,7 +156,7 @@ export function useCellWords() {
       const order =
         rulesOf(kind).together?.find(([first]) => first === cell) ?? Object.keys(fields);
       const words = order.map(field => {
-        const write = writers[field as keyof Values] as
+        const write = writers[field as keyof Writers] as
           ((value: unknown, row: Data) => string) | undefined;
         const value = fields[field] ?? null;
         return (

@@ -3,9 +3,11 @@ import {
   differingCells,
   type Kind,
   type KindInput,
+  originOf,
   patched,
   rulesOf,
   type Scope,
+  stampOf,
 } from '@evcek/core';
 import { batchesOf } from './batches';
 import { type Clash, listClashes } from './clashes';
@@ -15,7 +17,6 @@ import { type RestoredRow, restoreRows } from './restoreRows';
 import { takeBack } from './undo';
 import type { Change, WriteSession } from './writeSession';
 
-export { otherScope } from './records';
 export type { Change, Table } from './writeSession';
 
 export interface RecordKey {
@@ -93,10 +94,28 @@ export function createRecordWriter(session: WriteSession) {
     }
   }
 
+  /** Those of the rows that were read as unpaid, and that someone has paid since. */
+  async function paidSince(kind: Kind, rows: readonly RecordKey[]) {
+    const { payment } = rulesOf(kind);
+    if (!payment) return [];
+    const unpaid = rows.filter(row => payment.status in row && !payment.isPaid(row));
+    const held = await heldCopies(session, kind, idsOf(unpaid));
+    return unpaid.filter(({ id, scope }) => {
+      const now = held(id, scope);
+      return (
+        now?.data && payment.isPaid(now.data) && originOf(stampOf(now, payment.status)) !== 'app'
+      );
+    });
+  }
+
+  /** A payment outranks a delete that did not know of it, and the delete is listed as a clash. */
   async function removeMany(kind: Kind, keys: readonly RecordKey[], options?: RemoveOptions) {
     for (const batch of batchesOf(keys)) {
-      const edits = batch.map(({ id, scope }) => ({ id, scope, data: null }));
+      const deleted = ({ id, scope }: RecordKey) => ({ kind, id, scope, cell: null, data: null });
+      const paid = await paidSince(kind, batch);
+      const edits = batch.filter(row => !paid.includes(row)).map(deleted);
       await applyEdits(session, kind, edits, editOptions(options));
+      if (!options?.automatic) await listClashes(session, paid.map(deleted));
     }
   }
 

@@ -5,6 +5,7 @@ import {
   NO_BASE,
   placedOver,
   reconcile,
+  type Reconciled,
   rulesOf,
   successorOf,
   type Version,
@@ -48,12 +49,8 @@ interface Outcome {
   clashes: Clash[];
 }
 
-function outcomeOf(
-  row: RawRecord,
-  mine: RawRecord,
-  base: Base,
-  { losses }: ReturnType<typeof reconcile>
-) {
+/** The merged `row`, and the clashes to list for it. */
+function outcomeOf(row: RawRecord, mine: RawRecord, base: Base, { losses }: Reconciled): Outcome {
   const { kind, id, scope } = row;
   const forUndo = (lost: object | null) =>
     lost === mine.data ? { base: base.data } : { wonAt: mine.stamp };

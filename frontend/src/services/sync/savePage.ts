@@ -17,7 +17,6 @@ export async function savePage(writer: RecordWriter, page: SyncPage, user: User)
   await mergeRows(writer, rows);
   if (await caughtUp.read(writer)) await listOverpaid(writer, rows);
   // Repair writes as the user, whose record learns of a new household only after this page.
-
   await repair({ ...writer, user: page.user }, { rows, complete: !page.more });
   await writeIfChanged(writer, pullCursor, page.cursor);
   if (!page.more && (await writeIfChanged(writer, caughtUp, true))) writer.touch('facts');
