@@ -71,6 +71,7 @@ test('a doubtful date is shown both ways, and an unreadable row can be completed
   await choose(app, 'Tarih;Açıklama;Tutar\n03/02/2027;MANAV;-100\n03/04/2027;KASAP;iki yüz\n');
   await expect(app.option('3 Şubat 2027')).toBeChecked();
   await app.choose('2 Mart 2027');
+  await expect(app.option('2 Mart 2027')).toBeChecked();
   await app.tap('İncele');
   await app.fill('Lira tutarı', '200');
   await app.answer('Yeni işlem olarak ekle');

@@ -37,7 +37,7 @@ export const importing = {
     'This card is shared. New and matched rows become shared, and the household sees them.',
   balanceAgrees: 'The amounts agree with the file’s balance',
   balanceBreaks_one:
-    'The amounts disagree with the file’s balance at row {{row}}. A row may be missing, or a column misread.',
+    'The amounts disagree with the file’s balance in {{count}} place, at row {{row}}. A row may be missing, or a column misread.',
   balanceBreaks_other:
     'The amounts disagree with the file’s balance in {{count}} places, first at row {{row}}. Rows may be missing, or a column misread.',
   unreadableRows_one: '{{count}} row could not be read and will not be added.',

@@ -25,7 +25,11 @@ export function LineForm({ item, onAdd }: { item: Item; onAdd: (values: LineChoi
       date: item.date ? dates.numeric(item.date) : '',
       amountMinor: amountText(item.line.currency ? null : item.amountMinor),
     },
-    save: values => Promise.resolve(values).then(onAdd),
+    save({ date, amountMinor }) {
+      // A date that the file gave must go on following how the file is read.
+      onAdd({ amountMinor, date: date === item.line.date ? undefined : date });
+      return Promise.resolve();
+    },
   });
   return (
     <>

@@ -144,6 +144,7 @@ export function LineSheet(props: LineSheetProps) {
       )}
       {isIncomplete(item) ? (
         <LineForm
+          key={item.date}
           item={item}
           onAdd={values => state.chooseLine(item, { ...values, type: typeOf(item) })}
         />
