@@ -1,5 +1,5 @@
-import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
+import { announce } from './announce';
 
 const READING_MS = 4000;
 const ACTING_MS = 8000;
@@ -23,7 +23,7 @@ export function hideToast() {
 }
 
 export function showToast(content: ToastContent) {
-  AccessibilityInfo.announceForAccessibility(content.text);
+  announce(content.text);
   Toast.show({
     type: 'plain',
     props: content,

@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 import type { Action } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Layout';
+import { LiveText } from '../ui/SpokenText';
 import { Tap } from '../ui/Tap';
-import { Text } from '../ui/Text';
 
 interface StepperProps {
   title: string;
@@ -15,9 +15,9 @@ interface StepperProps {
 /** A month or a year between two arrows. */
 export function Stepper({ title, previous, next, onTitlePress }: StepperProps) {
   const words = (
-    <Text look="heading" align="center" aria-live="polite" style={styles.title}>
+    <LiveText look="heading" align="center" style={styles.title}>
       {title}
-    </Text>
+    </LiveText>
   );
   return (
     <Row style={styles.row}>

@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
+import { useCovered } from '../../hooks/session/useLock';
 import type { Tone } from '../../styles/palette';
 import { usePalette } from '../../styles/theme';
 import { radius, space } from '../../styles/tokens';
 import { type Action, Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
+import { AlertText } from './SpokenText';
 import { Text } from './Text';
 
 const ICONS: Record<Tone, IconName> = {
@@ -25,13 +27,16 @@ interface NoticeProps {
 export function Notice({ text, tone = 'accent', icon = ICONS[tone], action }: NoticeProps) {
   const palette = usePalette();
   const backgroundColor = tone === 'accent' ? palette.surface : palette[`${tone}Tint`];
+  // Screens live on under the lock, and must not speak through it.
+  const covered = useCovered();
+  const Words = tone === 'expense' && !covered ? AlertText : Text;
   return (
     <View style={[styles.notice, { backgroundColor }]}>
       <Row style={styles.message}>
         <Icon name={icon} colour={tone} size={20} />
-        <Text look="detail" role={tone === 'expense' ? 'alert' : undefined} style={styles.text}>
+        <Words look="detail" style={styles.text}>
           {text}
-        </Text>
+        </Words>
       </Row>
       {action && <Button kind="plain" {...action} />}
     </View>

@@ -3,6 +3,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { themedStyles, usePalette } from '../../styles/theme';
 import { radius, size, space, type } from '../../styles/tokens';
 import { Stack } from './Layout';
+import { AlertText } from './SpokenText';
 import { Detail, Text } from './Text';
 
 export interface TextBoxProps extends TextInputProps {
@@ -16,9 +17,9 @@ export interface TextBoxProps extends TextInputProps {
 
 export const ErrorText = ({ text }: { text?: string }) =>
   text ? (
-    <Text role="alert" aria-live="polite" look="detail" colour="expense">
+    <AlertText look="detail" colour="expense">
       {text}
-    </Text>
+    </AlertText>
   ) : null;
 
 export function TextBox({
@@ -43,6 +44,7 @@ export function TextBox({
       )}
       <TextInput
         aria-label={label}
+        accessibilityHint={error ?? hint}
         placeholder={compact ? label : undefined}
         placeholderTextColor={palette.muted}
         {...props}

@@ -1,7 +1,9 @@
 import {
   authenticateAsync,
   AuthenticationType,
+  getEnrolledLevelAsync,
   isEnrolledAsync,
+  SecurityLevel,
   supportedAuthenticationTypesAsync,
 } from 'expo-local-authentication';
 import type { Biometrics } from './types';
@@ -11,6 +13,8 @@ const CANCELLATIONS = ['user_cancel', 'system_cancel', 'app_cancel', 'user_fallb
 export const biometrics: Biometrics = {
   async enrolled() {
     if (!(await isEnrolledAsync())) return null;
+    // Such as the camera's face unlock on many Android phones, which a photograph can pass.
+    if ((await getEnrolledLevelAsync()) === SecurityLevel.BIOMETRIC_WEAK) return null;
     const kinds = await supportedAuthenticationTypesAsync();
     return kinds.includes(AuthenticationType.FINGERPRINT) ? 'fingerprint' : 'face';
   },
@@ -22,6 +26,7 @@ export const biometrics: Biometrics = {
       cancelLabel: cancel,
       fallbackLabel: '',
       disableDeviceFallback: true,
+      biometricsSecurityLevel: 'strong',
     });
     if (result.success) return 'passed';
     return CANCELLATIONS.includes(result.error) ? 'cancelled' : 'failed';

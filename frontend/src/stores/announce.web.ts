@@ -1,0 +1,2 @@
+/** A browser's screen reader speaks live regions by itself. */
+export const announce = () => undefined;
