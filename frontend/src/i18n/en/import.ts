@@ -35,11 +35,11 @@ export const importing = {
   cardNeeded: 'First choose the card that this file is for.',
   sharedCard:
     'This card is shared. New and matched rows become shared, and the household sees them.',
-  balanceAgrees: 'The amounts agree with the file’s balance',
+  balanceAgrees: 'The amounts agree with the “{{column}}” column',
   balanceBreaks_one:
-    'The amounts disagree with the file’s balance in {{count}} place, at row {{row}}. A row may be missing, or a column misread.',
+    'The amounts disagree with the “{{column}}” column in {{count}} place, at row {{row}}. A row may be missing, or a column misread.',
   balanceBreaks_other:
-    'The amounts disagree with the file’s balance in {{count}} places, first at row {{row}}. Rows may be missing, or a column misread.',
+    'The amounts disagree with the “{{column}}” column in {{count}} places, first at row {{row}}. Rows may be missing, or a column misread.',
   unreadableRows_one: '{{count}} row could not be read and will not be added.',
   unreadableRows_other: '{{count}} rows could not be read and will not be added.',
   purchasesMissing:

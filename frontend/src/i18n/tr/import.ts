@@ -31,9 +31,9 @@ export const importing = {
   noCard: 'Hiçbiri',
   cardNeeded: 'Önce dosyanın hangi karta ait olduğunu seçin.',
   sharedCard: 'Bu kart ortak. Yeni ve eşleşen işlemler Ortak olur, hanedeki herkes görür.',
-  balanceAgrees: 'Tutarlar dosyadaki bakiyeyle tutuyor',
+  balanceAgrees: 'Tutarlar “{{column}}” sütunuyla tutuyor',
   balanceBreaks:
-    'Tutarlar dosyadaki bakiyeyle {{count}} yerde tutmuyor (ilki satır {{row}}). Dosyada satır eksik olabilir veya bir sütun yanlış okunmuştur.',
+    'Tutarlar “{{column}}” sütunuyla {{count}} yerde tutmuyor (ilki satır {{row}}). Dosyada satır eksik olabilir veya bir sütun yanlış okunmuştur.',
   unreadableRows: '{{count}} satır okunamadı ve eklenmeyecek.',
   purchasesMissing:
     'Bir kart ödemesi var ({{amount}}), ama o ekstrenin harcamaları kayıtlarınızda yok. O ekstreyi de aktarın veya ödemeyi ekstre tutarı olarak kaydedin.',
@@ -118,7 +118,7 @@ export const importing = {
       out: 'Çıkan para',
       in: 'Giren para',
       direction: 'Gelir veya gider',
-      balance: 'Bakiye',
+      balance: 'Hesaptaki para',
       currency: 'Para birimi',
       category: 'Kategori',
       instalment: 'Taksit',

@@ -102,6 +102,7 @@ export function Columns({ layout, onCorrect }: ColumnsProps) {
   const { t } = useTranslation();
   const sheet = useSheet();
   const { balanceBreaks: breaks, columns, roles } = layout;
+  const column = columns[roles.indexOf('balance')]?.name || t('importing.columns.roles.balance');
   const used = columns.flatMap(({ name }, index) => (name && roles[index] ? name : []));
 
   function correct(format: Partial<Format> | null) {
@@ -115,14 +116,14 @@ export function Columns({ layout, onCorrect }: ColumnsProps) {
       {breaks?.[0] !== undefined && (
         <Notice
           tone="warning"
-          text={t('importing.balanceBreaks', { count: breaks.length, row: breaks[0] })}
+          text={t('importing.balanceBreaks', { column, count: breaks.length, row: breaks[0] })}
         />
       )}
       <RowsCard>
         <MenuRow
           icon="grid"
           title={t('importing.columns.title')}
-          detail={breaks?.length === 0 ? t('importing.balanceAgrees') : used.join(', ')}
+          detail={breaks?.length === 0 ? t('importing.balanceAgrees', { column }) : used.join(', ')}
           onPress={sheet.open}
         />
       </RowsCard>
