@@ -28,7 +28,7 @@ const formSchemaFor = (rentMinor: number | null) =>
     .object({ mode: z.enum(RENEWAL_MODES), percent: z.string(), amount: z.string() })
     .transform(({ mode, percent, amount }, context) => {
       const rise = mode === 'percent' && readField(context, mode, parsePercent(percent, 'rise'));
-      if (rise === undefined) return z.NEVER;
+      if (rise === undefined) return { amountMinor: undefined };
       const reading = rise ? changedByPercent(rentMinor ?? 0, rise) : parseAmount(amount);
       return { amountMinor: readField(context, mode, reading, 'validation.amount') };
     });

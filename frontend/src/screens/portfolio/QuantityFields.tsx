@@ -17,8 +17,8 @@ import { PositionPreview } from './PositionPreview';
 const DAYS_UNTIL_UNQUOTED = 10;
 
 const PRICES = {
-  manualPrice: { currency: 'priceCurrency', label: 'unitPrice', currencyLabel: 'priceCurrency' },
-  avgCost: { currency: 'currency', label: 'avgCost', currencyLabel: 'costCurrency' },
+  manualPrice: { currency: 'priceCurrency', priceKey: 'unitPrice', currencyKey: 'priceCurrency' },
+  avgCost: { currency: 'currency', priceKey: 'avgCost', currencyKey: 'costCurrency' },
 } as const;
 
 type PriceFieldProps = HoldingForm & { name: keyof typeof PRICES; hint: string };
@@ -27,7 +27,7 @@ type PriceFieldProps = HoldingForm & { name: keyof typeof PRICES; hint: string }
 function PriceField({ form: { control }, typed, name, hint }: PriceFieldProps) {
   const { t } = useTranslation();
   const words = useHoldingWords();
-  const { currency, label, currencyLabel } = PRICES[name];
+  const { currency, priceKey, currencyKey } = PRICES[name];
   const { value, problem } = parseUnitPrice(typed[name], typed[currency]);
   const unit = words.unit(typed.assetClass, typed.symbol);
   return (
@@ -35,17 +35,17 @@ function PriceField({ form: { control }, typed, name, hint }: PriceFieldProps) {
       <DecimalField
         control={control}
         name={name}
-        label={t(`holding.${label}`)}
+        label={t(`holding.${priceKey}`)}
         hint={value ? `${words.price(value, typed[currency])} / ${unit}` : hint}
         problem={problem}
       />
       <Detail aria-hidden colour="text">
-        {t(`holding.${currencyLabel}`)}
+        {t(`holding.${currencyKey}`)}
       </Detail>
       <SegmentField
         control={control}
         name={currency}
-        label={t(`holding.${currencyLabel}`)}
+        label={t(`holding.${currencyKey}`)}
         options={COST_CURRENCIES.map(code => ({ value: code, label: code }))}
       />
     </Stack>

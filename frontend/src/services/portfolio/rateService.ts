@@ -31,7 +31,10 @@ const FORM_WAIT_MS = 3000;
 const within = (ms: number, work: Promise<unknown>) =>
   new Promise<void>(resolve => {
     const timer = setTimeout(resolve, ms);
-    const end = () => resolve(clearTimeout(timer));
+    function end() {
+      clearTimeout(timer);
+      resolve();
+    }
     work.then(end, end);
   });
 

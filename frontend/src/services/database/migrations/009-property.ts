@@ -10,6 +10,9 @@ CREATE TABLE propertyTotals (
   PRIMARY KEY (propertyId, period, type)
 ) WITHOUT ROWID;
 
+CREATE INDEX ledger_property_planned ON ledger (propertyId, type, date)
+WHERE propertyId IS NOT NULL AND status = 'planned';
+
 CREATE TRIGGER property_row_entered AFTER INSERT ON ledger WHEN ${counts('NEW')} BEGIN
   INSERT INTO propertyTotals VALUES (NEW.propertyId, substr(NEW.date, 1, 7), NEW.type, NEW.amountMinor)
   ON CONFLICT DO UPDATE SET amountMinor = amountMinor + NEW.amountMinor;
