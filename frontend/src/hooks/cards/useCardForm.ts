@@ -40,7 +40,7 @@ export const useCardSubject = ({ id, fromReminder }: RouteParams['CardForm'] = {
 
 export function useCardForm({ use, replaces }: CardSubject) {
   const { t } = useTranslation();
-  const { cards } = useServices();
+  const { cards, notices } = useServices();
   const { run } = useAction();
   const today = useToday();
   const card = useOpened(use?.card);
@@ -58,12 +58,13 @@ export function useCardForm({ use, replaces }: CardSubject) {
       archived: source?.archived ?? false,
       scope: source?.scope ?? 'personal',
     },
-    save({ openingMinor: amountMinor, openingDate: date, ...fields }) {
+    async save({ openingMinor: amountMinor, openingDate: date, ...fields }) {
       const values = {
         ...fields,
         opening: amountMinor === null ? undefined : { amountMinor, date },
       };
-      return card ? cards.update(card, values) : cards.add(values, replaces?.reminderId);
+      await (card ? cards.update(card, values) : cards.add(values, replaces?.reminderId));
+      await notices.askPermission().catch(console.warn);
     },
   });
 

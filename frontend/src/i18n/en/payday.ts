@@ -61,7 +61,8 @@ export const payday = {
   noPay:
     'No salary is expected, so this runs to the start of next month. You can add yours as a template.',
   dayByDay: 'Money at hand, day by day',
-  lowest: 'Lowest with no other spending: {{amount}} ({{date}})',
+  dayByDayText: 'With no other spending',
+  lowest: 'Lowest',
   offer: 'Will the money last until payday?',
   offerText: 'Type what you have, and see how much you can spend each day.',
 } as const;

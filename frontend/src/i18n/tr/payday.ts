@@ -60,9 +60,10 @@ export const payday = {
   noPay:
     'Beklenen bir maaş olmadığı için ay başına kadar hesaplandı. Maaşınızı şablon olarak ekleyebilirsiniz.',
   dayByDay: 'Gün gün eldeki para',
-  lowest: 'Başka harcama olmazsa en düşük: {{amount}} ({{date}})',
+  dayByDayText: 'Başka harcama yapılmazsa',
+  lowest: 'En düşük',
   offer: 'Para maaş gününe yeter mi?',
-  offerText: 'Eldeki parayı yazın, günde ne kadar harcayabileceğinizi görün.',
+  offerText: 'Eldeki parayı yazın, günlük payınızı görün.',
 } as const;
 
 export const usualSpending = {

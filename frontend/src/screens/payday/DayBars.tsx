@@ -1,11 +1,12 @@
 import type { DatedAmount } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Amount } from '../../components/Amount/Amount';
 import { Card } from '../../components/ui/Card';
 import { Row } from '../../components/ui/Layout';
 import { Detail, Text } from '../../components/ui/Text';
 import { useDates } from '../../hooks/useDates';
-import { useMoney } from '../../hooks/useMoney';
+import { joinDetails } from '../../i18n/joinDetails';
 import { themedStyles } from '../../styles/theme';
 import { space } from '../../styles/tokens';
 
@@ -17,7 +18,6 @@ export function DayBars({ days }: { days: readonly DatedAmount[] }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const dates = useDates();
-  const money = useMoney();
   const amounts = days.map(day => day.amountMinor);
   const [least, most] = [Math.min(...amounts), Math.max(...amounts)];
   const lowest = days[amounts.indexOf(least)];
@@ -28,7 +28,10 @@ export function DayBars({ days }: { days: readonly DatedAmount[] }) {
   const points = (minor: number) => (minor * HEIGHT) / (top - Math.min(0, least));
   return (
     <Card>
-      <Text look="strong">{t('payday.dayByDay')}</Text>
+      <View>
+        <Text look="strong">{t('payday.dayByDay')}</Text>
+        <Detail>{t('payday.dayByDayText')}</Detail>
+      </View>
       <View aria-hidden style={styles.plot}>
         {days.map(({ date, amountMinor }) => (
           <View
@@ -49,9 +52,10 @@ export function DayBars({ days }: { days: readonly DatedAmount[] }) {
         <Detail>{dates.relative(dates.today)}</Detail>
         <Detail>{dates.short(last.date)}</Detail>
       </Row>
-      <Detail>
-        {t('payday.lowest', { date: dates.relative(lowest.date), amount: money.lira(least) })}
-      </Detail>
+      <Row accessible spread>
+        <Text>{joinDetails(t('payday.lowest'), dates.relative(lowest.date))}</Text>
+        <Amount minor={least} colour={least < 0 ? 'expense' : 'text'} />
+      </Row>
     </Card>
   );
 }
