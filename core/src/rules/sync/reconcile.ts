@@ -40,7 +40,9 @@ function decideWhole(kind: Kind, [mine, theirs]: [Side, Side], payer?: Side): Re
  */
 export function reconcile(kind: Kind, own: Version, pulled: Version, base: Base): Reconciled {
   if (pulled.stamp === base.stamp) {
-    return { merged: own.stamp === base.stamp ? pulled : own, losses: [] };
+    if (own.stamp === base.stamp) return { merged: pulled, losses: [] };
+    // A moved row's base is from the other space, where the same stamp may mean another version.
+    if (base.unknown || isSameContent(kind, pulled, base)) return { merged: own, losses: [] };
   }
   if (rulesOf(kind).compareWhole || (!own.data && !pulled.data)) {
     return { merged: mergeVersions(kind, own, pulled), losses: [] };

@@ -1,6 +1,6 @@
 /** What happens around the people: syncs that go well or badly, and changes on the server. */
 import { KINDS, type PushResult, type SyncRow } from '@evcek/core';
-import { valuesIn } from './history';
+import { nameOf, valuesIn } from './history';
 import { tap, useTheApp } from './people';
 import type { Handset, Role, World } from './world';
 
@@ -58,8 +58,14 @@ async function takeCensus(world: World) {
   for (const role of ROLES) world.households[role] = (await world.people[role].me()).householdId;
 }
 
-/** The question before closing says that the owner's own budgets and categories stay. */
-async function close({ people, excused }: World, role: Role) {
+/** The app syncs first, and its question says that the owner's own budgets and categories stay. */
+async function close(world: World, role: Role) {
+  const { people, excused } = world;
+  if (!world.households[role]) return;
+  await syncOn(
+    world,
+    world.phones.find(phone => phone.role === role)!
+  );
   const shared = (await people[role].rows()).filter(row => row.space !== people[role].id);
   await people[role].call('DELETE /household');
   for (const row of shared.filter(({ kind }) => KINDS[kind].sharing === 'perSpace')) {
@@ -105,13 +111,17 @@ const allRows = async ({ people }: World) => [
  * another change to that row was made unaware of it.
  */
 async function excuseRestore(world: World, before: SyncRow[]) {
-  const safe = new Set((await allRows(world)).flatMap(valuesIn));
-  const forgotten = before.flatMap(valuesIn).filter(value => !safe.has(value));
+  const after = await allRows(world);
+  const kept = new Set(after.map(row => JSON.stringify(row)));
+  const forgotten = before.filter(row => !kept.has(JSON.stringify(row)));
+  const safe = new Set(after.flatMap(valuesIn));
+
   for (const phone of world.phones) {
     const own = await phone.rows(`createdBy = '${phone.user.getState().id}'`);
     for (const value of own.flatMap(valuesIn)) safe.add(value);
   }
-  for (const value of forgotten) (safe.has(value) ? world.forgotten : world.excused).add(value);
+  for (const row of forgotten) world.forgotten.add(nameOf(row));
+  for (const value of forgotten.flatMap(valuesIn)) if (!safe.has(value)) world.excused.add(value);
 }
 
 async function backUpOrRestore(world: World) {

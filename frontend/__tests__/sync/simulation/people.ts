@@ -31,9 +31,11 @@ async function act(
   });
   const after = (await originalsOn(phone)).flatMap(valuesIn);
   const [added, gone] = [without(after, before), without(before, after)];
+  const isCopied = (value: string) =>
+    /\d$/.test(value) && before.some(old => old.endsWith(value.slice(-7)));
   const action: Action = {
     name: intent.name,
-    typed: added.filter(value => value.startsWith(`${intent.kind} `)),
+    typed: added.filter(value => value.startsWith(`${intent.kind} `) && !isCopied(value)),
     dropped: gone.filter(value => intent.replaces?.includes(value) ?? true),
     wrote: (await phone.rows('queued')).filter(row => !rowsBefore.has(JSON.stringify(row))),
     era: phone.era,
@@ -61,6 +63,7 @@ async function actUndoably(
       undo()
     );
     action.typed = [];
+    action.wrote = action.wrote.filter(row => row.data);
     action.dropped = without(action.dropped, added);
   };
 }
@@ -77,9 +80,9 @@ function openForm(world: World, phone: Handset, kind: Kind, opened: Stored<Kind>
     archived: !shown,
   };
   const value = chosen[field] ?? (field.endsWith('Minor') ? world.amount() : world.text());
-  // Pausing a bill says that it takes its unpaid rows.
-  const replaces =
-    field === 'active' ? undefined : valuesIn({ kind, id: opened.id, data: [shown] });
+  // Pausing a bill takes its unpaid rows, and a part payment set to unpaid is the whole bill again.
+  const meansMore = field === 'active' || (field === 'status' && 'partOf' in opened);
+  const replaces = meansMore ? undefined : valuesIn({ kind, id: opened.id, data: [shown] });
   const row = opened as Stored<'goal'>;
   return () =>
     actUndoably(world, phone, { name: `${kind} form: ${field}`, kind, replaces }, () =>

@@ -61,7 +61,7 @@ export async function createWorld(server: TestServer, seed: number) {
     leaks: [] as SyncRow[],
     /** Values that a closed household or a restore took, as documented. */
     excused: new Set<string>(),
-    /** Values that a restore took from the server while a phone still held them. */
+    /** Rows of which a restore took a change from the server. */
     forgotten: new Set<string>(),
     restore: null as (() => Promise<void>) | null,
   };

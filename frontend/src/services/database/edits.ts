@@ -72,20 +72,20 @@ export async function applyEdits(
   function versionFor(given: Edit['data'], own?: RawRecord, left?: RawRecord): Version | null {
     if (!given)
       return own?.data || evenIfAbsent ? { ...stampsOfDelete(writing, own), data: null } : null;
-    const before = own?.data ? own : left;
+    const before = left ?? own;
     const data = completed && !exact ? completed(given, before?.data ?? null, author) : given;
     if (!before?.data) return { ...stampsOfNewRow(writing, own), data };
 
     const cells = editedCells(kind, before.data, data);
     if (!left) return cells && { ...stampsOfEdit(writing, cells, before), data };
-    const moved = [...(cells ?? []), SCOPE_CELL];
-    return { ...stampsOfEdit(writing, moved, before, before === left ? own : left), data };
+    return { ...stampsOfEdit(writing, [...(cells ?? []), SCOPE_CELL], left, own), data };
   }
 
   const records: RawRecord[] = [];
   for (const { id, scope, data } of edits) {
     const [own, other] = [held(id, scope), held(id, otherScope(scope))];
-    const left = data && other?.data && sharing === 'moved' ? other : undefined;
+    // A row that sync has left live in both spaces is for repair to decide.
+    const left = data && other?.data && !own?.data && sharing === 'moved' ? other : undefined;
     const version = versionFor(data, own, left);
     if (!version) continue;
     if (!isSoundId(kind, id, version.data)) throw new Error(`A ${kind} cannot have the id ${id}`);

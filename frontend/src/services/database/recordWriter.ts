@@ -82,7 +82,8 @@ export function createRecordWriter(session: WriteSession) {
           continue;
 
         const [own, other] = [held(id, opened.scope), held(id, otherScope(opened.scope))];
-        const now = !own?.data && other?.data && sharing === 'moved' ? other : own;
+        const isThere = other?.data && sharing === 'moved' && (newScope ?? !own?.data);
+        const now = isThere ? other : own;
         if (options?.automatic && !now?.data) continue;
         const scope: Scope = newScope ?? now?.scope ?? opened.scope;
         const { data, losses } = patched(kind, was, wanted, now);
