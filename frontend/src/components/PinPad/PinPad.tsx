@@ -9,6 +9,7 @@ import type { Action } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { KeyboardDigits } from '../ui/KeyboardDigits';
 import { Row, Stack } from '../ui/Layout';
+import { LiveText } from '../ui/SpokenText';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 import { ErrorText } from '../ui/TextBox';
@@ -54,9 +55,9 @@ export function PinPad({ prompt, error, onEntered, extra }: PinPadProps) {
   return (
     <Stack gap="s" style={styles.pad}>
       {!covered && <KeyboardDigits value={pin} onChange={enter} />}
-      <Text look="strong" align="center" aria-live="polite">
+      <LiveText look="strong" align="center">
         {prompt}
-      </Text>
+      </LiveText>
       <Row
         gap="m"
         accessible

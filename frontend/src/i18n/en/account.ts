@@ -76,7 +76,8 @@ export const lock = {
     face: 'Face recognition',
     fingerprint: 'Fingerprint',
   },
-  noBiometrics: 'This device has no face or fingerprint enrolled. You will unlock with the PIN.',
+  noBiometrics:
+    'This device has no fingerprint or secure face unlock enrolled. You will unlock with the PIN.',
   prompt: 'Unlock Evcek',
   usePin: 'Use PIN',
   biometricsFailed: 'You could not be verified. Use your PIN.',

@@ -72,7 +72,8 @@ export const lock = {
     face: 'Yüz tanıma',
     fingerprint: 'Parmak izi',
   },
-  noBiometrics: 'Bu cihazda kayıtlı yüz veya parmak izi yok. Kilidi PIN ile açacaksınız.',
+  noBiometrics:
+    'Bu cihazda yeterince güvenli bir yüz tanıma veya parmak izi kaydı yok. Kilidi PIN ile açacaksınız.',
   prompt: "Evcek'in kilidini açın",
   usePin: 'PIN kullan',
   biometricsFailed: 'Kimliğiniz doğrulanamadı. PIN ile devam edin.',
