@@ -1,8 +1,9 @@
 import { maskAmounts } from '@evcek/core';
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, useEffect } from 'react';
 import { Card } from '../../components/ui/Card';
 import { Text } from '../../components/ui/Text';
 import { useMoney } from '../../hooks/useMoney';
+import { announce } from '../../stores/announce';
 import { themedStyles } from '../../styles/theme';
 import { space } from '../../styles/tokens';
 
@@ -12,12 +13,18 @@ interface BubbleProps extends PropsWithChildren {
   own?: boolean;
   /** Set where the first line says what is being answered. */
   headed?: boolean;
+  /** Set on a reply that has just come. */
+  spoken?: boolean;
 }
 
-export function Bubble({ text, own, headed, children }: BubbleProps) {
+export function Bubble({ text, own, headed, spoken, children }: BubbleProps) {
   const styles = useStyles();
   const { masked } = useMoney();
-  const lines = (masked ? maskAmounts(text) : text).split('\n');
+  const shown = masked ? maskAmounts(text) : text;
+  useEffect(() => {
+    if (spoken) announce(shown);
+  }, [spoken, shown]);
+  const lines = shown.split('\n');
   const heading = headed && lines.length > 1 ? lines.shift() : undefined;
   return (
     <Card accessible style={[styles.bubble, own ? styles.question : styles.reply]}>

@@ -1,5 +1,5 @@
 import { dayAt } from '@evcek/core';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, ScrollView, StyleSheet } from 'react-native';
 import { pageMargins } from '../../components/Screen/PageScroll';
@@ -13,7 +13,13 @@ import type { ChatMessage } from '../../services/assistant/chatQueries';
 import { space } from '../../styles/tokens';
 import { Bubble } from './Bubble';
 
-function Message({ message, previous }: { message: ChatMessage; previous?: ChatMessage }) {
+interface MessageProps {
+  message: ChatMessage;
+  previous?: ChatMessage;
+  isNew: boolean;
+}
+
+function Message({ message, previous, isNew }: MessageProps) {
   const { t } = useTranslation();
   const dates = useDates();
   const { role, text, builtIn } = message;
@@ -23,7 +29,12 @@ function Message({ message, previous }: { message: ChatMessage; previous?: ChatM
       {(!previous || dayAt(previous.createdAt) !== day) && (
         <Detail align="center">{dates.heading(day)}</Detail>
       )}
-      <Bubble text={text} own={role === 'user'} headed={builtIn}>
+      <Bubble
+        text={text}
+        own={role === 'user'}
+        headed={builtIn}
+        spoken={isNew && role === 'assistant'}
+      >
         {role === 'assistant' && (
           <Stack>
             {builtIn && <Detail>{t('assistant.builtIn')}</Detail>}
@@ -49,6 +60,7 @@ export function Thread({ messages, pending, offers, onAsk, onEarlier }: ThreadPr
   const { t } = useTranslation();
   const scroller = useRef<ScrollView>(null);
   const newestShown = useRef(0);
+  const [lastOldId] = useState(messages.at(-1)?.id ?? 0);
 
   /** To the start of what is new, so that a long reply is read from its first line. */
   const bringIntoView = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
@@ -75,7 +87,11 @@ export function Thread({ messages, pending, offers, onAsk, onEarlier }: ThreadPr
             newestShown.current = message.id;
           }}
         >
-          <Message message={message} previous={messages[index - 1]} />
+          <Message
+            message={message}
+            previous={messages[index - 1]}
+            isNew={index === messages.length - 1 && message.id > lastOldId}
+          />
           {index === messages.length - 1 && pending === undefined && offers.length > 0 && (
             <>
               <Detail>{t('assistant.offers')}</Detail>
