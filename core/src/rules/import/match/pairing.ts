@@ -68,7 +68,7 @@ function rulesOn(today: Day) {
       return alike && isWithin(entry, row, BILL_CATEGORY.test(entry.categoryId ?? '') ? 3 : 1.5);
     return (
       entry.categoryId === row.categoryId &&
-      BILL_CATEGORY.test(row.categoryId ?? '') &&
+      BILL_CATEGORY.test(row.categoryId) &&
       row.amountMinor !== null &&
       isWithin(entry, row, 1.25) &&
       daysApart(entry, row) <= TYPED_DAYS
