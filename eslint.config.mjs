@@ -4,6 +4,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
 import { importRules } from './scripts/importRules.mjs';
+import { phoneGlobals } from './scripts/phoneGlobals.mjs';
 
 const TESTS = ['**/__tests__/**', 'test/**'];
 
@@ -78,5 +79,6 @@ export default defineConfig(
     files: ['test/**'],
     rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
   },
+  phoneGlobals,
   importRules
 );

@@ -1,13 +1,14 @@
 /** These ship JSX or ES modules, so they are transformed along with React Native's own packages. */
 const UNCOMPILED = '@exodus|@ui-kitten|@shopify|gifted-charts-core';
+const SCRIPTS = '\\.[jt]sx?$';
 
 // The app's screens, rendered as each phone platform would render them.
 module.exports = {
   testTimeout: 120_000,
   projects: ['ios', 'android'].map(platform => {
-    const [skipped, ...others] = require(
-      `jest-expo/${platform}/jest-preset`
-    ).transformIgnorePatterns;
+    const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
+    const [skipped, ...others] = transformIgnorePatterns;
+    const [babel, options] = transform[SCRIPTS];
     return {
       displayName: platform,
       preset: `jest-expo/${platform}`,
@@ -16,8 +17,14 @@ module.exports = {
       setupFiles: ['<rootDir>/__tests__/native/setup.ts'],
       moduleNameMapper: {
         '^@evcek/ports$': '@evcek/adapters/src',
-        // The entry that Metro takes. Jest's own choice cannot be turned into worklets.
+        // The entries that Metro takes. Jest's own choice cannot be turned into worklets.
         '^(react-native-gesture-handler)/(ReanimatedSwipeable)$': '$1/src/components/$2',
+        '^(react-native-gesture-handler)/jest-utils$': '$1/src/jestUtils',
+        '^(react-native-gesture-handler)$': '$1/src',
+      },
+      // As in a phone's bundle, `import()` runs a module that is already there.
+      transform: {
+        [SCRIPTS]: [babel, { ...options, plugins: ['@babel/plugin-transform-dynamic-import'] }],
       },
       transformIgnorePatterns: [skipped.replace('(?!(', `(?!(${UNCOMPILED}|`), ...others],
     };

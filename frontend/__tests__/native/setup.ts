@@ -1,4 +1,5 @@
 // Stand-ins for the native modules. Each library's own is used where it ships one.
+import '@testing-library/react-native/dont-cleanup-after-each';
 import 'react-native-gesture-handler/jestSetup';
 
 // FlashList's set-up gives rows a size. It also swaps in an export that this version lacks.
@@ -6,8 +7,20 @@ jest.requireActual('@shopify/flash-list/jestSetup');
 jest.dontMock('@shopify/flash-list');
 
 // Hermes lacks these, and the libraries must do without them too.
-for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Locale', 'Segmenter'])
-  Reflect.deleteProperty(Intl, name);
+const MISSING: [object, string[]][] = [
+  [
+    Intl,
+    ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Locale', 'Segmenter', 'DisplayNames'],
+  ],
+  [Array.prototype, ['toSorted']],
+  [Object.getPrototypeOf(Uint8Array.prototype), ['toSorted', 'toReversed', 'with']],
+  [Array, ['fromAsync']],
+  [Object, ['groupBy']],
+  [Map, ['groupBy']],
+  [globalThis, ['crypto', 'Atomics', 'SharedArrayBuffer', 'FinalizationRegistry', 'WebAssembly']],
+];
+for (const [holder, names] of MISSING)
+  for (const name of names) Reflect.deleteProperty(holder, name);
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
@@ -25,8 +38,9 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('expo-secure-store', () => {
   const items = new Map();
   return {
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'this device only',
     getItemAsync: async (key: string) => items.get(key) ?? null,
-    setItemAsync: async (key: string, value: string) => void items.set(key, value),
+    setItemAsync: jest.fn(async (key: string, value: string) => void items.set(key, value)),
     deleteItemAsync: async (key: string) => void items.delete(key),
   };
 });
@@ -43,7 +57,9 @@ jest.mock('expo-crypto', () => {
 
 jest.mock('expo-local-authentication', () => ({
   AuthenticationType: { FINGERPRINT: 1 },
+  SecurityLevel: { BIOMETRIC_WEAK: 2, BIOMETRIC_STRONG: 3 },
   isEnrolledAsync: async () => true,
+  getEnrolledLevelAsync: jest.fn(async () => 3),
   supportedAuthenticationTypesAsync: async () => [1],
   authenticateAsync: jest.fn(),
 }));
@@ -55,17 +71,8 @@ jest.mock('expo-screen-capture', () => ({
   allowScreenCaptureAsync: jest.fn(async () => undefined),
 }));
 
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
-  SchedulableTriggerInputTypes: { DATE: 'date' },
-  setNotificationHandler: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-  scheduleNotificationAsync: jest.fn(),
-  cancelScheduledNotificationAsync: jest.fn(),
-  getPermissionsAsync: async () => ({ granted: true }),
-}));
-
-jest.mock('../../src/services/database/expoDriver', () => ({ expoFiles: { open: jest.fn() } }));
+jest.mock('expo-notifications', () => jest.requireActual('./standIns/notifications'));
+jest.mock('expo-sqlite', () => jest.requireActual('./standIns/sqlite'));
 
 // The phone is in flight mode.
 jest.mock('axios', () => ({
