@@ -1,7 +1,6 @@
 import {
   type Bill,
   firstPeriodOf,
-  MAX_LEAD_DAYS,
   MAX_TITLE_LENGTH,
   occurrenceIn,
   reminderSchema,
@@ -21,6 +20,7 @@ import { RowsCard } from '../../components/ui/Card';
 import { MenuRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
 import { Detail } from '../../components/ui/Text';
+import { useLeadOptions } from '../../hooks/bills/useLeadOptions';
 import {
   type ReminderSubject,
   useReminderForm,
@@ -29,8 +29,6 @@ import {
 import { useSheet } from '../../hooks/useSheet';
 import type { RouteProps } from '../../navigation/routes';
 import { AmountStart, TermFields } from './TermFields';
-
-const LEAD_DAYS = Array.from({ length: MAX_LEAD_DAYS + 1 }, (_, days) => days);
 
 interface TemplateLinkProps {
   linkable: Bill[];
@@ -77,6 +75,7 @@ function Form(subject: ReminderSubject) {
   const { t } = useTranslation();
   const { form, linked, link, remove } = useReminderForm(subject);
   const { control } = form;
+  const leadOptions = useLeadOptions();
   const [title, repeat, ownScope] = useWatch({ control, name: ['title', 'repeat', 'scope'] });
   const scope = linked?.scope ?? ownScope;
   const isPaidOneOff =
@@ -138,15 +137,7 @@ function Form(subject: ReminderSubject) {
             label: t(`reminders.repeats.${value}`),
           }))}
         />
-        <ChipField
-          control={control}
-          name="leadDays"
-          label={t('reminders.lead')}
-          options={LEAD_DAYS.map(count => ({
-            value: count,
-            label: count === 0 ? t('reminders.sameDay') : t('reminders.daysBefore', { count }),
-          }))}
-        />
+        <ChipField control={control} name="leadDays" {...leadOptions} />
         <Detail>{t('reminders.leadHint')}</Detail>
         {!linked && (
           <>
