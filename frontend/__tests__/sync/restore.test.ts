@@ -1,5 +1,5 @@
 import { expense, partnersOnAServer, put, syncInTurn } from './support/partners';
-import { interrupt } from './support/syncPhone';
+import { interrupt, openSyncPhone } from './support/syncPhone';
 
 const partners = partnersOnAServer();
 
@@ -43,6 +43,29 @@ describe('after the server goes back to a backup', () => {
     await member.sync.now();
     expect(member.paid()).toMatchObject({ count: 1 });
   });
+
+  it.each([0, 1])(
+    'lists the loser where a change that the server forgot meets another (%i)',
+    async first => {
+      const { server, people, owner } = await partners();
+      const phones = [owner, await openSyncPhone(server, people.owner)];
+      const amount = (amountMinor: number) => expense({ scope: 'personal', amountMinor });
+      await put(owner, 'transaction', amount(400));
+      await syncInTurn(...phones);
+      const restore = await server.backUp();
+      await put(phones[first], 'transaction', amount(420));
+      server.skipMinutes(1);
+      await put(phones[1 - first], 'transaction', amount(450));
+      await owner.sync.now();
+      await restore();
+      const { session } = await server.signIn(people.owner.email);
+      for (const phone of phones) phone.restart(session);
+
+      await syncInTurn(phones[1], owner);
+      expect(owner.paid()).toMatchObject({ amountMinor: 450 });
+      expect(await owner.clashes.list()).toMatchObject([{ data: { amountMinor: 420 } }]);
+    }
+  );
 
   it('lists the shared rows of a member who gives up waiting', async () => {
     const { member } = await restoredWithoutTwoRows();

@@ -53,6 +53,12 @@ export function reconcile(kind: Kind, own: Version, pulled: Version, base: Base)
   if (!mine.data || !theirs.data) return decideWhole(kind, sides, payer);
 
   const before = cellsOf(kind, base.data);
+  // A server that went back to a backup has left the base, so no one can tell who had seen what.
+  const mayBeUnseen = (loser: Side, name: string) =>
+    isTyped(loser, name) &&
+    (loser === mine
+      ? own.stamp === base.stamp
+      : compareStamps(stampOf(loser, name), stampOf(base, name)) < 0);
   const losses: Loss[] = [];
   const agreed: string[] = [];
   for (const name of cellNames(mine, theirs)) {
@@ -72,7 +78,7 @@ export function reconcile(kind: Kind, own: Version, pulled: Version, base: Base)
       // An undo of what both had written takes back nothing.
       const wroteItToo = looksSame(kind, winner.cells.get(name), before.get(name));
       const least = wroteItToo ? PRECEDENCE.person : PRECEDENCE.undo;
-      const matters = listed.get(name) ?? loser.claim(name) >= least;
+      const matters = listed.get(name) ?? (loser.claim(name) >= least || mayBeUnseen(loser, name));
       if (matters) losses.push({ cell: name, data: loser.data });
     } else if (Math.min(myClaim, theirClaim) === PRECEDENCE.person) {
       if (!base.unknown && compareCell(mine, theirs, name) !== 0) agreed.push(name);

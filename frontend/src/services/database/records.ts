@@ -138,8 +138,10 @@ export const groupedByKind = <Row extends { kind: Kind }>(rows: readonly Row[]) 
 
 const WRITTEN_COLUMNS = ['kind', 'id', 'scope', 'folded', ...STATE_COLUMNS];
 
-const UPSERT = `INSERT INTO records (${WRITTEN_COLUMNS.join()})
-  SELECT ${WRITTEN_COLUMNS.map((_, place) => `value ->> ${place}`).join()} FROM json_each(?) WHERE TRUE
+/** Without MATERIALIZED, SQLite would write each row out as text again for every column. */
+const UPSERT = `WITH batch AS MATERIALIZED (SELECT value FROM json_each(?))
+  INSERT INTO records (${WRITTEN_COLUMNS.join()})
+  SELECT ${WRITTEN_COLUMNS.map((_, place) => `value ->> ${place}`).join()} FROM batch WHERE TRUE
   ON CONFLICT (kind, id, scope) DO UPDATE
   SET ${['folded', ...STATE_COLUMNS].map(column => `${column} = excluded.${column}`).join()}`;
 
