@@ -44,6 +44,10 @@ export function rescheduled(
 
 const FOLLOWED = ['amountMinor', 'date', 'note', 'categoryId', 'cardId', 'propertyId'] as const;
 
+/** The fields in which a row differs from what its bill would give it. */
+export const ownFields = (row: BillRow, bill: Bill, period: Period) =>
+  FOLLOWED.filter(field => row[field] !== rowOfBill(bill, period)[field]);
+
 /** What a bill's change brings to an unpaid row: each field that the user has not changed there. */
 export function followBill(row: BillRow, period: Period, before: Bill, after: Bill, today: Day) {
   const [old, now] = [rowOfBill(before, period), rowOfBill(after, period)];

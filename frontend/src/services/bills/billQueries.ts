@@ -11,7 +11,7 @@ const LINKED = 'billPeriod IS NOT NULL';
 const WHOLE_PAYMENT = "status = 'realised' AND partOf IS NULL";
 
 /** Pairs the halves. A second reminder on a template, made on another phone, is the same bill. */
-async function selectPairs(sql: Sql) {
+export async function selectPairs(sql: Sql) {
   const templates = new Map((await selectLive(sql, 'template')).map(one => [one.id, one]));
   const byTemplate = new Map<unknown, Bill>();
   const byReminder = new Map<unknown, Bill>();
