@@ -10,6 +10,14 @@ export const wasMovedSince = (kind: Kind, version: Version, base: Base) =>
 export const isAppsAlone = (kind: Kind, version: Version) =>
   cellNames(spread(kind, version)).every(name => originOf(stampOf(version, name)) === 'app');
 
+/** Whether the app wrote this cell, and no person has written to the row since. */
+export function isLastWrittenByApp(version: Version, name: string) {
+  const written = stampOf(version, name);
+  return [written, ...Object.values(version.stamps ?? {})].every(
+    stamp => originOf(stamp) === 'app' || compareStamps(stamp, written) < 0
+  );
+}
+
 /** The `own` copy, with the household's value in each cell that no one has typed on the own one. */
 export function withOwnChanges<Row extends Version>(kind: Kind, shared: Row, own: Row): Row {
   const madeAt = stampOf(shared, OTHER_CELLS);

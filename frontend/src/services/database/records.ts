@@ -44,6 +44,9 @@ export function toStored<K extends Kind>({ id, scope, createdBy, data }: StoredC
   return Object.assign(JSON.parse(data) as KindData[K], { id, scope, createdBy });
 }
 
+/** Some indexes cover one kind, so SQLite would plan a query afresh each time a kind was bound. */
+const ofKindSql = (kind: Kind) => `kind = '${kind}'`;
+
 /** Live rows of one kind. `condition` is SQL over the `records` table. */
 export async function selectLive<K extends Kind>(
   sql: Sql,
@@ -53,8 +56,8 @@ export async function selectLive<K extends Kind>(
 ): Promise<Stored<K>[]> {
   const rows = await sql.query<StoredColumns>(
     `SELECT id, scope, createdBy, data FROM records
-     WHERE kind = ? AND data IS NOT NULL AND ${condition}`,
-    [kind, ...values]
+     WHERE ${ofKindSql(kind)} AND data IS NOT NULL AND ${condition}`,
+    values
   );
   return rows.map(toStored<K>);
 }
@@ -111,10 +114,11 @@ export async function lastChangedAt(sql: Sql, kind: Kind, scope: Scope): Promise
 
 /** What the phone holds under these ids, in either space, as a look-up. */
 export async function heldCopies<K extends Kind>(sql: Sql, kind: K, ids: readonly string[]) {
-  const rows = await selectRaw<K>(sql, 'kind = ? AND id IN (SELECT value FROM json_each(?))', [
-    kind,
-    JSON.stringify(ids),
-  ]);
+  const rows = await selectRaw<K>(
+    sql,
+    `${ofKindSql(kind)} AND id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(ids)]
+  );
   const byKey = new Map(rows.map(row => [`${row.scope} ${row.id}`, row]));
   return (id: string, scope: Scope) => byKey.get(`${scope} ${id}`);
 }
