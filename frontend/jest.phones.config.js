@@ -2,9 +2,11 @@
 const UNCOMPILED = '@exodus|@ui-kitten|@shopify|gifted-charts-core';
 const SCRIPTS = '\\.[jt]sx?$';
 
-// The app's screens, rendered as each phone platform would render them.
+// The app as each phone platform would run it, with stand-ins for the native modules.
 module.exports = {
   testTimeout: 120_000,
+  // One for each platform. More would each transform the same files on a first run.
+  maxWorkers: 2,
   projects: ['ios', 'android'].map(platform => {
     const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
     const [skipped, ...others] = transformIgnorePatterns;

@@ -8,7 +8,7 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import expected from '../import/fixtures/expected.json';
 import { entry } from '../ledger/support';
-import { install, startAccount } from './support';
+import { install, startAccount, withoutBuffer } from './support';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
@@ -27,19 +27,14 @@ function willPick({ uri, name }: File) {
   jest.mocked(getDocumentAsync).mockResolvedValueOnce({ canceled: false, assets });
 }
 
-/** The readers are first loaded in here, so they never see Node's `Buffer`, which a phone lacks. */
 async function importedLines(bytes: Uint8Array) {
   const { imports } = await startAccount();
   willPick(cached('ekstre.xls', new Uint8Array(bytes)));
-  const { Buffer } = globalThis;
-  Reflect.deleteProperty(globalThis, 'Buffer');
-  try {
+  return withoutBuffer(async () => {
     const [file, importer] = [await imports.open((await imports.pick())!), await imports.load()];
     const choices = await importer.firstChoices(file);
     return (await importer.preview(file, choices)).items.map(({ line }) => line);
-  } finally {
-    Object.assign(globalThis, { Buffer });
-  }
+  });
 }
 
 beforeEach(install);

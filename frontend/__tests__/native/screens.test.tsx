@@ -5,7 +5,7 @@ import { seedPortfolio } from '@evcek/dev/demo/portfolio';
 import { BARE_STOPS, type Stop, stopsFor } from '@evcek/test/tour/stops';
 import { screen } from '@testing-library/react-native';
 import { open, renderApp } from './screenSupport';
-import { install } from './support';
+import { install, withoutBuffer } from './support';
 
 const errors = jest.spyOn(console, 'error');
 let stops: Stop[];
@@ -15,6 +15,7 @@ beforeAll(async () => {
   await seedLedger(phone, phone);
   for (const seed of [seedReminders, seedPlanning, seedPortfolio, seedCards]) await seed(phone);
   stops = await stopsFor(phone);
+  await withoutBuffer(phone.imports.load);
   await renderApp();
 }, 300_000);
 

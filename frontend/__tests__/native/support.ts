@@ -45,3 +45,14 @@ export async function startAccount() {
 export function moveApp(state: 'background' | 'active') {
   for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) listener(state);
 }
+
+/** A phone has no `Buffer`. A library that finds one as it loads takes the runtime for Node. */
+export async function withoutBuffer<Result>(work: () => Promise<Result>) {
+  const { Buffer } = globalThis;
+  Reflect.deleteProperty(globalThis, 'Buffer');
+  try {
+    return await work();
+  } finally {
+    Object.assign(globalThis, { Buffer });
+  }
+}

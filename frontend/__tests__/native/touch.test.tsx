@@ -13,7 +13,7 @@ import { SwipeAway } from '../../src/components/LedgerList/SwipeAway';
 import { TapGuard } from '../../src/components/ToastHost/TapGuard';
 import { entry } from '../ledger/support';
 import { open, pass, renderApp, tap } from './screenSupport';
-import { install, moveApp } from './support';
+import { install, moveApp, withoutBuffer } from './support';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
@@ -25,6 +25,7 @@ beforeAll(async () => {
   const phone = await install();
   await phone.transactions.add([entry({ note: 'Simit' })]);
   await seedPortfolio(phone);
+  await withoutBuffer(phone.imports.load);
   await renderApp();
 }, 300_000);
 
