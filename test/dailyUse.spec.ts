@@ -25,7 +25,7 @@ test.describe(() => {
     await app.tap('Planı düzelt');
     await app.fill('Taksit sayısı', '4');
     await app.tap('Kaydet');
-    await expect(app.alert()).toContainText('Daha büyük bir sayı seçin');
+    await expect(app.alert()).toContainText('Taksit sayısını artırın');
     await app.fill('Taksit sayısı', '6');
     await expect(app.text('Kalan taksitler: 2 × ₺6.944,15')).toBeVisible();
     await app.save();

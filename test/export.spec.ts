@@ -83,7 +83,7 @@ test('a deleted row comes back from a backup when the user asks for it', async (
   await files.chooseFile(bytes);
   await expect(app.button('Geri yükle')).toBeDisabled();
   await app.toggle('Silinenleri de geri getir').click();
-  await expect(app.sheet()).toContainText(/Geri gelecek silinmiş kayıtlar.*Market.*₺320,00/);
+  await expect(app.sheet()).toContainText(/Geri getirilecek silinmiş kayıtlar.*Market.*₺320,00/);
   await app.answer('Geri yükle');
   await expect(app.toast()).toContainText('1 kayıt geri yüklendi.');
   await app.open();

@@ -90,7 +90,7 @@ test('a removed member keeps or discards what was not sent', async ({ household,
   await expect(member.card('Market')).toBeHidden();
   await member.button('Sil', member.card('Fırın')).click();
   await member.answer('Sil');
-  await expect(member.text('Çakışan değişiklik veya gönderilemeyen kaydınız yok.')).toBeVisible();
+  await expect(member.text('Çakışan değişiklik veya gönderilemeyen kayıt yok.')).toBeVisible();
   await member.back();
   await expect(member.figure('remaining')).toHaveText('-₺320,00');
 });

@@ -52,7 +52,7 @@ test.describe('a landlord', () => {
     await app.page.getByRole('checkbox', { name: /Tamir/ }).click();
     await app.tap('Seçilenleri bağla');
     await expect(app.toast()).toContainText('13 işlem bağlandı');
-    await app.tap('Benim payım');
+    await app.tap('Hisseme ait');
     await expect(app.figure('net-yield')).toHaveText('%4,8');
     await expect(app.row('2025')).toContainText(/Kira ₺150\.000,00\s+Gider ₺26\.400,00/);
     await app.row('Ödenen giderler').click();
@@ -110,7 +110,7 @@ test('a tenant sees the renewal on Home, and types a rate that the index lacks',
 
   await app.open();
   await app.row('Kira yenileme').click();
-  await expect(app.text(/endekste yok: Aralık 2026.*Ekim 2026.*%31,23/)).toBeVisible();
+  await expect(app.text(/Aralık 2026 TÜFE verisi henüz yok.*Ekim 2026.*%31,23/)).toBeVisible();
   await app.fill('Artış oranı (%)', '%30');
   await app.save();
   await expect(app.figure('month-estimate')).toHaveText('-₺26.000,00');

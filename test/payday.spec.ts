@@ -195,7 +195,7 @@ test('Home offers Eldeki para, warns of the day it runs out, and a reminder beco
   await app.fill('Tutar', '6.000');
   await app.choose('Bizim');
   await app.save();
-  await expect(app.alert()).toContainText('12 Mart, Cuma. O gün ₺2.500,00 eksik');
+  await expect(app.alert()).toContainText('12 Mart, Cuma. Eksik kalan tutar: ₺2.500,00');
   await cards.tick('Su');
   await app.answer(/2 Mart 2027/);
   await cards.expectHome('-600', '51.400', '6.000', '0', '-2.000');

@@ -30,7 +30,7 @@ test('half a flat shows its share, its gain and its value per m², offline', asy
     '₺2.050.000,00',
     'Değer artışı %56,1',
     '+₺1.150.000,00',
-    /^Endeksin son ayı: Ekim 2026/,
+    /^Son TÜFE verisi: Ekim 2026/,
     '₺53.333,33',
   ])
     await expect(app.text(text)).toBeVisible();

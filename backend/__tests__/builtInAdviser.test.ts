@@ -80,7 +80,7 @@ describe('the built-in adviser', () => {
     ],
     ['gelirimin yüzde kaçı kiraya gidiyor', 'payı: %70,0\nAlınan gelirin tamamına oranı: %34,6'],
     ['2026 yılında ne harcadım', 'ilk kayıtlar Kasım 2026 ayına ait'],
-    ['martta ne harcadım', 'gereken aylarda alınmış gelir ya da ödenmiş gider göremiyorum'],
+    ['martta ne harcadım', 'gereken aylarda alınmış gelir veya ödenmiş gider göremiyorum'],
     ["Migros'a ne verdim", "“Migros'a” ile neyi kastettiğinizi anlayamadım"],
   ])('answers "%s" with "%s"', (question, part) => {
     expect(ask(question)).toContain(part);

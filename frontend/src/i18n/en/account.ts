@@ -22,7 +22,8 @@ export const signIn = {
   changeEmail: 'Change the address',
   causes: {
     unauthorised: 'Your session has ended. Sign in again.',
-    sessionLapsed: 'Your session ended after long disuse. Sign in again; your records are safe.',
+    sessionLapsed:
+      'Your session ended after a long time without use. Sign in again; your records are safe.',
     accountDeleted: 'Your account was deleted, so the records on this device have been erased too.',
     reinstalled: 'Evcek was installed again on this device. Sign in to download your records.',
     wrongPins: 'The PIN was wrong 5 times. Sign in again; your records are safe.',
@@ -112,7 +113,7 @@ export const deletion = {
     'The server has not answered yet, and we are still trying. If you stop waiting, your account may not be deleted.',
   stop: 'Stop waiting',
   pageTitle: 'Delete your Evcek account',
-  pageText: 'You do not need the app. Prove your address with a code, then confirm.',
+  pageText: 'You do not need the app. Verify your address with a code, then confirm.',
   effects: {
     erased: {
       title: 'What is deleted?',

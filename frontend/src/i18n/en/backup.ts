@@ -17,8 +17,7 @@ export const backup = {
   title: 'Backup',
   createTitle: 'Personal backup',
   createText: 'All your records, from transactions to the portfolio, in one JSON file.',
-  createTextInHousehold:
-    'All your personal records in one JSON file. Household records are left out.',
+  createTextInHousehold: 'All your personal records in one JSON file. Shared records are left out.',
   create: 'Create backup',
   restoreTitle: 'Restore from a backup',
   restoreText: 'Missing records are added once you confirm. Those you have stay as they are.',
@@ -29,7 +28,7 @@ export const backup = {
   kinds: {
     card: 'Cards',
     statement: 'Statement corrections',
-    cardPayment: 'Card payments',
+    cardPayment: 'Statement payments',
     skip: 'Skipped months',
     atHand: 'Money at hand',
     importLine: 'Import history',
@@ -68,7 +67,7 @@ export const backup = {
     newer: 'This backup was made by a newer version of Evcek. Update the app.',
     damaged: 'The backup is incomplete or damaged. Try another copy of it.',
     encoding:
-      'The file was saved in another encoding, which spoiled its Turkish letters. Choose the original backup.',
+      'The file was saved in another encoding, which garbled its Turkish letters. Choose the original backup.',
     badRow: 'Record {{row}} in the backup is damaged. Try another copy of the backup.',
   },
   unchanged: 'Your records have not changed.',

@@ -28,6 +28,7 @@ export const instalments = {
 
 export const plans = {
   plan: 'Instalment plan',
+  parts: 'Instalments',
   empty: 'Purchases in instalments appear here. Choose their number when you add an expense.',
   views: {
     plans: 'Plans',

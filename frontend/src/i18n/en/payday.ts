@@ -10,8 +10,8 @@ export const atHand = {
   askWhose: 'You are in a household now. Is the money at hand yours, or everyone’s?',
   owner: { mine: 'Mine', ours: 'Ours' },
   ownerText: {
-    mine: 'Follows only what you pay and receive.',
-    ours: 'Follows every transaction that you can see, whoever pays.',
+    mine: 'Tracks only what you pay and receive.',
+    ours: 'Tracks every transaction that you can see, whoever pays.',
   },
   broughtForward: 'Brought forward',
   lines: {
@@ -24,13 +24,13 @@ export const atHand = {
   entries: 'In and out',
   differenceTitle: 'Enter the difference?',
   differenceText: {
-    expense: 'That is {{amount}} less than your records give. An expense may be missing.',
-    income: 'That is {{amount}} more than your records give. Some income may be missing.',
+    expense: 'That is {{amount}} less than your records show. An expense may be missing.',
+    income: 'That is {{amount}} more than your records show. Some income may be missing.',
   },
   enterAs: { expense: 'Add as an expense', income: 'Add as income' },
   onlyCorrect: 'Only correct the amount',
   differenceNote: 'Difference in money at hand',
-  removed: 'Money at hand is no longer followed.',
+  removed: 'Money at hand is no longer tracked.',
 } as const;
 
 export const payday = {
@@ -42,7 +42,7 @@ export const payday = {
   on: 'Payday {{date}}',
   shortfall: 'The money runs out: {{date}}. You would be {{amount}} short.',
   longOverdue: 'Overdue from older months',
-  laterDebt: 'Later card debt',
+  laterDebt: 'Card debt after payday',
   laterDebtText: 'Due on or after payday',
   laterDebtLine: 'Card debt after payday {{amount}}',
   lines: {
@@ -69,7 +69,7 @@ export const payday = {
 
 export const usualSpending = {
   title: 'With usual spending',
-  heading: 'Counting everyday spending too',
+  heading: 'Counting usual spending too',
   line: 'Usual spending',
   restOfMonth:
     'The median of what you spent after this day of the month, outside bills and instalments:',

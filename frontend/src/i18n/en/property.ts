@@ -35,23 +35,23 @@ export const earnings = {
   extent: {
     label: 'Linked rent and costs',
     question:
-      "Are the linked rent and costs only your part, or the whole property's? The yield depends on it.",
-    share: 'My part',
-    whole: 'The whole',
+      'Are the linked rent and costs for your share, or for the whole property? The yield depends on it.',
+    share: 'For my share',
+    whole: 'For the whole',
   },
 };
 
 export const links = {
   choose: 'Link to a property',
-  none: 'None of them',
+  none: 'None',
   title: 'Link earlier transactions',
   hint: 'Pick your rent, dues, tax and repairs',
   category: 'Category',
   anyCategory: 'All categories',
   selectAll: 'Select all',
   clear: 'Clear selection',
-  empty: 'Nothing here is unlinked. Choose another category.',
-  save: 'Link the selected',
+  empty: 'There is nothing to link here. Choose another category.',
+  save: 'Link selected',
   selected_one: '{{count}} transaction selected. Any template or reminder of it is linked too.',
   selected_other:
     '{{count}} transactions selected. Any templates and reminders of theirs are linked too.',
@@ -61,7 +61,7 @@ export const links = {
 
 export const lease = {
   let: 'Let it',
-  letHint: 'Follow the rent, late payments and rises',
+  letHint: 'Track the rent, late payments and rises',
   title: 'Lease',
   offer: 'Enter its start to see the legal cap in time',
   why: 'From a month before each anniversary, Home shows the legal cap and the new rent.',
@@ -88,14 +88,14 @@ export const renewal = {
   latestRate: 'Latest known rate',
   capSource: 'The change in the twelve-month average of consumer prices, {{month}}. Source: TÜİK.',
   capUnknown:
-    'The legal cap needs {{needed}}, which the index lacks. The latest rate is {{percent}}, for {{month}}. Source: TÜİK. You can type a rate yourself.',
+    'The legal cap needs the price index for {{needed}}, which is not available yet. The latest rate is {{percent}}, for {{month}}. Source: TÜİK. You can type a rate yourself.',
   modes: { percent: 'Rate', amount: 'Amount' },
   rise: 'Rise (%)',
   before: 'Current rent',
   after: 'New rent',
   from: 'From {{month}}',
   over: 'This is above the legal cap, which allows {{amount}} at most.',
-  keep: 'Keep the rent this year',
+  keep: 'Keep the same rent this year',
   notAdvice:
     'This is information, not legal advice. The cap is for homes and roofed workplaces. A lower rate in the contract still holds.',
   saved: 'Rent renewed: {{name}}',

@@ -9,7 +9,7 @@ export const refusals = {
   serverOutdated:
     'The server has not been updated to this version yet. Your changes wait on this device, and will be sent once it is.',
   accountFull:
-    'Your account has no room left on the server. Your changes wait on this device. To make room, take a backup and delete old records.',
+    'Your account has no room left on the server. Your changes wait on this device. To make room, create a backup and delete old records.',
   badRequest: 'The details were not accepted. Check them and try again.',
   tooLarge: 'That is too much to send. Shorten it and try again.',
   unauthorised: 'Your session has ended. Sign in again.',

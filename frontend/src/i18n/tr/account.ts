@@ -23,7 +23,7 @@ export const signIn = {
   causes: {
     unauthorised: 'Oturumunuz sona erdi. Yeniden giriş yapın.',
     sessionLapsed:
-      'Oturumunuz uzun süre kullanılmadığı için kapandı. Yeniden giriş yapın; kayıtlarınız yerinde duruyor.',
+      'Oturumunuz uzun süre kullanılmadığı için sona erdi. Yeniden giriş yapın; kayıtlarınız yerinde duruyor.',
     accountDeleted: 'Hesabınız silindiği için bu cihazdaki kayıtlar da silindi.',
     reinstalled: 'Evcek bu cihaza yeniden kuruldu. Kayıtlarınızı indirmek için giriş yapın.',
     wrongPins: 'PIN 5 kez hatalı girildi. Yeniden giriş yapın; kayıtlarınız yerinde duruyor.',
@@ -64,7 +64,7 @@ export const lock = {
   forgotPin: "PIN'imi unuttum",
   forgotTitle: 'Yeni PIN için çıkış yapılsın mı?',
   forgotText:
-    'Yeniden girmek için internet bağlantısı ve e-postanıza gelecek kod gerekir. Kayıtlarınız silinmez.',
+    'Yeniden giriş yapmak için internet bağlantısı ve e-postanıza gelecek kod gerekir. Kayıtlarınız silinmez.',
   forgotOffline: 'Şu an çevrimdışısınız. Bağlantı gelene kadar uygulamayı açamazsınız.',
   changePin: "PIN'i değiştir",
   pinSaved: 'PIN kaydedildi.',
@@ -116,7 +116,7 @@ export const deletion = {
     },
     household: {
       title: 'Hanede ne olur?',
-      text: 'Haneye eklediğiniz işlemler ve paylaştığınız varlıklar da silinir. Ortak faturalar ve ödemeleri, bütçeler ve hedefler hanede kalır.',
+      text: 'Haneye eklediğiniz işlemler ve paylaştığınız varlıklar da silinir. Ortak şablonlar, hatırlatıcılar, bunların ödemeleri, bütçeler ve hedefler hanede kalır.',
     },
     subscription: {
       title: 'Abonelik ne olur?',

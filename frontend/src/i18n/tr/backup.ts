@@ -1,6 +1,6 @@
 export const dataExport = {
   csvTitle: 'İşlem tablosu',
-  csvText: 'Bütün ayların işlemleri, Excel ile açılan bir CSV dosyasında.',
+  csvText: 'Tüm ayların işlemleri, Excel ile açılan bir CSV dosyasında.',
   csv: 'CSV oluştur',
   unencrypted: 'Bu dosyalar şifrelenmez. Yalnızca güvendiğiniz bir yerde saklayın.',
   notDownloaded: 'Kayıtlarınız henüz indirilmedi. Şimdi oluşturacağınız dosya eksik olur.',
@@ -29,7 +29,7 @@ export const backup = {
   kinds: {
     card: 'Kartlar',
     statement: 'Ekstre düzeltmeleri',
-    cardPayment: 'Kart ödemeleri',
+    cardPayment: 'Ekstre ödemeleri',
     skip: 'Atlanan aylar',
     atHand: 'Eldeki para',
     importLine: 'İçe aktarma geçmişi',
@@ -48,7 +48,7 @@ export const backup = {
     shared: 'Artık ortak, eklenmeyecek',
   },
   names: {
-    deleted: 'Geri gelecek silinmiş kayıtlar',
+    deleted: 'Geri getirilecek silinmiş kayıtlar',
     missing: 'Bu cihazda olmayan kayıtlar',
   },
   showMore: 'Daha fazla göster',
@@ -64,7 +64,7 @@ export const backup = {
     newer: "Bu yedek Evcek'in daha yeni bir sürümüyle oluşturulmuş. Uygulamayı güncelleyin.",
     damaged: 'Yedek dosyası eksik veya bozuk. Başka bir kopyasını deneyin.',
     encoding:
-      'Dosya başka bir kodlamayla kaydedildiği için Türkçe harfleri bozulmuş. Yedeğin ilk kopyasını seçin.',
+      'Dosya başka bir kodlamayla kaydedildiği için Türkçe harfleri bozulmuş. Yedeğin değiştirilmemiş kopyasını seçin.',
     badRow: 'Yedekteki {{row}}. kayıt bozuk. Yedeğin başka bir kopyasını deneyin.',
   },
   unchanged: 'Kayıtlarınız değişmedi.',

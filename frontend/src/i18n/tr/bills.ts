@@ -18,7 +18,8 @@ export const bills = {
   paused: 'Duraklatıldı',
   ended: 'Sona erdi',
   active: 'Aktif',
-  activeHint: 'Kapatırsanız duraklatılır: tahmine girmez, bildirim gelmez, geçen aylar birikmez.',
+  activeHint:
+    'Kapatırsanız duraklatılır: tahmine girmez, bildirim gelmez, aradaki aylar için ödeme beklenmez.',
   autoPay: 'Otomatik ödeme',
   autoPayHint: 'Günü gelince kendiliğinden işaretlenir.',
   autoPayNeedsAmount: 'Otomatik ödeme için tutar gerekir. Bir tutar girin.',
@@ -29,7 +30,7 @@ export const bills = {
   backdatedHint: 'Kapalıysa önceki aylar eski tutarında kalır.',
   paymentHint: {
     expense: 'Bu ödeme giderlerinize eklenecek.',
-    income: 'Bu ödeme gelirlerinize eklenecek.',
+    income: 'Bu tutar gelirlerinize eklenecek.',
   },
   changeAmount: 'Tutarı değiştir',
   whenPaid: {
@@ -40,7 +41,7 @@ export const bills = {
   whenPaidText: 'İşlem, seçtiğiniz tarihin ayına yazılır.',
   whenPaidAtHand: 'Planlanan tarihi seçerseniz Eldeki para değişmez.',
   onPlannedDate: 'Planlanan tarih: {{date}}',
-  aheadTitle: 'Bu ödemeye bir aydan fazla var. Şimdiden işaretlensin mi?',
+  aheadTitle: 'Bu ödemenin gününe bir aydan fazla var. Şimdiden işaretlensin mi?',
   lessTitle: 'Tutar beklenenden az',
   lessText: 'Beklenen: {{due}}. Aradaki fark: {{rest}}',
   thatIsAll: 'Tamamı bu kadar',
@@ -75,7 +76,8 @@ export const reminders = {
   empty: 'Ödemeleriniz için hatırlatıcı ekleyin.',
   dueDate: 'Son ödeme tarihi',
   dueOn: { expense: 'Son ödeme: {{date}}', income: 'Beklenen tarih: {{date}}' },
-  staysPaid: 'Bu ödeme yapıldı ve tarihi değişse de öyle kalır. Yenisi için hatırlatıcı ekleyin.',
+  staysPaid:
+    'Tarihini değiştirseniz de ödenmiş sayılır. Yeni bir ödeme için ayrı hatırlatıcı ekleyin.',
   repeat: 'Tekrar',
   repeats: {
     none: 'Yok',
@@ -85,7 +87,7 @@ export const reminders = {
     yearly: 'Her yıl',
   },
   lead: 'Hatırlatma zamanı',
-  leadHint: "Bildirim, o gün ve son ödeme günü saat 09:00'da gelir.",
+  leadHint: "Bildirim, seçtiğiniz gün ve son ödeme günü saat 09:00'da gelir.",
   sameDay: 'Aynı gün',
   daysBefore: '{{count}} gün önce',
   template: 'Bağlı şablon',
@@ -110,7 +112,7 @@ export const estimate = {
     plannedExpenses: 'Ödenecek gider',
     overdueExpenses: 'Önceki aylardan geciken ödemeler',
     reminders: 'Ödenmemiş hatırlatıcılar',
-    otherBills: 'Otomatik ve yarım kalan ödemeler',
+    otherBills: 'Otomatik ve kısmi ödemeler',
     templates: 'Henüz eklenmemiş şablonlar',
   },
   uncounted: 'Tahmine dahil edilmeyenler',

@@ -50,7 +50,7 @@ export const shareBooks = {
   title: 'Kayıtları ortak yap',
   hint: 'Kişisel kayıtlarınızı haneye taşıyın',
   from: 'Başlangıç ayını seçin',
-  text: 'Aşağıdakileri hanedeki herkes görür ve düzenleyebilir. Kapattıklarınız işlemleriyle birlikte kişisel kalır. Kartlarınız, portföyünüz ve birikim hedefleriniz de kişisel kalır.',
+  text: 'Aşağıdakileri hanedeki herkes görür ve düzenleyebilir. Kapalı olanlar işlemleriyle birlikte kişisel kalır. Kartlarınız, portföyünüz ve birikim hedefleriniz de kişisel kalır.',
   bills: 'Şablonlar ve hatırlatıcılar',
   template: 'Şablon',
   reminder: 'Hatırlatıcı',
@@ -77,7 +77,7 @@ export const sync = {
     },
     storage: {
       title: 'Eşitleme durdu',
-      text: 'Gelen kayıtlar cihaza yazılamadı. Boş alanınızı kontrol edin.',
+      text: 'Gelen kayıtlar cihaza yazılamadı. Cihazınızda boş yer olduğunu kontrol edin.',
     },
     updateRequired: {
       title: 'Güncelleme gerekli',
@@ -122,6 +122,6 @@ export const news = {
   someoneDeleted: 'Eski bir üye hesabını sildi',
   erasedTransactions: 'Eklediği {{count}} ortak işlem silindi.',
   erasedHoldings: 'Paylaştığı {{count}} varlık silindi.',
-  whatStays: 'Ortak faturalar, sizin ödemeleriniz, bütçeler ve hedefler duruyor.',
+  whatStays: 'Ortak şablonlar, hatırlatıcılar, sizin ödemeleriniz, bütçeler ve hedefler duruyor.',
   dismiss: 'Anladım',
 } as const;

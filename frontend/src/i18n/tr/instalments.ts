@@ -27,6 +27,7 @@ export const instalments = {
 
 export const plans = {
   plan: 'Taksit planı',
+  parts: 'Taksitler',
   empty: 'Taksitli alışverişleriniz burada görünür. Gider eklerken taksit sayısını seçin.',
   views: {
     plans: 'Planlar',

@@ -47,8 +47,6 @@ export const home = {
   greetingNamed: 'Merhaba, {{name}}',
   account: 'Hesabım',
   planned: 'Planlanan {{amount}}',
-  due: 'Yaklaşan ödemeler',
-  nothingDue: 'Bekleyen ödemeniz yok.',
   breakdownHint: 'Para nereden geldi, nereye gitti?',
 } as const;
 
@@ -85,9 +83,6 @@ export const ledger = {
   status: 'Durum',
   note: 'Açıklama',
   remainingAfter: 'Yeni kalan: {{amount}}',
-  awaitedOne: 'Bu ay bekleyen işlem: {{name}}. Aynı işlemse iki kez sayılmasın.',
-  awaitedSeveral: 'Bu kategoride bekleyen işlemler var. Onlardan biriyse iki kez sayılmasın.',
-  whichAwaited: 'Hangi işlem?',
   duplicate: 'Kopyasını oluştur',
   saveAsTemplate: 'Şablona dönüştür',
   savedIn: 'İşlem kaydedildi: {{month}}',
@@ -101,14 +96,6 @@ export const ledger = {
     expense: 'Ödendi olarak işaretle',
     refund: 'Alındı olarak işaretle',
   },
-  changeAmount: 'Tutarı değiştir',
-  whenPaid: {
-    income: 'Bu geliri ne zaman aldınız?',
-    expense: 'Bu ödemeyi ne zaman yaptınız?',
-    refund: 'Bu iadeyi ne zaman aldınız?',
-  },
-  whenPaidText: 'İşlem, seçtiğiniz tarihin ayına yazılır.',
-  onPlannedDate: 'Planlanan tarih: {{date}}',
   count: '{{count}} işlem',
   emptyMonth: 'Bu ayda işlem yok.',
   noRows: 'Burada gösterilecek işlem yok.',
@@ -160,6 +147,6 @@ export const selection = {
   card: 'Kart',
   property: 'Gayrimenkul',
   changed: '{{count}} işlem değişti. {{what}}',
-  someChanged: '{{count}} işlem değişti. {{what}}. Buna uymayan {{left}} işlem olduğu gibi kaldı.',
+  someChanged: '{{count}} işlem değişti. {{what}}. Değişiklik {{left}} işleme uygulanamadı.',
   deleted: '{{count}} işlem silindi.',
 } as const;

@@ -18,7 +18,7 @@ Verilerinizi satmayız. Uygulamada reklam ağı, izleme veya kullanım analizi y
 Kimlere aktarılır?
 Hane üyeleri ortak yaptığınız kayıtları ve görünen adınızı görür. Ad yazmadıysanız adresinizin @ işaretinden önceki bölümü görünür. Kişisel kayıtlarınızı başka kullanıcılar göremez.
 Doğrulama kodunu ileten e-posta sağlayıcısı adresinizi alır. Sunucuyu barındıran sağlayıcı verileri bizim adımıza saklar. Satın alma belgeniz uygulama mağazasıyla doğrulanır.
-Güncel fiyatlar için varlıklarınızın simgeleri (USD gibi) sunucumuza, oradan da kimliğiniz ve miktarlar olmadan fiyat kaynağına gider.
+Güncel fiyatlar için varlıklarınızın sembolleri (USD gibi) sunucumuza, oradan da kimliğiniz ve miktarlar olmadan fiyat kaynağına gider.
 Kanunen zorunlu olduğunda veriler yetkili makamlara verilir.
 
 Asistan
@@ -27,7 +27,7 @@ Yanıtı dışarıdaki bir yapay zekâ sağlayıcısı hazırlayacaksa önce aç
 Sesli soruyu cihazınızın konuşma tanıma hizmeti yazıya çevirir ve sesi kendi sunucularında işleyebilir. Ses bize ulaşmaz.
 
 Yalnızca cihazınızda kalanlar
-PIN'iniz, ayarlarınız ve asistanla yazışmanız cihazınızda kalır. Yüz ve parmak izi veriniz uygulamaya hiç ulaşmaz.
+PIN'iniz, ayarlarınız ve asistanla sohbetiniz cihazınızda kalır. Yüz ve parmak izi veriniz uygulamaya hiç ulaşmaz.
 İçe aktardığınız dosya cihazda okunur ve sunucuya yüklenmez; ondan eklediğiniz satırlar diğer kayıtlarınız gibi eşitlenir. Raporlar ve yedekler cihazda hazırlanır, şifrelenmez.
 
 Nasıl korunur?
@@ -35,7 +35,7 @@ Cihazınızla sunucu arasındaki bağlantı şifrelidir. Kayıtlar uçtan uca ş
 
 Ne kadar saklanır?
 Verileriniz hesabınızı silene kadar saklanır. {{sessionDays}} gün kullanılmayan oturum kapanır.
-Hesabınızı Ayarlar'dan, web sürümündeki hesap silme sayfasından veya bize yazarak silebilirsiniz. Kişisel kayıtlarınız, haneye eklediğiniz işlemler ve paylaştığınız varlıklar silinir. Ortak faturalar ve ödemeleri, başka bir üyenin de kullandığı kart ve taksitler, bütçeler, hedefler ve kategoriler adınız olmadan hanede kalır. Diğer cihazlarınız kendi kopyasını ilk bağlantıda siler.
+Hesabınızı Ayarlar'dan, web sürümündeki hesap silme sayfasından veya bize yazarak silebilirsiniz. Kişisel kayıtlarınız, haneye eklediğiniz işlemler ve paylaştığınız varlıklar silinir. Ortak şablonlar, hatırlatıcılar, bunların ödemeleri, başka bir üyenin de kullandığı kart ve taksitler, bütçeler, hedefler ve kategoriler adınız olmadan hanede kalır. Diğer cihazlarınız kendi kopyasını ilk bağlantıda siler.
 Sunucu yedeklerindeki kopyalar, o yedekler silinene kadar durur. Hesabın bir yedekle geri gelmemesi için yalnızca rastgele hesap ve hane numaralarını ve silinme zamanını süresiz saklarız.
 
 Haklarınız

@@ -4,15 +4,15 @@ export const atHand = {
   type: 'Tutarı gir',
   update: 'Tutarı güncelle',
   formText:
-    'Şu an nakit ve hesaplarınızda olan toplamı yazın. Kart borcunu düşmeyin; ekstreler ayrıca hesaba katılır.',
+    'Cebinizdeki ve hesaplarınızdaki paranın toplamını yazın. Kart borcunu düşmeyin; ekstreler ayrıca hesaplanır.',
   overdrawn: 'Hesabım ekside',
-  overdrawnHint: 'Tutar sıfırın altında sayılır.',
+  overdrawnHint: 'Tutar eksi olarak kaydedilir.',
   whose: 'Kimin parası',
   askWhose: 'Artık bir hanedesiniz. Eldeki para sizin mi, hepinizin mi?',
   owner: { mine: 'Benim', ours: 'Bizim' },
   ownerText: {
     mine: 'Yalnızca sizin ödediğiniz ve aldığınız işlemleri izler.',
-    ours: 'Kim öderse ödesin, görebildiğiniz bütün işlemleri izler.',
+    ours: 'Kim öderse ödesin, görebildiğiniz tüm işlemleri izler.',
   },
   broughtForward: 'Devreden',
   lines: {
@@ -21,7 +21,8 @@ export const atHand = {
     expense: 'Nakit veya hesaptan ödenen',
     cardPayment: 'Ekstre ödemeleri',
   },
-  meaning: 'Kartla yapılan harcamalar, ekstre ödenince düşer. Tutarın son girildiği gün: {{date}}',
+  meaning:
+    'Kartla yapılan harcamalar, ekstre ödenince düşülür. Tutarın son girildiği gün: {{date}}',
   entries: 'Giren ve çıkanlar',
   differenceTitle: 'Aradaki fark kaydedilsin mi?',
   differenceText: {
@@ -40,9 +41,9 @@ export const payday = {
   spendable: 'Harcanabilir',
   days: '{{count}} gün',
   on: 'Maaş günü {{date}}',
-  shortfall: 'Paranın biteceği gün: {{date}}. O gün {{amount}} eksik kalıyor.',
+  shortfall: 'Paranın biteceği gün: {{date}}. Eksik kalan tutar: {{amount}}',
   longOverdue: 'Eski aylardan gecikenler',
-  laterDebt: 'Sonraki kart borcu',
+  laterDebt: 'Maaştan sonraki kart borcu',
   laterDebtText: 'Maaş gününde veya sonra ödenecek',
   laterDebtLine: 'Maaştan sonraki kart borcu {{amount}}',
   lines: {
@@ -53,9 +54,9 @@ export const payday = {
     uncounted: 'Hesaba katılmayanlar',
   },
   uncountedText: 'Geciken gelirler ve tutarı belli olmayan ödemeler.',
-  divided: 'Kalan {{count}} güne bölününce günde {{daily}} eder.',
+  divided: 'Önünüzdeki {{count}} güne bölününce günde {{daily}} eder.',
   heldBack:
-    'Bir kısmı sonradan geleceği için günde en fazla {{daily}} harcayabilirsiniz. Sınırı belirleyen gün: {{date}}',
+    'Paranın bir kısmı sonradan geleceği için günde en fazla {{daily}} harcayabilirsiniz. Sınırı belirleyen gün: {{date}}',
   nothingDaily: 'Ödemeler eldeki parayı aştığı için günlük harcamaya pay kalmıyor.',
   noPay:
     'Beklenen bir maaş olmadığı için ay başına kadar hesaplandı. Maaşınızı şablon olarak ekleyebilirsiniz.',
@@ -63,14 +64,15 @@ export const payday = {
   dayByDayText: 'Başka harcama yapılmazsa',
   lowest: 'En düşük',
   offer: 'Para maaş gününe yeter mi?',
-  offerText: 'Eldeki parayı yazın, günlük payınızı görün.',
+  offerText: 'Eldeki parayı yazın, günde ne kadar harcayabileceğinizi görün.',
 } as const;
 
 export const usualSpending = {
   title: 'Olağan harcamalarla',
-  heading: 'Gündelik harcamalar da sayılırsa',
+  heading: 'Olağan harcamalar da sayılırsa',
   line: 'Olağan harcamalar',
   restOfMonth:
-    'Geçmiş aylarda, ayın bu gününden sonra düzenli ödemeler ve taksitler dışında harcadığınızın ortancası:',
-  wholeMonth: 'Geçmiş aylarda, düzenli ödemeler ve taksitler dışında harcadığınızın ortancası:',
+    'Önceki aylarda, ayın bu gününden sonra şu kadar harcadınız (düzenli ödemeler ve taksitler hariç). Ortanca tutar esas alınır.',
+  wholeMonth:
+    'Önceki aylarda şu kadar harcadınız (düzenli ödemeler ve taksitler hariç). Ortanca tutar esas alınır.',
 } as const;

@@ -11,13 +11,12 @@ export const problems = {
   categoryExists: 'Bu adla bir kategori var. Başka bir ad yazın veya arşive bakın.',
   categoryInUse: 'Bu kategori kullanılıyor. Silmek yerine arşivleyebilirsiniz.',
   belowPaid:
-    'Bu toplam, ödenen taksitlerden sonra kalanlara yetmiyor. Tutarı artırın veya taksit sayısını azaltın.',
-  tooFewParts:
-    'Bu taksit sayısı, ödenen taksitlerden sonra kalan tutara yer bırakmıyor. Daha büyük bir sayı seçin.',
+    'Ödenenler düşülünce bu toplam, kalan taksitlere yetmiyor. Tutarı artırın veya taksit sayısını azaltın.',
+  tooFewParts: 'Bu sayı, ödenen taksitlere ve kalan tutara yetmiyor. Taksit sayısını artırın.',
   futurePayment: 'Ödeme tarihi bugünden sonra olamaz. Tarihi düzeltin.',
   alreadyPaid: 'Bu ödeme zaten kaydedilmiş.',
   questionTooLarge:
-    'Rakamlarınız asistana gönderilemeyecek kadar çok. Az kullandığınız kategorileri birleştirin.',
+    'Asistana gönderilemeyecek kadar çok kategoriniz var. Az kullandıklarınızı birleştirin.',
   newerDatabase:
     "Kayıtlarınız Evcek'in daha yeni bir sürümüyle kaydedilmiş. Uygulamayı güncelleyin.",
   openElsewhere: 'Evcek başka bir sekmede açık. O sekmeyi kapatıp tekrar deneyin.',
@@ -42,7 +41,7 @@ export const validation = {
     notPositive: 'Tutar sıfırdan büyük olmalı.',
     tooLarge: 'Tutar en fazla ₺999.999.999,99 olabilir.',
     otherCurrency:
-      'Yazdığınız döviz, seçili para birimi değil. Tutarın yanından para birimini seçin.',
+      'Yazdığınız para birimi seçili olandan farklı. Tutarın yanındaki para birimini değiştirin.',
     foreignCurrency: 'Bu alana döviz girilemez. Tutarın Türk lirası karşılığını yazın.',
   },
   date: {

@@ -2,12 +2,12 @@ export const inflation = {
   title: 'Enflasyon sonrası',
   carried:
     'TÜFE ile güncellenen maliyet ({{from}} – {{to}}): {{amount}}. Kaynak: TÜİK. Vergi hesabı değildir.',
-  endsEarly: 'Endeksin son ayı: {{last}}. Sonraki ayların enflasyonu düşülmedi.',
+  endsEarly: 'Son TÜFE verisi: {{last}}. Sonraki ayların enflasyonu düşülmedi.',
   lacks: {
     purchase: 'Enflasyon sonrası kazanç için alış fiyatı ve alış tarihi gerekir.',
     earlyIndex:
       'TÜFE 2003 yılında başlar. Daha eski bir alış için enflasyon sonrası kazanç hesaplanamaz.',
-    lateIndex: 'Alış ayının TÜFE verisi henüz yok. Endeksin son ayı: {{last}}. Kaynak: TÜİK.',
+    lateIndex: 'Alış ayının TÜFE verisi henüz yok. Son veri: {{last}}. Kaynak: TÜİK.',
     valuation: 'Enflasyon sonrası kazanç için alıştan sonraki bir değerleme gerekir.',
   },
   oldLira: '2005 öncesinin fiyatını altı sıfır atarak yazın. Örnek: 85 milyar TL için 85.000',
@@ -18,7 +18,7 @@ export const earnings = {
   netYield: 'Net getiri',
   lastYear: 'Son 12 tam ay',
   net: 'Net {{amount}}',
-  onRecord: '{{count}} aylık kayıt, yıla tamamlanmadı',
+  onRecord: 'Yıllık değil, {{count}} aylık getiri',
   noFullMonth: 'İlk tam ay bitince hesaplanır.',
   rent: 'Alınan kira',
   costs: 'Ödenen giderler',
@@ -32,9 +32,9 @@ export const earnings = {
   extent: {
     label: 'Bağlı kira ve giderler',
     question:
-      'Bağlanan kira ve giderler yalnızca sizin payınız mı, gayrimenkulün tamamı mı? Getiri buna göre hesaplanır.',
-    share: 'Benim payım',
-    whole: 'Tamamı',
+      'Bağlı kira ve giderler yalnızca hissenize mi, gayrimenkulün tamamına mı ait? Getiri buna göre hesaplanır.',
+    share: 'Hisseme ait',
+    whole: 'Tamamına ait',
   },
 } as const;
 
@@ -47,7 +47,7 @@ export const links = {
   anyCategory: 'Tüm kategoriler',
   selectAll: 'Tümünü seç',
   clear: 'Seçimi kaldır',
-  empty: 'Burada bağlanmamış işlem yok. Başka bir kategori seçin.',
+  empty: 'Bağlanacak işlem bulunamadı. Başka bir kategori seçin.',
   save: 'Seçilenleri bağla',
   selected: '{{count}} işlem seçildi. Varsa şablon ve hatırlatıcıları da bağlanır.',
   done: '{{count}} işlem bağlandı: {{name}}',
@@ -65,7 +65,7 @@ export const lease = {
   nextRenewal: 'Sıradaki yenileme: {{date}}',
   firstRent: 'Beklenen ilk kira: {{date}}',
   monthEntered: 'Bu ayın kirası zaten kayıtlı',
-  monthEnteredHint: 'Takip gelecek ay başlar',
+  monthEnteredHint: 'İlk kira gelecek ay beklenir.',
   defaultTitle: 'Kira geliri',
   existing:
     'Kayıtlı bir kira geliriniz var: {{name}}, {{amount}}. Bu gayrimenkulün kirasıysa yenisini eklemeyin.',
@@ -80,16 +80,16 @@ export const renewal = {
   title: 'Kira yenileme',
   cap: 'Yasal artış sınırı',
   latestRate: 'Son bilinen oran',
-  capSource: 'TÜFE’nin on iki aylık ortalamalara göre değişimi, {{month}}. Kaynak: TÜİK.',
+  capSource: "TÜFE'nin on iki aylık ortalamalara göre değişimi ({{month}}). Kaynak: TÜİK.",
   capUnknown:
-    'Yasal artış sınırı için gereken ay endekste yok: {{needed}}. Son bilinen oran ({{month}}): {{percent}}. Kaynak: TÜİK. Oranı kendiniz yazabilirsiniz.',
+    'Yasal artış sınırı için gereken {{needed}} TÜFE verisi henüz yok. Son bilinen oran ({{month}}): {{percent}}. Kaynak: TÜİK. Oranı kendiniz yazabilirsiniz.',
   modes: { percent: 'Oran', amount: 'Tutar' },
   rise: 'Artış oranı (%)',
   before: 'Şimdiki kira',
   after: 'Yeni kira',
   from: 'İlk ay: {{month}}',
   over: 'Yasal artış sınırının üzerinde. Sınıra göre en fazla: {{amount}}',
-  keep: 'Bu yıl kirayı değiştirme',
+  keep: 'Kira bu yıl aynı kalsın',
   notAdvice:
     'Bilgi amaçlıdır, hukuki tavsiye değildir. Sınır konut ve çatılı iş yerleri içindir. Sözleşmede daha düşük bir oran varsa o geçerlidir.',
   saved: 'Kira yenilendi: {{name}}',

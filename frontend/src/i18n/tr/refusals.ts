@@ -9,7 +9,7 @@ export const refusals = {
   serverOutdated:
     'Sunucu henüz bu sürüme güncellenmedi. Değişiklikleriniz bu cihazda bekliyor; sunucu güncellenince gönderilecek.',
   accountFull:
-    'Hesabınızın sunucudaki alanı doldu. Değişiklikleriniz bu cihazda bekliyor. Yer açmak için yedek alıp eski kayıtları silin.',
+    'Hesabınızın sunucudaki alanı doldu. Değişiklikleriniz bu cihazda bekliyor. Yer açmak için yedek oluşturup eski kayıtları silin.',
   badRequest: 'Bilgiler kabul edilmedi. Kontrol edip tekrar deneyin.',
   tooLarge: 'Gönderilen veri çok büyük. Kısaltıp tekrar deneyin.',
   unauthorised: 'Oturumunuz sona erdi. Yeniden giriş yapın.',

@@ -99,7 +99,7 @@ function Details({ plan, deleted }: { plan: StoredPlan; deleted: boolean }) {
           />
         )}
       </RowsCard>
-      <Section title={t('more.Instalments')}>
+      <Section title={t('plans.parts')}>
         <RowsCard>
           {earlierMinor !== undefined && (
             <ListRow

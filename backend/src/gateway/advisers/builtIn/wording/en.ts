@@ -66,7 +66,7 @@ export const en: typeof tr = {
     full: 'No limit is exceeded, but a budget is used up.',
     over: 'A limit is exceeded.',
   },
-  budgetScope: { personal: '', household: ' (household)' },
+  budgetScope: { personal: '', household: ' (shared)' },
   budgetUse: (spent, limit, percent) => `${spent} spent of ${limit} (${percent})`,
   budgetGap: {
     within: gap => `${gap} left`,

@@ -24,7 +24,7 @@ export const enRefusals: typeof trRefusals = {
     wealthHistory:
       'I see only what your assets are worth today. Their change is on the Portfolio screen.',
     scope:
-      'I cannot tell who spent it, or personal from household. I see the totals of the scope chosen on Home.',
+      'I cannot tell who spent it, or personal from shared. I see the totals of the scope chosen on Home.',
     noRecords: 'I see nothing received or paid in the months that this needs.',
     noBudget:
       'I see no such budget for that period. You can set a monthly limit on the Budgets screen.',

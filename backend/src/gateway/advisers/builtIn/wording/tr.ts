@@ -44,7 +44,7 @@ export const tr = {
   },
   andOthers: 've diğerleri',
   netOfRefunds: 'İadeler giderlerden düşülmüştür.',
-  carried: (amount: string) => `Ayrıca önceki aylardan kalan: ${amount}`,
+  carried: (amount: string) => `Ayrıca önceki aylardan geciken: ${amount}`,
   firstRecords: (month: string) => `Bu dönemde gördüğüm ilk kayıtlar ${month} ayına ait.`,
   remainingNoun: 'gelirden kalan',
   remaining: (amount: string) => `Kalan: ${amount}`,
@@ -59,7 +59,7 @@ export const tr = {
   unchanged: 'değişmedi',
   change: (percent: string) => `Değişim: ${percent}`,
   noSuchChange: 'Bu yönde değişen bir kategori yok.',
-  monthNotOver: 'Bu ay henüz bitmediği için tablo değişebilir.',
+  monthNotOver: 'Bu ay henüz bitmediği için rakamlar değişebilir.',
 
   budgetNoun: (count: number): string => (count > 1 ? 'bütçeler' : 'bütçe'),
   budgetVerdict: {

@@ -5,8 +5,8 @@ export const trRefusals = {
       '“{word}” ile neyi kastettiğinizi anlayamadım. Yalnızca kategorilerin aylık toplamlarını, bütçeleri ve varlık türlerini görüyorum.',
     unclear: 'Tam olarak neyi sorduğunuzdan emin olamadım.',
     ownNumber:
-      'Soruda geçen tutar ya da günle hesap yapamıyorum; yalnızca aylık toplamları görüyorum.',
-    rows: 'Tek tek işlemleri ve bir kategorinin içini değil, yalnızca kategori toplamlarını görüyorum. İşlemler ekranında arama yapabilirsiniz.',
+      'Soruda geçen tutar veya günle hesap yapamıyorum; yalnızca aylık toplamları görüyorum.',
+    rows: 'İşlemleri tek tek göremiyorum; yalnızca kategori toplamlarını görüyorum. İşlemler ekranında arama yapabilirsiniz.',
     days: 'Günleri ve haftaları değil, yalnızca aylık toplamları görüyorum.',
     future: 'Yalnızca bu ayın sonuna kadar planlananları görüyorum.',
     tooEarly:
@@ -16,14 +16,14 @@ export const trRefusals = {
       'Eldeki paranızı, maaş gününüzü ve harcanabilir tutarı göremiyorum. Eldeki para ekranına bakabilirsiniz.',
     debts: 'Kalan borcunuzu ve alacağınızı değil, yalnızca ödemelerin aylık toplamını görüyorum.',
     goals: 'Birikim hedeflerinizi göremiyorum. Birikim hedefleri ekranına bakabilirsiniz.',
-    markets: 'Piyasa bilgisi veremem; fiyat tahmini ya da alım satım önerisi de yapamam.',
+    markets: 'Piyasa bilgisi veremem; fiyat tahmini veya alım satım önerisi de yapamam.',
     holdings:
-      'Varlıklarınızı tek tek değil, yalnızca türlerine göre toplam değerini görüyorum. Portföy ekranına bakabilirsiniz.',
+      'Varlıklarınızı tek tek göremiyorum; yalnızca her türün toplam değerini görüyorum. Portföy ekranına bakabilirsiniz.',
     wealthHistory:
       'Varlıklarınızın yalnızca bugünkü değerini görüyorum. Değişimi Portföy ekranında bulabilirsiniz.',
     scope:
       'Kimin harcadığını, kişisel mi ortak mı olduğunu ayıramıyorum. Ana sayfada seçili kapsamın toplamlarını görüyorum.',
-    noRecords: 'Bunun için gereken aylarda alınmış gelir ya da ödenmiş gider göremiyorum.',
+    noRecords: 'Bunun için gereken aylarda alınmış gelir veya ödenmiş gider göremiyorum.',
     noBudget:
       'Sorduğunuz dönem için böyle bir bütçe göremiyorum. Bütçeler ekranından aylık limit ekleyebilirsiniz.',
     noIncome: 'Gelir kaydı göremediğim için ne kadar biriktirebileceğinizi hesaplayamıyorum.',
