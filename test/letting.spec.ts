@@ -54,7 +54,7 @@ test.describe('a landlord', () => {
     await expect(app.toast()).toContainText('13 işlem bağlandı');
     await app.tap('Hisseme ait');
     await expect(app.figure('net-yield')).toHaveText('%4,8');
-    await expect(app.row('2025')).toContainText(/Kira ₺150\.000,00\s+Gider ₺26\.400,00/);
+    await expect(app.row('2025')).toContainText(/Kira\s*₺150\.000,00\s*Gider\s*₺26\.400,00/);
     await app.row('Ödenen giderler').click();
     await expect(app.row('Tamir ve bakım')).toContainText('-₺26.400,00');
     await app.back();

@@ -13,11 +13,17 @@ export interface Action {
   icon?: IconName;
 }
 
-const INK = { gold: 'onGold', outline: 'accent', plain: 'accent', danger: 'expense' } as const;
+const FACES = {
+  gold: { colour: 'onGold', look: 'heading' },
+  outline: { colour: 'accent', look: 'strong' },
+  plain: { colour: 'accent', look: 'strong' },
+  quiet: { colour: 'accent', look: 'detail' },
+  danger: { colour: 'expense', look: 'strong' },
+} as const;
 
 export interface ButtonProps extends Action {
   /** A screen has one `gold` button: its main action. */
-  kind?: keyof typeof INK;
+  kind?: keyof typeof FACES;
   busy?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -26,7 +32,7 @@ export interface ButtonProps extends Action {
 function Face({ label, icon, kind = 'gold', busy }: ButtonProps) {
   const styles = useStyles();
   const palette = usePalette();
-  const colour = INK[kind];
+  const { colour, look } = FACES[kind];
   return (
     <Row gap="xs" style={styles.shrink}>
       {busy ? (
@@ -34,12 +40,7 @@ function Face({ label, icon, kind = 'gold', busy }: ButtonProps) {
       ) : (
         icon && <Icon name={icon} colour={colour} size={20} />
       )}
-      <Text
-        look={kind === 'gold' ? 'heading' : 'strong'}
-        colour={colour}
-        align="center"
-        style={styles.shrink}
-      >
+      <Text look={look} colour={colour} align="center" style={styles.shrink}>
         {label}
       </Text>
     </Row>
@@ -82,6 +83,7 @@ const useStyles = themedStyles(palette => ({
     borderRadius: radius.sheet,
   },
   plain: { backgroundColor: 'transparent' },
+  quiet: { backgroundColor: 'transparent', paddingHorizontal: space.xs },
   danger: { backgroundColor: palette.expenseTint },
   disabled: { opacity: 0.5 },
   shrink: { flexShrink: 1 },

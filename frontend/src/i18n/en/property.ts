@@ -30,7 +30,8 @@ export const earnings = {
   noOverdue: 'No rent is overdue.',
   years: 'By year',
   allYears: 'All',
-  yearTotals: 'Rent {{rent}}\nCosts {{costs}}',
+  yearRent: 'Rent',
+  yearCosts: 'Costs',
   visibleOnly: 'Only the transactions that you can see are counted.',
   extent: {
     label: 'Linked rent and costs',

@@ -27,7 +27,8 @@ export const earnings = {
   noOverdue: 'Geciken kira yok.',
   years: 'Yıllara göre',
   allYears: 'Tümü',
-  yearTotals: 'Kira {{rent}}\nGider {{costs}}',
+  yearRent: 'Kira',
+  yearCosts: 'Gider',
   visibleOnly: 'Yalnızca sizin görebildiğiniz işlemler sayılır.',
   extent: {
     label: 'Bağlı kira ve giderler',

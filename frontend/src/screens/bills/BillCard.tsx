@@ -3,8 +3,6 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionCard } from '../../components/ActionCard/ActionCard';
 import type { Action } from '../../components/ui/Button';
-import { Chip } from '../../components/ui/Chip';
-import { Row } from '../../components/ui/Layout';
 import { Pill } from '../../components/ui/Pill';
 import { useBillWords } from '../../hooks/bills/useBillWords';
 import { useNavigate } from '../../hooks/useNavigate';
@@ -35,6 +33,7 @@ export function BillCard({
   const { t } = useTranslation();
   const navigate = useNavigate();
   const words = useBillWords();
+  const history = { label: t('bills.history'), onPress: () => navigate('Bill', { id: bill.id }) };
   return (
     <ActionCard
       icon={words.icon(bill)}
@@ -49,17 +48,9 @@ export function BillCard({
       }
       onPress={onEdit}
       action={bill.active && action ? action : undefined}
+      minorActions={[history, ...skips.flatMap(skip => (bill.active && skip) || [])]}
     >
       {children}
-      <Row wrap>
-        <Chip
-          kind="button"
-          label={t('bills.history')}
-          onPress={() => navigate('Bill', { id: bill.id })}
-        />
-        {bill.active &&
-          skips.map(skip => skip && <Chip key={skip.label} kind="button" {...skip} />)}
-      </Row>
     </ActionCard>
   );
 }

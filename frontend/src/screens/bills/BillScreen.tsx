@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Amount } from '../../components/Amount/Amount';
 import { HeroCard } from '../../components/HeroCard/HeroCard';
 import { LoadedRecord } from '../../components/Loaded/LoadedRecord';
+import { PrivacyButton } from '../../components/PrivacyButton/PrivacyButton';
 import { Screen } from '../../components/Screen/Screen';
 import { Button } from '../../components/ui/Button';
 import { RowsCard } from '../../components/ui/Card';
@@ -88,11 +89,16 @@ function Page({ bill, deleted }: { bill: Bill; deleted: boolean }) {
       ownScroll
       title={words.title(bill)}
       actions={
-        <IconButton
-          icon="pencil"
-          label={t('common.edit')}
-          onPress={() => navigate(bill.template ? 'TemplateForm' : 'ReminderForm', { id: bill.id })}
-        />
+        <>
+          <PrivacyButton />
+          <IconButton
+            icon="create-outline"
+            label={t('common.edit')}
+            onPress={() =>
+              navigate(bill.template ? 'TemplateForm' : 'ReminderForm', { id: bill.id })
+            }
+          />
+        </>
       }
     >
       <SectionList

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Amount } from '../../components/Amount/Amount';
 import { MonthPicker } from '../../components/Calendar/MonthPicker';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
+import { PrivacyButton } from '../../components/PrivacyButton/PrivacyButton';
 import { Screen } from '../../components/Screen/Screen';
 import { Button } from '../../components/ui/Button';
 import { IconButton } from '../../components/ui/IconButton';
@@ -81,7 +82,14 @@ export function TemplatesScreen() {
     <Screen
       ownScroll
       title={t('more.Templates')}
-      actions={any && <IconButton kind="gold" {...add} />}
+      actions={
+        any && (
+          <>
+            <PrivacyButton />
+            <IconButton kind="gold" {...add} />
+          </>
+        )
+      }
       footer={
         any && <Button label={t('templates.applyAll')} onPress={() => addToMonth(shown.period)} />
       }

@@ -2,7 +2,6 @@ import {
   addMonths,
   closingDateOf,
   daysBetween,
-  MAX_LEAD_DAYS,
   MAX_NAME_LENGTH,
   parseDebt,
   statementDueDate,
@@ -20,13 +19,12 @@ import { LoadedRecord } from '../../components/Loaded/LoadedRecord';
 import { Row, Stack } from '../../components/ui/Layout';
 import { Notice } from '../../components/ui/Notice';
 import { Detail } from '../../components/ui/Text';
+import { useLeadOptions } from '../../hooks/bills/useLeadOptions';
 import { type CardSubject, useCardForm, useCardSubject } from '../../hooks/cards/useCardForm';
 import { typedDayOfMonth } from '../../hooks/form/typedFields';
 import { useDates } from '../../hooks/useDates';
 import { useScope } from '../../hooks/useScope';
 import type { RouteProps } from '../../navigation/routes';
-
-const LEAD_DAYS = Array.from({ length: MAX_LEAD_DAYS + 1 }, (_, days) => days);
 
 type FieldsProps = CardSubject & Pick<ReturnType<typeof useCardForm>['form'], 'control'>;
 
@@ -74,6 +72,7 @@ function Form(subject: CardSubject) {
   const { t } = useTranslation();
   const { form, remove } = useCardForm(subject);
   const { control } = form;
+  const leadOptions = useLeadOptions();
   const [opening, scope] = useWatch({ control, name: ['openingMinor', 'scope'] });
   const count = scope === 'household' && use?.card.scope === 'personal' ? use.personalRows : 0;
 
@@ -117,15 +116,7 @@ function Form(subject: CardSubject) {
       <Detail>{t('cards.openingHint')}</Detail>
       {opening.trim() !== '' && <OpeningDate control={control} />}
       <Sharing control={control} use={use} />
-      <ChipField
-        control={control}
-        name="leadDays"
-        label={t('reminders.lead')}
-        options={LEAD_DAYS.map(count => ({
-          value: count,
-          label: count === 0 ? t('reminders.sameDay') : t('reminders.daysBefore', { count }),
-        }))}
-      />
+      <ChipField control={control} name="leadDays" {...leadOptions} />
       {use && (
         <SwitchField
           control={control}

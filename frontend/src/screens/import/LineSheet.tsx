@@ -1,4 +1,4 @@
-import { flowOf, type TransactionType, transactionTypeSchema } from '@evcek/core';
+import { flowOf, type TransactionType } from '@evcek/core';
 import type { Item, LineChoice } from '@evcek/core/src/rules/import';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,6 +14,7 @@ import { SwitchRow } from '../../components/ui/SwitchRow';
 import { Detail } from '../../components/ui/Text';
 import { useCategoryChoices } from '../../hooks/categories/useCategories';
 import type { PreviewState } from '../../hooks/import/usePreview';
+import { useTypeOptions } from '../../hooks/ledger/useFlowOptions';
 import { LineForm } from './LineForm';
 import { LineRow } from './LineRow';
 
@@ -81,12 +82,12 @@ function Actions({ item, state }: LineSheetProps) {
 function NewRowFields({ item, type, state, onClose }: LineSheetProps & { type: TransactionType }) {
   const { t } = useTranslation();
   const { all, chosen } = useCategoryChoices(flowOf(type), item.categoryId ?? null);
+  const types = useTypeOptions();
   const { line } = item;
   return (
     <>
       <Segments
-        label={t('ledger.type')}
-        options={transactionTypeSchema.options.map(value => ({ value, label: t(`flow.${value}`) }))}
+        {...types}
         value={type}
         onChange={value => state.chooseLine(item, { type: value })}
       />

@@ -12,6 +12,7 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Amount } from '../../components/Amount/Amount';
+import { NamedAmount } from '../../components/Amount/NamedAmount';
 import { Card, RowsCard } from '../../components/ui/Card';
 import { Chip } from '../../components/ui/Chip';
 import { FitText } from '../../components/ui/FitText';
@@ -133,7 +134,6 @@ export function Earnings({ property, books: { months, bills, overdue } }: BooksP
 /** Each calendar year's rent, costs and net, which the tax return asks for. */
 export function EarningsByYear({ property, books }: BooksProps) {
   const { t } = useTranslation();
-  const money = useMoney();
   const openRows = useOpenRows(property.id);
   const [shown, setShown] = useState(YEARS_SHOWN);
   const years = yearlyEarnings(books.months);
@@ -146,11 +146,13 @@ export function EarningsByYear({ property, books }: BooksProps) {
           <MenuRow
             key={year}
             title={String(year)}
-            detail={t('earnings.yearTotals', {
-              rent: money.lira(rentMinor),
-              costs: money.lira(costsMinor),
-            })}
-            value={<Amount signed minor={netMinor} colour={colourOfChange(netMinor)} />}
+            value={
+              <>
+                <Amount signed minor={netMinor} colour={colourOfChange(netMinor)} />
+                <NamedAmount look="detail" label={t('earnings.yearRent')} minor={rentMinor} />
+                <NamedAmount look="detail" label={t('earnings.yearCosts')} minor={costsMinor} />
+              </>
+            }
             onPress={() => openRows({ from: periodFrom(year, 1), to: periodFrom(year, 12) })}
           />
         ))}

@@ -2,6 +2,7 @@ import { MAX_NOTE_LENGTH, PROPERTY_CATEGORIES } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { LedgerList } from '../../components/LedgerList/LedgerList';
+import { PrivacyButton } from '../../components/PrivacyButton/PrivacyButton';
 import { Screen } from '../../components/Screen/Screen';
 import { Button } from '../../components/ui/Button';
 import { Chip } from '../../components/ui/Chip';
@@ -24,6 +25,7 @@ function Picker({ property }: { property: ShownProperty }) {
       ownScroll
       title={t('links.title')}
       subtitle={property.name}
+      actions={<PrivacyButton />}
       footer={
         <>
           {count > 0 && <Detail align="center">{t('links.selected', { count })}</Detail>}

@@ -16,13 +16,17 @@ function BillRow({ bill }: { bill: Bill }) {
   const dates = useDates();
   const { categoryOf } = useCategories();
   const next = nextDueOf(bill, dates.today);
+  const isLate = next && next.date < dates.today;
   const amountMinor = next?.owedMinor ?? bill.amountMinor;
   return (
     <MenuRow
       icon={bill.categoryId ? categoryOf(bill.categoryId).icon : 'notifications'}
       tone={bill.type}
       title={bill.title}
-      detail={next && t('lease.nextDue', { date: dates.relative(next.date) })}
+      detail={
+        next &&
+        t(isLate ? 'statements.lateSince' : 'lease.nextDue', { date: dates.relative(next.date) })
+      }
       value={amountMinor !== null && <Amount minor={amountMinor} />}
       onPress={() => navigate('Bill', { id: bill.id })}
     />

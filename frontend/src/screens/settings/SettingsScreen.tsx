@@ -49,7 +49,7 @@ export function SettingsScreen() {
       <Section title={t('settings.account')}>
         <RowsCard>
           <MenuRow
-            icon="download"
+            icon="share"
             title={t('settings.export')}
             onPress={() => navigate('DataExport')}
           />
