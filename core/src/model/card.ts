@@ -54,4 +54,14 @@ export const statementIds = {
   correction: (cardId: string, period: Period) => `statement:${cardId}:${period}`,
   unentered: (cardId: string, period: Period) => `unentered:${cardId}:${period}`,
   wholePayment: (cardId: string, period: Period, nth: number) => `paid:${cardId}:${period}:${nth}`,
+  importedPayment: (cardId: string, period: Period, amountMinor: number, nth: number) =>
+    `bank:${cardId}:${period}:${amountMinor}:${nth}`,
 };
+
+export const isWholePayment = ({ id }: { id: string }) => id.startsWith('paid:');
+
+export function freePaymentId(payments: readonly { id: string }[], idOf: (nth: number) => string) {
+  let nth = 1;
+  while (payments.some(({ id }) => id === idOf(nth))) nth += 1;
+  return idOf(nth);
+}

@@ -39,7 +39,7 @@ export function useLineWords(item: Item) {
   }
 
   const { number = 0, count } = line.instalment ?? {};
-  const corrected = match?.amountMinor && match.amountMinor !== item.amountMinor;
+  const before = (match ?? item.payment?.typed)?.amountMinor ?? item.amountMinor;
   return {
     icon: category()?.icon,
     title: line.note || (line.category ?? rowNumber),
@@ -49,7 +49,7 @@ export function useLineWords(item: Item) {
       category()?.name,
       count !== undefined && t('instalments.position', { number, total: count }),
       why(),
-      corrected ? `${lira(match.amountMinor ?? 0)} → ${lira(item.amountMinor)}` : undefined
+      before !== item.amountMinor && `${lira(before)} → ${lira(item.amountMinor)}`
     ),
   };
 }

@@ -37,7 +37,7 @@ const isIncomplete = ({ date, amountMinor, line, choice }: Item) =>
 function actionsFor(item: Item): [Action, LineChoice][] {
   const { group, reason, match, payment, choice } = item;
   const offered: [Action, LineChoice, unknown][] = [
-    ['match', {}, match ? group === 'matched' : choice.separate && !reason],
+    ['match', {}, match ? group === 'matched' : (payment?.typed ?? (choice.separate && !reason))],
     ['pay', { payment: 'pay' }, payment && (!payment.card.isNew || reason === 'paysStatement')],
     ['total', { payment: 'total' }, payment?.totalMinor],
     ['add', { type: typeOf(item), separate: group === 'known' || match !== undefined }, true],

@@ -5,6 +5,7 @@ import {
   comparePlain,
   countedPayments,
   type Day,
+  freePaymentId,
   momentAt,
   openPeriodOf,
   statementIds,
@@ -112,7 +113,8 @@ export function createStatementService({ database, clock, user, newId }: Service
         const { amountMinor = owedMinor, date = clock.today() } = actual;
         if (amountMinor <= 0) return;
         // Two members who each mark the same debt as paid mean one payment. Two parts are two.
-        const id = amountMinor === owedMinor ? freeWholePaymentId(book, period) : newId();
+        const wholeId = (nth: number) => statementIds.wholePayment(cardId, period, nth);
+        const id = amountMinor === owedMinor ? freePaymentId(book.payments, wholeId) : newId();
         const author = { userId: user.getState().id, moment: momentAt(clock.now()) };
         await payStatement(writer, { id, cardId, period, amountMinor, date }, author);
       }),
@@ -120,11 +122,4 @@ export function createStatementService({ database, clock, user, newId }: Service
     removePayment: (key: RecordKey) =>
       database.writeUndoable(writer => writer.remove('cardPayment', key)),
   };
-}
-
-function freeWholePaymentId({ card, payments }: StoredBook, period: string) {
-  for (let nth = 1; ; nth += 1) {
-    const id = statementIds.wholePayment(card.id, period, nth);
-    if (!payments.some(payment => payment.id === id)) return id;
-  }
 }

@@ -55,6 +55,17 @@ function daysOf({ date, instalment, source }: KeyedLine) {
     : [date];
 }
 
+async function selectLinesByRow(sql: Sql, rowIds: readonly string[]) {
+  const linesOf = new Map<string, ImportLine[]>();
+  const stepDone = pace(rowIds.length);
+  for (const ids of batchesOf(rowIds)) {
+    for (const line of await queries.selectLines(sql, 'rowId', ids))
+      linesOf.set(line.rowId, [...(linesOf.get(line.rowId) ?? []), line]);
+    await stepDone(ids.length);
+  }
+  return linesOf;
+}
+
 async function selectCandidates(
   sql: Sql,
   lines: readonly KeyedLine[],
@@ -83,12 +94,7 @@ async function selectCandidates(
     add(await queries.selectPlanRows(sql, from, to));
   }
 
-  const linesOf = new Map<string, ImportLine[]>();
-  for (const ids of batchesOf([...rows.keys()])) {
-    for (const line of await queries.selectLines(sql, 'rowId', ids))
-      linesOf.set(line.rowId, [...(linesOf.get(line.rowId) ?? []), line]);
-    await stepDone(0);
-  }
+  const linesOf = await selectLinesByRow(sql, [...rows.keys()]);
   const expected = await selectExpected(sql, {
     today,
     from: addDays(first, -DUE_DAYS),
@@ -127,8 +133,13 @@ async function selectCardStates(sql: Sql, { first, last }: Span) {
       from: addMonths(periodOf(first), -2),
       to: periods.reduce((latest, period) => (period > latest ? period : latest)),
     });
+    const linesOf = await selectLinesByRow(
+      sql,
+      book.payments.map(({ id }) => id)
+    );
     states.push({
       ...book,
+      payments: book.payments.map(payment => ({ ...payment, lines: linesOf.get(payment.id) })),
       run,
       digits: digits.flatMap(([last4, id]) => (id === card.id ? last4 : [])),
     });

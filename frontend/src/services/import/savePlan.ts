@@ -12,7 +12,7 @@ import { selectCards } from '../cards/cardQueries';
 import { correctStatement, payStatement } from '../cards/statementWrites';
 import type { ServiceContext } from '../context';
 import { batchesOf } from '../database/batches';
-import { selectLive } from '../database/records';
+import { findLive, selectLive } from '../database/records';
 import type { Draft, Patch, RecordWriter } from '../database/recordWriter';
 import { type OnProgress, pace } from '../export/steps';
 import { partId } from '../instalments/instalmentWrites';
@@ -101,14 +101,17 @@ export async function savePlan(
   }
 
   async function pay(item: Item) {
-    const { id, date, amountMinor, payment } = item;
+    const { date, amountMinor, payment } = item;
     if (!payment || !date) return;
+    const { id, typed } = payment;
     const { card } = payment.card;
     const statement = { cardId: card.id, period: payment.period };
     if (item.reason === 'statementTotal')
       await correctStatement(writer, statement, { bankTotalMinor: payment.totalMinor });
     const author = { userId: user.getState().id, moment: momentAt(clock.now()) };
-    await payStatement(writer, { ...statement, id, date, amountMinor }, author);
+    const held = typed && (await findLive(writer, 'cardPayment', id));
+    if (held) await writer.patch('cardPayment', held, { amountMinor });
+    else await payStatement(writer, { ...statement, id, date, amountMinor }, author);
     await writer.put('importLine', lineOf(item, { id, scope: card.scope }));
   }
 

@@ -1,13 +1,13 @@
 import { addDays, addMonths, dayOfMonthOf, periodOf } from '../../../calendar';
-import type { Day } from '../../../model';
+import { type Day, freePaymentId, isWholePayment, statementIds } from '../../../model';
 import { sumOf } from '../../../money';
 import { comparePlain } from '../../../text';
 import { correctionOf, statementPeriodOn, statementsOf } from '../../cards';
 import { lastDigitsIn } from '../read/headings';
 import type { Steps } from '../steps';
 import { dayNumber, daysApart, TYPED_DAYS } from './days';
-import { accountKeyOf } from './identity';
-import type { Books, CardState, Item, KeyedLine, KeyedStatement } from './types';
+import { accountKeyOf, isSameAccount } from './identity';
+import type { Books, CardState, Item, KeyedLine, KeyedStatement, RecordedPayment } from './types';
 
 /** Banks give ten days from a statement to its due date. */
 const DAYS_TO_PAY = 10;
@@ -43,9 +43,27 @@ export function newCardFor({ line, date }: Payment, file: KeyedStatement): CardS
   };
 }
 
+const periodPaid = (state: CardState, date: Day) => addMonths(statementPeriodOn(state, date), -1);
+
+/** An account and a card both list a payment. Two lines of one kind of file are two payments. */
+const isSame = (item: Payment, one: RecordedPayment) =>
+  one.amountMinor === item.amountMinor &&
+  daysApart(item, one) <= TYPED_DAYS &&
+  (one.lines ?? []).every(
+    stored =>
+      stored.source !== item.line.source || (item.date === one.date && isSameAccount(item, stored))
+  );
+
+/** A tick has the app's amount and the day of the tap, which may be long after the bank's. */
+const isTickOf = (item: Payment, one: RecordedPayment, state: CardState) =>
+  !one.lines &&
+  isWholePayment(one) &&
+  one.period === periodPaid(state, item.date) &&
+  dayNumber(item.date) - dayNumber(one.date) <= TYPED_DAYS;
+
 /** The statement that a payment on a day pays, and what was charged after it up to that day. */
 function debtOn(state: CardState, date: Day, today: Day) {
-  const period = addMonths(statementPeriodOn(state, date), -1);
+  const period = periodPaid(state, date);
   const statement = statementsOf(state, { ...state.run, to: period }, today).at(-1);
   const since = state.run.charges.filter(
     charge => charge.date > (statement?.closingDate ?? '') && charge.date <= date
@@ -62,9 +80,12 @@ export function* planPayments(
   payments: Payment[],
   cards: CardState[],
   file: KeyedStatement,
-  books: Books
+  books: Books,
+  knownRows: ReadonlySet<string>
 ): Steps<void> {
   const recorded = new Set(books.cards.flatMap(state => state.payments));
+  const unclaimed = (state: CardState) =>
+    state.payments.filter(one => recorded.has(one) && !knownRows.has(one.id));
 
   function cardOf(item: Payment) {
     const chosen = item.choice.cardId ?? item.cardId;
@@ -79,13 +100,22 @@ export function* planPayments(
     if (possible.length === 1) return possible[0];
     return possible.find(
       state =>
-        state.payments.some(one => isSame(item, one)) ||
+        unclaimed(state).some(one => isSame(item, one)) ||
         debtOn(state, item.date, books.today).statement?.owedMinor === item.amountMinor
     );
   }
 
-  const isSame = (item: Payment, one: CardState['payments'][number]) =>
-    recorded.has(one) && one.amountMinor === item.amountMinor && daysApart(item, one) <= TYPED_DAYS;
+  function twinOf(item: Payment, state: CardState) {
+    const gap = (line: Payment, one: RecordedPayment) =>
+      Math.abs(line.amountMinor - one.amountMinor);
+    const isNearest = (one: RecordedPayment) =>
+      !payments.some(other => isTickOf(other, one, state) && gap(other, one) < gap(item, one));
+    const open = unclaimed(state).filter(one => one.lines ?? !item.choice.payment);
+    return (
+      open.find(one => isSame(item, one)) ??
+      open.find(one => isTickOf(item, one, state) && isNearest(one))
+    );
+  }
 
   /** Its purchases may have been imported before the user had any card. */
   function isCardless({ line, date }: Payment) {
@@ -103,10 +133,15 @@ export function* planPayments(
     const { date, amountMinor, choice } = item;
     const state = cardOf(item) ?? newCardFor(item, file);
     if (!cards.includes(state)) cards.push(state);
-    const twin = state.payments.find(one => isSame(item, one));
+    const twin = twinOf(item, state);
     if (twin) {
       recorded.delete(twin);
       [item.group, item.reason] = ['known', 'paymentRecorded'];
+      if (twin.lines) continue;
+      item.payment = { card: state, period: twin.period, id: twin.id, typed: twin };
+      if (choice.skip) continue;
+      item.group = 'matched';
+      state.payments = state.payments.map(one => (one === twin ? { ...one, amountMinor } : one));
       continue;
     }
     // A card's opening debt stands for all that came before it.
@@ -119,14 +154,17 @@ export function* planPayments(
       amountMinor === owedMinor + sinceMinor ||
       ((paidMinor > 0 || bankTotalMinor !== undefined) && amountMinor <= owedMinor + sinceMinor);
     const totalMinor = isCovered || isCardless(item) ? undefined : paidMinor + amountMinor;
-    item.payment = { card: state, period, totalMinor };
+    const id = freePaymentId(state.payments, nth =>
+      statementIds.importedPayment(state.card.id, period, amountMinor, nth)
+    );
+    item.payment = { card: state, period, totalMinor, id };
     if (totalMinor && !choice.skip) item.reason = 'purchasesMissing';
 
     const setsTotal = totalMinor !== undefined && choice.payment === 'total';
     const exists = !state.isNew || state.payments.length > 0;
     if (choice.skip || !(setsTotal || (exists && (isCovered || choice.payment)))) continue;
     [item.group, item.reason] = ['matched', setsTotal ? 'statementTotal' : 'paysStatement'];
-    state.payments = [...state.payments, { id: item.id, period, date, amountMinor }];
+    state.payments = [...state.payments, { id, period, date, amountMinor }];
     if (!setsTotal) continue;
     const correction = {
       ...correctionOf(state, period),

@@ -73,7 +73,7 @@ export function* planImport(file: KeyedStatement, books: Books, choices: Choices
     effects.count({ ...entry.match, ...correctedBy(entry, entry.match, cardScope) });
   });
   const cards = [...new Set([...books.cards, fileCard ?? []].flat())].map(effects.onCard);
-  yield* planPayments(items.filter(isPayment), cards, file, books);
+  yield* planPayments(items.filter(isPayment), cards, file, books, knownRows);
   for (const state of cards)
     effects.countUnentered(
       state,

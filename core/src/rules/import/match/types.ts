@@ -64,9 +64,14 @@ export interface Candidate extends Pick<Transaction, Compared> {
   lines?: ImportLine[];
 }
 
+export interface RecordedPayment extends Pick<Candidate, 'id' | 'date' | 'lines'> {
+  period: Period;
+  amountMinor: number;
+}
+
 export interface CardState extends CardBook {
   card: Pick<Card, 'closingDay' | 'dueDay' | 'opening'> & { id: string; scope: Scope };
-  payments: { id: string; period: Period; date: Day; amountMinor: number }[];
+  payments: RecordedPayment[];
   /** Its statements around the file's dates. */
   run: StatementRun;
   /** The last four digits that files have given for it. */
@@ -119,6 +124,9 @@ export interface PaymentPlan {
   period: Period;
   /** What the bank's total would be, where the books hold less than was paid. */
   totalMinor?: number;
+  /** Of the payment that the line adds, or of the one entered by hand that it corrects. */
+  id: string;
+  typed?: RecordedPayment;
 }
 
 /** What will become of one line. */
