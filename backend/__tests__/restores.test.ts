@@ -92,6 +92,16 @@ describeOnPostgres('a copy made with pg_dump', () => {
     await expect(site.startServer()).rejects.toThrow('after-restore');
   });
 
+  it('fault, restore: is noticed by its age alone, as a snapshot of the files must be', async () => {
+    const server = await site.startServer();
+    const [{ claims }] = (await site.database.run('TABLE origin')) as { claims: number }[];
+    await server.stop('SIGTERM');
+    // The same identifiers, and the count that it had while the server ran.
+    await site.database.run(`UPDATE origin SET claims = ${claims},
+      fingerprint = regexp_replace(fingerprint, '[0-9]+$', pg_current_xact_id()::xid::text)`);
+    await expect(site.startServer()).rejects.toThrow('after-restore');
+  });
+
   it("needs the server's own file of deletions, which also holds the operator's", async () => {
     const server = await site.startServer();
     const person = await site.signIn(server.url);

@@ -2,6 +2,7 @@ import { buildApp } from './app';
 import { exitWith } from './config/exitWith';
 import { isPrivateAddress } from './config/networks';
 import { readSettings, serverSettings } from './config/settings';
+import { logFault } from './controller/problems';
 import { createAdviser } from './gateway/adviser';
 import { openDeletionLog } from './gateway/deletionLog';
 import { loadIndexFeed } from './gateway/feeds/indexFeed';
@@ -11,7 +12,9 @@ import { refusingVerifier } from './gateway/purchaseVerifier';
 import { postgresDialect } from './repository/postgres';
 import { openStore } from './repository/store';
 import type { ServerContext } from './service/context';
-import { checkDatabaseAtStart } from './service/restores';
+import { checkDatabase } from './service/restores';
+
+const CHECK_EVERY_MS = 60 * 60_000;
 
 /** A migration may take longer than a request's statements are allowed to. */
 async function openMigratedStore(url: string) {
@@ -33,7 +36,7 @@ async function main() {
     deletionLog: await openDeletionLog(settings.DELETIONS_FILE),
     store: await openMigratedStore(settings.DATABASE_URL),
   };
-  await checkDatabaseAtStart(context);
+  await checkDatabase(context);
   const { app } = await buildApp(context, {
     logLevel: settings.LOG_LEVEL,
     trustProxy: settings.TRUSTED_PROXIES ?? isPrivateAddress,
@@ -44,7 +47,10 @@ async function main() {
     if (!app.server.listening) reply.header('connection', 'close');
     done();
   });
-  app.addHook('onClose', context.store.close);
+  const checkAgain = () =>
+    checkDatabase(context).catch((error: unknown) => logFault(app.log, error));
+  setInterval(() => void checkAgain(), CHECK_EVERY_MS).unref();
+  app.addHook('onClose', () => checkAgain().then(context.store.close));
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.on(signal, () => {
       app.log.info('Shutting down');

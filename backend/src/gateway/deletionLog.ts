@@ -9,12 +9,13 @@ const entrySchema = z.union([
     householdId: z.string().nullable(),
     heirId: z.string().nullable(),
   }),
-  // Names a database whose deletions the log holds.
-  z.object({ epoch: z.string() }),
+  z.object({ closedHousehold: z.string() }),
+  // Names a database whose deletions the log holds, and counts the times that it was claimed.
+  z.object({ epoch: z.string(), claims: z.int() }),
 ]);
 export type LogEntry = z.infer<typeof entrySchema>;
 
-/** The deleted accounts, by id alone. It is kept outside the database, so that no restore undoes it. */
+/** What has ended for good, by id alone. It is kept outside the database, so no restore undoes it. */
 export interface DeletionLog {
   read(): Promise<LogEntry[]>;
   /** An entry may be added more than once. */

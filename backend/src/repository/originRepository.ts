@@ -25,10 +25,17 @@ export function createOriginRepository(db: Db) {
       return same ? 'original' : 'copy';
     },
 
-    /** Makes this database the original. */
-    async claim() {
-      const present = fingerprint(sql`pg_current_xact_id()::xid`);
-      await db.updateTable('origin').set({ fingerprint: present }).execute();
-    },
+    countClaims: () => db.selectFrom('origin').select('claims').executeTakeFirstOrThrow(),
+
+    /** Makes this database the original. Its count of claims then passes the `logged` one. */
+    claim: (logged: number) =>
+      db
+        .updateTable('origin')
+        .set({
+          fingerprint: fingerprint(sql`pg_current_xact_id()::xid`),
+          claims: sql`greatest(claims, ${logged}) + 1`,
+        })
+        .returning('claims')
+        .executeTakeFirstOrThrow(),
   };
 }

@@ -75,7 +75,7 @@ export interface Tables {
     counts: Generated<Partial<Record<Kind, number>>>;
   };
   /** One row, which names the database that was being served. */
-  origin: { fingerprint: string | null };
+  origin: { fingerprint: string | null; claims: number };
   /** One row, replaced after each restore from a backup. */
   epoch: { id: string; startedAt: Date };
 }

@@ -30,6 +30,11 @@ export function createHouseholdService(context: ServerContext) {
     return household.id;
   }
 
+  /** A backup would otherwise bring it back, beside the rows that have become its owner's. */
+  async function logClosed(closedHousehold: string | undefined) {
+    if (closedHousehold) await context.deletionLog.add([{ closedHousehold }]);
+  }
+
   return {
     read: (userId: string) => readHouseholdRecord(store, userId, now()),
 
@@ -63,11 +68,11 @@ export function createHouseholdService(context: ServerContext) {
 
     /** An owner can leave only an empty household, which closes it. */
     leave: (userId: string) =>
-      withSpacesLocked(store, userId, (repositories, account) =>
-        account.ownerId === userId
-          ? closeHousehold(repositories, account, now())
-          : endMembership(repositories, { householdId: householdOf(account), userId }, now())
-      ),
+      withSpacesLocked(store, userId, async (repositories, account) => {
+        if (account.ownerId === userId) return closeHousehold(repositories, account, now());
+        await endMembership(repositories, { householdId: householdOf(account), userId }, now());
+        return undefined;
+      }).then(logClosed),
 
     /** The invite is replaced too, since the removed member may know it. */
     removeMember: (ownerId: string, userId: string) =>
@@ -82,7 +87,7 @@ export function createHouseholdService(context: ServerContext) {
     close: (userId: string) =>
       withSpacesLocked(store, userId, (repositories, owner) =>
         closeHousehold(repositories, owner, now())
-      ),
+      ).then(logClosed),
   };
 }
 

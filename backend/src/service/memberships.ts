@@ -32,4 +32,5 @@ export async function closeHousehold(repositories: Repositories, owner: Account,
   await handRowsTo(spaces, { householdId, userId: owner.id });
   await households.drop(householdId);
   await deletions.queueErasure({ space: householdId, userId: owner.id, at, doneSeq: 0 });
+  return householdId;
 }

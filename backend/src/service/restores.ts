@@ -8,6 +8,7 @@ import { runErasures } from './deletion/eraser';
 import { NO_INVITE } from './invites';
 import { admit, closeHousehold, endMembership } from './memberships';
 import { Refusal } from './refusal';
+import { withSpacesLocked } from './spaceLocks';
 
 const A_COPY = `This database is a copy of the one that was being served. Stop every server process, and run:
   npm run operator -- after-restore   if it came from a backup, or may lack later changes
@@ -24,29 +25,38 @@ async function examine({ store, deletionLog }: StoreContext) {
   // The log first: a process that is starting beside this one claims the origin before it logs.
   const entries = await deletionLog.read();
   const origin = await store.origin.read();
+  const { claims } = await store.origin.countClaims();
   const { id } = await store.spaces.epoch();
   const deletions = entries.filter(entry => 'userId' in entry);
+  const loggedClaims = entries.reduce(
+    (most, entry) => ('epoch' in entry && entry.epoch === id ? Math.max(most, entry.claims) : most),
+    0
+  );
   return {
-    origin,
+    // A snapshot of PostgreSQL's files keeps its identifiers, but lacks the later claims.
+    origin: claims < loggedClaims ? 'copy' : origin,
     deletions,
-    logged: entries.some(entry => 'epoch' in entry && entry.epoch === id),
+    closed: new Set(
+      entries.flatMap(entry => ('closedHousehold' in entry ? entry.closedHousehold : []))
+    ),
+    loggedClaims,
     holdsDeleted: await store.accounts.anyOf(deletions.map(({ userId }) => userId)),
   };
 }
 
 /** Takes the database as the original, and brings the log level with it. */
-export async function adoptDatabase(context: StoreContext) {
+export async function adoptDatabase(context: StoreContext, loggedClaims = 0) {
   const { store, deletionLog } = context;
-  await store.origin.claim();
+  const { claims } = await store.origin.claim(loggedClaims);
   await logDeletions(context);
-  await deletionLog.add([{ epoch: (await store.spaces.epoch()).id }]);
+  await deletionLog.add([{ epoch: (await store.spaces.epoch()).id, claims }]);
 }
 
-/** A backup made by 1.0 has no origin, but the log knows its epoch if 2.0 has served it since. */
-export async function checkDatabaseAtStart(context: StoreContext) {
-  const { origin, logged, holdsDeleted } = await examine(context);
+/** Refuses a copy. Otherwise it claims the database again, which outdates every earlier snapshot. */
+export async function checkDatabase(context: StoreContext) {
+  const { origin, holdsDeleted } = await examine(context);
   if (holdsDeleted) throw new Error(NOT_A_MOVE);
-  if (origin === 'copy' || (origin === 'unclaimed' && logged)) throw new Error(A_COPY);
+  if (origin === 'copy') throw new Error(A_COPY);
   await adoptDatabase(context);
 }
 
@@ -58,8 +68,9 @@ export async function requireOriginalDatabase({ store }: StoreContext) {
 }
 
 export async function afterMove(context: StoreContext) {
-  if ((await examine(context)).holdsDeleted) throw new Error(NOT_A_MOVE);
-  await adoptDatabase(context);
+  const { holdsDeleted, loggedClaims } = await examine(context);
+  if (holdsDeleted) throw new Error(NOT_A_MOVE);
+  await adoptDatabase(context, loggedClaims);
 }
 
 async function endAllMemberships(repositories: Repositories, now: Date) {
@@ -104,8 +115,9 @@ async function deleteAgain(repositories: Repositories, log: Deletion[], now: Dat
  */
 export async function afterRestore(context: StoreContext, { deletionsLost = false } = {}) {
   const { store, now } = context;
-  const { origin, logged, deletions } = await examine(context);
-  if (origin !== 'unclaimed' && !logged && !deletionsLost) throw new Error(WRONG_LOG);
+  const { origin, loggedClaims, holdsDeleted, deletions, closed } = await examine(context);
+  const isItsLog = origin === 'unclaimed' || loggedClaims > 0 || holdsDeleted;
+  if (!isItsLog && !deletionsLost) throw new Error(WRONG_LOG);
 
   await store.transaction(async repositories => {
     await repositories.spaces.startEpoch({ id: randomUUID(), startedAt: now() });
@@ -115,4 +127,11 @@ export async function afterRestore(context: StoreContext, { deletionsLost = fals
   });
   await adoptDatabase(context);
   await runErasures(context);
+  // Last, so that no owner is handed a deleted account's rows.
+  for (const { id, ownerId } of await store.households.all()) {
+    if (!closed.has(id)) continue;
+    await withSpacesLocked(store, ownerId, (repositories, owner) =>
+      closeHousehold(repositories, owner, now())
+    );
+  }
 }

@@ -18,6 +18,6 @@ export const deletions = [
   `CREATE INDEX erasures_unfinished ON erasures (user_id) WHERE done_seq IS NOT NULL`,
   `CREATE INDEX records_by_member ON records (created_by, space) WHERE created_by <> space`,
 
-  `CREATE TABLE origin (fingerprint text)`,
-  `INSERT INTO origin VALUES (NULL)`,
+  `CREATE TABLE origin (fingerprint text, claims integer NOT NULL)`,
+  `INSERT INTO origin VALUES (NULL, 0)`,
 ];
