@@ -2,6 +2,7 @@ import { type Bill, type Day, periodOf } from '@evcek/core';
 import type { ServiceContext } from '../context';
 import type { Patch, RecordWriter } from '../database/recordWriter';
 import { payDueInstalments } from '../instalments/instalmentWrites';
+import { removeReplacedRows } from '../sync/replacedRows';
 import type { SyncService } from '../sync/syncService';
 import { BILL_TABLES, selectBills } from './billQueries';
 import { billsOutlook } from './expected';
@@ -28,7 +29,7 @@ async function payDueBills(writer: RecordWriter, context: BillContext) {
     return [[row, { status: 'realised', autoPay: true, realisedAt: date, realisedBy, partOf }]];
   });
   await writer.patchMany('transaction', payments, { automatic: true });
-  await writer.removeMany('transaction', replaced, { automatic: true });
+  await removeReplacedRows(writer, replaced);
 }
 
 /** Pays what pays itself, and clears planned rows that another phone's payment has replaced. */

@@ -55,6 +55,8 @@ export const afterRowsChanged = (
     if (row.status === 'planned') {
       if (before.status === 'planned') return;
       await reopen(writer, row, occurrence);
+      // The rest of a part-paid month has no row.
+      if (occurrence.paidMinor > 0) return writer.remove('transaction', row);
       const amountMinor = row.partOf ?? row.amountMinor;
       await writer.patch('transaction', row, { amountMinor, partOf: undefined });
       return;

@@ -19,6 +19,7 @@ import {
 } from '../database/records';
 import type { RecordWriter } from '../database/recordWriter';
 import { missingSkips } from '../database/upgradeRows';
+import { repairAutoPayments } from './autoPayments';
 import { anyQueued } from './queue';
 import { kindsToRepair, writeIfChanged } from './syncFacts';
 import { listAsUnsent } from './unsent';
@@ -89,10 +90,15 @@ async function repairKind(writer: RecordWriter, kind: Kind) {
   if (sharing === 'published') await repairCopies(writer, kind);
   for (const relation of OWNED) if (relation.child === kind) await repairOwned(writer, relation);
   if (kind === 'skip') await writer.saveRaw(await missingSkips(writer));
+  if (kind === 'template') await repairAutoPayments(writer);
 }
+
+const concernsAutoPay = ({ kind, data }: RawRecord) =>
+  kind === 'template' || kind === 'reminder' || (!!data && 'autoPay' in data);
 
 async function kindsAtOdds(writer: RecordWriter, rows: readonly RawRecord[]) {
   const kinds: Kind[] = rows.some(skipMeantBy) ? ['skip'] : [];
+  if (rows.some(concernsAutoPay)) kinds.push('template');
   for (const [kind, ofKind] of groupedByKind(rows)) {
     const { sharing } = rulesOf(kind);
     const related = OWNED.filter(relation => [relation.kind, relation.child].includes(kind));
