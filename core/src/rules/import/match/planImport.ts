@@ -1,4 +1,5 @@
 import { transactionTypeSchema } from '../../../model';
+import { statementPeriodOn } from '../../cards';
 import { totalsOf } from '../../ledger';
 import { UNREADABLE } from '../read/types';
 import { forEachInSteps, mapInSteps, type Steps } from '../steps';
@@ -69,6 +70,9 @@ export function* planImport(file: KeyedStatement, books: Books, choices: Choices
   yield* forEachInSteps(unknown, entry => {
     if (entry.group === 'new') for (const row of rowsOf(entry, today)) effects.count(row);
     if (entry.group !== 'matched' || !entry.match) return;
+    entry.crossesClosing =
+      fileCard &&
+      statementPeriodOn(fileCard, entry.date) !== statementPeriodOn(fileCard, entry.match.date);
     if (entry.match.isRow) effects.count(entry.match, -1);
     effects.count({ ...entry.match, ...correctedBy(entry, entry.match, cardScope) });
   });

@@ -48,7 +48,7 @@ export function correctedBy(
   return {
     amountMinor: entry.amountMinor,
     status: pays ? 'realised' : row.status,
-    date: pays ? entry.date : row.date,
+    date: pays || entry.crossesClosing ? entry.date : row.date,
     cardId: takesCard ? entry.cardId : row.cardId,
     scope: takesCard && cardScope === 'household' ? cardScope : row.scope,
   } as const;

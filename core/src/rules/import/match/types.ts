@@ -146,6 +146,8 @@ export interface Item {
   like?: string;
   categoryId?: string;
   match?: Candidate;
+  /** Its match is dated on the other side of the card's closing. */
+  crossesClosing?: boolean;
   instalment?: NonNullable<Transaction['instalment']>;
   /** How many later parts of its plan can be added with it. */
   laterParts?: number;
