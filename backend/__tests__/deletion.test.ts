@@ -181,6 +181,21 @@ describe.each(ENGINES)('a deleted account on $engine', ({ createDatabase }) => {
     });
   });
 
+  it('fault, deletion: erases purchases on a personal card, though a partner ticked a bill on it', async () => {
+    const { id, owner, member } = await server.household();
+    const { row, expense } = rowsIn(id);
+    const onCard = { cardId: 'personal' };
+    await store(
+      member,
+      rowsIn(member.id).row('card', 'personal', CARD),
+      row('template', 'rent', { ...BILL, ...onCard }),
+      expense('purchase', onCard)
+    );
+    await store(owner, expense('ticked', { ...onCard, templateId: 'rent', billPeriod: '2026-03' }));
+    await member.call('DELETE /me');
+    expect(await notesSeenBy(owner)).toEqual({ rent: null, ticked: 'Özel' });
+  });
+
   it("erases rows that a partner's phone brings back after a restore", async () => {
     const { id, owner, member } = await server.household();
     const restore = await server.backUp();

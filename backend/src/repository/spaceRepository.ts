@@ -85,11 +85,16 @@ export function createSpaceRepository(db: Db) {
       return rows.map(row => row.space);
     },
 
-    /** The ids of the cards and plans on which anyone but this user has entered or paid a row. */
+    /** The space's cards and plans on which anyone but this user has entered or paid a row. */
     async cardsAndPlansOfOthers(space: string, userId: string) {
       const { rows } = await sql<{ used: string }>`
         SELECT DISTINCT used
-        FROM records, unnest(ARRAY[data ->> 'cardId', data #>> '{instalment,planId}']) AS used
+        FROM records, unnest(ARRAY[
+          (SELECT id FROM records AS card
+           WHERE (card.space, card.kind, card.id) = (records.space, 'card', records.data ->> 'cardId')
+             AND card.data IS NOT NULL),
+          data #>> '{instalment,planId}'
+        ]) AS used
         WHERE space = ${space} AND kind IN ('transaction', 'cardPayment') AND used IS NOT NULL
           AND (created_by <> ${userId} OR data ->> 'realisedBy' <> ${userId})`.execute(db);
       return new Set(rows.map(row => row.used));

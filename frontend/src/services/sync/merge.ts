@@ -12,8 +12,8 @@ import {
   versionOf,
   wasMovedSince,
 } from '@evcek/core';
-import { type Clash, listClashes } from '../database/clashes';
-import { applyEdits, copyParents, queuedOver } from '../database/edits';
+import { type Clash, listClashes, selectClashes, strikeOffClashes } from '../database/clashes';
+import { applyEdits, copyParents, idsOf, queuedOver } from '../database/edits';
 import { groupedByKind, heldCopies, otherScope, type RawRecord } from '../database/records';
 import type { RecordWriter } from '../database/recordWriter';
 import { parentsInUse } from '../database/relations';
@@ -59,10 +59,18 @@ function outcomeOf(row: RawRecord, mine: RawRecord, base: Base, { losses }: Reco
   return { rows: [row], clashes: computed ? [] : clashes };
 }
 
+/** Whether the server has erased the row along with its creator's account. */
+const isErased = (row: RawRecord) => row.createdBy === null;
+
 /** `twin` is the row's copy in the other space, where its kind is moved. */
-function meet(mine: RawRecord, theirs: RawRecord, twin?: RawRecord): Outcome {
-  const { kind, scope } = mine;
+function meet(userId: string, mine: RawRecord, theirs: RawRecord, twin?: RawRecord): Outcome {
+  const { kind, scope, data } = mine;
   const base = baseOf(mine, theirs, twin);
+
+  // Had the server known of this user's payment, it would have made the row theirs.
+  if (isErased(theirs) && data && 'status' in data && data.realisedBy === userId) {
+    return { rows: [onTopOf({ ...theirs, createdBy: userId }, mine, mine)], clashes: [] };
+  }
 
   // An edit made without knowing that a holding was unshared must not publish it again.
   const isCopy = rulesOf(kind).sharing === 'published' && scope === 'household';
@@ -96,10 +104,23 @@ const isEcho = (theirs: RawRecord, mine: RawRecord) =>
   mine.createdBy === theirs.createdBy &&
   JSON.stringify(versionOf(mine)) === JSON.stringify(versionOf(theirs));
 
+/** A clash holds a copy of its row, which must go with it. */
+async function forgetErased(writer: RecordWriter, erased: readonly RawRecord[]) {
+  if (erased.length === 0) return;
+  const clashes = await selectClashes(writer, 'id IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(idsOf(erased)),
+  ]);
+  await strikeOffClashes(
+    writer,
+    clashes.map(clash => clash.seq)
+  );
+}
+
 /** Stores the server's rows. Where the phone has a change still queued, the two are merged. */
 export async function mergeRows(writer: RecordWriter, pulled: readonly RawRecord[]) {
   const keyOf = ({ scope, id }: Pick<RawRecord, 'scope' | 'id'>) => `${scope} ${id}`;
   const deleted: RawRecord[] = [];
+  await forgetErased(writer, pulled.filter(isErased));
 
   for (const [kind, rows] of groupedByKind(pulled)) {
     const held = await heldCopies(
@@ -120,7 +141,7 @@ export async function mergeRows(writer: RecordWriter, pulled: readonly RawRecord
     for (const [mine, theirs] of contested) {
       const other = { id: mine.id, scope: otherScope(mine.scope) };
       const twin = isMoved ? (next.get(keyOf(other)) ?? held(other.id, other.scope)) : undefined;
-      const outcome = meet(next.get(keyOf(mine)) ?? mine, theirs, twin);
+      const outcome = meet(writer.user.id, next.get(keyOf(mine)) ?? mine, theirs, twin);
       for (const row of outcome.rows) next.set(keyOf(row), row);
       clashes.push(...outcome.clashes);
     }
