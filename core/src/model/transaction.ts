@@ -84,8 +84,11 @@ export function withRealisation(
   before: Transaction | null,
   { userId, moment }: Author
 ): Transaction {
-  const { realisedAt, realisedBy, ...bare } = after;
-  if (after.status === 'planned') return bare;
+  if (after.status === 'planned') {
+    const { realisedAt, realisedBy, ...bare } = after;
+    return bare;
+  }
+  const { realisedAt, realisedBy } = after;
   const ticked = before?.status === 'planned';
   const moved = ticked || (after.date !== before?.date && !realisedAt?.startsWith(after.date));
   if (!moved) return after;

@@ -77,6 +77,7 @@ export function AmountField<Values extends FieldValues, Saved>({
         <TextInput
           {...input}
           aria-label={label}
+          accessibilityHint={error}
           placeholder="0"
           placeholderTextColor={palette.border}
           style={[

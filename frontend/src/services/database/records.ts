@@ -143,7 +143,7 @@ export const groupedByKind = <Row extends { kind: Kind }>(rows: readonly Row[]) 
 const WRITTEN_COLUMNS = ['kind', 'id', 'scope', 'folded', ...STATE_COLUMNS];
 
 /** Without MATERIALIZED, SQLite would write each row out as text again for every column. */
-const UPSERT = `WITH batch AS MATERIALIZED (SELECT value FROM json_each(?))
+const UPSERT = `WITH batch AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
   INSERT INTO records (${WRITTEN_COLUMNS.join()})
   SELECT ${WRITTEN_COLUMNS.map((_, place) => `value ->> ${place}`).join()} FROM batch WHERE TRUE
   ON CONFLICT (kind, id, scope) DO UPDATE
