@@ -110,7 +110,10 @@ export async function changeReminder(
   } = values;
   const relinked = linkedTemplateId !== opened.linkedTemplateId;
   const linked = relinked && (await findBill(writer, link));
-  if (linked) await leaveTemplate(writer, linked, { linkedTemplateId: null });
+  if (linked) {
+    await leaveTemplate(writer, linked, { linkedTemplateId: null });
+    await followChange(writer, { templateId: linked.templateId }, [linked], context);
+  }
 
   const before = await findBill(writer, link);
   if (!before?.reminder) return writer.patch('reminder', opened, values);

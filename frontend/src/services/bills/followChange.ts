@@ -15,6 +15,7 @@ import {
   type Period,
   periodOf,
   type Scope,
+  sumOf,
 } from '@evcek/core';
 import type { Patch, RecordWriter } from '../database/recordWriter';
 import { findBill } from './billQueries';
@@ -81,6 +82,18 @@ export async function moveBill(
   );
 }
 
+/** A new day, repeat or last month must not make auto-pay pay past months that were never due. */
+async function limitAutoPay(writer: RecordWriter, bill: Bill, before: readonly Bill[], today: Day) {
+  const autoPayFrom = firstDayOf(periodOf(today));
+  const backlog = (one: Bill) =>
+    occurrencesOf(one, today)
+      .filter(isUnpaid)
+      .filter(({ paysItself, date }) => paysItself && date < autoPayFrom).length;
+  if (!bill.autoPayFrom || backlog(bill) <= sumOf(before, backlog)) return;
+  if (bill.template) await writer.patch('template', bill.template, { autoPayFrom });
+  else if (bill.reminder) await writer.patch('reminder', bill.reminder, { autoPayFrom });
+}
+
 const holds = ({ rows }: Bill, row: BillRow) => rows.some(({ id }) => id === row.id);
 
 /** `before` holds the bill as it was, or its two halves where they have just been linked. */
@@ -96,6 +109,7 @@ export async function followChange(
   if (template) await writer.patch('template', template, { dayOfMonth });
 
   const today = context.clock.today();
+  await limitAutoPay(writer, bill, before, today);
   const occurrences = occurrencesOf(bill, today);
   const gone = occurrences.flatMap(({ replaced }) => replaced);
   const patches: Patch<'transaction'>[] = [];

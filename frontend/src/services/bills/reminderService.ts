@@ -18,6 +18,7 @@ import { type DueLine, foldArrears } from './arrears';
 import { findBill, selectBills } from './billQueries';
 import { addReminder, changeReminder, type ReminderValues } from './billWrites';
 import { expectedOccurrence } from './expected';
+import { followChange } from './followChange';
 import { shareHistory } from './links';
 
 export interface ListedReminder extends Stored<'reminder'> {
@@ -72,6 +73,7 @@ export function createReminderService(context: ServiceContext) {
         const bill = await findBill(writer, { reminderId: key.id });
         if (bill) await shareHistory(writer, bill);
         await writer.remove('reminder', bill?.reminder ?? key);
+        if (bill) await followChange(writer, { templateId: bill.templateId }, [bill], context);
       }),
   };
 }
