@@ -179,11 +179,13 @@ describeOnPostgres('production servers on one PostgreSQL database', () => {
       const call = clientOf(first, undefined, forwarded ? { 'x-forwarded-for': forwarded } : {});
       return (await call('POST /auth/code', { email: newAddress('kisi') })).status;
     };
-    await Promise.all([askFrom('203.0.113.7'), askFrom()]);
+    await Promise.all([askFrom('203.0.113.7'), askFrom('10.0.0.5'), askFrom()]);
     await site.database.run('UPDATE counters SET used = 1000');
 
     const callers = ['203.0.113.7', '203.0.113.9, 203.0.113.7', '203.0.113.8', undefined];
     expect(await Promise.all(callers.map(askFrom))).toEqual([429, 429, 204, 204]);
+    // A load balancer before the proxy has passed on no caller's address.
+    expect(await askFrom('10.0.0.5')).toBe(204);
   });
 
   it('log no code, token, address, amount or symbol, even on a fault', async () => {

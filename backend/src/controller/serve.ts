@@ -38,9 +38,12 @@ function formatOf(request: FastifyRequest) {
   return format;
 }
 
-/** None if a proxy has not passed it on: the proxy's own address would stand for everyone. */
+/**
+ * None unless a trusted proxy has passed on a public one. Apps reach the server only through a proxy
+ * that adds TLS, and a proxy's own address would stand for everyone.
+ */
 const callerAddress = ({ ip, socket }: FastifyRequest) =>
-  ip === socket.remoteAddress && isPrivateAddress(ip) ? undefined : ip;
+  ip === socket.remoteAddress || isPrivateAddress(ip) ? undefined : ip;
 
 /** Makes the function that registers a route from its description in the API's contracts. */
 export function createServe(app: FastifyInstance, { checkDatabase, identify }: Guards) {

@@ -26,7 +26,7 @@ If an outside AI provider is to write the reply, we ask for your explicit consen
 A spoken question is turned into text by your device's speech service, which may process the sound on its own servers. The sound never reaches us.
 
 What stays on your device
-Your PIN, your settings and your chat with the assistant stay on your device. Your face and fingerprint data never reach the app.
+Your PIN, your settings and your chat with the assistant stay on your device. Signing out leaves your records on it. Your face and fingerprint data never reach the app.
 A file that you import is read on the device and is not uploaded; the lines you add from it sync like your other records. Reports and backups are made on the device, and are not encrypted.
 
 How is it protected?
@@ -34,8 +34,9 @@ The connection between your device and the server is encrypted. Records are not 
 
 How long is it kept?
 Your data is kept until you delete your account. A session ends after {{sessionDays}} days without use.
-You can delete your account in Settings, on the web version's deletion page, or by writing to us. Your personal records, the transactions you added to a household and the holdings you shared are erased. Shared bills and their payments, cards and plans that another member also used, budgets, goals and categories stay with the household, without your name. Your other devices erase their copy when they next connect.
-Copies in server backups last until those backups are deleted. So that no backup brings the account back, we keep for good only the random ids of the account and its household, and the time of deletion.
+You can delete your account in Settings, on the web version's deletion page, or by writing to us. Your personal records, the transactions you added to a household and the holdings you shared are erased. Your other signed-in devices erase their copy when they next connect.
+Shared bills and their payments, shared cards and plans that another member also used, budgets, goals and categories stay with the household, without your name. A transaction that another member paid or received becomes theirs, with its note. The records of a household that was closed before you deleted your account stay with its owner.
+Copies in server backups last until those backups are deleted. So that no backup brings the account back, we keep for good only the random ids of the account, its household and that household's new owner, and the time of deletion.
 
 Your rights
 Under article 11 of the KVKK you may learn whether your data is processed, why, and who has received it. You may have it corrected or erased, and have its recipients told. You may object to a result against you that comes from automated analysis alone, and claim compensation for harm.
