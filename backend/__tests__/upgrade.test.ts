@@ -38,3 +38,25 @@ describe.each(ENGINES)('a 1.0 database on $engine', ({ createDatabase }) => {
     expect(await owner.pull(OWNERS_CURSOR)).toMatchObject({ reset: false, rows: [row] });
   });
 });
+
+test.each(ENGINES)(
+  'a 2.0 database on $engine keeps every kind of row, with its stamps',
+  async ({ createDatabase }) => {
+    const database = await createDatabase();
+    await database.run(await readFile(join(__dirname, 'fixtures/server-2.0.sql'), 'utf8'));
+    const server = await startTestServer(database);
+    const { rows, household } = await (await server.signIn('yonetici@example.com')).pull();
+    await server.close();
+
+    expect(household?.members).toHaveLength(2);
+    const live = rows.filter(row => !row.deleted);
+    expect(live.map(row => KINDS[row.kind].schema.parse(row.data))).toMatchObject(
+      live.map(row => row.data)
+    );
+    expect(new Set(live.map(row => row.kind)).size).toBe(15);
+    expect(rows.at(-1)).toMatchObject({
+      data: { amountMinor: 45_000 },
+      stamps: { amountMinor: expect.any(Number) },
+    });
+  }
+);
