@@ -87,7 +87,8 @@ export function createTransactionService(context: ServiceContext) {
               { ...followEdit(later, opened, { ...opened, ...values }, today), ...moved },
             ]);
         }
-        await patchRows(writer, patches.map(withoutAutoPay));
+        const statusChanged = entry.status !== opened.status;
+        await patchRows(writer, statusChanged ? patches.map(withoutAutoPay) : patches);
       }),
 
     /** Changes the rows that the change fits, and counts them. */
