@@ -1,4 +1,4 @@
-import { cardTakes, foldText, isInstalment, momentAt, type Scope } from '@evcek/core';
+import { cardTakes, foldText, isInstalment, type Scope } from '@evcek/core';
 import {
   correctedBy,
   type Entry,
@@ -64,7 +64,8 @@ export async function savePlan(
       const [first, ...later] = rowsOf(entry, today);
       // A line that is added again on request has its record already, and perhaps its row.
       const row = { ...first, ...linksOf(entry), id: entry.reason ? newId() : entry.id, scope };
-      rows.push(row);
+      // Eldeki para that was typed on a line's own day is taken to hold it already.
+      rows.push({ ...row, realisedAt: row.date });
       if (!entry.reason) lines.push(lineOf(entry, row));
       for (const part of later.filter(isInstalment))
         rows.push({ ...part, id: partId(part.instalment.planId, part.instalment.number), scope });
@@ -108,7 +109,7 @@ export async function savePlan(
     const statement = { cardId: card.id, period: payment.period };
     if (item.reason === 'statementTotal')
       await correctStatement(writer, statement, { bankTotalMinor: payment.totalMinor });
-    const author = { userId: user.getState().id, moment: momentAt(clock.now()) };
+    const author = { userId: user.getState().id, moment: date };
     const held = typed && (await findLive(writer, 'cardPayment', id));
     if (held) await writer.patch('cardPayment', held, { amountMinor });
     else await payStatement(writer, { ...statement, id, date, amountMinor }, author);
