@@ -27,7 +27,7 @@ Yanıtı dışarıdaki bir yapay zekâ sağlayıcısı hazırlayacaksa önce aç
 Sesli soruyu cihazınızın konuşma tanıma hizmeti yazıya çevirir ve sesi kendi sunucularında işleyebilir. Ses bize ulaşmaz.
 
 Yalnızca cihazınızda kalanlar
-PIN'iniz, ayarlarınız ve asistanla sohbetiniz cihazınızda kalır. Yüz ve parmak izi veriniz uygulamaya hiç ulaşmaz.
+PIN'iniz, ayarlarınız ve asistanla sohbetiniz cihazınızda kalır. Çıkış yapmak cihazdaki kayıtlarınızı silmez. Yüz ve parmak izi veriniz uygulamaya hiç ulaşmaz.
 İçe aktardığınız dosya cihazda okunur ve sunucuya yüklenmez; ondan eklediğiniz satırlar diğer kayıtlarınız gibi eşitlenir. Raporlar ve yedekler cihazda hazırlanır, şifrelenmez.
 
 Nasıl korunur?
@@ -35,8 +35,9 @@ Cihazınızla sunucu arasındaki bağlantı şifrelidir. Kayıtlar uçtan uca ş
 
 Ne kadar saklanır?
 Verileriniz hesabınızı silene kadar saklanır. {{sessionDays}} gün kullanılmayan oturum kapanır.
-Hesabınızı Ayarlar'dan, web sürümündeki hesap silme sayfasından veya bize yazarak silebilirsiniz. Kişisel kayıtlarınız, haneye eklediğiniz işlemler ve paylaştığınız varlıklar silinir. Ortak şablonlar, hatırlatıcılar, bunların ödemeleri, başka bir üyenin de kullandığı kart ve taksitler, bütçeler, hedefler ve kategoriler adınız olmadan hanede kalır. Diğer cihazlarınız kendi kopyasını ilk bağlantıda siler.
-Sunucu yedeklerindeki kopyalar, o yedekler silinene kadar durur. Hesabın bir yedekle geri gelmemesi için yalnızca rastgele hesap ve hane numaralarını ve silinme zamanını süresiz saklarız.
+Hesabınızı Ayarlar'dan, web sürümündeki hesap silme sayfasından veya bize yazarak silebilirsiniz. Kişisel kayıtlarınız, haneye eklediğiniz işlemler ve paylaştığınız varlıklar silinir. Oturumu açık olan diğer cihazlarınız kendi kopyasını ilk bağlantıda siler.
+Ortak şablonlar, hatırlatıcılar, bunların ödemeleri, başka bir üyenin de kullandığı ortak kart ve taksitler, bütçeler, hedefler ve kategoriler adınız olmadan hanede kalır. Başka bir üyenin ödediği veya aldığı işlem, açıklamasıyla birlikte o üyeye geçer. Siz hesabınızı silmeden önce kapatılan bir hanenin kayıtları yöneticisinde kalır.
+Sunucu yedeklerindeki kopyalar, o yedekler silinene kadar durur. Hesabın bir yedekle geri gelmemesi için yalnızca hesabın, hanesinin ve hanenin yeni yöneticisinin rastgele numaralarını ve silinme zamanını süresiz saklarız.
 
 Haklarınız
 KVKK'nın 11. maddesine göre verilerinizin işlenip işlenmediğini, amacını ve kimlere aktarıldığını öğrenebilirsiniz. Düzeltilmesini, silinmesini ve bunun aktarılan kişilere bildirilmesini isteyebilirsiniz. Yalnızca otomatik analizle aleyhinize çıkan bir sonuca itiraz edebilir, zararınızın giderilmesini talep edebilirsiniz.
