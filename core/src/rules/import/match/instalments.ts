@@ -78,7 +78,6 @@ export function* moveToOwnMonths(
     return siblingsOf(part, firstMonthOf(part.date, number)).some(one => one.number !== number);
   };
   const isTooOld = (part: Part) =>
-    part.line.source === 'card' &&
     !fitsItsPlan(part) &&
     dayNumber(part.date) < Math.min(end - STATEMENT_DAYS, first - TYPED_DAYS) &&
     fitsFile(part);
@@ -88,7 +87,8 @@ export function* moveToOwnMonths(
     const earlier = siblingsOf(part, part.date).some(
       ({ number }) => number < part.line.instalment.number
     );
-    if (earlier || isTooOld(part)) proven.add(part);
+    // From an account, two parts of a tax or a loan are often paid on one day.
+    if (part.line.source === 'card' && (earlier || isTooOld(part))) proven.add(part);
   });
 
   yield* forEachInSteps(parts, part => {

@@ -25,7 +25,7 @@ const NAMES: [pattern: RegExp, role: Role | null, rank?: number][] = [
   ],
   [/^expenses?$/, 'out'],
   [/^income$/, 'in'],
-  [/^converted amount/, 'amount'],
+  [/^converted amount|^(donem|ekstre\w*)( yansiyan)? tutar/, 'amount'],
   [new RegExp(`(orijinal|original|doviz|yabanci|foreign|ref currency).*(${MONEY})`), 'amount', 4],
   [new RegExp(`(toplam|total|komisyon|masraf|vergi).*(${MONEY})`), 'amount', 3],
   [new RegExp(`${MONEY}|\\btut\\b|^(${CURRENCY})( karsiligi)?$`), 'amount', 1],

@@ -38,9 +38,9 @@ export const REFUND = /\b(iade|iadesi|iptal|iptali|refund|reversal)\b/;
 export const CHARGE = /ucret|komisyon|masraf|faiz|bsmv|kkdf|stopaj|aidat|kar payi|\bfee\b/;
 
 export const PAYMENT_ON_CARD =
-  /odeme.{0,20}tesekkur|hesaptan (odeme|aktarim)|(sube|atm|internet|sb)[ -]odeme|^odeme($| ?-)|^(otomatik|mobil) odeme$|payment.{0,20}thank|payment received/;
+  /odeme.{0,20}tesekkur|hesa(ptan|binizdan) (yapilan )?(odeme|aktarim)|(sube|atm|internet|sb)[ -]odeme|^odeme($| ?-)|^(otomatik|mobil) odeme$|payment.{0,20}thank|payment received/;
 export const PAYMENT_ON_ACCOUNT =
-  /\b(kredi ?kart\w*|k\.? ?karti?|kre\.? ?kart\w*|kk)[ \d*.-]{1,24}(borc\w* |ekstre\w* |otomatik |oto\.? ?)?(odeme|tahsilat|borcu)|\bkart (borcu|borc odeme)|^kart odemesi$|ekstre (borcu|odeme)|credit card payment/;
+  /\b(kredi ?kart\w*|k\.? ?karti?|kre\.? ?kart\w*|kk)[ \d*.-]{1,24}((borc|ekstre|otomatik|asgari|donem|tutar)\w* |oto\.? ?){0,3}(odeme|tahsilat|borcu)|\bkart (borcu|borc odeme)|\bkart(iniz|in)?a odeme|^((bonus|maximum|world|axess|paraf) ?)?(kart|card) odeme(si)?[ \d*]*$|ekstre (borcu|odeme)|credit card payment/;
 /** Proves a payment only on a card's row that is known to be a credit. */
 export const PAYMENT_ROUTE = /^odeme|odeme(si|niz)?$|tesekkur|tahsilat|virman|\b(eft|fast|havale)$/;
 
