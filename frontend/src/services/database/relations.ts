@@ -9,8 +9,9 @@ export const isCopiedParent = (kind: Kind) =>
 /** Those of the rows that a live row in their own space needs as a copied parent. */
 export async function parentsInUse(sql: Sql, rows: readonly RawRecord[]) {
   const used = new Set<string>();
-  for (const { child, field, kind, tie } of RELATIONS) {
-    const ids = tie === 'copied' ? idsOf(rows.filter(row => row.kind === kind)) : [];
+  for (const { child, field, kind, tie, isBuiltIn } of RELATIONS) {
+    const ids =
+      tie === 'copied' ? idsOf(rows.filter(row => row.kind === kind && !isBuiltIn?.(row.id))) : [];
     if (ids.length === 0) continue;
     const uses = await sql.query<{ scope: string; parentId: string }>(
       `SELECT DISTINCT scope, data ->> ? AS parentId FROM records
