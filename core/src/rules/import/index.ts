@@ -5,7 +5,7 @@ export * from './read/types';
 export * from './steps';
 export { cardDigitsOf, PURCHASE_DAYS } from './match/cardPayments';
 export { daysAround, DUE_DAYS, TYPED_DAYS } from './match/days';
-export { lineIdOf, withKeys } from './match/identity';
+export { accountKeyOf, lineIdOf, withKeys } from './match/identity';
 export * from './match/planImport';
 export * from './match/rows';
 export * from './match/types';

@@ -10,6 +10,7 @@ import {
   periodOf,
 } from '@evcek/core';
 import {
+  accountKeyOf,
   type Books,
   type Candidate,
   type CardState,
@@ -141,7 +142,10 @@ async function selectCardStates(sql: Sql, { first, last }: Span) {
       ...book,
       payments: book.payments.map(payment => ({ ...payment, lines: linesOf.get(payment.id) })),
       run,
-      digits: digits.flatMap(([last4, id]) => (id === card.id ? last4 : [])),
+      accountKeys: [
+        ...digits.flatMap(([last4, id]) => (id === card.id ? accountKeyOf(last4) : [])),
+        ...(await queries.selectCardAccounts(sql, card.id)),
+      ],
     });
   }
   return states;

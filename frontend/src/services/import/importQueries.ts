@@ -11,6 +11,7 @@ const LISTED = 'IN (SELECT value FROM json_each(?))';
 /** Categories are learnt from a bounded number of rows, so that a large ledger costs no more. */
 const NEWEST_HABIT_ROWS = 2000;
 const NEARBY_HABIT_ROWS = 500;
+const NEWEST_CARD_ROWS = 200;
 
 export async function selectLines(sql: Sql, field: 'key' | 'rowId', values: readonly string[]) {
   const rows = await sql.query<{ data: string }>(
@@ -77,6 +78,19 @@ export const selectCardless = (sql: Sql, days: readonly Day[]) =>
        AND line.data ->> 'rowId' = +row.id AND line.data ->> 'source' = 'card'`,
     [JSON.stringify(days)]
   );
+
+/** The keys of the numbers in the files that a card's newest rows came from. */
+export async function selectCardAccounts(sql: Sql, cardId: string) {
+  const found = await sql.query<{ account: string | null }>(
+    `SELECT DISTINCT line.data ->> 'account' AS account
+     FROM (SELECT seq FROM ledger WHERE cardId = ? ORDER BY date DESC LIMIT ${NEWEST_CARD_ROWS})
+     CROSS JOIN records AS row USING (seq) CROSS JOIN records AS line INDEXED BY importLine_row
+     WHERE line.kind = 'importLine' AND line.data ->> 'rowId' = +row.id
+       AND line.data ->> 'source' = 'card'`,
+    [cardId]
+  );
+  return found.flatMap(({ account }) => account ?? []);
+}
 
 export interface PastImport {
   id: number;

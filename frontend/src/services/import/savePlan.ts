@@ -121,7 +121,10 @@ export async function savePlan(
     plan.newCategories.map(category => ({ ...category, icon: 'pricetag', scope: 'personal' }))
   );
   for (const { card, digits } of plan.newCards)
-    await writer.put('card', { ...card, name: [i18n.t('importing.newCard'), ...digits].join(' ') });
+    await writer.put('card', {
+      ...card,
+      name: [i18n.t('importing.newCard'), digits].join(' ').trim(),
+    });
 
   // Of one day's rows the list shows the last added first, as the file does if it is newest first.
   const written = plan.items.filter(({ group }) => group === 'new' || group === 'matched');

@@ -38,7 +38,8 @@ export function newCardFor({ line, date }: Payment, file: KeyedStatement): CardS
     corrections: [],
     payments: [],
     run: { from: addMonths(period, -2), to: period, carriedMinor: 0, charges: [] },
-    digits: digits ? [digits] : [],
+    digits,
+    accountKeys: digits ? [accountKeyOf(digits)] : [],
     isNew: true,
   };
 }
@@ -94,9 +95,11 @@ export function* planPayments(
     const isAnother = item.choice.cardId === null || item.line.source === 'card';
     const named = cards
       .filter(state => state.isNew ?? !isAnother)
-      .find(state => (digits ? state.digits.includes(digits) : state.isNew && !state.digits[0]));
+      .find(state =>
+        digits ? state.accountKeys.includes(accountKeyOf(digits)) : state.isNew && !state.digits
+      );
     if (named ?? isAnother) return named;
-    const possible = cards.filter(state => !state.isNew && !(digits && state.digits[0]));
+    const possible = cards.filter(state => !state.isNew && !(digits && state.accountKeys[0]));
     if (possible.length === 1) return possible[0];
     return possible.find(
       state =>

@@ -61,7 +61,8 @@ export function isSameAccount({ line, cardId }: Item, stored: ImportLine) {
 }
 
 /** Marks the lines that were imported before, and returns the ids of their rows. */
-export function* markKnown(items: readonly Item[], { lines, rowStates }: Books) {
+export function* markKnown(items: readonly Item[], { lines, rowStates, candidates }: Books) {
+  const cardless = new Map(candidates.filter(row => !row.cardId).map(row => [row.id, row]));
   const unclaimed = new Map<string, ImportLine[]>();
   for (const line of lines) addTo(unclaimed, line.key, line);
   const rowIds = new Set<string>();
@@ -83,6 +84,10 @@ export function* markKnown(items: readonly Item[], { lines, rowStates }: Books) 
       if (!stored) return;
       open.delete(item);
       mark(item, stored.rowId);
+      // A row that was imported before its card was made takes the card now.
+      const row = item.cardId && !stored.cardId ? cardless.get(stored.rowId) : undefined;
+      if (!row || row.type !== item.type || item.choice.separate || item.choice.skip) return;
+      [item.group, item.match] = ['matched', row];
     });
   // A row that its owner shared after importing it comes without its line.
   for (const item of open) if (rowStates.has(item.id)) mark(item, item.id);

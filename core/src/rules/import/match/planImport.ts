@@ -67,11 +67,12 @@ export function* planImport(file: KeyedStatement, books: Books, choices: Choices
   yield* joinPlans(added, books.candidates);
 
   const effects = createEffects(today);
-  yield* forEachInSteps(unknown, entry => {
+  yield* forEachInSteps(entries, entry => {
     if (entry.group === 'new') for (const row of rowsOf(entry, today)) effects.count(row);
     if (entry.group !== 'matched' || !entry.match) return;
     entry.crossesClosing =
       fileCard &&
+      !entry.match.lines &&
       statementPeriodOn(fileCard, entry.date) !== statementPeriodOn(fileCard, entry.match.date);
     if (entry.match.isRow) effects.count(entry.match, -1);
     effects.count({ ...entry.match, ...correctedBy(entry, entry.match, cardScope) });

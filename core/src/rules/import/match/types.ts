@@ -74,9 +74,11 @@ export interface CardState extends CardBook {
   payments: RecordedPayment[];
   /** Its statements around the file's dates. */
   run: StatementRun;
-  /** The last four digits that files have given for it. */
-  digits: string[];
+  /** The keys of the numbers that files have given for it, on any phone. */
+  accountKeys: string[];
   isNew?: boolean;
+  /** A new card is named for its last four. */
+  digits?: string;
 }
 
 export interface CategoryOption {
