@@ -29,6 +29,8 @@ export const billLinkShape = {
   billPeriod: periodSchema.optional(),
   /** On a part payment: the whole amount that the occurrence's payments must reach. */
   partOf: amountSchema.optional(),
+  /** On a part payment: when the rest is due, if the user had moved it from the bill's day. */
+  restDate: daySchema.optional(),
 };
 
 /** A month, or a run of months, in which a bill is not owed. */

@@ -139,7 +139,7 @@ export const KINDS: { [K in Kind]: KindRules<Kind, KindData[K]> } = {
     together: [
       ['categoryId', 'type'],
       ['amountMinor', 'foreign'],
-      ['status', 'partOf', 'realisedAt', 'realisedBy'],
+      ['status', 'partOf', 'restDate', 'realisedAt', 'realisedBy'],
       ['billPeriod', 'templateId', 'reminderId'],
     ],
     bookkeeping: ['realisedAt', 'realisedBy'],

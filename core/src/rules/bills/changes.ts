@@ -2,7 +2,7 @@
 import { dayIn, dayOfMonthOf, periodOf } from '../../calendar';
 import { type Day, MAX_EARLIER_AMOUNTS, type Period, type Reminder } from '../../model';
 import { type Bill, type BillRow, dueDateIn, rowOfBill } from './bill';
-import { fallsIn, firstPeriodOf, nextDueOf } from './occurrences';
+import { fallsIn, firstPeriodOf, nextDueOf, type Occurrence } from './occurrences';
 
 /** The amounts that the months before `from` keep when a new one starts. */
 export function amountsBefore(bill: Bill, from: Period): Bill['earlierAmounts'] {
@@ -47,6 +47,10 @@ const FOLLOWED = ['amountMinor', 'date', 'note', 'categoryId', 'cardId', 'proper
 /** The fields in which a row differs from what its bill would give it. */
 export const ownFields = (row: BillRow, bill: Bill, period: Period) =>
   FOLLOWED.filter(field => row[field] !== rowOfBill(bill, period)[field]);
+
+/** What a part payment keeps of the planned row that it replaces. */
+export const restOf = ({ date }: BillRow, { bill, period }: Occurrence) =>
+  date !== dueDateIn(bill, period) && { restDate: date };
 
 /** What a bill's change brings to an unpaid row: each field that the user has not changed there. */
 export function followBill(row: BillRow, period: Period, before: Bill, after: Bill, today: Day) {

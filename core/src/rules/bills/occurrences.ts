@@ -58,7 +58,7 @@ export function occurrenceIn(bill: Bill, period: Period): Occurrence {
   const paid = rest <= 0 || bill.paidMonths.has(period);
   const begun = paid || paidMinor > 0;
   const row = begun ? undefined : replaced.shift();
-  const date = row?.date ?? dueDateIn(bill, period);
+  const date = row?.date ?? payments.find(one => one.restDate)?.restDate ?? dueDateIn(bill, period);
 
   const automatic = bill.autoPayFrom !== undefined && date >= bill.autoPayFrom;
   const owed = automatic || (!!bill.reminder && period >= firstPeriodOf(bill.reminder));

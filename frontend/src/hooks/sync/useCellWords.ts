@@ -90,6 +90,7 @@ export function useCellWords() {
     date: long,
     deadline: long,
     dueDate: long,
+    restDate: long,
     leaseStart: long,
     purchaseDate: long,
     removedOn: long,

@@ -49,10 +49,10 @@ export const expectedRow = (row: LedgerRow, occurrence?: Occurrence): Expected =
 });
 
 export function expectedOccurrence(occurrence: Occurrence): Expected {
-  const { bill, period, row, owedMinor: amountMinor } = occurrence;
+  const { bill, period, row, date, owedMinor: amountMinor } = occurrence;
   if (row) return expectedRow(row, occurrence);
   const { title, createdBy } = bill;
-  return { ...rowOfBill(bill, period), title, createdBy, amountMinor, occurrence };
+  return { ...rowOfBill(bill, period), title, createdBy, date, amountMinor, occurrence };
 }
 
 export const byDate = (a: { date: Day }, b: { date: Day }) => comparePlain(a.date, b.date);

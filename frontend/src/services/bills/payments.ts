@@ -1,4 +1,11 @@
-import { type Day, type Occurrence, occurrenceIn, rowOfBill, scopeSchema } from '@evcek/core';
+import {
+  type Day,
+  type Occurrence,
+  occurrenceIn,
+  restOf,
+  rowOfBill,
+  scopeSchema,
+} from '@evcek/core';
 import type { ServiceContext } from '../context';
 import { findLive, heldCopies } from '../database/records';
 import type { RecordWriter } from '../database/recordWriter';
@@ -35,8 +42,9 @@ export async function newRows(
   { newId }: BillContext,
   amountMinor = 0
 ): Promise<LedgerRow[]> {
-  const rows = occurrences.map(({ bill, period, owedMinor }) => ({
+  const rows = occurrences.map(({ bill, period, date, owedMinor }) => ({
     ...rowOfBill(bill, period),
+    date,
     amountMinor: owedMinor ?? amountMinor,
     categoryId: bill.categoryId ?? fallbackCategory(bill),
     status: 'planned' as const,
@@ -91,7 +99,7 @@ export async function payExpected(
     // A part has an id of its own, so two phones' parts add up. The last part takes the derived id.
     const id = restOwed ? context.newId() : row.id;
     const partOf = occurrence.paidMinor + amountMinor + rest;
-    await writer.put('transaction', { ...row, ...paid, id, partOf });
+    await writer.put('transaction', { ...row, ...restOf(row, occurrence), ...paid, id, partOf });
     if (restOwed) await withdrawRows(writer, [occurrence]);
     return id;
   }

@@ -1,5 +1,5 @@
 /** What the ledger calls, inside its own write, when it has changed or deleted rows. */
-import { type Bill, type Occurrence, occurrenceIn, rowOfBill } from '@evcek/core';
+import { type Bill, type Occurrence, occurrenceIn, restOf, rowOfBill } from '@evcek/core';
 import type { RecordWriter } from '../database/recordWriter';
 import type { LedgerRow } from '../ledger/ledgerQueries';
 import { Problem } from '../problem';
@@ -58,14 +58,19 @@ export const afterRowsChanged = (
       // The rest of a part-paid month has no row.
       if (occurrence.paidMinor > 0) return writer.remove('transaction', row);
       const amountMinor = row.partOf ?? row.amountMinor;
-      await writer.patch('transaction', row, { amountMinor, partOf: undefined });
+      await writer.patch('transaction', row, {
+        amountMinor,
+        partOf: undefined,
+        restDate: undefined,
+      });
       return;
     }
     if (row.date > clock.today() && row.date !== before.date) throw new Problem('futurePayment');
     const standsForMonth = before.status === 'planned' || row.id === rowOfBill(bill, period).id;
     if (standsForMonth && occurrence.state === 'partPaid') {
       // A part has an id of its own, so two phones' parts add up.
-      await writer.put('transaction', { ...row, id: newId() });
+      const rest = before.status === 'planned' && restOf(before, occurrence);
+      await writer.put('transaction', { ...row, ...rest, id: newId() });
       await writer.remove('transaction', row);
     }
   });
