@@ -67,6 +67,8 @@ export function followEdit(
     addMonthsToDay(date, later.instalment.number - before.instalment.number);
 
   if (before.status !== after.status) {
+    if (!isPaid(after) && before.date !== after.date)
+      return { ...copied, status: after.status, date: scheduledFrom(after) };
     if (later.status === after.status) return copied;
     const date = isPaid(after) && later.date > today ? today : later.date;
     return { ...copied, status: after.status, date };

@@ -3,6 +3,7 @@ import {
   amountsBefore,
   type Bill,
   type BillTerms,
+  firstPeriodOf,
   FREE_TEMPLATE_LIMIT,
   onDayOfMonth,
   type Period,
@@ -18,6 +19,7 @@ import { findBill, selectActiveTemplates } from './billQueries';
 import { followChange } from './followChange';
 import { joinTemplate, leaveTemplate } from './links';
 import type { BillContext } from './payments';
+import { unskip } from './skips';
 
 export type TemplateValues = Partial<Draft<'template'>>;
 export type ReminderValues = Partial<Draft<'reminder'>>;
@@ -129,6 +131,8 @@ export async function changeReminder(
       repeat: repeat === opened.repeat ? reminder.repeat : repeat,
     };
     await writer.patch('reminder', reminder, rescheduled(before, reminder, wanted, today));
+    // A one-off keeps its month wherever it moves, so its skip would follow it.
+    if (before.repeat === 'none') await unskip(writer, before, firstPeriodOf(reminder));
   }
   await followChange(writer, link, [before], context);
   if (relinked && linkedTemplateId)
