@@ -62,4 +62,5 @@ test('1.200 USD at 42,35 is stored as ₺50.820,00, and shows what was typed', a
   await phone.csv.share('all');
   expect(lastShared(phone).text).toMatch(/;50\.820,00;.*;1\.200,00 USD × 42,35\r\n/);
   expect(parseAmountIn('1.200 EUR', 'USD').problem).toBe('foreignCurrency');
+  expect(parseAmountIn('1.200 TL', 'USD').problem).toBe('foreignCurrency');
 });

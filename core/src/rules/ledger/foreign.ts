@@ -5,12 +5,13 @@ import { parseAmount, writeDecimal } from '../../money';
 const SIGNS: Partial<Record<string, string>> = { USD: '$', EUR: '€', GBP: '£' };
 
 /** An amount in the chosen currency, which may be typed with that currency's code or sign. */
-export const parseAmountIn = (typed: string, currency: string) =>
-  parseAmount(
-    currency === LIRA
-      ? typed
-      : typed.replace(new RegExp(currency, 'i'), '').replace(SIGNS[currency] ?? '', '')
+export function parseAmountIn(typed: string, currency: string): ReturnType<typeof parseAmount> {
+  if (currency === LIRA) return parseAmount(typed);
+  if (/₺|tl|try/i.test(typed)) return { problem: 'foreignCurrency' };
+  return parseAmount(
+    typed.replace(new RegExp(currency, 'i'), '').replace(SIGNS[currency] ?? '', '')
   );
+}
 
 /** The lira that foreign money came to, in kuruş. Half a kuruş rounds up. */
 export const liraOf = ({ amountMinor, rate }: Pick<ForeignAmount, 'amountMinor' | 'rate'>) =>
