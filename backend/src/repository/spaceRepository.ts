@@ -62,8 +62,8 @@ export function createSpaceRepository(db: Db) {
     /** Stops at `rows`, or with the row that passes `bytes`. */
     async changesAfter(space: string, seq: number, room: { rows: number; bytes: number }) {
       await readInIndexOrder();
-      const { rows } = await sql<RecordRow & { bytesSoFar: number }>`
-        SELECT * FROM (
+      const { rows } = await sql<RecordRow & { bytesSoFar: number; inBackup: boolean | null }>`
+        SELECT *, seq <= (SELECT backup_seq FROM spaces WHERE id = ${space}) AS in_backup FROM (
           SELECT *, sum(bytes) OVER (ORDER BY seq) AS bytes_so_far FROM (
             SELECT *, record_bytes(id, data, stamps) AS bytes FROM records
             WHERE space = ${space} AND seq > ${seq} ORDER BY seq LIMIT ${room.rows}
@@ -135,6 +135,8 @@ export function createSpaceRepository(db: Db) {
 
     async startEpoch(epoch: Tables['epoch']) {
       await db.updateTable('epoch').set(epoch).execute();
+      // An earlier mark stays, since a phone may have missed that restore too.
+      await sql`UPDATE spaces SET backup_seq = last_seq WHERE backup_seq IS NULL`.execute(db);
     },
   };
 }

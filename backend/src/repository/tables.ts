@@ -33,6 +33,8 @@ export interface Tables {
   spaces: {
     id: string;
     lastSeq: Generated<number>;
+    /** Its last change in the first backup that it came back from, if any. */
+    backupSeq: number | null;
     /** The highest format that was written to it. */
     format: Generated<number>;
     /** The size of its rows, which triggers keep. */

@@ -16,10 +16,12 @@ export const syncRowSchema = z.object({
   data: z.unknown().optional(),
   /** `null` on what a deleted account left behind. */
   createdBy: idSchema.nullable().default(null),
+  /** The row is as a restore of the server brought it back, so it hides no change from any phone. */
+  inBackup: z.boolean().optional(),
 });
 export type SyncRow = z.infer<typeof syncRowSchema>;
 
-export const pushedRowSchema = syncRowSchema.extend({
+export const pushedRowSchema = syncRowSchema.omit({ inBackup: true }).extend({
   /** The `updatedAt` that the server last confirmed, which tells a row's age after a restore. */
   confirmedAt: instantSchema.optional(),
   /** Asks for `stale`, in place of a merge, if the server holds another copy than that one. */

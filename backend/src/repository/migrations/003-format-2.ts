@@ -6,6 +6,7 @@ export const format2: Migration = {
     await schema
       .alterTable('spaces')
       .addColumn('format', 'integer', column => column.notNull().defaultTo(1))
+      .addColumn('backupSeq', 'bigint')
       .execute();
   },
 };

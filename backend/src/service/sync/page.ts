@@ -11,7 +11,7 @@ import { type Cursor, encodeCursor } from './cursor';
 
 const PAGE = { rows: 2000, bytes: 1024 * 1024 };
 
-export const syncRowOf = (row: StoredRow): SyncRow => ({
+export const syncRowOf = (row: StoredRow & { inBackup?: boolean | null }): SyncRow => ({
   space: row.space,
   kind: row.kind,
   id: row.id,
@@ -20,6 +20,7 @@ export const syncRowOf = (row: StoredRow): SyncRow => ({
   deleted: row.data === null,
   data: row.data,
   createdBy: row.createdBy,
+  inBackup: row.inBackup ? true : undefined,
 });
 
 /** An app would drop the fields of a later format, so it gets none of the caller's spaces. */

@@ -2,6 +2,7 @@
 import type { Kind } from '../../model';
 import { type Cell, cellNames, cellsOf, cellText, type Spread, spread } from './cells';
 import {
+  compareStamps,
   originOf,
   OTHER_CELLS,
   ownStampOf,
@@ -11,8 +12,13 @@ import {
   type Version,
 } from './stamps';
 
-/** The version that both started from. A write queued by format 1 knows only its stamp. */
-export type Base = Version & { unknown?: boolean };
+/** The version that both started from. */
+export interface Base extends Version {
+  /** A write queued by format 1 knows only its stamp. */
+  unknown?: boolean;
+  /** A restore may have taken it from the server, so the other side may never have seen it. */
+  inDoubt?: boolean;
+}
 
 /** The base of a row that the server was never known to hold. */
 export const NO_BASE: Base = { stamp: 0, data: null };
@@ -32,6 +38,14 @@ export function isTyped(version: Version, name: string) {
 
 const isBlank = (cell: Cell = {}) =>
   Object.values(cell).every(value => value === null || value === '' || value === false);
+
+/** Whether a person gave the cell a value that the `other` version's row was not made with. */
+export function mayBeUnseen(side: Spread, name: string, other: Version) {
+  const stamp = stampOf(side, name);
+  if (originOf(stamp) === 'app' || compareStamps(stamp, stampOf(other, OTHER_CELLS)) === 0)
+    return false;
+  return isTyped(side, name) || !isBlank(side.cells.get(name));
+}
 
 export function sideOf(kind: Kind, version: Version, base: Base): Side {
   const side = spread(kind, version);

@@ -1,9 +1,16 @@
 import { type Kind, rulesOf } from '../../model';
 import { cellNames, cellsOf, looksSame, spread } from './cells';
-import { type Base, isTyped, type Side, sideOf } from './claims';
+import { type Base, isTyped, mayBeUnseen, type Side, sideOf } from './claims';
 import { compareCell, isSameContent, laterRow, mergeCells, mergeVersions, winWhole } from './merge';
 import { ruleOnPayment } from './payments';
-import { compareStamps, PRECEDENCE, stampOf, stampsOfEdit, type Version } from './stamps';
+import {
+  compareStamps,
+  OTHER_CELLS,
+  PRECEDENCE,
+  stampOf,
+  stampsOfEdit,
+  type Version,
+} from './stamps';
 
 /** What someone wrote and the merged row does not hold. */
 export interface Loss {
@@ -20,7 +27,12 @@ export interface Reconciled {
   losses: Loss[];
 }
 
-function decideWhole(kind: Kind, [mine, theirs]: [Side, Side], payer?: Side): Reconciled {
+function decideWhole(
+  kind: Kind,
+  [mine, theirs]: [Side, Side],
+  base: Base,
+  payer?: Side
+): Reconciled {
   const order =
     mine.top.claim - theirs.top.claim || (mine.top.claim && mine.top.time - theirs.top.time);
   const mineWins = payer ? payer === mine : order ? order > 0 : laterRow(mine, theirs) === mine;
@@ -28,9 +40,11 @@ function decideWhole(kind: Kind, [mine, theirs]: [Side, Side], payer?: Side): Re
   const editor = winner.data ? winner : loser;
   const edited = cellNames(editor).filter(name => editor.claim(name) > PRECEDENCE.app);
   const least = loser.data ? PRECEDENCE.undo : PRECEDENCE.person;
+  const written = loser.data ? cellNames(loser) : [OTHER_CELLS];
+  const unseen = base.inDoubt && written.some(name => mayBeUnseen(loser, name, winner));
   return {
     merged: winWhole(kind, winner, loser),
-    losses: loser.top.claim >= least ? [{ cell: null, data: loser.data, edited }] : [],
+    losses: loser.top.claim >= least || unseen ? [{ cell: null, data: loser.data, edited }] : [],
   };
 }
 
@@ -50,15 +64,11 @@ export function reconcile(kind: Kind, own: Version, pulled: Version, base: Base)
   const [mine, theirs] = [sideOf(kind, own, base), sideOf(kind, pulled, base)];
   const sides: [Side, Side] = [mine, theirs];
   const { payer, winners, listed } = ruleOnPayment(kind, sides, base);
-  if (!mine.data || !theirs.data) return decideWhole(kind, sides, payer);
+  if (!mine.data || !theirs.data) return decideWhole(kind, sides, base, payer);
 
   const before = cellsOf(kind, base.data);
-  // A server that went back to a backup has left the base, so no one can tell who had seen what.
-  const mayBeUnseen = (loser: Side, name: string) =>
-    isTyped(loser, name) &&
-    (loser === mine
-      ? own.stamp === base.stamp
-      : compareStamps(stampOf(loser, name), stampOf(base, name)) < 0);
+  const wasInBase = (name: string) =>
+    compareStamps(stampOf(theirs, name), stampOf(base, name)) === 0;
   const losses: Loss[] = [];
   const agreed: string[] = [];
   for (const name of cellNames(mine, theirs)) {
@@ -78,7 +88,8 @@ export function reconcile(kind: Kind, own: Version, pulled: Version, base: Base)
       // An undo of what both had written takes back nothing.
       const wroteItToo = looksSame(kind, winner.cells.get(name), before.get(name));
       const least = wroteItToo ? PRECEDENCE.person : PRECEDENCE.undo;
-      const matters = listed.get(name) ?? (loser.claim(name) >= least || mayBeUnseen(loser, name));
+      const unseen = base.inDoubt && mayBeUnseen(loser, name, winner) && !wasInBase(name);
+      const matters = listed.get(name) ?? (loser.claim(name) >= least || unseen);
       if (matters) losses.push({ cell: name, data: loser.data });
     } else if (Math.min(myClaim, theirClaim) === PRECEDENCE.person) {
       if (!base.unknown && compareCell(mine, theirs, name) !== 0) agreed.push(name);
@@ -86,7 +97,7 @@ export function reconcile(kind: Kind, own: Version, pulled: Version, base: Base)
   }
 
   const merged = mergeCells(kind, sides, name => winners.get(name));
-  if (!merged) return decideWhole(kind, sides, payer);
+  if (!merged) return decideWhole(kind, sides, base, payer);
   // What both wrote is stamped again, so that neither one's undo takes it from the other.
   const shared = agreed.filter(name => losses.length === 0 || isTyped(mine, name));
   const again = shared.length > 0 && stampsOfEdit({ by: 'person', clock: 0 }, shared, merged);

@@ -17,6 +17,10 @@ interface Intent {
 
 const without = (all: string[], others: string[]) => all.filter(value => !others.includes(value));
 
+/** One typed value can be in several rows, as in a template and the row that it was drawn from. */
+const isCopyOf = (values: string[], value: string) =>
+  /\d$/.test(value) && values.some(other => other.endsWith(value.slice(-7)));
+
 async function act(
   { history }: World,
   phone: Handset,
@@ -31,12 +35,12 @@ async function act(
   });
   const after = (await originalsOn(phone)).flatMap(valuesIn);
   const [added, gone] = [without(after, before), without(before, after)];
-  const isCopied = (value: string) =>
-    /\d$/.test(value) && before.some(old => old.endsWith(value.slice(-7)));
+  const isMeant = (value: string) =>
+    !intent.replaces || intent.replaces.includes(value) || isCopyOf(intent.replaces, value);
   const action: Action = {
     name: intent.name,
-    typed: added.filter(value => value.startsWith(`${intent.kind} `) && !isCopied(value)),
-    dropped: gone.filter(value => intent.replaces?.includes(value) ?? true),
+    typed: added.filter(value => value.startsWith(`${intent.kind} `) && !isCopyOf(before, value)),
+    dropped: gone.filter(isMeant),
     wrote: (await phone.rows('queued')).filter(row => !rowsBefore.has(JSON.stringify(row))),
     era: phone.era,
     phone,

@@ -61,8 +61,6 @@ export async function createWorld(server: TestServer, seed: number) {
     leaks: [] as SyncRow[],
     /** Values that a closed household or a restore took, as documented. */
     excused: new Set<string>(),
-    /** Rows of which a restore took a change from the server. */
-    forgotten: new Set<string>(),
     restore: null as (() => Promise<void>) | null,
   };
 }

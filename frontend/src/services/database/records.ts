@@ -26,6 +26,8 @@ export interface RawRecord<K extends Kind = Kind> extends Version<KindData[K]> {
   offeredStamp?: number | null;
   /** The versions under those two stamps, once the row has been changed since. */
   earlier?: Version<KindData[K]>[] | null;
+  /** The server has gone back to a backup since `confirmedStamp`, and may have lost that version. */
+  reoffered?: boolean;
   queued: boolean;
   createdBy: string | null;
 }
@@ -74,6 +76,7 @@ const STATE_COLUMNS = [
   'confirmedStamp',
   'offeredStamp',
   'earlier',
+  'reoffered',
   'queued',
   'createdBy',
   'data',
@@ -87,15 +90,15 @@ export async function selectRaw<K extends Kind = Kind>(
   condition: string,
   values: SqlValue[] = []
 ): Promise<RawRecord<K>[]> {
-  const rows = await sql.query<Record<'stamps' | 'earlier' | 'data' | 'queued', SqlValue>>(
-    `SELECT kind, id, scope, ${STATE_COLUMNS.join()} FROM records WHERE ${condition}`,
-    values
-  );
+  const rows = await sql.query<
+    Record<'stamps' | 'earlier' | 'data' | 'queued' | 'reoffered', SqlValue>
+  >(`SELECT kind, id, scope, ${STATE_COLUMNS.join()} FROM records WHERE ${condition}`, values);
   return rows.map(
     row =>
       ({
         ...row,
         queued: row.queued === 1,
+        reoffered: row.reoffered === 1,
         stamps: parsed(row.stamps),
         earlier: parsed(row.earlier),
         data: parsed(row.data),

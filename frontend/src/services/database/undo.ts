@@ -12,6 +12,7 @@ const isUnsent = (wrote: RawRecord, now: RawRecord | undefined) =>
   !!now?.queued &&
   now.stamp === wrote.stamp &&
   now.confirmedStamp === wrote.confirmedStamp &&
+  !now.reoffered === !wrote.reoffered &&
   now.offeredStamp !== wrote.stamp;
 
 /** The write that takes back what a change wrote, wherever the row, live `now`, still holds it. */

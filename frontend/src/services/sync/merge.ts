@@ -2,6 +2,7 @@
 import {
   type Base,
   hasArrived,
+  isSameContent,
   NO_BASE,
   placedOver,
   reconcile,
@@ -18,15 +19,19 @@ import { groupedByKind, heldCopies, otherScope, type RawRecord } from '../databa
 import type { RecordWriter } from '../database/recordWriter';
 import { parentsInUse } from '../database/relations';
 import { reviveLosers } from './undoneClashes';
+import type { Pulled } from './wire';
 
 /** Not so for a row that is only being offered again after a restore. */
 export const isEdited = (row: RawRecord) => row.queued && row.stamp !== row.confirmedStamp;
+
+/** Whether the server has erased the row along with its creator's account. */
+const isErased = (row: RawRecord) => row.createdBy === null;
 
 const versionAt = (row: RawRecord | undefined, stamp: number | null | undefined) =>
   row && [row, ...(row.earlier ?? [])].find(version => version.stamp === stamp);
 
 /** The last version that the phone's row and the server's have in common. */
-function baseOf(mine: RawRecord, theirs: RawRecord, twin?: RawRecord): Base {
+function baseOf(mine: RawRecord, theirs: Pulled, twin?: RawRecord): Base {
   const { confirmedStamp: stamp, kind } = mine;
   const unknown = stamp === null ? NO_BASE : { stamp, data: null, unknown: true };
   const confirmed: Base = versionAt(mine, stamp) ?? unknown;
@@ -34,7 +39,10 @@ function baseOf(mine: RawRecord, theirs: RawRecord, twin?: RawRecord): Base {
   const left = twin && !twin.data && mine.data && versionAt(twin, twin.confirmedStamp);
   const base = !confirmed.data && left && left.data && theirs.data ? left : confirmed;
   const offered = versionAt(mine, mine.offeredStamp);
-  return offered && hasArrived(kind, offered, theirs, base) ? offered : base;
+  if (offered && hasArrived(kind, offered, theirs, base)) return offered;
+
+  const inDoubt = (base === left ? twin : mine)?.reoffered && !theirs.inBackup && !isErased(theirs);
+  return inDoubt && !isSameContent(kind, theirs, base) ? { ...base, inDoubt } : base;
 }
 
 /** The server's copy, with whatever `merged` adds to it queued on top. */
@@ -59,11 +67,8 @@ function outcomeOf(row: RawRecord, mine: RawRecord, base: Base, { losses }: Reco
   return { rows: [row], clashes: computed ? [] : clashes };
 }
 
-/** Whether the server has erased the row along with its creator's account. */
-const isErased = (row: RawRecord) => row.createdBy === null;
-
 /** `twin` is the row's copy in the other space, where its kind is moved. */
-function meet(userId: string, mine: RawRecord, theirs: RawRecord, twin?: RawRecord): Outcome {
+function meet(userId: string, mine: RawRecord, theirs: Pulled, twin?: RawRecord): Outcome {
   const { kind, scope, data } = mine;
   const base = baseOf(mine, theirs, twin);
 
@@ -117,7 +122,7 @@ async function forgetErased(writer: RecordWriter, erased: readonly RawRecord[]) 
 }
 
 /** Stores the server's rows. Where the phone has a change still queued, the two are merged. */
-export async function mergeRows(writer: RecordWriter, pulled: readonly RawRecord[]) {
+export async function mergeRows(writer: RecordWriter, pulled: readonly Pulled[]) {
   const keyOf = ({ scope, id }: Pick<RawRecord, 'scope' | 'id'>) => `${scope} ${id}`;
   const deleted: RawRecord[] = [];
   await forgetErased(writer, pulled.filter(isErased));
@@ -130,7 +135,7 @@ export async function mergeRows(writer: RecordWriter, pulled: readonly RawRecord
     );
     const isMoved = rulesOf(kind).sharing === 'moved';
     const next = new Map<string, RawRecord>();
-    const contested: [mine: RawRecord, theirs: RawRecord][] = [];
+    const contested: [mine: RawRecord, theirs: Pulled][] = [];
     for (const theirs of rows) {
       const mine = held(theirs.id, theirs.scope);
       if (mine?.queued) contested.push([mine, theirs]);

@@ -85,7 +85,7 @@ export const confirm = (sql: Sql, rows: readonly RawRecord[]) =>
     sql,
     rows,
     `confirmedStamp = sent.stamp, offeredStamp = NULL, queued = records.stamp <> sent.stamp,
-     earlier = iif(records.stamp = sent.stamp, NULL, earlier)`
+     reoffered = NULL, earlier = iif(records.stamp = sent.stamp, NULL, earlier)`
   );
 
 /** Offers every row and tombstone again, with its stamp unchanged. */
@@ -98,6 +98,6 @@ export async function requeueAll(writer: RecordWriter, userId: string) {
     );
     writer.touch(kind);
   }
-  await writer.query('UPDATE records SET queued = TRUE');
+  await writer.query('UPDATE records SET queued = TRUE, reoffered = confirmedStamp IS NOT NULL');
   writer.touch('queue');
 }

@@ -16,7 +16,9 @@ export const toWire = (row: RawRecord, space: string): PushedRow => ({
   createdBy: row.createdBy,
 });
 
-export function fromWire(row: SyncRow, userId: string): RawRecord {
+export type Pulled = RawRecord & Pick<SyncRow, 'inBackup'>;
+
+export function fromWire(row: SyncRow, userId: string): Pulled {
   const stamp = Date.parse(row.updatedAt);
   return upgraded({
     kind: row.kind,
@@ -26,6 +28,7 @@ export function fromWire(row: SyncRow, userId: string): RawRecord {
     stamps: row.stamps ?? null,
     confirmedStamp: stamp,
     queued: false,
+    inBackup: row.inBackup,
     createdBy: row.createdBy,
     // The server has checked it against the kind's schema.
     data: row.deleted ? null : (row.data as RawRecord['data']),

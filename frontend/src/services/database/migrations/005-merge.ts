@@ -3,6 +3,7 @@ export const merge = `
 ALTER TABLE records ADD COLUMN stamps TEXT;
 ALTER TABLE records ADD COLUMN offeredStamp INTEGER;
 ALTER TABLE records ADD COLUMN earlier TEXT;
+ALTER TABLE records ADD COLUMN reoffered INTEGER;
 
 CREATE TABLE clashes (
   seq INTEGER PRIMARY KEY AUTOINCREMENT,
