@@ -70,3 +70,33 @@ it('fault, taksit: parts that a corrected date makes unpaid still pay themselves
   await phone.autoPay.run();
   expect((await allRows(phone)).filter(row => row.status === 'planned')).toEqual([]);
 });
+
+it('fault, taksit: later parts follow a first one that is put off as unpaid', async () => {
+  const phone = await billsPhone();
+  await phone.instalments.add(entry({ date: '2027-03-10', amountMinor: 30_000 }), { count: 3 });
+  const [first] = await allRows(phone);
+  await phone.transactions.update(
+    first,
+    { ...first, date: '2027-04-10', status: 'planned' },
+    'later'
+  );
+  expect(await phone.due()).toEqual(['2027-04-10 10000', '2027-05-10 10000', '2027-06-10 10000']);
+});
+
+it('fault, bill: the rest of a row that was put off is due on its new date', async () => {
+  const phone = await billsPhone();
+  await phone.templates.save({ ...RENT, dayOfMonth: 5 });
+  await phone.templates.addToMonth('2027-03');
+  const [row] = await allRows(phone);
+  await phone.transactions.update(row, { ...row, date: '2027-03-25' });
+  await phone.bills.pay(row, { amountMinor: 1_000_000, restOwed: true });
+  expect(await phone.due()).toEqual(['2027-03-25 500000']);
+});
+
+it('fault, bill: a skipped one-off is due again on a new date', async () => {
+  const phone = await billsPhone();
+  await phone.reminders.save({ ...BILL, dueDate: '2027-03-15', repeat: 'none' });
+  await phone.bills.skip({ reminderId: BILL.id }, ['2027-03']);
+  await phone.editReminder({ dueDate: '2027-04-15' });
+  expect(await phone.due()).toEqual(['2027-04-15 85000']);
+});

@@ -20,8 +20,10 @@ const AUTO_PAID = `seq IN (SELECT seq FROM ledger WHERE billPeriod IS NOT NULL A
 
 const asksFor = (bill: Bill, { billPeriod = '', date, amountMinor, partOf }: BillRow) =>
   bill.active &&
-  date === dueDateIn(bill, billPeriod) &&
-  (!!partOf || (fallsIn(bill, billPeriod) && amountMinor === amountIn(bill, billPeriod)));
+  (!!partOf ||
+    (fallsIn(bill, billPeriod) &&
+      date === dueDateIn(bill, billPeriod) &&
+      amountMinor === amountIn(bill, billPeriod)));
 
 const paysItself = ({ active, autoPayFrom }: Bill, { date }: BillRow) =>
   active && !!autoPayFrom && autoPayFrom <= date;

@@ -6,7 +6,7 @@ import { idsOf } from '../database/edits';
 import { heldCopies } from '../database/records';
 import type { RecordWriter } from '../database/recordWriter';
 
-/** A typed amount becomes what the parts must reach. Any other typed value is listed as a clash. */
+/** A typed amount and date go on to the rest. Any other typed value is listed as a clash. */
 async function keepTypedValues(writer: RecordWriter, row: BillRow) {
   const bill = await findBill(writer, row);
   if (!bill || !row.billPeriod) return;
@@ -15,14 +15,17 @@ async function keepTypedValues(writer: RecordWriter, row: BillRow) {
 
   const typed = ownFields(row, bill, row.billPeriod);
   const parts = payments.filter(({ partOf, scope }) => partOf && scope === row.scope);
-  if (typed.includes('amountMinor'))
-    for (const part of parts) await writer.patch('transaction', part, { partOf: row.amountMinor });
+  const rest = {
+    ...(typed.includes('amountMinor') && { partOf: row.amountMinor }),
+    ...(typed.includes('date') && { restDate: row.date }),
+  };
+  for (const part of parts) await writer.patch('transaction', part, rest);
 
   const { id, scope } = successor;
   await listClashes(
     writer,
     typed
-      .filter(cell => cell !== 'amountMinor' || parts.length === 0)
+      .filter(cell => parts.length === 0 || (cell !== 'amountMinor' && cell !== 'date'))
       .map(cell => ({ kind: 'transaction', id, scope, cell, data: row }))
   );
 }
