@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { Socket } from 'node:net';
 import { setTimeout as pause } from 'node:timers/promises';
-import { PostgresDialect } from 'kysely';
+import { PostgresDialect, type PostgresPool, type PostgresPoolClient } from 'kysely';
 import { Client, type ClientConfig, Pool, TypeOverrides, types } from 'pg';
 import { CHANGES_CHANNEL, type ListeningDialect } from './changeNotices';
 
@@ -54,6 +54,30 @@ async function listen(config: ClientConfig, onNotice: (id: string) => void) {
   };
 }
 
+/**
+ * Names the statements that take values, so that a connection keeps their plans: planning costs more
+ * than running them. Those on `records` are planned each time, since it can outgrow a plan in seconds.
+ */
+function preparing(pool: Pool): PostgresPool {
+  const names = new Map<string, string>();
+  function nameOf(text: string) {
+    if (!names.has(text) && !text.includes('records')) names.set(text, `s${names.size}`);
+    return names.get(text);
+  }
+  return {
+    end: () => pool.end(),
+    async connect() {
+      const client = await pool.connect();
+      const query = (text: string, values: unknown[]) =>
+        client.query({ name: values.length > 0 ? nameOf(text) : undefined, text, values });
+      return {
+        query: query as unknown as PostgresPoolClient['query'],
+        release: destroy => client.release(destroy),
+      };
+    },
+  };
+}
+
 /** `patient` lifts the time limits, for migrations and the operator's commands. */
 export function postgresDialect(connectionString: string, { patient = false } = {}) {
   // Stamps and counters stay far below 2^53.
@@ -73,7 +97,7 @@ export function postgresDialect(connectionString: string, { patient = false } = 
   // A dropped connection fails the query that uses it and is replaced. Unheard, it ends the process.
   pool.on('error', ignore).on('connect', client => client.on('error', ignore));
 
-  return Object.assign(new PostgresDialect({ pool }), {
+  return Object.assign(new PostgresDialect({ pool: preparing(pool) }), {
     listen: (onNotice: (id: string) => void) => listen(config, onNotice),
   }) satisfies ListeningDialect;
 }

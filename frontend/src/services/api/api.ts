@@ -15,6 +15,8 @@ import { isProblem, Problem } from '../problem';
 export const TIMEOUT_MS = 15_000;
 /** A shorter body fits one packet as it is. */
 const COMPRESS_FROM_LENGTH = 1024;
+/** Rows are so alike that a small table packs them as well as a large one, and sooner. */
+const QUICK_GZIP = { level: 1, mem: 4 } as const;
 
 export type SessionEnd = 'unauthorised' | 'sessionLapsed' | 'accountDeleted';
 
@@ -45,7 +47,7 @@ function encodeBody({ method, compressed }: Route, body: unknown) {
   if (body === undefined && method !== 'POST') return {};
   const json = JSON.stringify(body ?? {});
   return compressed && json.length >= COMPRESS_FROM_LENGTH
-    ? { data: gzipSync(strToU8(json), { level: 1 }), headers: { 'Content-Type': COMPRESSED_JSON } }
+    ? { data: gzipSync(strToU8(json), QUICK_GZIP), headers: { 'Content-Type': COMPRESSED_JSON } }
     : { data: json, headers: { 'Content-Type': 'application/json' } };
 }
 
