@@ -8,6 +8,7 @@ import {
   correctionOf,
   openPeriodOf,
   statementDueDate,
+  statementPeriodOn,
 } from './cycles';
 
 /** A card with all that is stored about it, apart from its rows. */
@@ -56,6 +57,20 @@ const startOf = ({ card }: CardBook) => card.opening?.date ?? FIRST_DAY;
 
 export const countedPayments = <Book extends CardBook>(book: Book): Book['payments'][number][] =>
   book.payments.filter(({ date }) => date >= startOf(book));
+
+/** The statement that holds the opening debt. None comes before it. */
+export const openingPeriodOf = (book: CardBook) =>
+  book.card.opening && statementPeriodOn(book, book.card.opening.date);
+
+/**
+ * The statement that a payment on a day goes to: the last to have closed by then, which took on all
+ * earlier debt, unless a later one is `chosen`.
+ */
+export const periodPaidOn = (book: CardBook, date: Day, chosen: Period = '') =>
+  [chosen, openingPeriodOf(book) ?? ''].reduce(
+    (latest, period) => (period > latest ? period : latest),
+    addMonths(statementPeriodOn(book, date), -1)
+  );
 
 function bankTotalOf(book: CardBook, period: Period) {
   const typed = correctionOf(book, period)?.bankTotalMinor;

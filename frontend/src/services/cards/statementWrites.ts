@@ -1,16 +1,14 @@
 import {
-  addMonths,
   type Author,
   type Day,
   endOf,
   type Period,
+  periodPaidOn,
   type StatementCorrection,
   statementIds,
-  statementPeriodOn,
 } from '@evcek/core';
 import type { RecordWriter } from '../database/recordWriter';
-import type { StoredBook } from './cardQueries';
-import { openingPeriodOf, requireBook, type StatementKey } from './statements';
+import { requireBook, type StatementKey } from './statements';
 
 export type Corrections = Omit<StatementCorrection, keyof StatementKey>;
 
@@ -26,16 +24,6 @@ export async function correctStatement(
   const id = statementIds.correction(cardId, period);
   return writer.put('statement', { ...values, id, scope: card.scope, cardId, period });
 }
-
-/**
- * The statement that a payment on a day goes to: the last to have closed by then, which took on all
- * earlier debt, unless a later one is `chosen`.
- */
-export const periodPaidOn = (book: StoredBook, date: Day, chosen: Period = '') =>
-  [chosen, openingPeriodOf(book) ?? ''].reduce(
-    (latest, period) => (period > latest ? period : latest),
-    addMonths(statementPeriodOn(book, date), -1)
-  );
 
 export interface StatementPayment {
   id: string;

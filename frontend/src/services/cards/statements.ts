@@ -7,11 +7,11 @@ import {
   closingDateOf,
   correctionOf,
   type Day,
+  openingPeriodOf,
   openPeriodOf,
   type Period,
   type Scope,
   statementIds,
-  statementPeriodOn,
   type StatementRun,
   statementsOf,
   type StatementState,
@@ -58,10 +58,6 @@ export async function requireBook(sql: Sql, cardId: string) {
   if (!book) throw new Problem('recordGone');
   return book;
 }
-
-/** The statement that holds the opening debt. None comes before it. */
-export const openingPeriodOf = (book: StoredBook) =>
-  book.card.opening && statementPeriodOn(book, book.card.opening.date);
 
 interface Span {
   from: Period;

@@ -2,7 +2,7 @@ import { addDays, addMonths, dayOfMonthOf, periodOf } from '../../../calendar';
 import { type Day, freePaymentId, isWholePayment, statementIds } from '../../../model';
 import { sumOf } from '../../../money';
 import { comparePlain } from '../../../text';
-import { correctionOf, statementPeriodOn, statementsOf } from '../../cards';
+import { correctionOf, periodPaidOn, statementsOf } from '../../cards';
 import { lastDigitsIn } from '../read/headings';
 import type { Steps } from '../steps';
 import { dayNumber, daysApart, TYPED_DAYS } from './days';
@@ -44,8 +44,6 @@ export function newCardFor({ line, date }: Payment, file: KeyedStatement): CardS
   };
 }
 
-const periodPaid = (state: CardState, date: Day) => addMonths(statementPeriodOn(state, date), -1);
-
 /** An account and a card both list a payment. Two lines of one kind of file are two payments. */
 const isSame = (item: Payment, one: RecordedPayment) =>
   one.amountMinor === item.amountMinor &&
@@ -59,12 +57,12 @@ const isSame = (item: Payment, one: RecordedPayment) =>
 const isTickOf = (item: Payment, one: RecordedPayment, state: CardState) =>
   !one.lines &&
   isWholePayment(one) &&
-  one.period === periodPaid(state, item.date) &&
+  one.period === periodPaidOn(state, item.date) &&
   dayNumber(item.date) - dayNumber(one.date) <= TYPED_DAYS;
 
 /** The statement that a payment on a day pays, and what was charged after it up to that day. */
 function debtOn(state: CardState, date: Day, today: Day) {
-  const period = periodPaid(state, date);
+  const period = periodPaidOn(state, date);
   const statement = statementsOf(state, { ...state.run, to: period }, today).at(-1);
   const since = state.run.charges.filter(
     charge => charge.date > (statement?.closingDate ?? '') && charge.date <= date
@@ -151,12 +149,13 @@ export function* planPayments(
     if (date < (state.card.opening?.date ?? '')) continue;
 
     const { period, statement, sinceMinor } = debtOn(state, date, books.today);
-    const { owedMinor = 0, paidMinor = 0, bankTotalMinor } = statement ?? {};
+    const { owedMinor = 0, paidMinor = 0, bankTotalMinor, closingDate = '' } = statement ?? {};
     const isCovered =
       amountMinor <= owedMinor * ROUNDING ||
       amountMinor === owedMinor + sinceMinor ||
       ((paidMinor > 0 || bankTotalMinor !== undefined) && amountMinor <= owedMinor + sinceMinor);
-    const totalMinor = isCovered || isCardless(item) ? undefined : paidMinor + amountMinor;
+    const canBeTotal = !isCovered && closingDate < date && !isCardless(item);
+    const totalMinor = canBeTotal ? paidMinor + amountMinor : undefined;
     const id = freePaymentId(state.payments, nth =>
       statementIds.importedPayment(state.card.id, period, amountMinor, nth)
     );

@@ -63,6 +63,9 @@ function rulesOn(today: Day) {
   function answersBill(entry: Entry, row: Candidate) {
     const isLate = row.status === 'planned' && entry.date > row.date;
     if (!isLate && daysApart(entry, row) > BILL_DAYS) return false;
+    // A late tenant's transfer often says nothing but their name.
+    if (isLate && row.type === 'income' && entry.amountMinor === row.amountMinor)
+      return !isOtherKind(entry, row);
     const alike = agree(entry, row);
     if (alike !== undefined)
       return alike && isWithin(entry, row, BILL_CATEGORY.test(entry.categoryId ?? '') ? 3 : 1.5);
