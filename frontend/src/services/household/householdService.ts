@@ -1,5 +1,4 @@
 import { householdRoutes, type Scope } from '@evcek/core';
-import { carryAtHandForward } from '../payday/atHandService';
 import { isProblem } from '../problem';
 import { dropHousehold } from '../sync/membership';
 import type { SyncContext } from '../sync/syncContext';
@@ -8,9 +7,7 @@ import type { SyncService } from '../sync/syncService';
 import { selectBudgetClashes } from './householdQueries';
 import { markNewsRead, selectUnreadNews } from './news';
 
-export function createHouseholdService(context: SyncContext, sync: SyncService) {
-  const { api, database, user } = context;
-
+export function createHouseholdService({ api, database, user }: SyncContext, sync: SyncService) {
   /**
    * The phone learns of its household only by pulling, so a late answer never undoes a change.
    * It pulls after a failure too, since the server may have acted before its answer was lost.
@@ -38,7 +35,6 @@ export function createHouseholdService(context: SyncContext, sync: SyncService) 
     /** What is still queued goes first, while the household can take it. */
     async leave() {
       await sync.now();
-      await database.write(writer => carryAtHandForward(writer, context));
       await change(api.call(householdRoutes.leave, {}));
       await database.write(writer => markNewsRead(writer, 'removed'));
     },

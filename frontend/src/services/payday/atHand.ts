@@ -3,6 +3,8 @@ import {
   cardOf,
   type Day,
   firstDayOf,
+  MAX_INCLUDED_IDS,
+  momentAt,
   periodOf,
   type Scope,
   sumOf,
@@ -11,8 +13,14 @@ import {
 } from '@evcek/core';
 import { selectCards, type StoredCard } from '../cards/cardQueries';
 import { findLive, type Stored } from '../database/records';
+import type { RecordWriter } from '../database/recordWriter';
 import type { Sql } from '../database/sqlDriver';
-import { type MovedSum, selectMovedSums } from './paydayQueries';
+import {
+  type MovedSum,
+  selectMovedSums,
+  selectPaymentsSince,
+  selectRealisedSince,
+} from './paydayQueries';
 
 /** What decides whether something moves this user's Eldeki para. */
 export interface Wallet {
@@ -43,7 +51,7 @@ interface Movement {
 
 export const typedDayOf = ({ typedAt }: Stored<'atHand'>): Day => typedAt.slice(0, 10);
 
-export async function findWallet(sql: Sql, user: User): Promise<Wallet | null> {
+export async function findWallet(sql: Sql, user: Pick<User, 'id'>): Promise<Wallet | null> {
   const typed = await findLive(sql, 'atHand', AT_HAND_ID);
   if (!typed) return null;
   return { typed, cards: await selectCards(sql), whose: typed.whose ?? 'mine', userId: user.id };
@@ -89,4 +97,35 @@ export async function selectSheet(sql: Sql, wallet: Wallet, today: Day): Promise
     lines,
     totalMinor: sumOf(Object.values(lines), line => line),
   };
+}
+
+/**
+ * Starts Eldeki para again just after the household's last row, at the same figure, so that it stays
+ * whether those rows leave the phone or come back as personal. Starting from now would lose the
+ * personal rows that this phone has not pulled yet.
+ */
+export async function carryPastHousehold(writer: RecordWriter, userId: string) {
+  const wallet = await findWallet(writer, { id: userId });
+  if (!wallet) return;
+  const { typed } = wallet;
+  const shared = [
+    ...(await selectPaymentsSince(writer, typed.typedAt)),
+    ...(await selectRealisedSince(writer, typed.typedAt)),
+  ].flatMap(({ id, scope, date, realisedAt = date }) =>
+    scope === 'household' ? { id, realisedAt } : []
+  );
+  const now = momentAt(writer.now);
+  const typedAt = shared
+    .flatMap(({ realisedAt }) => (realisedAt <= now ? realisedAt : []))
+    .sort()
+    .at(-1);
+  if (!typedAt) return;
+
+  const total = async () => (await selectSheet(writer, wallet, typedDayOf(typed))).totalMinor;
+  const before = await total();
+  const later = shared.filter(({ realisedAt }) => realisedAt >= typedAt).map(({ id }) => id);
+  const start = { typedAt, includedIds: [...typed.includedIds, ...later].slice(-MAX_INCLUDED_IDS) };
+  await writer.patch('atHand', typed, start, { automatic: true });
+  const amountMinor = typed.amountMinor + before - (await total());
+  await writer.patch('atHand', { ...typed, ...start }, { amountMinor }, { automatic: true });
 }

@@ -30,34 +30,6 @@ export type AtHandEntry = { id: string; realisedAt: Moment } & (
   { row: LedgerRow } | { row?: undefined; payment: Stored<'cardPayment'> }
 );
 
-async function startFrom(
-  writer: RecordWriter,
-  { amountMinor, whose }: TypedAmount,
-  typedAt: Moment
-) {
-  const includedIds = [
-    ...(await selectPaymentsSince(writer, typedAt)),
-    ...(await selectRealisedSince(writer, typedAt)),
-  ]
-    .slice(-MAX_INCLUDED_IDS)
-    .map(({ id }) => id);
-  const held = await findLive(writer, 'atHand', AT_HAND_ID);
-  const values = { amountMinor, typedAt, includedIds, whose: whose ?? held?.whose };
-  if (held) await writer.patch('atHand', held, values);
-  else await writer.put('atHand', { ...KEY, ...values });
-}
-
-/** Starts again from today's figure, so that it stays when the rows behind it leave the phone. */
-export async function carryAtHandForward(
-  writer: RecordWriter,
-  { user, clock }: Pick<ServiceContext, 'user' | 'clock'>
-) {
-  const wallet = await findWallet(writer, user.getState());
-  if (!wallet) return;
-  const { totalMinor } = await selectSheet(writer, wallet, clock.today());
-  await startFrom(writer, { amountMinor: totalMinor }, momentAt(clock.now()));
-}
-
 /** Eldeki para: an amount that the user types, moved by all that is realised afterwards. */
 export function createAtHandService({ database, clock, user, newId, i18n }: ServiceContext) {
   const wallet = (sql: Sql) => findWallet(sql, user.getState());
@@ -108,7 +80,17 @@ export function createAtHandService({ database, clock, user, newId, i18n }: Serv
     set: ({ amountMinor, whose, enterDifference }: TypedAmount) =>
       database.write(async writer => {
         if (enterDifference) await addDifference(writer, amountMinor);
-        await startFrom(writer, { amountMinor, whose }, momentAt(clock.now()));
+        const typedAt = momentAt(clock.now());
+        const includedIds = [
+          ...(await selectPaymentsSince(writer, typedAt)),
+          ...(await selectRealisedSince(writer, typedAt)),
+        ]
+          .slice(-MAX_INCLUDED_IDS)
+          .map(({ id }) => id);
+        const held = await findLive(writer, 'atHand', AT_HAND_ID);
+        const values = { amountMinor, typedAt, includedIds, whose: whose ?? held?.whose };
+        if (held) await writer.patch('atHand', held, values);
+        else await writer.put('atHand', { ...KEY, ...values });
       }),
 
     setWhose: (whose: Whose) =>

@@ -2,6 +2,7 @@ import { KIND_NAMES, KINDS, placedOver, type SyncPage, type User } from '@evcek/
 import { copyParents, queuedOver } from '../database/edits';
 import { groupedByKind, heldCopiesOf, type RawRecord, selectRaw } from '../database/records';
 import type { RecordWriter } from '../database/recordWriter';
+import { carryPastHousehold } from '../payday/atHand';
 import { isEdited } from './merge';
 import { anyQueued } from './queue';
 import { heldHousehold, writeIfChanged } from './syncFacts';
@@ -18,6 +19,7 @@ const isLeftBy = (moved: RawRecord, origin: RawRecord | undefined): origin is Ra
  * its way in from the personal space stays personal, and the rest are listed as not sent.
  */
 export async function dropHousehold(writer: RecordWriter, userId: string) {
+  await carryPastHousehold(writer, userId);
   const queued = await selectRaw(writer, "queued AND scope = 'household' AND data IS NOT NULL");
   const stranded = queued
     .filter(row => KINDS[row.kind].sharing !== 'published')
