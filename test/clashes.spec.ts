@@ -26,8 +26,8 @@ test('fault, sync: two offline edits both stay, and the loser of a clash can be 
     for (const phone of both) {
       await phone.tab('İşlemler');
       await phone.row('Su').first().click();
-      await phone.page.context().setOffline(true);
     }
+    for (const phone of both) await phone.page.context().setOffline(true);
     for (const [place, phone] of both.entries()) {
       await edits[place](phone);
       await phone.save();

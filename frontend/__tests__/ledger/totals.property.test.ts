@@ -28,7 +28,9 @@ async function take(phone: Phone, undos: Undo[], { kind, entry, pick }: Step) {
   if (kind === 'add') await phone.transactions.add([entry]);
   if (kind === 'instalments') await phone.instalments.add(entry, { count: 2 + (pick % 5) });
   if (kind === 'undo') await undos.pop()?.();
-  if (kind === 'edit' && row) await phone.transactions.update(row, entry, reach);
+  // A bill's payment cannot be dated ahead.
+  const refused = row?.billPeriod && entry.status === 'realised' && entry.date > TODAY;
+  if (kind === 'edit' && row && !refused) await phone.transactions.update(row, entry, reach);
   if (kind === 'tick' && row?.status === 'planned') undos.push((await phone.bills.pay(row)).undo);
   if (kind === 'delete' && row) undos.push(await phone.transactions.remove(row, reach));
   if (kind === 'template') {
