@@ -18,7 +18,7 @@ test('a category reaches the selected rows of its type, and one undo takes it ba
   ]);
   await undo();
 
-  const undoDelete = await phone.transactions.removeMany(rows.slice(1));
+  const { undo: undoDelete } = await phone.transactions.removeMany(rows.slice(1));
   expect(await allRows(phone)).toEqual([rows[0]]);
   await undoDelete();
   expect(await allRows(phone)).toEqual(rows);

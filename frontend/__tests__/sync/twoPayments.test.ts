@@ -104,10 +104,19 @@ describe.each(['A', 'B'])('when %s reconnects first', first => {
     const row = await t.sharedRow(40_000);
     await a.bills.pay(row);
     await t.reconnect();
-    await b.transactions.remove(row);
+    expect(await b.transactions.remove(row)).toBeNull();
+    expect(await b.transactions.removeMany([row])).toMatchObject({ count: 0 });
     await t.reconnect();
     await t.expectOnBoth([{ status: 'realised' }]);
     expect(await b.clashes.list()).toMatchObject([{ data: null }]);
+  });
+
+  it('fault, stale form: a delete reaches a row that has since changed scope', async () => {
+    const { a, ...t } = await twoPhones();
+    const row = await t.sharedRow(40_000);
+    await edit(a, row, { scope: 'personal' });
+    await a.transactions.remove(row);
+    expect(await rowsOn(a)).toEqual([]);
   });
 
   it('a row that was put off stays unpaid when auto-pay later pays it elsewhere', async () => {

@@ -4,6 +4,7 @@ import { joinDetails } from '../../i18n/joinDetails';
 import type { LedgerRow } from '../../services/ledger/ledgerQueries';
 import type { Reach } from '../../services/ledger/transactionService';
 import { ask } from '../../stores/question';
+import { showToast } from '../../stores/toast';
 import { useAction } from '../useAction';
 import { usePayRow } from '../bills/usePayRow';
 import { useMoney } from '../useMoney';
@@ -49,12 +50,13 @@ export function useRowActions() {
       run(async () => {
         const reach = await askReach(row, 'delete');
         if (!reach) return;
-        offerUndo(
+        const undo = await transactions.remove(row, reach);
+        const text =
           reach === 'one'
             ? t('ledger.deleted', { what: joinDetails(titleOf(row), money.lira(row.amountMinor)) })
-            : t('instalments.deleted', { title: titleOf(row) }),
-          await transactions.remove(row, reach)
-        );
+            : t('instalments.deleted', { title: titleOf(row) });
+        if (undo) offerUndo(text, undo);
+        else showToast({ text: t('ledger.paidSince') });
         onRemoved?.();
       }),
   };

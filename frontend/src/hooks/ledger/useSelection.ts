@@ -51,9 +51,11 @@ export function useSelection(filter: LedgerSearch) {
       }),
     remove: () =>
       run(async () => {
+        const { count, undo } = await transactions.removeMany(rows);
+        const left = rows.length - count;
         offerUndo(
-          t('selection.deleted', { count: rows.length }),
-          await transactions.removeMany(rows)
+          t(left > 0 ? 'selection.someDeleted' : 'selection.deleted', { count, left }),
+          undo
         );
         end();
       }),

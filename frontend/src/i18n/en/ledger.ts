@@ -87,6 +87,7 @@ export const ledger = {
   saveAsTemplate: 'Make it a template',
   savedIn: 'Transaction saved in {{month}}',
   deleted: 'Transaction deleted. {{what}}',
+  paidSince: 'This has just been paid, so it was not deleted.',
   addRefund: 'Add a refund',
   belowZero: 'Below zero',
   year: 'Year',
@@ -152,4 +153,5 @@ export const selection = {
   someChanged: '{{count}} changed. {{what}}. It does not apply to the other {{left}}.',
   deleted_one: '{{count}} transaction deleted.',
   deleted_other: '{{count}} transactions deleted.',
+  someDeleted: '{{count}} deleted. {{left}} had just been paid, and stayed.',
 };

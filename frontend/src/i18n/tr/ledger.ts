@@ -87,6 +87,7 @@ export const ledger = {
   saveAsTemplate: 'Şablona dönüştür',
   savedIn: 'İşlem kaydedildi: {{month}}',
   deleted: 'İşlem silindi. {{what}}',
+  paidSince: 'İşlem bu arada ödendiği için silinmedi.',
   addRefund: 'İade ekle',
   belowZero: 'Ekside',
   year: 'Yıl',
@@ -149,4 +150,5 @@ export const selection = {
   changed: '{{count}} işlem değişti. {{what}}',
   someChanged: '{{count}} işlem değişti. {{what}}. Değişiklik {{left}} işleme uygulanamadı.',
   deleted: '{{count}} işlem silindi.',
+  someDeleted: '{{count}} işlem silindi. Bu arada ödenen {{left}} işlem silinmedi.',
 } as const;

@@ -12,7 +12,7 @@ import {
 import { batchesOf } from './batches';
 import { type Clash, listClashes } from './clashes';
 import { applyEdits, type Edit, type EditOptions, idsOf } from './edits';
-import { heldCopies, otherScope, type Stored } from './records';
+import { heldCopies, otherScope, type RawRecord, type Stored } from './records';
 import { type RestoredRow, restoreRows } from './restoreRows';
 import { takeBack } from './undo';
 import type { Change, WriteSession } from './writeSession';
@@ -42,6 +42,15 @@ const editOptions = ({ automatic, evenIfAbsent }: RemoveOptions = {}): EditOptio
   by: automatic ? 'app' : 'person',
   evenIfAbsent,
 });
+
+/** Whether the row was read as unpaid, and a person has paid it since. */
+function isPaidSince(kind: Kind, opened: RecordKey, now: RawRecord | undefined) {
+  const { payment } = rulesOf(kind);
+  if (!payment || !(payment.status in opened) || payment.isPaid(opened)) return false;
+  return (
+    !!now?.data && payment.isPaid(now.data) && originOf(stampOf(now, payment.status)) !== 'app'
+  );
+}
 
 /** The one way for a feature to write inside a transaction. */
 export function createRecordWriter(session: WriteSession) {
@@ -95,29 +104,29 @@ export function createRecordWriter(session: WriteSession) {
     }
   }
 
-  /** Those of the rows that were read as unpaid, and that someone has paid since. */
-  async function paidSince(kind: Kind, rows: readonly RecordKey[]) {
-    const { payment } = rulesOf(kind);
-    if (!payment) return [];
-    const unpaid = rows.filter(row => payment.status in row && !payment.isPaid(row));
-    const held = await heldCopies(session, kind, idsOf(unpaid));
-    return unpaid.filter(({ id, scope }) => {
-      const now = held(id, scope);
-      return (
-        now?.data && payment.isPaid(now.data) && originOf(stampOf(now, payment.status)) !== 'app'
-      );
-    });
-  }
-
-  /** A payment outranks a delete that did not know of it, and the delete is listed as a clash. */
+  /**
+   * A payment outranks a delete that did not know of it, and the delete is listed as a clash. Gives
+   * the rows that stay for that reason.
+   */
   async function removeMany(kind: Kind, keys: readonly RecordKey[], options?: RemoveOptions) {
+    const { automatic, evenIfAbsent } = options ?? {};
+    const followsMoves = rulesOf(kind).sharing === 'moved' && !automatic && !evenIfAbsent;
+    const kept = new Set<RecordKey>();
     for (const batch of batchesOf(keys)) {
-      const deleted = ({ id, scope }: RecordKey) => ({ kind, id, scope, cell: null, data: null });
-      const paid = await paidSince(kind, batch);
-      const edits = batch.filter(row => !paid.includes(row)).map(deleted);
+      const held = await heldCopies(session, kind, idsOf(batch));
+      const [edits, clashes]: [Edit[], Clash[]] = [[], []];
+      for (const key of batch) {
+        const { id } = key;
+        const [own, other] = [held(id, key.scope), held(id, otherScope(key.scope))];
+        const now = followsMoves && !own?.data && other?.data ? other : own;
+        const deleted = { kind, id, scope: now?.scope ?? key.scope, cell: null, data: null };
+        if (isPaidSince(kind, key, now)) kept.add(key);
+        (kept.has(key) ? clashes : edits).push(deleted);
+      }
       await applyEdits(session, kind, edits, editOptions(options));
-      if (!options?.automatic) await listClashes(session, paid.map(deleted));
+      if (!automatic) await listClashes(session, clashes);
     }
+    return kept;
   }
 
   return {
@@ -132,8 +141,9 @@ export function createRecordWriter(session: WriteSession) {
       options?: WriteOptions
     ) => patchMany(kind, [[opened, values]], options),
     patchMany,
-    remove: (kind: Kind, key: RecordKey, options?: RemoveOptions) =>
-      removeMany(kind, [key], options),
+    async remove(kind: Kind, key: RecordKey, options?: RemoveOptions) {
+      await removeMany(kind, [key], options);
+    },
     removeMany,
     restore: (rows: readonly RestoredRow[]) => restoreRows(session, rows),
     /** What an undoable write has changed so far. It can be stored as JSON for a later `takeBack`. */

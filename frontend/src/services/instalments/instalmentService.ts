@@ -41,7 +41,7 @@ async function correct(
 
 /** Taksit: purchases that are paid in monthly parts. */
 export function createInstalmentService({ database, clock, newId }: ServiceContext) {
-  const change = (id: string, work: (writer: RecordWriter, plan: StoredPlan) => Promise<void>) =>
+  const change = (id: string, work: (writer: RecordWriter, plan: StoredPlan) => Promise<unknown>) =>
     database.writeUndoable(async writer => {
       const plan = await selectPlan(writer, id);
       if (!plan) throw new Problem('recordGone');

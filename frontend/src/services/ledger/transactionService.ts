@@ -42,9 +42,12 @@ const withoutAutoPay = ([row, values]: Patch<'transaction'>): Patch<'transaction
     : values,
 ];
 
+/** Counts the rows that went. One that was paid after it was read stays. */
 async function removeRows(writer: RecordWriter, rows: readonly LedgerRow[]) {
-  await writer.removeMany('transaction', rows);
-  await afterRowsRemoved(writer, rows);
+  const kept = await writer.removeMany('transaction', rows);
+  const removed = rows.filter(row => !kept.has(row));
+  await afterRowsRemoved(writer, removed);
+  return removed.length;
 }
 
 /** Writes the ledger. */
@@ -105,13 +108,22 @@ export function createTransactionService(context: ServiceContext) {
       return { count, undo };
     },
 
-    removeMany: (rows: readonly LedgerRow[]) =>
-      database.writeUndoable(writer => removeRows(writer, rows)),
+    async removeMany(rows: readonly LedgerRow[]) {
+      let count = 0;
+      const undo = await database.writeUndoable(async writer => {
+        count = await removeRows(writer, rows);
+      });
+      return { count, undo };
+    },
 
-    remove: (row: LedgerRow, reach: Reach = 'one') =>
-      database.writeUndoable(async writer => {
+    /** Gives the way to undo it, or `null` if nothing went. */
+    async remove(row: LedgerRow, reach: Reach = 'one') {
+      let count = 0;
+      const undo = await database.writeUndoable(async writer => {
         const later = await laterInstalments(writer, row, reach);
-        await removeRows(writer, [row, ...later.filter(part => part.status === 'planned')]);
-      }),
+        count = await removeRows(writer, [row, ...later.filter(part => part.status === 'planned')]);
+      });
+      return count > 0 ? undo : null;
+    },
   };
 }

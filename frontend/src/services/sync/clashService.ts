@@ -127,12 +127,10 @@ export function createClashService(context: SyncContext) {
 
     /** Of an overpaid bill's payments, deletes all but one. */
     keepOnlyPayment: (seq: number, paymentId: string) =>
-      resolve([seq], (writer, { payments }) =>
-        writer.removeMany(
-          'transaction',
-          payments.filter(({ id }) => id !== paymentId)
-        )
-      ),
+      resolve([seq], async (writer, { payments }) => {
+        const others = payments.filter(({ id }) => id !== paymentId);
+        await writer.removeMany('transaction', others);
+      }),
 
     /** Leaves the rows as they are. */
     dismiss: (seqs: readonly number[]) => resolve(seqs),
