@@ -43,7 +43,7 @@ export const importing = {
   unreadableRows_one: '{{count}} row could not be read and will not be added.',
   unreadableRows_other: '{{count}} rows could not be read and will not be added.',
   purchasesMissing:
-    'There is a statement payment ({{amount}}), but that statement’s purchases are not in your records. Import that statement and pick this file again, or save the payment as the statement’s total.',
+    '{{amount}} was paid on a statement whose purchases are not in your records. Import that statement and pick this file again, or save the payment as the statement’s total.',
   review: 'Review',
   tapHint: 'Tap a row to change its category, add it or leave it out.',
   showAll_one: 'Show all ({{count}})',

@@ -43,7 +43,6 @@ export const payday = {
   shortfall: 'The money runs out: {{date}}. You would be {{amount}} short.',
   longOverdue: 'Overdue from older months',
   laterDebt: 'Card debt after payday',
-  laterDebtText: 'Due on or after payday',
   laterDebtLine: 'Card debt after payday {{amount}}',
   lines: {
     overdue: 'Overdue payments',

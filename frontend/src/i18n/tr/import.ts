@@ -36,7 +36,7 @@ export const importing = {
     'Tutarlar “{{column}}” sütunuyla {{count}} yerde uyuşmuyor (ilki {{row}}. satırda). Dosyada satır eksik veya bir sütun yanlış okunmuş olabilir.',
   unreadableRows: '{{count}} satır okunamadı ve eklenmeyecek.',
   purchasesMissing:
-    'Dosyada bir ekstre ödemesi var ({{amount}}) ama o ekstrenin harcamaları kayıtlarınızda yok. O ekstreyi içe aktarıp bu dosyayı yeniden seçin veya ödemeyi ekstre tutarı olarak kaydedin.',
+    '{{amount}} tutarında bir ekstre ödemesi var ama o ekstrenin harcamaları kayıtlarınızda yok. O ekstreyi içe aktarıp bu dosyayı yeniden seçin veya ödemeyi ekstre tutarı olarak kaydedin.',
   review: 'İncele',
   tapHint: 'Kategorisini değiştirmek, eklemek veya atlamak istediğiniz satıra dokunun.',
   showAll: 'Tümünü göster ({{count}})',

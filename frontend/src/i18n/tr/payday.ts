@@ -44,7 +44,6 @@ export const payday = {
   shortfall: 'Paranın biteceği gün: {{date}}. Eksik kalan tutar: {{amount}}',
   longOverdue: 'Eski aylardan gecikenler',
   laterDebt: 'Maaştan sonraki kart borcu',
-  laterDebtText: 'Maaş gününde veya sonra ödenecek',
   laterDebtLine: 'Maaştan sonraki kart borcu {{amount}}',
   lines: {
     overdue: 'Geciken ödemeler',

@@ -89,7 +89,6 @@ export function PaydaySummary({ outlook }: { outlook: UntilPayday }) {
             <MenuRow
               icon="card"
               title={t('payday.laterDebt')}
-              detail={t('payday.laterDebtText')}
               value={<Amount minor={laterDebtMinor} />}
               onPress={() => navigate('Cards')}
             />

@@ -111,8 +111,8 @@ export function createCategoryService({ database, clock, i18n }: ServiceContext)
     async grid() {
       const { held, grid } = await database.read(selectGrid);
       if (JSON.stringify(grid) !== JSON.stringify(held))
-        // With a full disk the form still opens, and only the places are not remembered.
-        await database.write(writer => gridPlaces.write(writer, grid)).catch(() => undefined);
+        // The form waits for neither a slow disk nor a full one. At worst the places are forgotten.
+        void database.write(writer => gridPlaces.write(writer, grid)).catch(() => undefined);
       return grid;
     },
 
