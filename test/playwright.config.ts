@@ -11,6 +11,7 @@ export default defineConfig({
   testIgnore: 'release/**',
   outputDir: '.output/results',
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 15_000 },

@@ -3,7 +3,8 @@ import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { chromium } from '@playwright/test';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell comes first: it draws no browser around each test's page. */
+const NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 const onPath = () =>
   (process.env.PATH ?? '')
@@ -23,7 +24,7 @@ export function ensureChromium() {
     !existsSync('/etc/lsb-release');
   execSync(
     useApt
-      ? 'apt-get update -qq && apt-get install -y -qq chromium'
+      ? 'apt-get update -qq && apt-get install -y -qq chromium-headless-shell'
       : 'npx playwright install chromium',
     { stdio: 'inherit' }
   );
