@@ -9,6 +9,7 @@ import {
   PRECEDENCE,
   stampOf,
   stampsOfEdit,
+  timeOf,
   type Version,
 } from './stamps';
 
@@ -109,6 +110,13 @@ export function hasArrived(kind: Kind, offered: Version, pulled: Version, base: 
   if (isSameContent(kind, offered, pulled)) return true;
   const [sent, held] = [sideOf(kind, offered, base), spread(kind, pulled)];
   const written = cellNames(sent).filter(name => sent.claim(name) > PRECEDENCE.app);
-  const orders = written.map(name => compareCell(held, sent, name));
-  return pulled.stamp > offered.stamp && orders.includes(0) && orders.every(order => order >= 0);
+  const orderOf = (name: string) => compareCell(held, sent, name);
+  const timeAt = (name: string) => timeOf(stampOf(sent, name));
+  // Only its last write is proof. A row that moved or came back has older cells that others hold too.
+  const last = Math.max(...written.map(timeAt));
+  return (
+    pulled.stamp > offered.stamp &&
+    written.some(name => timeAt(name) === last && orderOf(name) === 0) &&
+    written.every(name => orderOf(name) >= 0)
+  );
 }
