@@ -60,7 +60,7 @@ test('a double tap saves once', async ({ app, ledger }) => {
   await expect(app.figure('remaining')).toHaveText('-₺10,00');
 });
 
-test('a salary that was planned is settled, not counted twice', async ({ app, ledger }) => {
+test('a salary that was planned is received, not counted twice', async ({ app, ledger }) => {
   await ledger.add({ type: 'Gelir', amount: '70.000', category: 'Maaş', date: '20.1.2027' });
   await ledger.fill({ type: 'Gelir', amount: '72.000', category: 'Maaş' });
   await app.tap(/Alındı olarak işaretle/);
@@ -68,7 +68,7 @@ test('a salary that was planned is settled, not counted twice', async ({ app, le
   await expect(app.figure('month-estimate')).toHaveText('₺72.000,00');
 });
 
-test('a salary typed before its template is added is settled too', async ({ app, ledger }) => {
+test('a salary typed before its template is added counts once too', async ({ app, ledger }) => {
   await app.more('Şablonlar');
   await ledger.addTemplate({
     type: 'Gelir',

@@ -1,14 +1,14 @@
-import { MAX_NOTE_LENGTH, periodFrom } from '@evcek/core';
+import { periodFrom } from '@evcek/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
-import { TextBox } from '../../components/ui/TextBox';
 import { useLedgerYears } from '../../hooks/ledger/useLedger';
 import { useScope } from '../../hooks/useScope';
 import { useDebounced } from '../../hooks/useDebounced';
 import { FilterBar, FilterChip, type Narrowing } from './FilterBar';
 import { LedgerScreen } from './LedgerScreen';
 import { MatchSummary } from './MatchSummary';
+import { SearchBox } from './SearchBox';
 
 export function SearchScreen() {
   const { t } = useTranslation();
@@ -30,18 +30,7 @@ export function SearchScreen() {
       filter={filter}
       top={
         <>
-          <TextBox
-            compact
-            autoFocus
-            label={t('common.search')}
-            placeholder={t('ledger.searchHint')}
-            value={typed}
-            onChangeText={setTyped}
-            maxLength={MAX_NOTE_LENGTH}
-            autoCapitalize="none"
-            autoCorrect={false}
-            enterKeyHint="search"
-          />
+          <SearchBox autoFocus value={typed} onChangeText={setTyped} />
           <FilterBar value={narrowing} onChange={setNarrowing}>
             <FilterChip label={t('ledger.year')} options={years} value={year} onChange={setYear} />
           </FilterBar>

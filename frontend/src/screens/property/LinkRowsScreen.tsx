@@ -1,4 +1,4 @@
-import { MAX_NOTE_LENGTH, PROPERTY_CATEGORIES } from '@evcek/core';
+import { PROPERTY_CATEGORIES } from '@evcek/core';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { LedgerList } from '../../components/LedgerList/LedgerList';
@@ -8,12 +8,12 @@ import { Button } from '../../components/ui/Button';
 import { Chip } from '../../components/ui/Chip';
 import { Row } from '../../components/ui/Layout';
 import { Detail } from '../../components/ui/Text';
-import { TextBox } from '../../components/ui/TextBox';
 import { useCategories } from '../../hooks/categories/useCategories';
 import type { ShownProperty } from '../../hooks/portfolio/usePortfolio';
 import { useLinkRows } from '../../hooks/property/useLinkRows';
 import type { RouteProps } from '../../navigation/routes';
 import { LoadedProperty } from '../portfolio/LoadedProperty';
+import { SearchBox } from '../ledger/SearchBox';
 
 function Picker({ property }: { property: ShownProperty }) {
   const { t } = useTranslation();
@@ -48,16 +48,7 @@ function Picker({ property }: { property: ShownProperty }) {
                 />
               ))}
             </Row>
-            <TextBox
-              compact
-              label={t('common.search')}
-              placeholder={t('ledger.searchHint')}
-              value={typed}
-              onChangeText={setTyped}
-              maxLength={MAX_NOTE_LENGTH}
-              autoCapitalize="none"
-              autoCorrect={false}
-            />
+            <SearchBox value={typed} onChangeText={setTyped} />
             <Row spread>
               <Button
                 kind="plain"

@@ -135,3 +135,15 @@ export async function selectYears(sql: Sql) {
 /** The latest rows of a type in whose note a word starts with this folded text. */
 export const selectNotesLike = (sql: Sql, type: Flow, start: string) =>
   selectPage(sql, where("type = ? AND instr(' ' || folded, ?)", type, ` ${start}`));
+
+export type FirstStep = 'income' | 'template' | 'property';
+
+export async function selectUntriedSteps(sql: Sql) {
+  const steps = await sql.query<{ step: FirstStep }>(
+    `SELECT 'income' AS step WHERE NOT EXISTS (SELECT 1 FROM monthTotals WHERE type = 'income')
+           UNION ALL SELECT 'template' WHERE NOT EXISTS (SELECT 1 FROM records WHERE kind = 'template')
+           UNION ALL SELECT 'property' WHERE NOT EXISTS
+             (SELECT 1 FROM records WHERE kind = 'holding' AND data ->> 'assetClass' = 'property')`
+  );
+  return steps.map(({ step }) => step);
+}
