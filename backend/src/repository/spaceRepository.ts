@@ -73,6 +73,14 @@ export function createSpaceRepository(db: Db) {
       return rows;
     },
 
+    /** Whether a row of one of these kinds is live in both spaces. */
+    async anyLiveInBoth(one: string, other: string, kinds: readonly Kind[]) {
+      const live = (space: string) => sql`SELECT kind, id FROM records
+        WHERE space = ${space} AND data IS NOT NULL AND kind IN (${sql.join(kinds)})`;
+      const { rows } = await sql`${live(one)} INTERSECT ${live(other)} LIMIT 1`.execute(db);
+      return rows.length > 0;
+    },
+
     /** The households in which the user has made rows, those that they have left included. */
     async sharedInBy(userId: string) {
       const rows = await db

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { MAX_MEMBERS } from '@evcek/core';
+import { MAX_MEMBERS, kindsShared } from '@evcek/core';
 import type { Account } from '../repository/accountRepository';
 import type { Repositories } from '../repository/store';
 import type { ServerContext } from './context';
@@ -28,6 +28,15 @@ export function createHouseholdService(context: ServerContext) {
     if (!owner) throw new Refusal('inviteUnknown');
     if (!inviteWorks(household, owner, now())) throw new Refusal('inviteExpired');
     return household.id;
+  }
+
+  /** Of a row that is live in both spaces one copy must go, and only a phone can list that one. */
+  async function closeOwn(repositories: Repositories, owner: Account) {
+    const householdId = householdOwnedBy(owner);
+    if (await repositories.spaces.anyLiveInBoth(householdId, owner.id, kindsShared('moved'))) {
+      throw new Refusal('householdChanged');
+    }
+    return closeHousehold(repositories, owner, now());
   }
 
   /** A backup would otherwise bring it back, beside the rows that have become its owner's. */
@@ -69,7 +78,7 @@ export function createHouseholdService(context: ServerContext) {
     /** An owner can leave only an empty household, which closes it. */
     leave: (userId: string) =>
       withSpacesLocked(store, userId, async (repositories, account) => {
-        if (account.ownerId === userId) return closeHousehold(repositories, account, now());
+        if (account.ownerId === userId) return closeOwn(repositories, account);
         await endMembership(repositories, { householdId: householdOf(account), userId }, now());
         return undefined;
       }).then(logClosed),
@@ -84,10 +93,7 @@ export function createHouseholdService(context: ServerContext) {
         await repositories.households.update(householdId, invite);
       }),
 
-    close: (userId: string) =>
-      withSpacesLocked(store, userId, (repositories, owner) =>
-        closeHousehold(repositories, owner, now())
-      ).then(logClosed),
+    close: (userId: string) => withSpacesLocked(store, userId, closeOwn).then(logClosed),
   };
 }
 

@@ -14,6 +14,7 @@ export const PROBLEM_STATUS = {
   noHousehold: 404,
   alreadyInHousehold: 409,
   householdHasMembers: 409,
+  householdChanged: 409,
   householdFull: 409,
   accountFull: 409,
   receiptUsed: 409,

@@ -29,3 +29,19 @@ it('fault, restore: a household that was closed after the backup stays closed', 
   expect(owner.paid()).toEqual({ count: 2, amountMinor: 120 });
   expect(await owner.unsent.list()).toEqual([]);
 });
+
+it('fault, close: a row that is live in both spaces is repaired before the household closes', async () => {
+  const { server, people, owner, member } = await partners();
+  await put(owner, 'transaction', expense());
+  await syncInTurn(owner, member);
+  await put(owner, 'transaction', expense({ scope: 'personal', amountMinor: 420 }));
+  await owner.sync.now();
+  server.skipMinutes(1);
+  await put(member, 'transaction', expense({ amountMinor: 450 }));
+  await member.household.leave();
+
+  expect((await people.owner.call('DELETE /household')).body).toEqual({ code: 'householdChanged' });
+  await owner.household.close();
+  expect(owner.paid()).toEqual({ count: 1, amountMinor: 450 });
+  expect(await owner.unsent.list()).toMatchObject([{ data: { amountMinor: 420 } }]);
+});

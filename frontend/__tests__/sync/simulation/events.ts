@@ -67,7 +67,7 @@ async function close(world: World, role: Role) {
     world.phones.find(phone => phone.role === role)!
   );
   const shared = (await people[role].rows()).filter(row => row.space !== people[role].id);
-  await people[role].call('DELETE /household');
+  if ((await people[role].call('DELETE /household')).status !== 204) return;
   for (const row of shared.filter(({ kind }) => KINDS[kind].sharing === 'perSpace')) {
     for (const value of valuesIn(row)) excused.add(value);
   }

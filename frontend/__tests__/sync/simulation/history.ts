@@ -25,6 +25,12 @@ export function valuesIn(row: Named): string[] {
   return marks.map(mark => `${nameOf(row)} ${mark}`);
 }
 
+/** Linking a reminder replaces its amount with the template's, though the field keeps it. */
+export function valuesInUse(row: RawRecord) {
+  const isLinked = row.data && 'linkedTemplateId' in row.data && row.data.linkedTemplateId;
+  return valuesIn(isLinked ? { ...row, data: { ...row.data, amountMinor: undefined } } : row);
+}
+
 /** The household's copy of a holding is no place to get a value back from. */
 export const originalsOn = (phone: SyncPhone) =>
   phone.rows("data IS NOT NULL AND (kind <> 'holding' OR scope = 'personal')");

@@ -3,7 +3,7 @@ import { cellsOf, type Kind, type Scope } from '@evcek/core';
 import { otherScope, type Stored } from '../../../src/services/database/records';
 import { Problem } from '../../../src/services/problem';
 import { FORMS } from './forms';
-import { type Action, originalsOn, valuesIn } from './history';
+import { type Action, originalsOn, valuesIn, valuesInUse } from './history';
 import { anyLive, tapsOn } from './taps';
 import type { Handset, World } from './world';
 
@@ -28,12 +28,12 @@ async function act(
   work: () => Promise<unknown>
 ) {
   const rowsBefore = new Set((await phone.rows('queued')).map(row => JSON.stringify(row)));
-  const before = (await originalsOn(phone)).flatMap(valuesIn);
+  const before = (await originalsOn(phone)).flatMap(valuesInUse);
   const result = await work().catch(error => {
     // The app refuses it in words, and nothing is written.
     if (!(error instanceof Problem)) throw error;
   });
-  const after = (await originalsOn(phone)).flatMap(valuesIn);
+  const after = (await originalsOn(phone)).flatMap(valuesInUse);
   const [added, gone] = [without(after, before), without(before, after)];
   const isMeant = (value: string) =>
     !intent.replaces || intent.replaces.includes(value) || isCopyOf(intent.replaces, value);

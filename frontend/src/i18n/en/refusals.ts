@@ -35,5 +35,6 @@ export const refusals = {
   noHousehold: 'You are no longer in a household.',
   alreadyInHousehold: 'You are already in a household. Leave it first.',
   householdFull: `This household is full. A household holds up to ${MAX_MEMBERS} people; ask its owner to make room.`,
+  householdChanged: "The household's records have just changed on another device. Try again.",
   householdHasMembers: 'The household has other members. Remove them first.',
 };

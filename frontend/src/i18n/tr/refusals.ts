@@ -35,5 +35,6 @@ export const refusals = {
   noHousehold: 'Artık bir haneye üye değilsiniz.',
   alreadyInHousehold: 'Zaten bir haneye üyesiniz. Önce o haneden ayrılın.',
   householdFull: `Bu hane dolu. Bir hanede en fazla ${MAX_MEMBERS} kişi olabilir; yöneticiden yer açmasını isteyin.`,
+  householdChanged: 'Hanenin kayıtları az önce başka bir cihazda değişti. Tekrar deneyin.',
   householdHasMembers: 'Hanede başka üyeler var. Önce üyeleri çıkarın.',
 } as const;
