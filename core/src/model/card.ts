@@ -14,6 +14,8 @@ import { MAX_LEAD_DAYS } from './reminder';
 
 export const CARD_LEAD_DAYS = 2;
 
+const MAX_LEFT_CHARGES = 20_000;
+
 const debtSchema = z.int().min(0).max(MAX_AMOUNT_MINOR);
 
 export const cardSchema = z.object({
@@ -22,6 +24,13 @@ export const cardSchema = z.object({
   dueDay: z.int().min(1).max(31),
   /** Stands for all the card's rows and payments before its date. It is no expense. */
   opening: z.object({ amountMinor: debtSchema, date: daySchema }).optional(),
+  /** The daily sums of its shared rows that stayed with a household. `rowId` is one of each sum's rows. */
+  leftCharges: z
+    .array(
+      z.object({ date: daySchema, amountMinor: z.int(), planned: z.boolean(), rowId: idSchema })
+    )
+    .max(MAX_LEFT_CHARGES)
+    .optional(),
   leadDays: z.int().min(0).max(MAX_LEAD_DAYS).default(CARD_LEAD_DAYS),
   /** Forms no longer offer it. Its rows and its debt stay. */
   archived: z.boolean().default(false),

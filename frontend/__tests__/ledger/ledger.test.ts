@@ -49,6 +49,15 @@ describe('search', () => {
     expect(await phone.ledger.years()).toEqual([2027, 2026]);
   });
 
+  test('fault, search: finds a row by the currency that it was typed in', async () => {
+    const phone = await phoneOn();
+    const foreign = { currency: 'USD', amountMinor: 1000, rate: '42.35' };
+    await phone.transactions.add([entry({ note: 'Otel', foreign }), entry({ note: 'Otel' })]);
+    expect((await phone.ledger.page({ text: 'USD' })).rows).toMatchObject([{ foreign }]);
+    expect((await phone.ledger.totals({ text: 'otel usd' })).count).toBe(1);
+    expect((await phone.ledger.totals({ text: 'EUR' })).count).toBe(0);
+  });
+
   test('combines with the filters', async () => {
     expect(await finds('market', { status: 'planned' })).toEqual(['IŞIK Market']);
     expect(await finds('market', { type: 'income' })).toEqual([]);

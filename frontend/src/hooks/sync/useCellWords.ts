@@ -28,6 +28,7 @@ type Unworded =
   | 'goalId'
   | 'idDay'
   | 'includedIds'
+  | 'leftCharges'
   | 'pausedOn'
   | 'priceCurrency'
   | 'pricedOn'

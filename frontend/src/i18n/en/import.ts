@@ -66,6 +66,8 @@ export const importing = {
     typed: 'Your entry',
     otherFile: 'From another file',
     bill: 'Bill',
+    billPart: 'Part payment, the rest stays due',
+    wholePurchase: 'Your entry becomes its first instalment',
     instalment: 'Instalment plan',
     switchedOff: 'You left it out',
     paysStatement: 'Saved as a payment of its statement',

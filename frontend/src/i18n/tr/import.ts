@@ -57,6 +57,8 @@ export const importing = {
     typed: 'Sizin kaydınız',
     otherFile: 'Başka dosyadan gelen kayıt',
     bill: 'Düzenli işlem',
+    billPart: 'Kısmi ödeme, kalanı sonra',
+    wholePurchase: 'Kaydınız ilk taksite çevrilir',
     instalment: 'Taksit planı',
     switchedOff: 'Siz atladınız',
     paysStatement: 'Ekstre ödemesi olarak kaydedilir',

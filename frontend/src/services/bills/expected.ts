@@ -39,6 +39,8 @@ export interface ExpectedFilter extends Pick<
   today: Day;
   /** The last day, included. */
   through: Day;
+  /** Takes in the bills' unpaid months before `from` too. */
+  withArrears?: boolean;
 }
 
 export const expectedRow = (row: LedgerRow, occurrence?: Occurrence): Expected => ({
@@ -85,7 +87,7 @@ export type BillsOutlook = ReturnType<typeof billsOutlook>;
 
 export const matches = (item: Expected, filter: Omit<ExpectedFilter, 'today'>) =>
   item.date <= filter.through &&
-  item.date >= (filter.from ?? '') &&
+  (item.date >= (filter.from ?? '') || Boolean(filter.withArrears && item.occurrence)) &&
   isInScope(item, filter.scope ?? 'all') &&
   (!filter.type || flowOf(item.type) === filter.type) &&
   (['cardId', 'propertyId'] as const).every(

@@ -14,7 +14,7 @@ import type { LedgerRow } from '../ledger/ledgerQueries';
 import { Problem } from '../problem';
 import { findBill } from './billQueries';
 import { type Expected, expectedOccurrence, expectedRow } from './expected';
-import { withdrawRows } from './skips';
+import { skipOf, withdrawRows } from './skips';
 
 export type BillContext = Pick<ServiceContext, 'clock' | 'newId' | 'user'>;
 
@@ -101,6 +101,10 @@ export async function payExpected(
     const partOf = occurrence.paidMinor + amountMinor + rest;
     await writer.put('transaction', { ...row, ...restOf(row, occurrence), ...paid, id, partOf });
     if (restOwed) await withdrawRows(writer, [occurrence]);
+    const { bill, period, payments } = occurrence;
+    // The household cannot see a personal part, and would be left owing it.
+    if (rest === 0 && bill.scope === 'household' && payments.some(one => one.scope === 'personal'))
+      await writer.put('skip', skipOf(bill, { period }));
     return id;
   }
   // The planned row comes first, so that only what the person did counts as their change.

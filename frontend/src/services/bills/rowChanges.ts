@@ -1,5 +1,5 @@
 /** What the ledger calls, inside its own write, when it has changed or deleted rows. */
-import { type Bill, type Occurrence, occurrenceIn, restOf, rowOfBill } from '@evcek/core';
+import { type Bill, type Occurrence, occurrenceIn, restOf, rowOfBill, skipsIn } from '@evcek/core';
 import type { RecordWriter } from '../database/recordWriter';
 import type { LedgerRow } from '../ledger/ledgerQueries';
 import { Problem } from '../problem';
@@ -30,6 +30,14 @@ async function reopen(writer: RecordWriter, { scope }: LedgerRow, occurrence: Oc
     await writer.put('skip', { ...skipOf(bill, { period, reopened: true }), scope });
 }
 
+/** The household cannot see a personal row, and would pay its month again. A rest is still owed. */
+async function followScope(writer: RecordWriter, { bill, period, state }: Occurrence) {
+  const isHidden = bill.rows.some(row => row.billPeriod === period && row.scope === 'personal');
+  const skips = skipsIn(bill, period).filter(skip => !skip.through && !skip.reopened);
+  if (!isHidden) await writer.removeMany('skip', skips);
+  else if (state !== 'partPaid') await writer.put('skip', skipOf(bill, { period }));
+}
+
 /** Deleting a payment makes its month due again. Deleting an unpaid row skips it. */
 export const afterRowsRemoved = (writer: RecordWriter, removed: readonly LedgerRow[]) =>
   forEachOfABill(writer, removed, async (row, occurrence) => {
@@ -48,9 +56,8 @@ export const afterRowsChanged = (
     const { bill, period } = occurrence;
     const row = bill.rows.find(({ id }) => id === before.id);
     if (!row) return;
-    // The household no longer sees the row, and would pay that month again.
-    if (bill.scope === 'household' && before.scope === 'household' && row.scope === 'personal')
-      await writer.put('skip', skipOf(bill, { period }));
+    if (bill.scope === 'household' && before.scope !== row.scope)
+      await followScope(writer, occurrence);
 
     if (row.status === 'planned') {
       if (before.status === 'planned') return;

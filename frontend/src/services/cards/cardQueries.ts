@@ -5,6 +5,7 @@ import {
   type Day,
   type Period,
   periodOf,
+  sumOf,
 } from '@evcek/core';
 import { selectLive, type Stored, type StoredColumns, toStored } from '../database/records';
 import type { Sql } from '../database/sqlDriver';
@@ -47,6 +48,9 @@ export async function selectBook(sql: Sql, card: StoredCard): Promise<StoredBook
   return book ?? { card, corrections: [], payments: [] };
 }
 
+const leftBetween = ({ leftCharges = [] }: StoredCard, from: Day, to: Day) =>
+  leftCharges.filter(({ date }) => date >= from && date <= to);
+
 /** A card's charges from one day to another, a line for each day. */
 export async function selectCharges(sql: Sql, card: StoredCard, from: Day, to: Day) {
   const days = await sql.query<{ date: Day; status: string; amountMinor: number }>(
@@ -54,7 +58,9 @@ export async function selectCharges(sql: Sql, card: StoredCard, from: Day, to: D
      WHERE ${ON_CARD} AND date BETWEEN ? AND ?`,
     [card.id, card.scope, from, to]
   );
-  return days.map(({ status, ...day }): Charge => ({ ...day, planned: status === 'planned' }));
+  return days
+    .map(({ status, ...day }): Charge => ({ ...day, planned: status === 'planned' }))
+    .concat(leftBetween(card, from, to));
 }
 
 /** Their sum: whole months, less the days of the first and last month that lie outside. */
@@ -69,7 +75,7 @@ export async function selectChargeSum(sql: Sql, card: StoredCard, from: Day, to:
        - ${sum('cardDays', 'date > ? AND date <= ?')} AS amountMinor`,
     [...on, first, last, ...on, first, from, ...on, to, `${last}-31`]
   );
-  return row?.amountMinor ?? 0;
+  return (row?.amountMinor ?? 0) + sumOf(leftBetween(card, from, to), one => one.amountMinor);
 }
 
 /** The first and last day with a charge. */
@@ -79,7 +85,8 @@ export async function selectChargedDays(sql: Sql, card: StoredCard): Promise<Day
      ORDER BY date ${order} LIMIT 1)`;
   const on = [card.id, card.scope];
   const rows = await sql.query<{ date: Day }>(`${end('ASC')} UNION ${end('DESC')}`, [...on, ...on]);
-  return rows.map(({ date }) => date);
+  const left = card.leftCharges ?? [];
+  return [...rows, ...left.slice(0, 1), ...left.slice(-1)].map(({ date }) => date);
 }
 
 /** The cards whose rows, statements or payments changed since this was last called. */
@@ -105,6 +112,26 @@ export async function selectCardRows(sql: Sql, cardId: string) {
     [cardId]
   );
   return rows.map(toStored<'transaction'>);
+}
+
+/** What a card's shared rows come to on each day. */
+export async function selectSharedCharges(sql: Sql, cardId: string) {
+  const days = await sql.query<{ date: Day; status: string; amountMinor: number; rowId: string }>(
+    `SELECT date, status, SUM(${NET_AMOUNT}) AS amountMinor, min(id) AS rowId FROM ${ENTERED_ROWS}
+       AND scope = 'household' AND type <> 'income' GROUP BY date, status`,
+    [cardId]
+  );
+  return days.map(({ status, ...day }) => ({ ...day, planned: status === 'planned' }));
+}
+
+/** Those of these rows that the phone holds, or knows that its household deleted. */
+export async function selectHeldIds(sql: Sql, ids: readonly string[]) {
+  const rows = await sql.query<{ id: string }>(
+    `SELECT id FROM records WHERE kind = 'transaction' AND id IN (SELECT value FROM json_each(?))
+       AND (data IS NOT NULL OR scope = 'household')`,
+    [JSON.stringify(ids)]
+  );
+  return new Set(rows.map(({ id }) => id));
 }
 
 export const countCardRows = (sql: Sql, cardId: string) =>

@@ -21,9 +21,10 @@ import {
   lineIdOf,
   PURCHASE_DAYS,
   TYPED_DAYS,
+  wholePriceOf,
 } from '@evcek/core/src/rules/import';
 import { catalogues } from '../../i18n';
-import { selectExpected } from '../bills/expected';
+import { type Expected, selectExpected } from '../bills/expected';
 import { selectBook, selectCards } from '../cards/cardQueries';
 import { selectRun } from '../cards/statements';
 import type { NamedCategory } from '../categories/categoryService';
@@ -56,6 +57,16 @@ function daysOf({ date, instalment, source }: KeyedLine) {
     : [date];
 }
 
+/** The whole liras that a first part's purchase can have been typed with. */
+function wholeLirasOf(line: KeyedLine) {
+  const { least = 0, most = 0 } = wholePriceOf(line) ?? {};
+  const first = Math.floor(least / 100);
+  return Array.from({ length: Math.floor(most / 100) - first + 1 }, (_, step) => first + step);
+}
+
+const isOwedInFull = ({ occurrence, type, categoryId }: Expected) =>
+  occurrence && (type === 'income' || categoryId === 'rent' || !!occurrence.bill.leaseStart);
+
 async function selectLinesByRow(sql: Sql, rowIds: readonly string[]) {
   const linesOf = new Map<string, ImportLine[]>();
   const stepDone = pace(rowIds.length);
@@ -84,6 +95,11 @@ async function selectCandidates(
         batch.map(line => line.amountMinor)
       )
     );
+    const firstParts = batch.filter(wholePriceOf);
+    if (firstParts.length > 0) {
+      const near = daysAround(firstParts.flatMap(daysOf), TYPED_DAYS);
+      add(await queries.selectWithLiras(sql, near, firstParts.flatMap(wholeLirasOf)));
+    }
     await stepDone(batch.length);
   }
   add(await queries.selectDueRows(sql, daysAround(lines.flatMap(daysOf), DUE_DAYS)));
@@ -95,17 +111,21 @@ async function selectCandidates(
     add(await queries.selectPlanRows(sql, from, to));
   }
 
-  const linesOf = await selectLinesByRow(sql, [...rows.keys()]);
   const expected = await selectExpected(sql, {
     today,
     from: addDays(first, -DUE_DAYS),
     through: addDays(last, DUE_DAYS),
+    withArrears: true,
   });
+  add(expected.flatMap(({ row, occurrence }) => (row && occurrence ? row : [])));
+  const linesOf = await selectLinesByRow(sql, [...rows.keys()]);
   const payable = new Set(expected.map(item => item.row?.id));
+  const owedInFull = new Set(expected.filter(isOwedInFull).map(({ id }) => id));
   return [
     ...Array.from(rows.values(), (row): Candidate => ({
       ...row,
       isRow: true,
+      owedInFull: row.status === 'planned' && owedInFull.has(row.id),
       lines: linesOf.get(row.id),
       exactOnly:
         row.status === 'planned' ? !payable.has(row.id) : row.statementPeriod !== undefined,
@@ -118,6 +138,7 @@ async function selectCandidates(
         status: 'planned',
         instalment: null,
         isRow: false,
+        owedInFull: owedInFull.has(item.id),
       })),
   ];
 }

@@ -40,6 +40,16 @@ export const selectWithAmounts = (sql: Sql, days: readonly Day[], amounts: reado
     where(`date ${LISTED} AND amountMinor ${LISTED}`, JSON.stringify(days), JSON.stringify(amounts))
   );
 
+export const selectWithLiras = (sql: Sql, days: readonly Day[], liras: readonly number[]) =>
+  selectRows(
+    sql,
+    where(
+      `date ${LISTED} AND amountMinor / 100 ${LISTED}`,
+      JSON.stringify(days),
+      JSON.stringify(liras)
+    )
+  );
+
 /** The rows of bills and plans. */
 export const selectDueRows = (sql: Sql, days: readonly Day[]) =>
   selectRows(

@@ -1,4 +1,4 @@
-import { cardTakes, foldText, isInstalment, type Scope } from '@evcek/core';
+import { cardTakes, foldText, isInstalment, type Scope, type Transaction } from '@evcek/core';
 import {
   correctedBy,
   type Entry,
@@ -32,6 +32,13 @@ const lineOf = (
   cardId,
   rowId: row.id,
 });
+
+const partsOf = (rows: Transaction[], shared: Partial<Transaction> & { scope: Scope }) =>
+  rows.filter(isInstalment).map(part => ({
+    ...part,
+    ...shared,
+    id: partId(part.instalment.planId, part.instalment.number),
+  }));
 
 /** Evcek's own CSV names a row's card and property. */
 async function selectLinker(writer: RecordWriter, scope: Scope) {
@@ -67,8 +74,7 @@ export async function savePlan(
       // Eldeki para that was typed on a line's own day is taken to hold it already.
       rows.push({ ...row, realisedAt: row.date });
       if (!entry.reason) lines.push(lineOf(entry, row));
-      for (const part of later.filter(isInstalment))
-        rows.push({ ...part, id: partId(part.instalment.planId, part.instalment.number), scope });
+      rows.push(...partsOf(later, { scope }));
     }
     await writer.putMany('transaction', rows);
     await writer.putMany('importLine', lines);
@@ -84,6 +90,7 @@ export async function savePlan(
         date,
         amountMinor,
         realisedAt: date,
+        restOwed: entry.paysPart,
         categoryId: match.categoryId ?? categoryId,
       };
       byRow.set(pays ? await payExpected(writer, match, payment, context) : match.id, entry);
@@ -96,6 +103,10 @@ export async function savePlan(
       const values = correctedBy(entry, row, cardScope);
       patches.push([row, values]);
       lines.push(lineOf(entry, { ...row, ...values }));
+      if (!entry.laterParts) continue;
+      const { note, categoryId, propertyId } = row;
+      const shared = { note, categoryId, propertyId, scope: values.scope };
+      await writer.putMany('transaction', partsOf(rowsOf(entry, today).slice(1), shared));
     }
     await writer.patchMany('transaction', patches);
     await writer.putMany('importLine', lines);

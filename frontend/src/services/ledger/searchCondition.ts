@@ -1,5 +1,6 @@
 import { foldText, parseAmount } from '@evcek/core';
 import type { TFunction } from 'i18next';
+import { CURRENCIES } from '../../constants/symbols';
 import { allOf, anyOf, inCategories, where } from './ledgerFilter';
 
 /** An amount as a list shows it, sign and all. "912" also finds 912,40. */
@@ -9,7 +10,14 @@ function amountCondition(text: string) {
   return minor !== undefined && where('amountMinor BETWEEN ? AND ?', minor, minor + anyKurus);
 }
 
-/** Rows in which every word is in the note or the category, is the amount, or names the row's kind. */
+/** It reads each row's record, so only a currency's code asks for it. */
+function currencyCondition(word: string) {
+  const code = CURRENCIES.find(one => foldText(one) === word);
+  const typedIn = "SELECT data ->> '$.foreign.currency' FROM records WHERE seq = ledger.seq";
+  return code && where(`(${typedIn}) = ?`, code);
+}
+
+/** Rows in which every word is in the note or the category, is the amount, or names the row's kind or currency. */
 export function searchCondition(
   text: string,
   categories: readonly { ids: string[]; name: string }[],
@@ -28,6 +36,7 @@ export function searchCondition(
         where('instr(folded, ?)', word),
         inCategories(names.flatMap(({ ids, folded }) => (folded.includes(word) ? ids : []))),
         amountCondition(word),
+        currencyCondition(word),
         kinds.find(kind => kind.words.split(' ').includes(word))?.condition
       )
     );

@@ -1,4 +1,5 @@
 import { KIND_NAMES, KINDS, placedOver, type SyncPage, type User } from '@evcek/core';
+import { keepSharedCharges } from '../cards/leftCharges';
 import { copyParents, queuedOver } from '../database/edits';
 import { groupedByKind, heldCopiesOf, type RawRecord, selectRaw } from '../database/records';
 import type { RecordWriter } from '../database/recordWriter';
@@ -18,8 +19,13 @@ const isLeftBy = (moved: RawRecord, origin: RawRecord | undefined): origin is Ra
  * Takes the household's rows off the phone. Of the user's writes that never reached it, a row on
  * its way in from the personal space stays personal, and the rest are listed as not sent.
  */
-export async function dropHousehold(writer: RecordWriter, userId: string) {
+export async function dropHousehold(
+  writer: RecordWriter,
+  userId: string,
+  arriving: SyncPage['rows'] = []
+) {
   await carryPastHousehold(writer, userId);
+  await keepSharedCharges(writer, arriving);
   const queued = await selectRaw(writer, "queued AND scope = 'household' AND data IS NOT NULL");
   const stranded = queued
     .filter(row => KINDS[row.kind].sharing !== 'published')
@@ -53,6 +59,6 @@ export async function followHousehold(writer: RecordWriter, page: SyncPage, user
   // Rows written before the first pull were meant for the household in the user record.
   const heldId = held?.id ?? user.householdId;
   const gone = heldId ? heldId !== next?.id : await anyQueued(writer, "scope = 'household'");
-  if (gone) await dropHousehold(writer, user.id);
+  if (gone) await dropHousehold(writer, user.id, page.rows);
   if (await writeIfChanged(writer, heldHousehold, next)) writer.touch('household');
 }

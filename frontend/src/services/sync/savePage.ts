@@ -1,4 +1,5 @@
 import type { SyncPage, User } from '@evcek/core';
+import { dropReturnedCharges } from '../cards/leftCharges';
 import type { RecordWriter } from '../database/recordWriter';
 import { gatherNews } from '../household/news';
 import { followHousehold } from './membership';
@@ -15,6 +16,7 @@ export async function savePage(writer: RecordWriter, page: SyncPage, user: User)
   await gatherNews(writer, page, user);
   await followHousehold(writer, page, user);
   await mergeRows(writer, rows);
+  if (rows.length > 0) await dropReturnedCharges(writer);
   if (await caughtUp.read(writer)) await listOverpaid(writer, rows);
   // Repair writes as the user, whose record learns of a new household only after this page.
   await repair({ ...writer, user: page.user }, { rows, complete: !page.more });

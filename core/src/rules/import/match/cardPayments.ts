@@ -153,6 +153,7 @@ export function* planPayments(
     const isCovered =
       amountMinor <= owedMinor * ROUNDING ||
       amountMinor === owedMinor + sinceMinor ||
+      (owedMinor === 0 && amountMinor <= sinceMinor * ROUNDING) ||
       ((paidMinor > 0 || bankTotalMinor !== undefined) && amountMinor <= owedMinor + sinceMinor);
     const canBeTotal = !isCovered && closingDate < date && !isCardless(item);
     const totalMinor = canBeTotal ? paidMinor + amountMinor : undefined;

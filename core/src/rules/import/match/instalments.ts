@@ -1,7 +1,7 @@
 import { addMonths, addMonthsToDay, periodOf } from '../../../calendar';
 import { type Day, MAX_AMOUNT_MINOR } from '../../../model';
 import { addTo, twinCounter } from '../lists';
-import type { InstalmentMark } from '../read/types';
+import type { InstalmentMark, Line } from '../read/types';
 import { forEachInSteps } from '../steps';
 import { dayNumber, TYPED_DAYS } from './days';
 import { hashOf } from './identity';
@@ -16,6 +16,16 @@ export const ODD_KURUS = 100;
 type Part = Entry & { line: { instalment: InstalmentMark } };
 const isPart = (entry: Entry): entry is Part =>
   entry.type === 'expense' && entry.line.instalment !== undefined;
+
+/** What the purchase of a first part can have cost, since that part holds the odd kuruş. */
+export function wholePriceOf({
+  instalment,
+  amountMinor,
+}: Pick<Line, 'instalment' | 'amountMinor'>) {
+  if (instalment?.number !== 1 || !instalment.count) return undefined;
+  const { count } = instalment;
+  return { least: (amountMinor - count) * count, most: (amountMinor + count) * count };
+}
 
 interface KnownPart extends InstalmentMark {
   date: Day;

@@ -2,9 +2,10 @@ import type { Day } from '../../../model';
 import { foldText } from '../../../text';
 import { addTo } from '../lists';
 import { forEachInSteps } from '../steps';
+import { billOf, payOldestFirst } from './arrears';
 import { dayNumber, daysApart, DUE_DAYS, TYPED_DAYS } from './days';
 import { isSameAccount } from './identity';
-import { ODD_KURUS } from './instalments';
+import { ODD_KURUS, wholePriceOf } from './instalments';
 import { type Name, nameOf, namesAgree } from './names';
 import type { Candidate, Entry, Reason } from './types';
 
@@ -15,7 +16,7 @@ const NO_CATEGORY = /^other(Income|Expense)$/;
 /** Further off than this, a line is another month's payment, unless the bill is still unpaid. */
 const BILL_DAYS = 10;
 
-const isBill = (row: Candidate) => Boolean(row.templateId ?? row.reminderId);
+const isBill = (row: Candidate) => Boolean(billOf(row));
 
 const isWithin = ({ amountMinor }: Entry, row: Candidate, factor: number) =>
   row.amountMinor === null ||
@@ -41,10 +42,18 @@ function rulesOn(today: Day) {
         : true
     );
 
+  /** A bill's card only says how it is usually paid. */
+  const isPaidFromAccount = (entry: Entry, row: Candidate) =>
+    entry.line.source === 'account' &&
+    isBill(row) &&
+    !row.lines &&
+    (agree(entry, row) ?? entry.amountMinor === row.amountMinor);
+
   function canBe(entry: Entry, row: Candidate) {
     const { source, instalment, own } = entry.line;
     if (row.exactOnly || entry.type !== row.type) return false;
-    if (source !== 'app' && row.cardId && row.cardId !== entry.cardId) return false;
+    const isOtherCard = source !== 'app' && row.cardId && row.cardId !== entry.cardId;
+    if (isOtherCard && !isPaidFromAccount(entry, row)) return false;
     if (instalment && row.instalment && instalment.number !== row.instalment.number) return false;
     // Nothing is paid in the future.
     if (row.status === 'planned' && entry.date > today && !own?.planned) return false;
@@ -164,4 +173,25 @@ export function* pairUp(entries: readonly Entry[], candidates: readonly Candidat
   });
   for (const { entry, row } of answers.sort((a, b) => a.cost - b.cost))
     if (open.has(entry) && onItsDay(row)?.has(row)) pair(entry, row);
+
+  // A purchase that was typed as one sum becomes its first part.
+  const firstParts = [...open].filter(({ line }) => !line.own && wholePriceOf(line));
+  const typed = new Map<number, Candidate[]>();
+  for (const row of firstParts[0] ? candidates : [])
+    if (row.type === 'expense' && !row.instalment && !row.lines && !isBill(row))
+      addTo(typed, dayNumber(row.date), row);
+  for (let distance = 0; distance <= TYPED_DAYS && typed.size > 0; distance++)
+    yield* forEachInSteps(firstParts, entry => {
+      const price = open.has(entry) && wholePriceOf(entry.line);
+      if (!price) return;
+      const whole = [-distance, distance]
+        .flatMap(offset => typed.get(dayNumber(entry.date) + offset) ?? [])
+        .filter(({ amountMinor: sum }) => sum && sum >= price.least && sum <= price.most)
+        .find(row => onItsDay(row)?.has(row) && rules.isSameAmount(entry, row));
+      if (!whole) return;
+      pair(entry, whole);
+      entry.reason = 'wholePurchase';
+    });
+
+  yield* payOldestFirst(entries, candidates, rules.isAnswer);
 }

@@ -45,11 +45,13 @@ export function correctedBy(
 ) {
   const pays = row.status === 'planned' && !entry.line.own?.planned;
   const takesCard = entry.cardId !== undefined && row.type !== 'income';
+  const keptCardId = entry.line.source === 'account' ? undefined : row.cardId;
   return {
+    ...(entry.instalment && { instalment: entry.instalment, foreign: undefined }),
     amountMinor: entry.amountMinor,
     status: pays ? 'realised' : row.status,
     date: pays || entry.crossesClosing ? entry.date : row.date,
-    cardId: takesCard ? entry.cardId : row.cardId,
+    cardId: takesCard ? entry.cardId : keptCardId,
     scope: takesCard && cardScope === 'household' ? cardScope : row.scope,
   } as const;
 }

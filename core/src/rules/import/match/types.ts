@@ -58,6 +58,8 @@ export interface Candidate extends Pick<Transaction, Compared> {
   templateId?: string | null;
   reminderId?: string;
   isRow: boolean;
+  /** An unpaid rent or income, of which a smaller line is only a part. */
+  owedInFull?: boolean;
   /** It is worked out or set aside by the app, so only its exact copy is the same row. */
   exactOnly?: boolean;
   /** The lines that it was imported from or matched to. */
@@ -114,6 +116,8 @@ export type Reason =
   | 'typed'
   | 'otherFile'
   | 'bill'
+  | 'billPart'
+  | 'wholePurchase'
   | 'instalment'
   | 'switchedOff'
   | 'paysStatement'
@@ -148,6 +152,8 @@ export interface Item {
   like?: string;
   categoryId?: string;
   match?: Candidate;
+  /** It pays only a part of its bill's month. */
+  paysPart?: boolean;
   /** Its match is dated on the other side of the card's closing. */
   crossesClosing?: boolean;
   instalment?: NonNullable<Transaction['instalment']>;
