@@ -11,6 +11,8 @@ export type Whose = z.infer<typeof whoseSchema>;
 /** Eldeki para as the user typed it. What is realised from `typedAt` on moves it. */
 export const atHandSchema = z.object({
   amountMinor: z.int().min(-MAX_AMOUNT_MINOR).max(MAX_AMOUNT_MINOR),
+  /** What had moved the amount by `typedAt`, where the end of a household moved that on. */
+  carriedMinor: z.int().optional(),
   typedAt: momentSchema,
   /**
    * Rows and card payments that the amount includes although their moment is not earlier, such as

@@ -128,8 +128,8 @@ export const KINDS: { [K in Kind]: KindRules<Kind, KindData[K]> } = {
     schema: SCHEMAS.atHand,
     sharing: 'never',
     derivedId: () => AT_HAND_ID,
-    together: [['amountMinor', 'typedAt', 'includedIds']],
-    bookkeeping: ['typedAt', 'includedIds'],
+    together: [['amountMinor', 'carriedMinor', 'typedAt', 'includedIds']],
+    bookkeeping: ['carriedMinor', 'typedAt', 'includedIds'],
   },
   transaction: {
     schema: SCHEMAS.transaction,

@@ -4,8 +4,12 @@ import { cellNames, SCOPE_CELL, spread, withCells } from './cells';
 import { type Base, sideOf } from './claims';
 import { compareStamps, originOf, OTHER_CELLS, stampOf, type Version } from './stamps';
 
+/** Not so for rows that were made apart under one derived id, as when both partners import a file. */
+export const wereMadeAsOne = (a: Version, b: Version) =>
+  compareStamps(stampOf(a, OTHER_CELLS), stampOf(b, OTHER_CELLS)) === 0;
+
 export const wasMovedSince = (kind: Kind, version: Version, base: Base) =>
-  sideOf(kind, version, base).claim(SCOPE_CELL) > 0;
+  wereMadeAsOne(version, base) && sideOf(kind, version, base).claim(SCOPE_CELL) > 0;
 
 export const isAppsAlone = (kind: Kind, version: Version) =>
   cellNames(spread(kind, version)).every(name => originOf(stampOf(version, name)) === 'app');

@@ -54,7 +54,7 @@ function decideWhole(
  * written, so that precedence decides those and the losing values can be listed.
  */
 export function reconcile(kind: Kind, own: Version, pulled: Version, base: Base): Reconciled {
-  if (pulled.stamp === base.stamp) {
+  if (pulled.stamp === base.stamp && !base.inDoubt) {
     if (own.stamp === base.stamp) return { merged: pulled, losses: [] };
     // A moved row's base is from the other space, where the same stamp may mean another version.
     if (base.unknown || isSameContent(kind, pulled, base)) return { merged: own, losses: [] };

@@ -61,7 +61,13 @@ export function createHistory() {
       for (const { kind, id, data, cells, current } of await phone.clashes.list()) {
         const lost = cellsOf(kind, data);
         if (!data) listed.add(nameOf({ kind, id }));
-        shown.push({ kind, id, data: current ? cells.map(cell => lost.get(cell)) : data });
+        // A row that a part payment replaced is listed under that payment, and carries its own id.
+        const typedInto = (data as { id?: string } | null)?.id ?? id;
+        shown.push({
+          kind,
+          id: typedInto,
+          data: current ? cells.map(cell => lost.get(cell)) : data,
+        });
       }
       for (const value of shown.flatMap(valuesIn)) listed.add(value);
     },

@@ -35,13 +35,18 @@ async function act(
   });
   const after = (await originalsOn(phone)).flatMap(valuesInUse);
   const [added, gone] = [without(after, before), without(before, after)];
+  const wrote = (await phone.rows('queued')).filter(row => !rowsBefore.has(JSON.stringify(row)));
+  // An unpaid row's amount lives on as the total that its part payments must reach.
+  const totals = wrote.flatMap(({ data }) => (data && 'partOf' in data ? String(data.partOf) : []));
   const isMeant = (value: string) =>
-    !intent.replaces || intent.replaces.includes(value) || isCopyOf(intent.replaces, value);
+    !intent.replaces ||
+    intent.replaces.includes(value) ||
+    isCopyOf([...intent.replaces, ...totals], value);
   const action: Action = {
     name: intent.name,
     typed: added.filter(value => value.startsWith(`${intent.kind} `) && !isCopyOf(before, value)),
     dropped: gone.filter(isMeant),
-    wrote: (await phone.rows('queued')).filter(row => !rowsBefore.has(JSON.stringify(row))),
+    wrote,
     era: phone.era,
     phone,
   };

@@ -27,6 +27,7 @@ type Unworded =
   | 'anchorDay'
   | 'goalId'
   | 'idDay'
+  | 'carriedMinor'
   | 'includedIds'
   | 'leftCharges'
   | 'pausedOn'

@@ -11,6 +11,7 @@ import {
   firstPeriodOf,
   followBill,
   isUnpaid,
+  occurrenceIn,
   occurrencesOf,
   type Period,
   periodOf,
@@ -18,6 +19,7 @@ import {
   sumOf,
 } from '@evcek/core';
 import type { Patch, RecordWriter } from '../database/recordWriter';
+import { removeReplacedRows } from '../sync/replacedRows';
 import { findBill } from './billQueries';
 import type { BillContext } from './payments';
 import { skipOccurrences, skipOf } from './skips';
@@ -96,6 +98,9 @@ async function limitAutoPay(writer: RecordWriter, bill: Bill, before: readonly B
 
 const holds = ({ rows }: Bill, row: BillRow) => rows.some(({ id }) => id === row.id);
 
+const hasReplaced = (bill: Bill, { id, billPeriod = '' }: BillRow) =>
+  occurrenceIn(bill, billPeriod).replaced.some(row => row.id === id);
+
 /** `before` holds the bill as it was, or its two halves where they have just been linked. */
 export async function followChange(
   writer: RecordWriter,
@@ -111,7 +116,10 @@ export async function followChange(
   const today = context.clock.today();
   await limitAutoPay(writer, bill, before, today);
   const occurrences = occurrencesOf(bill, today);
-  const gone = occurrences.flatMap(({ replaced }) => replaced);
+  const replaced = occurrences.flatMap(occurrence => occurrence.replaced);
+  const leftBySync = replaced.filter(row => before.some(half => hasReplaced(half, row)));
+  await removeReplacedRows(writer, leftBySync);
+  const gone = replaced.filter(row => !leftBySync.includes(row));
   const patches: Patch<'transaction'>[] = [];
 
   for (const { row, period } of occurrences) {

@@ -77,7 +77,7 @@ export async function selectSheet(sql: Sql, wallet: Wallet, today: Day): Promise
   const { typed } = wallet;
   const month = periodOf(today);
   const lines = {
-    broughtForward: typed.amountMinor,
+    broughtForward: typed.amountMinor + (typed.carriedMinor ?? 0),
     income: 0,
     refund: 0,
     expense: 0,
@@ -126,6 +126,7 @@ export async function carryPastHousehold(writer: RecordWriter, userId: string) {
   const later = shared.filter(({ realisedAt }) => realisedAt >= typedAt).map(({ id }) => id);
   const start = { typedAt, includedIds: [...typed.includedIds, ...later].slice(-MAX_INCLUDED_IDS) };
   await writer.patch('atHand', typed, start, { automatic: true });
-  const amountMinor = typed.amountMinor + before - (await total());
-  await writer.patch('atHand', { ...typed, ...start }, { amountMinor }, { automatic: true });
+  // Kept apart, so that the amount keeps the stamp by which it outranks one typed earlier.
+  const carriedMinor = (typed.carriedMinor ?? 0) + before - (await total());
+  await writer.patch('atHand', { ...typed, ...start }, { carriedMinor }, { automatic: true });
 }

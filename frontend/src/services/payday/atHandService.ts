@@ -89,7 +89,7 @@ export function createAtHandService({ database, clock, user, newId, i18n }: Serv
           .map(({ id }) => id);
         const held = await findLive(writer, 'atHand', AT_HAND_ID);
         const values = { amountMinor, typedAt, includedIds, whose: whose ?? held?.whose };
-        if (held) await writer.patch('atHand', held, values);
+        if (held) await writer.patch('atHand', held, { ...values, carriedMinor: undefined });
         else await writer.put('atHand', { ...KEY, ...values });
       }),
 

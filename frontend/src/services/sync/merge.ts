@@ -12,6 +12,7 @@ import {
   type Version,
   versionOf,
   wasMovedSince,
+  wereMadeAsOne,
 } from '@evcek/core';
 import { type Clash, listClashes, selectClashes, strikeOffClashes } from '../database/clashes';
 import { applyEdits, copyParents, idsOf, queuedOver } from '../database/edits';
@@ -37,7 +38,8 @@ function baseOf(mine: RawRecord, theirs: Pulled, twin?: RawRecord): Base {
   const confirmed: Base = versionAt(mine, stamp) ?? unknown;
   // A row that is on its way from the other space started as the copy that it left there.
   const left = twin && !twin.data && mine.data && versionAt(twin, twin.confirmedStamp);
-  const base = !confirmed.data && left && left.data && theirs.data ? left : confirmed;
+  const isTheirsToo = left && left.data && theirs.data && wereMadeAsOne(left, theirs);
+  const base = !confirmed.data && isTheirsToo ? left : confirmed;
   const offered = versionAt(mine, mine.offeredStamp);
   if (offered && hasArrived(kind, offered, theirs, base)) return offered;
 
