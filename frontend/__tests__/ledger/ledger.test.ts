@@ -1,4 +1,4 @@
-import { allRows, entry, phoneOn, TODAY } from './support';
+import { allRows, entry, phoneOn } from './support';
 
 describe('search', () => {
   async function finds(text: string, filter = {}) {

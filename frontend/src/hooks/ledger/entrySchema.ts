@@ -32,7 +32,8 @@ export const typedMoneySchema = z
     );
     const rate =
       currency === LIRA ? '1' : readField(context, 'rate', parseUnitPrice(typed.rate, LIRA));
-    if (!amount || !rate) return z.NEVER;
+    // With an issue added, zod uses no result.
+    if (!amount || !rate) return { amountMinor: 0, instalments, foreign: undefined };
 
     const foreign = { currency, amountMinor: amount, rate };
     const amountMinor = liraOf(foreign) * (perPart ? instalments : 1);
