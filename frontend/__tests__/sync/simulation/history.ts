@@ -68,6 +68,10 @@ export function createHistory() {
           id: typedInto,
           data: current ? cells.map(cell => lost.get(cell)) : data,
         });
+        // An amount typed into a reminder that was linked meanwhile is listed under its template.
+        if (kind !== 'template' || !cells.includes('amountMinor')) continue;
+        for (const reminder of await phone.rows(`data ->> 'linkedTemplateId' = '${id}'`))
+          shown.push({ ...reminder, data: lost.get('amountMinor') });
       }
       for (const value of shown.flatMap(valuesIn)) listed.add(value);
     },

@@ -15,6 +15,7 @@ import type { Stored } from '../database/records';
 import type { Draft, RecordWriter } from '../database/recordWriter';
 import type { Sql } from '../database/sqlDriver';
 import { Problem } from '../problem';
+import { listLinkedAmount } from '../sync/linkedAmounts';
 import { findBill, selectActiveTemplates } from './billQueries';
 import { followChange } from './followChange';
 import { joinTemplate, leaveTemplate } from './links';
@@ -125,6 +126,9 @@ export async function changeReminder(
     ...own,
     ...notedTerms(before, opened, own, context, from),
   });
+  const { amountMinor = opened.amountMinor } = own;
+  if (before.template && amountMinor !== opened.amountMinor)
+    await listLinkedAmount(writer, opened.id);
   if (dueDate !== opened.dueDate || repeat !== opened.repeat) {
     const wanted = {
       dueDate: dueDate === opened.dueDate ? shownDueDate(before, reminder, today) : dueDate,

@@ -19,6 +19,7 @@ import { applyEdits, copyParents, idsOf, queuedOver } from '../database/edits';
 import { groupedByKind, heldCopies, otherScope, type RawRecord } from '../database/records';
 import type { RecordWriter } from '../database/recordWriter';
 import { parentsInUse } from '../database/relations';
+import { linkMeetsAmount, listLinkedAmount } from './linkedAmounts';
 import { reviveLosers } from './undoneClashes';
 import type { Pulled } from './wire';
 
@@ -145,12 +146,14 @@ export async function mergeRows(writer: RecordWriter, pulled: readonly Pulled[])
     }
 
     const clashes: Clash[] = [];
+    const linked = new Set<string>();
     for (const [mine, theirs] of contested) {
       const other = { id: mine.id, scope: otherScope(mine.scope) };
       const twin = isMoved ? (next.get(keyOf(other)) ?? held(other.id, other.scope)) : undefined;
       const outcome = meet(writer.user.id, next.get(keyOf(mine)) ?? mine, theirs, twin);
       for (const row of outcome.rows) next.set(keyOf(row), row);
       clashes.push(...outcome.clashes);
+      if (linkMeetsAmount([mine, theirs, twin, ...outcome.rows])) linked.add(mine.id);
     }
 
     const saved = [...next.values()];
@@ -161,6 +164,7 @@ export async function mergeRows(writer: RecordWriter, pulled: readonly Pulled[])
       saved.filter(row => row.queued)
     );
     await listClashes(writer, clashes);
+    for (const id of linked) await listLinkedAmount(writer, id);
     for (const { id, scope, data } of saved) {
       const was = data ? undefined : held(id, scope);
       if (was?.data) deleted.push(was);
