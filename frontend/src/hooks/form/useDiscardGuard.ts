@@ -9,7 +9,10 @@ export function useDiscardGuard(unsaved: boolean) {
   const stack = useStack();
 
   function leave(go: () => void) {
-    if (!unsaved) return go();
+    if (!unsaved) {
+      go();
+      return;
+    }
     const question = { title: t('common.discardTitle'), text: t('common.discardText') };
     void confirm({ ...question, label: t('common.discard'), danger: true }).then(sure => {
       if (sure) go();
