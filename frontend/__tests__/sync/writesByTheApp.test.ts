@@ -49,3 +49,33 @@ it('fault, bills: changing a bill lists the note of a row that a part payment re
   await b.templates.update(template!, { title: 'İSKİ' });
   expect(await b.clashes.list()).toMatchObject([{ data: { note: 'Sayaç 1234' } }]);
 });
+
+it.each(['A', 'B', 'an open form'])(
+  'fault, bills: an amount typed into a reminder unaware of its link is listed (%s)',
+  async first => {
+    const { a, b, month, ...t } = await twoPhonesOn(partners, first);
+    const link = await t.sharedBill();
+    await a.reminders.save({
+      id: 'fatura',
+      scope: 'household',
+      type: 'expense',
+      title: 'Su',
+      amountMinor: 100_000,
+      categoryId: 'bills',
+      dueDate: `${month}-01`,
+      repeat: 'monthly',
+      leadDays: 1,
+    });
+    await syncInTurn(a, b);
+    const opened = (await b.bills.find({ reminderId: 'fatura' }))!.reminder!;
+    await a.reminders.update(opened, { linkedTemplateId: link.templateId });
+    if (first === 'an open form') await syncInTurn(a, b);
+    await b.reminders.update(opened, { amountMinor: 125_000 });
+    await t.reconnect();
+
+    const finder = first === 'B' ? a : b;
+    await finder.clashes.takeLoser((await finder.clashes.list())[0].seq);
+    await syncInTurn(finder, a, b);
+    await t.expectOnBoth({ amountMinor: 125_000 }, phone => phone.bills.find(link));
+  }
+);
