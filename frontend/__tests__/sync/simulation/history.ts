@@ -1,5 +1,5 @@
 /** What the users typed, dropped on purpose and were told, kept apart from the code under test. */
-import { cellsOf, type Kind } from '@evcek/core';
+import { cellsOf, type Kind, rulesOf } from '@evcek/core';
 import type { RawRecord } from '../../../src/services/database/records';
 import type { SyncPhone } from '../support/syncPhone';
 
@@ -25,8 +25,12 @@ export function valuesIn(row: Named): string[] {
   return marks.map(mark => `${nameOf(row)} ${mark}`);
 }
 
-/** Linking a reminder replaces its amount with the template's, though the field keeps it. */
+/**
+ * No one types into a computed row, though its sum can look like a mark. Linking a reminder replaces
+ * its amount with the template's, though the field keeps it.
+ */
 export function valuesInUse(row: RawRecord) {
+  if (row.data && rulesOf(row.kind).isComputed?.(row.data)) return [];
   const isLinked = row.data && 'linkedTemplateId' in row.data && row.data.linkedTemplateId;
   return valuesIn(isLinked ? { ...row, data: { ...row.data, amountMinor: undefined } } : row);
 }
