@@ -16,7 +16,7 @@ import {
 export interface Base extends Version {
   /** A write queued by format 1 knows only its stamp. */
   unknown?: boolean;
-  /** A restore may have taken it from the server, so the other side may never have seen it. */
+  /** The other side may never have seen it, as when a restore took it from the server. */
   inDoubt?: boolean;
 }
 

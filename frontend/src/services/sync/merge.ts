@@ -44,7 +44,10 @@ function baseOf(mine: RawRecord, theirs: Pulled, twin?: RawRecord): Base {
   const offered = versionAt(mine, mine.offeredStamp);
   if (offered && hasArrived(kind, offered, theirs, base)) return offered;
 
-  const inDoubt = (base === left ? twin : mine)?.reoffered && !theirs.inBackup && !isErased(theirs);
+  const forgotten = (base === left ? twin : mine)?.reoffered && !theirs.inBackup;
+  // A copy that an edit brought back, and no move, never had the changes made in the other space.
+  const cameBack = base === left && !wasMovedSince(kind, theirs, base);
+  const inDoubt = (cameBack || forgotten) && !isErased(theirs);
   return inDoubt && !isSameContent(kind, theirs, base) ? { ...base, inDoubt } : base;
 }
 
