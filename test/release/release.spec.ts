@@ -13,6 +13,8 @@ import { freePort } from './freePort';
 const ROOT = join(__dirname, '../..');
 const OUTPUT = join(ROOT, 'frontend/.expo/release');
 const WEB_SCRIPT_BUDGET = 1_300_000;
+/** The import readers load on demand. */
+const LOADED_AT_START = /^(?!importer-|workbookWorker-).*\.js$/;
 let port: string;
 let apiUrl: string;
 
@@ -61,8 +63,11 @@ for (const platform of ['ios', 'android', 'web']) {
   });
 }
 
-test('the web script stays within its budget', () => {
-  const bytes = filesOf('web', /\.js$/).reduce((sum, code) => sum + gzipSync(code).length, 0);
+test('the web script that loads at start stays within its budget', () => {
+  const bytes = filesOf('web', LOADED_AT_START).reduce(
+    (sum, code) => sum + gzipSync(code).length,
+    0
+  );
   console.log(`Web script: ${bytes} bytes gzipped`);
   expect(bytes).toBeLessThanOrEqual(WEB_SCRIPT_BUDGET);
 });
