@@ -16,6 +16,7 @@ interface Intent {
 }
 
 const without = (all: string[], others: string[]) => all.filter(value => !others.includes(value));
+const countOf = (all: string[], value: string) => all.filter(one => one === value).length;
 
 /** One typed value can be in several rows, as in a template and the row that it was drawn from. */
 const isCopyOf = (values: string[], value: string) =>
@@ -42,10 +43,14 @@ async function act(
     !intent.replaces ||
     intent.replaces.includes(value) ||
     isCopyOf([...intent.replaces, ...totals], value);
+  // While a row is live in both spaces, a form replaces the value in one copy only.
+  const typedOver = intent.replaces?.filter(
+    value => countOf(after, value) < countOf(before, value)
+  );
   const action: Action = {
     name: intent.name,
     typed: added.filter(value => value.startsWith(`${intent.kind} `) && !isCopyOf(before, value)),
-    dropped: gone.filter(isMeant),
+    dropped: [...gone.filter(isMeant), ...(typedOver ?? [])],
     wrote,
     era: phone.era,
     phone,
