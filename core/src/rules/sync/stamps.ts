@@ -52,6 +52,14 @@ export const stampOf = (version: Stamped, cell: string): Stamp =>
 export const compareStamps = (a: Stamp, b: Stamp) =>
   timeOf(a) - timeOf(b) || PRECEDENCE[originOf(a)] - PRECEDENCE[originOf(b)];
 
+/** So it is for a row that an edit of an older copy has brought back from a delete or a move. */
+export const lacksChangeOf = (version: Version, earlier: Version) =>
+  !!version.data &&
+  !!earlier.data &&
+  Object.entries(earlier.stamps ?? {}).some(
+    ([cell, stamp]) => timeOf(stampOf(version, cell)) < timeOf(stamp)
+  );
+
 const spelledOut = (version: Stamped): Stamps => ({
   ...version.stamps,
   [OTHER_CELLS]: stampOf(version, OTHER_CELLS),

@@ -3,6 +3,7 @@ import {
   type Base,
   hasArrived,
   isSameContent,
+  lacksChangeOf,
   NO_BASE,
   placedOver,
   reconcile,
@@ -44,10 +45,9 @@ function baseOf(mine: RawRecord, theirs: Pulled, twin?: RawRecord): Base {
   const offered = versionAt(mine, mine.offeredStamp);
   if (offered && hasArrived(kind, offered, theirs, base)) return offered;
 
-  const forgotten = (base === left ? twin : mine)?.reoffered && !theirs.inBackup;
-  // A copy that an edit brought back, and no move, never had the changes made in the other space.
-  const cameBack = base === left && !wasMovedSince(kind, theirs, base);
-  const inDoubt = (cameBack || forgotten) && !isErased(theirs);
+  const reoffered = !!(base === left ? twin : mine)?.reoffered;
+  const inDoubt =
+    !theirs.inBackup && !isErased(theirs) && (reoffered || lacksChangeOf(theirs, base));
   return inDoubt && !isSameContent(kind, theirs, base) ? { ...base, inDoubt } : base;
 }
 
