@@ -89,7 +89,11 @@ export function createGoalService({ database, clock, newId }: ServiceContext) {
     correctContribution: (
       opened: Stored<'contribution'>,
       { amountMinor, date }: Pick<Contribution, 'amountMinor' | 'date'>
-    ) => database.write(writer => writer.patch('contribution', opened, { amountMinor, date })),
+    ) =>
+      database.write(async writer => {
+        await requireGoal(writer, opened.goalId);
+        await writer.patch('contribution', opened, { amountMinor, date });
+      }),
 
     removeContribution: (key: RecordKey) =>
       database.writeUndoable(writer => writer.remove('contribution', key)),
