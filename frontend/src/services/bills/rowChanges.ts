@@ -54,7 +54,9 @@ export const afterRowsChanged = (
 ) =>
   forEachOfABill(writer, changed, async (before, occurrence) => {
     const { bill, period } = occurrence;
-    const row = bill.rows.find(({ id }) => id === before.id);
+    // Until repair, a row may be live in both spaces, and only one copy was changed.
+    const copies = bill.rows.filter(({ id }) => id === before.id);
+    const row = copies.find(({ scope }) => scope === before.scope) ?? copies[0];
     if (!row) return;
     if (bill.scope === 'household' && before.scope !== row.scope)
       await followScope(writer, occurrence);
