@@ -1,5 +1,5 @@
 /** What becomes of a household's rows when a member goes or the household closes. */
-import { deletedAt, KINDS, kindsShared, placedOver, upgraded } from '@evcek/core';
+import { deletedAt, KINDS, kindsShared, placedOver, RELATIONS, upgraded } from '@evcek/core';
 import { keyOf, type SpaceRepository, type StoredRow } from '../repository/spaceRepository';
 
 export interface Membership {
@@ -8,6 +8,7 @@ export interface Membership {
 }
 
 const HANDOVER_BATCH = { rows: 1000, bytes: 1024 * 1024 };
+const OWNING_KINDS = RELATIONS.filter(({ tie }) => tie === 'owner').map(({ kind }) => kind);
 
 /** Takes back the copies that a member had published. */
 export async function unpublishRowsOf(spaces: SpaceRepository, member: Membership, now: Date) {
@@ -21,7 +22,9 @@ export async function unpublishRowsOf(spaces: SpaceRepository, member: Membershi
 
 function replacesOwn(shared: StoredRow, own: StoredRow | undefined) {
   const { sharing } = KINDS[shared.kind];
-  if (!shared.data || sharing === 'published') return false;
+  if (sharing === 'published') return false;
+  // By a goal's or card's tombstone, the phone finds what a former member left under it.
+  if (!shared.data) return !own && OWNING_KINDS.includes(shared.kind);
   return !own?.data || (sharing === 'moved' && shared.stamp > own.stamp);
 }
 
