@@ -91,8 +91,8 @@ export function createGoalService({ database, clock, newId }: ServiceContext) {
       { amountMinor, date }: Pick<Contribution, 'amountMinor' | 'date'>
     ) =>
       database.write(async writer => {
-        await requireGoal(writer, opened.goalId);
-        await writer.patch('contribution', opened, { amountMinor, date });
+        const { scope } = await requireGoal(writer, opened.goalId);
+        await writer.patch('contribution', opened, { amountMinor, date, scope });
       }),
 
     removeContribution: (key: RecordKey) =>
