@@ -80,6 +80,39 @@ test.each([false, true])(
   }
 );
 
+describe('a purchase of 3.000,02 that was typed as one sum in January', () => {
+  const part = (month: number) => `10.0${month}.2027;ARÇELİK (${month}/3);1.000,00`;
+  async function buyer() {
+    const phone = await aprilPhone();
+    await enter(phone, 3000, '2027-01-09', { note: 'Fırın', amountMinor: 300_002 });
+    return phone;
+  }
+
+  test('fault, import: a later part finds it, and each month holds one part', async () => {
+    const phone = await buyer();
+    const parts = ['2027-01-09 100002 Fırın', '2027-02-09 100000 Fırın', '2027-03-10 100000 Fırın'];
+    const { fates } = await importFile(phone, cardFile('1111', part(3)));
+    expect([fates, await rowsOf(phone)]).toEqual([['wholePurchase'], parts]);
+    expect((await importFile(phone, cardFile('1111', part(2)))).fates).toEqual(['instalment']);
+    expect(await rowsOf(phone)).toEqual(parts);
+  });
+
+  test('the earliest part in a file takes it, and undoing brings the sum back', async () => {
+    const phone = await buyer();
+    const { fates, id } = await importFile(phone, cardFile('1111', part(3), part(2)));
+    const plans = (await allRows(phone)).map(row => row.instalment!.planId);
+    expect([fates, plans.length, new Set(plans).size]).toEqual([['new', 'wholePurchase'], 3, 1]);
+    await phone.imports.undo(id);
+    expect(await rowsOf(phone)).toEqual(['2027-01-09 300002 Fırın']);
+  });
+
+  test('once kept apart from the first part, it stays apart from the next', async () => {
+    const phone = await buyer();
+    await importFile(phone, cardFile('1111', part(1)), { lines: { 0: { separate: true } } });
+    expect((await importFile(phone, cardFile('1111', part(2)))).fates).toEqual(['new']);
+  });
+});
+
 test("fault, import: a payment before a card's first closing pays its purchases", async () => {
   const phone = await aprilPhone();
   await addCard(phone);

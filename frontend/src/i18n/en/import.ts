@@ -67,7 +67,7 @@ export const importing = {
     otherFile: 'From another file',
     bill: 'Bill',
     billPart: 'Part payment, the rest stays due',
-    wholePurchase: 'Your entry becomes its first instalment',
+    wholePurchase: 'Your entry is split into instalments',
     instalment: 'Instalment plan',
     switchedOff: 'You left it out',
     paysStatement: 'Saved as a payment of its statement',

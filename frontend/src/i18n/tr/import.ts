@@ -58,7 +58,7 @@ export const importing = {
     otherFile: 'Başka dosyadan gelen kayıt',
     bill: 'Düzenli işlem',
     billPart: 'Kısmi ödeme, kalanı sonra',
-    wholePurchase: 'Kaydınız ilk taksite çevrilir',
+    wholePurchase: 'Kaydınız taksitlere bölünür',
     instalment: 'Taksit planı',
     switchedOff: 'Siz atladınız',
     paysStatement: 'Ekstre ödemesi olarak kaydedilir',

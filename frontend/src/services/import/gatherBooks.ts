@@ -57,7 +57,11 @@ function daysOf({ date, instalment, source }: KeyedLine) {
     : [date];
 }
 
-/** The whole liras that a first part's purchase can have been typed with. */
+/** A part is printed with its purchase's date, or with its own. */
+const purchaseDaysOf = ({ date, instalment }: KeyedLine) =>
+  date && instalment ? [date, addMonthsToDay(date, 1 - instalment.number)] : [];
+
+/** The whole liras that a part's purchase can have been typed with. */
 function wholeLirasOf(line: KeyedLine) {
   const { least = 0, most = 0 } = wholePriceOf(line) ?? {};
   const first = Math.floor(least / 100);
@@ -95,10 +99,10 @@ async function selectCandidates(
         batch.map(line => line.amountMinor)
       )
     );
-    const firstParts = batch.filter(wholePriceOf);
-    if (firstParts.length > 0) {
-      const near = daysAround(firstParts.flatMap(daysOf), TYPED_DAYS);
-      add(await queries.selectWithLiras(sql, near, firstParts.flatMap(wholeLirasOf)));
+    const parts = batch.filter(wholePriceOf);
+    if (parts.length > 0) {
+      const near = daysAround(parts.flatMap(purchaseDaysOf), TYPED_DAYS);
+      add(await queries.selectWithLiras(sql, near, parts.flatMap(wholeLirasOf)));
     }
     await stepDone(batch.length);
   }

@@ -103,7 +103,7 @@ export async function savePlan(
       const values = correctedBy(entry, row, cardScope);
       patches.push([row, values]);
       lines.push(lineOf(entry, { ...row, ...values }));
-      if (!entry.laterParts) continue;
+      if (!entry.instalment) continue;
       const { note, categoryId, propertyId } = row;
       const shared = { note, categoryId, propertyId, scope: values.scope };
       await writer.putMany('transaction', partsOf(rowsOf(entry, today).slice(1), shared));

@@ -17,12 +17,12 @@ type Part = Entry & { line: { instalment: InstalmentMark } };
 const isPart = (entry: Entry): entry is Part =>
   entry.type === 'expense' && entry.line.instalment !== undefined;
 
-/** What the purchase of a first part can have cost, since that part holds the odd kuruş. */
+/** What the purchase of a part can have cost, since one of its parts holds the odd kuruş. */
 export function wholePriceOf({
   instalment,
   amountMinor,
 }: Pick<Line, 'instalment' | 'amountMinor'>) {
-  if (instalment?.number !== 1 || !instalment.count) return undefined;
+  if (!instalment?.count) return undefined;
   const { count } = instalment;
   return { least: (amountMinor - count) * count, most: (amountMinor + count) * count };
 }
@@ -54,6 +54,23 @@ const partsOf = (candidates: readonly Candidate[]): KnownPart[] =>
     instalment && amountMinor ? [{ ...instalment, date, amountMinor, cardId }] : []
   );
 
+const asKnown = ({ line, date, amountMinor }: Part) => ({ ...line.instalment, date, amountMinor });
+
+/** A file's parts, and a test that one has no earlier part in the file or in the books. */
+export function partsIn(entries: readonly Entry[], candidates: readonly Candidate[]) {
+  const parts = entries.filter(isPart);
+  const siblingsOf = siblingsIn([...partsOf(candidates), ...parts.map(asKnown)], part => [
+    firstMonthOf(part.date, part.number),
+  ]);
+  return {
+    parts,
+    isEarliest(part: Part) {
+      const { number } = part.line.instalment;
+      return siblingsOf(part, firstMonthOf(part.date, number)).every(one => one.number >= number);
+    },
+  };
+}
+
 /**
  * Some banks print every part with the purchase's date. That shows in a part that is too old for
  * its statement, or whose date is that of an earlier part. Then each part moves to its own month.
@@ -71,11 +88,7 @@ export function* moveToOwnMonths(
     if (!isPart(entry)) first = Math.min(first, dayNumber(entry.date));
   }
 
-  const inFile = parts.map(({ line, date, amountMinor }) => ({
-    ...line.instalment,
-    date,
-    amountMinor,
-  }));
+  const inFile = parts.map(asKnown);
   const siblingsOf = siblingsIn([...partsOf(candidates), ...inFile], ({ date, number }) => [
     date,
     firstMonthOf(date, number) + date.slice(7),

@@ -1,3 +1,4 @@
+import { addMonthsToDay } from '../../../calendar';
 import type { Day } from '../../../model';
 import { foldText } from '../../../text';
 import { addTo } from '../lists';
@@ -5,7 +6,7 @@ import { forEachInSteps } from '../steps';
 import { billOf, payOldestFirst } from './arrears';
 import { dayNumber, daysApart, DUE_DAYS, TYPED_DAYS } from './days';
 import { isSameAccount } from './identity';
-import { ODD_KURUS, wholePriceOf } from './instalments';
+import { ODD_KURUS, partsIn, wholePriceOf } from './instalments';
 import { type Name, nameOf, namesAgree } from './names';
 import type { Candidate, Entry, Reason } from './types';
 
@@ -174,21 +175,22 @@ export function* pairUp(entries: readonly Entry[], candidates: readonly Candidat
   for (const { entry, row } of answers.sort((a, b) => a.cost - b.cost))
     if (open.has(entry) && onItsDay(row)?.has(row)) pair(entry, row);
 
-  // A purchase that was typed as one sum becomes its first part.
-  const firstParts = [...open].filter(({ line }) => !line.own && wholePriceOf(line));
+  // A purchase that was typed as one sum becomes its parts.
+  const { parts, isEarliest } = partsIn(entries, candidates);
   const typed = new Map<number, Candidate[]>();
-  for (const row of firstParts[0] ? candidates : [])
+  for (const row of parts[0] ? candidates : [])
     if (row.type === 'expense' && !row.instalment && !row.lines && !isBill(row))
       addTo(typed, dayNumber(row.date), row);
   for (let distance = 0; distance <= TYPED_DAYS && typed.size > 0; distance++)
-    yield* forEachInSteps(firstParts, entry => {
-      const price = open.has(entry) && wholePriceOf(entry.line);
+    yield* forEachInSteps(parts, entry => {
+      const price = open.has(entry) && !entry.line.own && wholePriceOf(entry.line);
       if (!price) return;
+      const boughtOn = dayNumber(addMonthsToDay(entry.date, 1 - entry.line.instalment.number));
       const whole = [-distance, distance]
-        .flatMap(offset => typed.get(dayNumber(entry.date) + offset) ?? [])
+        .flatMap(offset => typed.get(boughtOn + offset) ?? [])
         .filter(({ amountMinor: sum }) => sum && sum >= price.least && sum <= price.most)
         .find(row => onItsDay(row)?.has(row) && rules.isSameAmount(entry, row));
-      if (!whole) return;
+      if (!whole || !isEarliest(entry)) return;
       pair(entry, whole);
       entry.reason = 'wholePurchase';
     });

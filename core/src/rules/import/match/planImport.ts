@@ -79,7 +79,7 @@ export function* planImport(file: KeyedStatement, books: Books, choices: Choices
       statementPeriodOn(fileCard, entry.date) !== statementPeriodOn(fileCard, entry.match.date);
     if (entry.match.isRow) effects.count(entry.match, -1);
     effects.count({ ...entry.match, ...correctedBy(entry, entry.match, cardScope) });
-    if (entry.laterParts) for (const row of rowsOf(entry, today).slice(1)) effects.count(row);
+    if (entry.instalment) for (const row of rowsOf(entry, today).slice(1)) effects.count(row);
   });
   const cards = [...new Set([...books.cards, fileCard ?? []].flat())].map(effects.onCard);
   yield* planPayments(items.filter(isPayment), cards, file, books, knownRows);

@@ -16,9 +16,12 @@ function foreignIn(cell = '') {
   }).data;
 }
 
-/** The row that a new entry adds, and the rest of its plan if that was asked for. */
+/**
+ * The row of an entry, then the earlier parts of a purchase that was typed as one sum, and the rest
+ * of its plan if that was asked for.
+ */
 export function rowsOf(entry: Entry, today: Day): [Transaction, ...Transaction[]] {
-  const { line, type, date, amountMinor, instalment, categoryId = '' } = entry;
+  const { line, type, date, amountMinor, instalment, match, categoryId = '' } = entry;
   const row: Transaction = {
     type,
     date,
@@ -31,10 +34,20 @@ export function rowsOf(entry: Entry, today: Day): [Transaction, ...Transaction[]
     cardId: type === 'income' ? undefined : entry.cardId,
     foreign: foreignIn(line.own?.foreign),
   };
-  if (!instalment || !entry.laterParts || !entry.choice.restOfPlan) return [row];
+  if (!instalment) return [row];
+  const typed = match?.amountMinor && {
+    ...row,
+    date: match.date,
+    amountMinor: match.amountMinor,
+    cardId: match.cardId,
+  };
+  const earlier = typed
+    ? splitPurchase(typed, instalment, today).slice(0, instalment.number - 1)
+    : [];
+  if (!entry.laterParts || !entry.choice.restOfPlan) return [row, ...earlier];
   const purchase = { ...row, amountMinor: amountMinor * instalment.count };
   const terms = { ...instalment, firstNumber: instalment.number };
-  return [row, ...splitPurchase(purchase, terms, today).slice(1)];
+  return [row, ...earlier, ...splitPurchase(purchase, terms, today).slice(1)];
 }
 
 /** What a line makes of the row that it matches. The row keeps its note and its category. */
@@ -46,11 +59,12 @@ export function correctedBy(
   const pays = row.status === 'planned' && !entry.line.own?.planned;
   const takesCard = entry.cardId !== undefined && row.type !== 'income';
   const keptCardId = entry.line.source === 'account' ? undefined : row.cardId;
+  const isLaterPart = (entry.instalment?.number ?? 1) > 1;
   return {
     ...(entry.instalment && { instalment: entry.instalment, foreign: undefined }),
     amountMinor: entry.amountMinor,
     status: pays ? 'realised' : row.status,
-    date: pays || entry.crossesClosing ? entry.date : row.date,
+    date: pays || isLaterPart || entry.crossesClosing ? entry.date : row.date,
     cardId: takesCard ? entry.cardId : keptCardId,
     scope: takesCard && cardScope === 'household' ? cardScope : row.scope,
   } as const;
