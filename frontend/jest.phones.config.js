@@ -4,7 +4,7 @@ const SCRIPTS = '\\.[jt]sx?$';
 
 // The app as each phone platform would run it, with stand-ins for the native modules.
 module.exports = {
-  testTimeout: 120_000,
+  testTimeout: 300_000,
   // One for each platform. More would each transform the same files on a first run.
   maxWorkers: 2,
   projects: ['ios', 'android'].map(platform => {

@@ -27,7 +27,7 @@ beforeAll(async () => {
   await seedPortfolio(phone);
   await withoutBuffer(phone.imports.load);
   await renderApp();
-}, 300_000);
+});
 
 beforeEach(() => announcements.mockClear());
 
