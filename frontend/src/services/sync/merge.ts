@@ -93,7 +93,8 @@ function meet(userId: string, mine: RawRecord, theirs: Pulled, twin?: RawRecord)
   // They moved the row, and this phone's change follows it.
   const wasMoved = twin?.data && !isEdited(twin) && base.data && wasMovedSince(kind, twin, base);
   if (wasMoved && mine.data && !theirs.data) {
-    const result = reconcile(kind, mine, twin, base);
+    const inDoubt = lacksChangeOf(twin, base) || base.inDoubt;
+    const result = reconcile(kind, mine, twin, { ...base, inDoubt });
     const { rows, clashes } = outcomeOf(onTopOf(twin, mine, result.merged), mine, base, result);
     return { rows: [theirs, ...rows], clashes };
   }
