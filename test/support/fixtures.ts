@@ -32,9 +32,25 @@ interface WorkerFixtures {
   webUrl: string;
 }
 
+/**
+ * A closing screen takes the browser's history back, which finishes later and would close a screen
+ * opened meanwhile. A test taps sooner than a person can, so a cover makes its next tap wait.
+ */
+function coverWhileGoingBack() {
+  const go = history.go.bind(history);
+  history.go = steps => {
+    const cover = document.body.appendChild(document.createElement('div'));
+    cover.style.cssText = 'position: fixed; inset: 0; z-index: 99999';
+    addEventListener('popstate', () => cover.remove(), { once: true });
+    setTimeout(() => cover.remove(), 5000);
+    go(steps);
+  };
+}
+
 async function visit(page: Page, url: string, now: string) {
   const app = new AppPage(page, url);
   await page.clock.setSystemTime(now);
+  await page.addInitScript(coverWhileGoingBack);
   await app.open();
   return app;
 }
