@@ -1,5 +1,5 @@
 import { selectLive } from '../../src/services/database/records';
-import { partnersOnAServer, syncInTurn } from './support/partners';
+import { partnersOnAServer, put, syncInTurn } from './support/partners';
 import { twoPhonesOn } from './support/twoPhones';
 
 const partners = partnersOnAServer();
@@ -26,4 +26,27 @@ it('fault, moves: an edit that follows a moved row lists the value typed on it t
     phone.database.read(sql => selectLive(sql, 'statement'))
   );
   expect(await a.clashes.list()).toMatchObject([{ data: { bankTotalMinor: 200 } }]);
+});
+
+it("fault, moves: sharing a goal again keeps the partner's correction of a contribution", async () => {
+  const { a, b, ...t } = await twoPhonesOn(partners, 'A');
+  const goal = { id: 'tatil', title: 'Tatil', targetMinor: 500 };
+  const share = async (scope: 'personal' | 'household') => {
+    t.later();
+    const [opened] = await a.database.read(sql => selectLive(sql, 'goal'));
+    await a.goals.save({ ...goal, scope }, undefined, opened);
+  };
+  await share('personal');
+  // As sync leaves a contribution that was corrected while its goal was being unshared.
+  const given = { id: 'ocak', goalId: goal.id, date: t.today };
+  await put(a, 'contribution', { ...given, scope: 'household', amountMinor: 120 });
+  const [corrected] = await a.rows("kind = 'contribution'");
+  await put(a, 'contribution', { ...given, scope: 'personal', amountMinor: 100 });
+  await a.database.write(writer => writer.saveRaw([corrected]));
+
+  await share('household');
+  await t.reconnect();
+  expect(await b.database.read(sql => selectLive(sql, 'contribution'))).toMatchObject([
+    { amountMinor: 120 },
+  ]);
 });

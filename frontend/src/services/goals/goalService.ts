@@ -62,9 +62,9 @@ export function createGoalService({ database, clock, newId }: ServiceContext) {
         if (!saved) return;
         const { id, scope } = saved;
         const strayed = (await selectContributions(writer, id)).filter(row => row.scope !== scope);
-        await writer.putMany(
+        await writer.patchMany(
           'contribution',
-          strayed.map(row => ({ ...row, scope }))
+          strayed.map(row => [row, { scope }])
         );
         if (openingMinor !== undefined) await setOpening(writer, saved, openingMinor);
       }),
