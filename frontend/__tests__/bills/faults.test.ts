@@ -158,6 +158,18 @@ test("fault, bill: next month's bill saved as paid is dated today, and keeps its
   expect(await phone.estimate('2027-04')).toBe(0);
 });
 
+test('fault, bill: a part payment is not set back to unpaid at the cost of its note', async () => {
+  const phone = await billsPhone();
+  await phone.reminders.save({ ...BILL, dueDate: '2027-03-15' });
+  for (const amountMinor of [100, 200]) await phone.payNext({ amountMinor, restOwed: true });
+  const [noted, plain] = await allRows(phone);
+  await expect(
+    phone.transactions.update(noted, { ...noted, note: 'Elden', status: 'planned' })
+  ).rejects.toThrow('partHasNote');
+  await phone.transactions.update(plain, { ...plain, status: 'planned' });
+  expect(await allRows(phone)).toMatchObject([{ id: noted.id, status: 'realised' }]);
+});
+
 test('fault, bill: no payment is dated in the future', async () => {
   const phone = await billsPhone();
   await phone.reminders.save({ ...BILL, dueDate: '2027-03-15' });

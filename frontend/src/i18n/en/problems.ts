@@ -14,6 +14,8 @@ export const problems = {
     'After the paid instalments, this total leaves too little for the rest. Raise it or choose fewer instalments.',
   tooFewParts:
     'After the paid instalments, this number leaves none for what is still owed. Choose a higher number.',
+  partHasNote:
+    'This month has another payment, so marking this one unpaid would lose its note. Delete it to take it back.',
   futurePayment: 'A payment cannot be dated after today. Correct the date.',
   alreadyPaid: 'This payment has already been entered.',
   questionTooLarge:

@@ -13,6 +13,8 @@ export const problems = {
   belowPaid:
     'Ödenenler düşülünce bu toplam, kalan taksitlere yetmiyor. Tutarı artırın veya taksit sayısını azaltın.',
   tooFewParts: 'Bu sayı, ödenen taksitlere ve kalan tutara yetmiyor. Taksit sayısını artırın.',
+  partHasNote:
+    'Bu ayın başka bir ödemesi olduğu için durumu değişirse bu kaydın açıklaması kaybolur. Ödemeyi geri almak için kaydı silin.',
   futurePayment: 'Ödeme tarihi bugünden sonra olamaz. Tarihi düzeltin.',
   alreadyPaid: 'Bu ödeme zaten kaydedilmiş.',
   questionTooLarge:

@@ -1,5 +1,13 @@
 /** What the ledger calls, inside its own write, when it has changed or deleted rows. */
-import { type Bill, type Occurrence, occurrenceIn, restOf, rowOfBill, skipsIn } from '@evcek/core';
+import {
+  type Bill,
+  type Occurrence,
+  occurrenceIn,
+  ownFields,
+  restOf,
+  rowOfBill,
+  skipsIn,
+} from '@evcek/core';
 import type { RecordWriter } from '../database/recordWriter';
 import type { LedgerRow } from '../ledger/ledgerQueries';
 import { Problem } from '../problem';
@@ -65,7 +73,11 @@ export const afterRowsChanged = (
       if (before.status === 'planned') return;
       await reopen(writer, row, occurrence);
       // The rest of a part-paid month has no row.
-      if (occurrence.paidMinor > 0) return writer.remove('transaction', row);
+      if (occurrence.paidMinor > 0) {
+        if (row.note && ownFields(row, bill, period).includes('note'))
+          throw new Problem('partHasNote');
+        return writer.remove('transaction', row);
+      }
       const amountMinor = row.partOf ?? row.amountMinor;
       await writer.patch('transaction', row, {
         amountMinor,
