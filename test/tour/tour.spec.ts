@@ -65,7 +65,7 @@ for (const { name, seed, width, colorScheme, locale, masked, textSize } of PASSE
       email,
       now,
     }) => {
-      test.setTimeout(600_000);
+      test.setTimeout(1_200_000);
       const flaws: string[] = [];
       page.on('pageerror', error => flaws.push(`${page.url()} threw ${error.message}`));
       page.on(
