@@ -61,9 +61,12 @@ export function HoldingList({ overview, ...list }: HoldingListProps) {
       ...group(t('putAway.list'), t('portfolio.notCounted'), showsPutAway ? putAway : []),
     ];
   }, [overview, showsPutAway, percent, t]);
+  // FlashList can stay blank when rows come back to a list that has lost them all, so it starts anew.
+  const isEmptied = items.length === 0 && !!overview?.putAway.length;
 
   return (
     <PageList
+      key={String(isEmptied)}
       {...list}
       data={items}
       keyExtractor={item => item.key}
